@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { createRequiredTextSchema } from './field-schemas.js';
+import { ROLES } from './roles.js';
+
+export const MAGIC_CODE_LENGTH = 8;
+export const MIN_PASSWORD_LENGTH = 8;
+
+const MAX_PASSWORD_LENGTH = 200;
+const INVALID_EMAIL_MESSAGE = 'Escribe un correo válido';
+const INVALID_CODE_MESSAGE = `Escribe los ${MAGIC_CODE_LENGTH} dígitos del código`;
+
+export const emailSchema = z
+  .string('Escribe tu correo')
+  .trim()
+  .toLowerCase()
+  .min(1, 'Escribe tu correo')
+  .max(254, INVALID_EMAIL_MESSAGE)
+  .pipe(z.email(INVALID_EMAIL_MESSAGE));
+
+const passwordSchema = z
+  .string('Escribe tu contraseña')
+  .max(MAX_PASSWORD_LENGTH, `Escribe hasta ${MAX_PASSWORD_LENGTH} caracteres`);
+
+export const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `La contraseña necesita al menos ${MIN_PASSWORD_LENGTH} caracteres`,
+);
+
+export const loginSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema.min(1, 'Escribe tu contraseña'),
+});
+
+export const magicLinkRequestSchema = z.object({ email: emailSchema });
+
+export const magicLinkVerificationSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string(INVALID_CODE_MESSAGE)
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${MAGIC_CODE_LENGTH}}$`), INVALID_CODE_MESSAGE),
+});
+
+export const newUserSchema = z.object({
+  email: emailSchema,
+  displayName: createRequiredTextSchema(80, 'Escribe el nombre'),
+  role: z.enum(ROLES, 'Elige un rol'),
+});
+
+export const organizationNameSchema = createRequiredTextSchema(120, 'Escribe el nombre');

@@ -1,0 +1,17 @@
+/** Returns a Map from each row's `id` to the row. */
+export function indexById(rows) {
+  const rowsById = new Map();
+  for (const row of rows) rowsById.set(row.id, row);
+  return rowsById;
+}
+
+/** Returns a Map from `getKey(row)` to the rows with that key. Hermes has no built-in for it. */
+export function groupRows(rows, getKey) {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = getKey(row);
+    if (groups.has(key)) groups.get(key).push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+}

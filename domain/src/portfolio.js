@@ -1,0 +1,59 @@
+import { groupRows, indexById } from './collections.js';
+import { buildSlots, countSlotStatuses } from './slots.js';
+
+/** Returns `properties`, each with its `slots` and `statusCounts` on `today`. */
+export function attachSlots({ properties, documents, documentTypes, defaultLeadDays, today }) {
+  const filedDocuments = documents.filter((document) => document.state === 'filed');
+  const documentsByPropertyId = groupRows(filedDocuments, (document) => document.propertyId);
+  return properties.map((property) => {
+    const slots = buildSlots({
+      property,
+      documents: documentsByPropertyId.get(property.id) ?? [],
+      documentTypes,
+      defaultLeadDays,
+      today,
+    });
+    return { ...property, slots, statusCounts: countSlotStatuses(slots) };
+  });
+}
+
+/**
+ * Returns the view of `snapshot` on `today` that screens, reports and the assistant read.
+ * `properties`, `slots`, `procedures` and `statusCounts` exclude archived properties; the maps by
+ * id include them. `documents` has every state, and deleted documents too.
+ */
+export function buildPortfolio(snapshot, today) {
+  const { organization, users, documents } = snapshot;
+  const documentTypes = [...snapshot.documentTypes].sort(
+    (first, second) => first.position - second.position,
+  );
+  const allProperties = attachSlots({
+    properties: snapshot.properties,
+    documents,
+    documentTypes,
+    defaultLeadDays: organization.defaultLeadDays,
+    today,
+  });
+  const propertiesById = indexById(allProperties);
+  const properties = allProperties.filter((property) => !property.archived);
+  const slots = properties.flatMap((property) => property.slots);
+  return {
+    today,
+    organization,
+    users,
+    usersById: indexById(users),
+    documentTypes,
+    documentTypesById: indexById(documentTypes),
+    properties,
+    archivedProperties: allProperties.filter((property) => property.archived),
+    propertiesById,
+    documents,
+    documentsById: indexById(documents),
+    procedures: snapshot.procedures.filter(
+      (procedure) => !propertiesById.get(procedure.propertyId).archived,
+    ),
+    proceduresById: indexById(snapshot.procedures),
+    slots,
+    statusCounts: countSlotStatuses(slots),
+  };
+}
