@@ -1,0 +1,4 @@
+export const systemClock = {
+  now: () => new Date(),
+  createTimeoutSignal: (timeoutMs) => AbortSignal.timeout(timeoutMs),
+};

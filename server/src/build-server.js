@@ -1,0 +1,44 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { registerApiRoutes } from './http/api-routes.js';
+import { handleError, handleUnknownRoute } from './http/error-handler.js';
+import { registerOpenApi } from './http/openapi.js';
+import { monitorStalledClassifications } from './modules/documents/stall-monitor.js';
+
+const MAX_BODY_BYTES = 256 * 1024;
+const MAX_REQUESTS_PER_MINUTE = 60_000;
+// Long enough for a 25 MB upload on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 20 * 60_000;
+
+export async function buildServer(context) {
+  const server = Fastify({
+    loggerInstance: context.logger,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: context.config.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownRoute);
+  server.decorateRequest('actor', null);
+
+  await server.register(helmet);
+  await server.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    threshold: 16_384,
+    globalDecompression: false,
+  });
+  await server.register(multipart);
+  await registerOpenApi(server);
+  await server.register(registerApiRoutes, { context });
+
+  server.addHook('onClose', monitorStalledClassifications(context));
+  return server;
+}

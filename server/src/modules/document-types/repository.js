@@ -1,0 +1,29 @@
+import { createNotFoundError } from '../../errors.js';
+
+export function selectDocumentTypes(transaction, orgId) {
+  return transaction.selectFrom('documentTypes').selectAll().where('orgId', '=', orgId);
+}
+
+export function fetchDocumentTypes(transaction, orgId) {
+  return selectDocumentTypes(transaction, orgId).orderBy('position').execute();
+}
+
+export function fetchDocumentType(transaction, orgId, typeId) {
+  return selectDocumentTypes(transaction, orgId)
+    .where('id', '=', typeId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('No encontramos ese tipo de documento'));
+}
+
+export function insertDocumentTypes(transaction, rows) {
+  return transaction.insertInto('documentTypes').values(rows).returningAll().execute();
+}
+
+export function updateDocumentType(transaction, orgId, typeId, values) {
+  return transaction
+    .updateTable('documentTypes')
+    .set(values)
+    .where('orgId', '=', orgId)
+    .where('id', '=', typeId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,134 @@
+import {
+  formatDocumentTitle,
+  getFilingErrors,
+  isSameSeries,
+  needsManualSelection,
+} from '@lindero/domain/documents';
+import { normalizeText } from '@lindero/domain/text';
+import { createValidationError, RequestError } from '../../errors.js';
+import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
+import { fetchDocumentType } from '../document-types/repository.js';
+import { fetchWritableProperty } from '../properties/service.js';
+import { fetchDocument, fetchVersions, updateDocument } from './repository.js';
+
+/** Files a document with a user's `input`, or corrects one that is already filed. */
+export function confirmDocument(context, actor, documentId, input) {
+  const { orgId } = actor;
+  return context.database.withOrgTransaction(orgId, async (transaction) => {
+    const document = await fetchDocument(transaction, orgId, documentId);
+    if (document.state === 'failed') {
+      throw new RequestError(
+        409,
+        'document_failed',
+        'El archivo está dañado y no se puede guardar. Súbelo de nuevo',
+      );
+    }
+    await assertDocumentIsWritable(transaction, document);
+
+    const fields = mergeConfirmation(document, input);
+    if (fields.propertyId) await fetchWritableProperty(transaction, orgId, fields.propertyId);
+    const documentType = fields.typeId
+      ? await fetchDocumentType(transaction, orgId, fields.typeId)
+      : null;
+    const [errorMessage] = Object.values(getFilingErrors(fields, documentType));
+    if (errorMessage) throw createValidationError(errorMessage);
+
+    await fileDocument(context, transaction, actor, { document, documentType, fields });
+    return updateDocument(transaction, orgId, documentId, { confirmedAt: context.clock.now() });
+  });
+}
+
+/** Gives `document` a version in the series that `fields` names, and restores any slot it leaves. */
+export async function fileDocument(
+  context,
+  transaction,
+  actor,
+  { document, documentType, fields },
+) {
+  const { orgId } = actor;
+  const versions = await fetchVersions(transaction, orgId, fields);
+  const values = {
+    ...fields,
+    label: findExistingLabel(versions, document.id, fields.label) ?? fields.label,
+  };
+  const wasFiled = document.version !== null;
+  const isCorrection = wasFiled && isSameSeries(document, values);
+  const changes = listFieldChanges(document, values);
+  if (isCorrection && changes.length === 0) return;
+
+  const latestVersion = versions.find((other) => isSameSeries(other, values))?.version ?? 0;
+  const version = isCorrection ? document.version : latestVersion + 1;
+  await updateDocument(transaction, orgId, document.id, {
+    ...values,
+    version,
+    state: 'superseded',
+    reviewReason: null,
+  });
+  await recomputeCurrentVersion(context, transaction, orgId, values);
+
+  const title = formatDocumentTitle(documentType, values.label);
+  if (wasFiled && !isCorrection) {
+    await recomputeCurrentVersion(context, transaction, orgId, document);
+    await recordAuditEvent(context, transaction, actor, {
+      action: 'document.moved',
+      subjectId: document.id,
+      propertyId: document.propertyId,
+      summary: `Reclasificó ${document.fileName}`,
+    });
+  }
+  await recordAuditEvent(context, transaction, actor, {
+    action: isCorrection ? 'document.updated' : 'document.filed',
+    subjectId: document.id,
+    propertyId: values.propertyId,
+    summary: isCorrection
+      ? `Corrigió los datos de ${title}`
+      : `Guardó ${title}, versión ${version}`,
+    changes,
+  });
+}
+
+/** Marks as `filed` the highest version of `series` that is neither deleted nor history. */
+export async function recomputeCurrentVersion(context, transaction, orgId, series) {
+  const versions = (await fetchVersions(transaction, orgId, series)).filter((other) =>
+    isSameSeries(other, series),
+  );
+  const previousDocument = versions.find(({ state }) => state === 'filed');
+  const currentDocument = versions.find(({ deletedAt, isHistory }) => !deletedAt && !isHistory);
+  if (previousDocument === currentDocument) return;
+  if (previousDocument)
+    await updateDocument(transaction, orgId, previousDocument.id, { state: 'superseded' });
+  if (currentDocument)
+    await updateDocument(transaction, orgId, currentDocument.id, { state: 'filed' });
+}
+
+/** Throws 409 when the document is in the expediente of an archived property. */
+export async function assertDocumentIsWritable(transaction, document) {
+  if (document.version !== null)
+    await fetchWritableProperty(transaction, document.orgId, document.propertyId);
+}
+
+function mergeConfirmation(document, input) {
+  const { propertyId, typeId, label, issuedOn, expiresOn, isHistory } = document;
+  const slot = needsManualSelection(document)
+    ? { propertyId: null, typeId: null }
+    : { propertyId, typeId };
+  const fields = { ...slot, label, issuedOn, expiresOn, isHistory, ...input };
+  const hasNoExpiry = input.hasNoExpiry ?? (document.hasNoExpiry && !input.expiresOn);
+  return {
+    ...fields,
+    hasNoExpiry,
+    expiresOn: hasNoExpiry ? null : fields.expiresOn,
+    extracted: { ...document.extracted, ...input.extracted },
+  };
+}
+
+/** "local 4" continues the series "Local 4" instead of starting another. */
+function findExistingLabel(versions, documentId, label) {
+  if (label === null) return undefined;
+  return versions.find(
+    (other) =>
+      other.id !== documentId &&
+      other.label !== null &&
+      normalizeText(other.label) === normalizeText(label),
+  )?.label;
+}

@@ -1,0 +1,41 @@
+import { createNotFoundError } from '../../errors.js';
+import { fetchProperty } from '../properties/repository.js';
+import { fetchDocument, fetchDocumentPage } from './repository.js';
+import { getRenditionKey } from './storage-keys.js';
+import { fetchDocumentTexts } from './text-repository.js';
+import { findSnippet, splitSearchWords } from './text-search.js';
+
+export function getDocument({ database }, actor, documentId) {
+  return database.withOrgReadTransaction(actor.orgId, (transaction) =>
+    fetchDocument(transaction, actor.orgId, documentId),
+  );
+}
+
+/** With `q`, lists the documents whose text matches it, each with a `snippet`. */
+export function listDocuments({ database }, actor, { q: searchText, ...filters }) {
+  return database.withOrgReadTransaction(actor.orgId, async (transaction) => {
+    if (filters.propertyId) await fetchProperty(transaction, actor.orgId, filters.propertyId);
+    if (!searchText) return fetchDocumentPage(transaction, actor.orgId, filters);
+
+    const searchWords = splitSearchWords(searchText);
+    const page = await fetchDocumentPage(transaction, actor.orgId, { ...filters, searchWords });
+    const textsById = await fetchDocumentTexts(
+      transaction,
+      actor.orgId,
+      page.items.map(({ id }) => id),
+    );
+    const items = page.items.map((document) => ({
+      ...document,
+      snippet: findSnippet(textsById.get(document.id), searchWords),
+    }));
+    return { ...page, items };
+  });
+}
+
+/** Returns a JPEG stream. `rendition` is `thumbnail` or `preview`. */
+export async function openRendition(context, actor, documentId, rendition) {
+  const document = await getDocument(context, actor, documentId);
+  const hasRendition = rendition === 'thumbnail' ? document.hasThumbnail : document.hasPreview;
+  if (!hasRendition) throw createNotFoundError('El documento no tiene vista previa');
+  return context.storage.openReadStream(getRenditionKey(document.storageKey, rendition));
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { formatFileSize } from '@lindero/domain/text';
+import {
+  ACCEPTED_MIME_TYPES,
+  formatOversizeMessage,
+  MAX_UPLOAD_BYTES,
+} from '@lindero/domain/uploads';
+import { fileTypeFromFile } from 'file-type';
+import { createValidationError, RequestError } from '../../errors.js';
+import { buildStorageKey } from './storage-keys.js';
+
+const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
+const MULTIPART_LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 2048 };
+
+/**
+ * Streams the multipart `request` into storage and returns `{ file, fields }`. `file` is
+ * `{ id, storageKey, fileName, mimeType, sizeBytes, sha256 }`, and `fields` are the other parts,
+ * parsed by `fieldsSchema`. A refused upload leaves no file behind.
+ */
+export async function receiveUpload({ storage }, request, fieldsSchema) {
+  const contentLength = Number(request.headers['content-length']);
+  if (contentLength > MAX_UPLOAD_BYTES + MAX_FORM_OVERHEAD_BYTES) {
+    throw new RequestError(
+      413,
+      'file_too_large',
+      formatOversizeMessage(contentLength - MAX_FORM_OVERHEAD_BYTES),
+    );
+  }
+  if (!request.isMultipart()) throw createMissingFileError();
+
+  const id = randomUUID();
+  const storageKey = buildStorageKey(request.actor.orgId, id);
+  let file = null;
+  try {
+    const fields = {};
+    for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
+      if (part.type === 'file') {
+        file = {
+          id,
+          storageKey,
+          fileName: part.filename,
+          ...(await storage.writeFile(storageKey, part.file)),
+        };
+        if (part.file.truncated) throw createTruncationError();
+      } else {
+        fields[part.fieldname] = part.value;
+      }
+    }
+    if (!file) throw createMissingFileError();
+    return {
+      file: { ...file, mimeType: await detectMimeType(storage, file) },
+      fields: fieldsSchema.parse(fields),
+    };
+  } catch (error) {
+    if (file) await storage.deleteFile(storageKey);
+    throw translateUploadError(error);
+  }
+}
+
+async function detectMimeType(storage, { storageKey, sizeBytes }) {
+  if (sizeBytes === 0) throw new RequestError(415, 'empty_file', 'El archivo está vacío');
+  const fileType = await fileTypeFromFile(storage.getPath(storageKey));
+  // Some cameras write HEIC photos with the generic HEIF brand.
+  const mimeType = fileType?.mime.replace('image/heif', 'image/heic');
+  if (!ACCEPTED_MIME_TYPES.includes(mimeType)) {
+    throw new RequestError(
+      415,
+      'unsupported_file',
+      'El archivo no es un PDF ni una imagen JPEG, PNG o HEIC',
+    );
+  }
+  return mimeType;
+}
+
+function translateUploadError(error) {
+  if (error.syscall) {
+    return new RequestError(
+      503,
+      'storage_unavailable',
+      'No pudimos guardar el archivo. Inténtalo de nuevo',
+      { cause: error },
+    );
+  }
+  // The multipart parser reports an interrupted or malformed body only in its message.
+  if (/multipart|premature close|aborted/i.test(error.message)) {
+    return createValidationError('El archivo llegó incompleto. Súbelo de nuevo');
+  }
+  return error;
+}
+
+function createMissingFileError() {
+  return createValidationError('Adjunta un archivo');
+}
+
+function createTruncationError() {
+  return new RequestError(
+    413,
+    'file_too_large',
+    `Pesa demasiado; el máximo es ${formatFileSize(MAX_UPLOAD_BYTES)}`,
+  );
+}

@@ -1,0 +1,52 @@
+import { getToday } from '@lindero/domain/calendar-dates';
+import { buildPortfolio } from '@lindero/domain/portfolio';
+import { applyChanges, EMPTY_SNAPSHOT, SNAPSHOT_COLLECTIONS } from '@lindero/domain/snapshot';
+import { LRUCache } from 'lru-cache';
+import { listChanges } from './service.js';
+
+const MAX_CACHED_ROW_COUNT = 300_000;
+const PAGE_ROW_COUNT = 2000;
+const EMPTY_ENTRY = { snapshot: EMPTY_SNAPSHOT, portfolio: null };
+
+/**
+ * Whole-portfolio views for reports and the assistant. Every load first applies the change feed,
+ * so the result is current whichever process made the last write.
+ */
+export function createPortfolioCache({ database, clock }) {
+  const entries = new LRUCache({
+    maxSize: MAX_CACHED_ROW_COUNT,
+    sizeCalculation: ({ snapshot }) =>
+      SNAPSHOT_COLLECTIONS.reduce(
+        (rowCount, collection) => rowCount + snapshot[collection].length,
+        0,
+      ),
+    // Simultaneous first loads of one organization share this call.
+    fetchMethod: (orgId) => refreshEntry(orgId, EMPTY_ENTRY),
+    ignoreFetchAbort: true,
+  });
+
+  async function refreshEntry(orgId, entry) {
+    let { snapshot } = entry;
+    let page;
+    do {
+      page = await listChanges({ database }, orgId, {
+        cursor: snapshot.cursor,
+        limit: PAGE_ROW_COUNT,
+      });
+      snapshot = applyChanges(snapshot, page);
+    } while (page.hasMore);
+
+    const today = getToday(clock.now());
+    if (snapshot === entry.snapshot && entry.portfolio.today === today) return entry;
+    return { snapshot, portfolio: buildPortfolio(snapshot, today) };
+  }
+
+  return {
+    /** Returns the result of `buildPortfolio`. Requests share it, so callers must not mutate it. */
+    async loadPortfolio(orgId) {
+      const entry = await refreshEntry(orgId, await entries.fetch(orgId));
+      entries.set(orgId, entry);
+      return entry.portfolio;
+    },
+  };
+}
