@@ -1,0 +1,52 @@
+const BLANK_CLASS = 0;
+const LATIN_CHARACTER = /^[!-~\u00a1-\u017f]$/;
+// The model, trained mostly on Chinese, rarely ranks a space first.
+const MIN_SPACE_PROBABILITY = 0.03;
+
+/**
+ * Returns a greedy CTC decoder, restricted to Latin characters, for a model whose classes are a
+ * blank, the entries of `dictionary` and a space. The decoder takes the class probabilities of
+ * every time step in one array, and returns `{ text, confidence }`.
+ */
+export function createCharacterDecoder(dictionary) {
+  const characters = ['', ...dictionary, ' '];
+  const spaceClass = characters.length - 1;
+  const latinClasses = [...characters.keys()].filter((index) =>
+    LATIN_CHARACTER.test(characters[index]),
+  );
+
+  return function decodeCharacters(probabilities) {
+    let text = '';
+    let characterCount = 0;
+    let probabilitySum = 0;
+    let previousClass = BLANK_CLASS;
+    let hasPendingSpace = false;
+    for (let offset = 0; offset < probabilities.length; offset += characters.length) {
+      const step = probabilities.subarray(offset, offset + characters.length);
+      const bestClass = findBestClass(step, latinClasses, spaceClass);
+      if (bestClass === BLANK_CLASS) {
+        hasPendingSpace ||= step[spaceClass] > MIN_SPACE_PROBABILITY;
+      } else if (bestClass !== previousClass) {
+        text += (hasPendingSpace && text ? ' ' : '') + characters[bestClass];
+        characterCount += 1;
+        probabilitySum += step[bestClass];
+        hasPendingSpace = false;
+      }
+      previousClass = bestClass;
+    }
+    return { text, confidence: characterCount > 0 ? probabilitySum / characterCount : 0 };
+  };
+}
+
+/** Returns BLANK_CLASS when a blank or a space is more probable than every Latin character. */
+function findBestClass(step, latinClasses, spaceClass) {
+  let bestClass = BLANK_CLASS;
+  let bestProbability = Math.max(step[BLANK_CLASS], step[spaceClass]);
+  for (const latinClass of latinClasses) {
+    if (step[latinClass] > bestProbability) {
+      bestClass = latinClass;
+      bestProbability = step[latinClass];
+    }
+  }
+  return bestClass;
+}

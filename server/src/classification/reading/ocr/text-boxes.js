@@ -1,0 +1,82 @@
+/** A text box is `{ center, angle, width, height }`, where `width` runs along the text. */
+import { projectPoint } from '../geometry.js';
+import { getWeightedMean } from '../statistics.js';
+
+// The principal axis of a short region, such as a two-digit number, is not its text direction.
+const MIN_ELONGATION_FOR_PAGE_ANGLE = 4;
+const MIN_ELONGATION_FOR_OWN_ANGLE = 6;
+const WIDTH_MARGIN_IN_HEIGHTS = 0.3;
+
+/** Returns `{ boxes, pageAngle }`. The angles are ambiguous by a half turn. */
+export function fitTextBoxes(regions) {
+  const axes = regions.map((region) => findPrincipalAxis(region.points));
+  const pageAngle = getMeanAngle(
+    axes.filter((axis) => axis.elongation > MIN_ELONGATION_FOR_PAGE_ANGLE),
+  );
+  const boxes = axes.map(({ centroid, angle, elongation }, index) => {
+    const hasOwnAngle = elongation > MIN_ELONGATION_FOR_OWN_ANGLE;
+    const boxAngle = hasOwnAngle ? alignAngle(angle, pageAngle) : pageAngle;
+    return { ...fitBox(regions[index], centroid, boxAngle), hasOwnAngle };
+  });
+  return { boxes, pageAngle };
+}
+
+function findPrincipalAxis(points) {
+  const centroid = { x: 0, y: 0 };
+  for (const { x, y } of points) {
+    centroid.x += x / points.length;
+    centroid.y += y / points.length;
+  }
+  let varianceX = 0;
+  let varianceY = 0;
+  let covariance = 0;
+  for (const { x, y } of points) {
+    varianceX += (x - centroid.x) ** 2 / points.length;
+    varianceY += (y - centroid.y) ** 2 / points.length;
+    covariance += ((x - centroid.x) * (y - centroid.y)) / points.length;
+  }
+  const meanVariance = (varianceX + varianceY) / 2;
+  const spread = Math.hypot((varianceX - varianceY) / 2, covariance);
+  return {
+    centroid,
+    angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
+    elongation: Math.sqrt((meanVariance + spread) / Math.max(meanVariance - spread, 1)),
+  };
+}
+
+/** Averages doubled angles, so that axes a half turn apart count as the same direction. */
+function getMeanAngle(axes) {
+  const getElongation = (axis) => axis.elongation;
+  const sine = getWeightedMean(axes, (axis) => Math.sin(2 * axis.angle), getElongation);
+  const cosine = getWeightedMean(axes, (axis) => Math.cos(2 * axis.angle), getElongation);
+  return Math.atan2(sine, cosine) / 2;
+}
+
+/** Adds half turns to `angle` until it is nearest to `pageAngle`. */
+function alignAngle(angle, pageAngle) {
+  return angle + Math.round((pageAngle - angle) / Math.PI) * Math.PI;
+}
+
+function fitBox({ points, area }, centroid, angle) {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  let start = Infinity;
+  let end = -Infinity;
+  for (const { x, y } of points) {
+    const position = (x - centroid.x) * cosine + (y - centroid.y) * sine;
+    start = Math.min(start, position);
+    end = Math.max(end, position);
+  }
+  const coreWidth = end - start + 1;
+  const coreHeight = area / coreWidth;
+  // The model marks a shrunken core of the text. This is PaddleOCR's "unclip", with a ratio of 2.
+  const margin = area / (coreWidth + coreHeight);
+  const height = coreHeight + 2 * margin;
+  const offset = projectPoint({ x: (start + end) / 2, y: 0 }, -angle);
+  return {
+    center: { x: centroid.x + offset.x, y: centroid.y + offset.y },
+    angle,
+    width: coreWidth + 2 * margin + WIDTH_MARGIN_IN_HEIGHTS * height,
+    height,
+  };
+}
