@@ -33,6 +33,15 @@ export const loginSchema = z.object({
 
 export const magicLinkRequestSchema = z.object({ email: emailSchema });
 
+export const passwordResetRequestSchema = z.object({ email: emailSchema });
+
+export const passwordChangeSchema = z
+  .object({ password: newPasswordSchema, confirmation: z.string('Repite la contraseña') })
+  .refine(({ password, confirmation }) => password === confirmation, {
+    path: ['confirmation'],
+    error: 'Las contraseñas no coinciden',
+  });
+
 export const magicLinkVerificationSchema = z.object({
   email: emailSchema,
   code: z
@@ -46,5 +55,7 @@ export const newUserSchema = z.object({
   displayName: createRequiredTextSchema(80, 'Escribe el nombre'),
   role: z.enum(ROLES, 'Elige un rol'),
 });
+
+export const userChangesSchema = newUserSchema.omit({ email: true });
 
 export const organizationNameSchema = createRequiredTextSchema(120, 'Escribe el nombre');

@@ -1,21 +1,31 @@
+import { addDays, TIME_ZONE } from '@lindero/domain/calendar-dates';
+import { sql } from 'kysely';
 import { fetchPage } from '../../pagination.js';
 
-export async function insertAuditEvent(transaction, event) {
+export async function insertAuditEvents(transaction, events) {
   await transaction
     .insertInto('auditEvents')
-    .values({ ...event, changes: JSON.stringify(event.changes) })
+    .values(events.map((event) => ({ ...event, changes: JSON.stringify(event.changes) })))
     .execute();
 }
 
-/** Returns the newest events first, each with `actorName`. */
-export function fetchAuditEventPage(transaction, orgId, { propertyId, cursor, limit }) {
+/**
+ * Returns the newest events first, each with `actorName` and `propertyName`. Every filter is
+ * optional: `subjectTypes` are prefixes of `action`, and `startDate` and `endDate` are inclusive.
+ */
+export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filters }) {
   const query = transaction
     .selectFrom('auditEvents')
     .leftJoin('users', 'users.id', 'auditEvents.actorId')
+    .leftJoin('properties', (join) =>
+      join
+        .onRef('properties.orgId', '=', 'auditEvents.orgId')
+        .onRef('properties.id', '=', 'auditEvents.propertyId'),
+    )
     .selectAll('auditEvents')
-    .select('users.displayName as actorName')
+    .select(['users.displayName as actorName', 'properties.name as propertyName'])
     .where('auditEvents.orgId', '=', orgId)
-    .where('propertyId', '=', propertyId);
+    .where((builder) => builder.and(listConditions(builder, filters)));
   return fetchPage(query, {
     table: 'auditEvents',
     sortColumn: 'sequenceNumber',
@@ -23,4 +33,20 @@ export function fetchAuditEventPage(transaction, orgId, { propertyId, cursor, li
     cursor,
     limit,
   });
+}
+
+function listConditions(
+  builder,
+  { propertyId, actorId, subjectTypes, startDate, endDate, searchText },
+) {
+  const getDayStart = (date) => sql`${date}::timestamp at time zone ${TIME_ZONE}`;
+  const searchedText = sql`lower(unaccent(concat_ws(' ', summary, properties.name)))`;
+  return [
+    propertyId && builder('propertyId', '=', propertyId),
+    actorId && builder('actorId', '=', actorId),
+    subjectTypes && builder(sql`split_part(action, '.', 1)`, 'in', subjectTypes),
+    startDate && builder('auditEvents.createdAt', '>=', getDayStart(startDate)),
+    endDate && builder('auditEvents.createdAt', '<', getDayStart(addDays(endDate, 1))),
+    searchText && sql`strpos(${searchedText}, lower(unaccent(${searchText}))) > 0`,
+  ].filter(Boolean);
 }

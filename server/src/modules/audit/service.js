@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { fetchProperty } from '../properties/repository.js';
-import { fetchAuditEventPage, insertAuditEvent } from './repository.js';
+import { fetchAuditEventPage, insertAuditEvents } from './repository.js';
 
 /** Returns the actor of a change that a job or a vendor command makes. */
 export function createSystemActor(orgId) {
@@ -11,13 +11,13 @@ export function createSystemActor(orgId) {
  * Records a change in the transaction that makes it. `action` is `<subject>.<verb>`, and `summary`
  * is a Spanish sentence whose subject is the actor: "Archivó el inmueble Torre Niza".
  */
-export async function recordAuditEvent(
-  { clock },
-  transaction,
-  actor,
-  { action, subjectId, propertyId = null, summary, changes = [] },
-) {
-  await insertAuditEvent(transaction, {
+export function recordAuditEvent(context, transaction, actor, event) {
+  return recordAuditEvents(context, transaction, actor, [event]);
+}
+
+/** Like `recordAuditEvent`, for a non-empty array of `events`, in one statement. */
+export async function recordAuditEvents({ clock }, transaction, actor, events) {
+  const rows = events.map(({ action, subjectId, propertyId = null, summary, changes = [] }) => ({
     orgId: actor.orgId,
     actorId: actor.id,
     action,
@@ -26,7 +26,8 @@ export async function recordAuditEvent(
     summary,
     changes,
     createdAt: clock.now(),
-  });
+  }));
+  await insertAuditEvents(transaction, rows);
 }
 
 /** Returns `{ field, oldValue, newValue }` for each field of `newValues` that differs in `row`. */

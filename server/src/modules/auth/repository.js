@@ -32,6 +32,12 @@ export async function deleteSession(executor, sessionId) {
   await executor.deleteFrom('sessions').where('id', '=', sessionId).execute();
 }
 
+/** Deletes the user's sessions, and the emailed secrets that could start another. */
+export async function deleteUserCredentials(executor, userId) {
+  await executor.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await executor.deleteFrom('oneTimeSecrets').where('userId', '=', userId).execute();
+}
+
 export async function deleteIdleSessions(executor, { kind, lastUsedBefore }) {
   await executor
     .deleteFrom('sessions')
@@ -46,6 +52,18 @@ export async function saveOneTimeSecret(executor, secret) {
     .values(secret)
     .onConflict((conflict) => conflict.columns(['userId', 'purpose']).doUpdateSet(secret))
     .execute();
+}
+
+/** Returns the active user who owns the unexpired secret whose columns equal `criteria`. */
+export function findSecretOwner(executor, criteria, now) {
+  return executor
+    .selectFrom('oneTimeSecrets')
+    .innerJoin('users', 'users.id', 'oneTimeSecrets.userId')
+    .select(['users.id', 'users.orgId', 'role', 'email', 'displayName'])
+    .where((builder) => builder.and(criteria))
+    .where('expiresAt', '>', now)
+    .where('active', '=', true)
+    .executeTakeFirst();
 }
 
 /** Deletes the unexpired secret whose columns equal `criteria`, and returns its owner's ids. */

@@ -2,11 +2,13 @@ import {
   loginSchema,
   magicLinkRequestSchema,
   magicLinkVerificationSchema,
+  passwordResetRequestSchema,
 } from '@lindero/domain/accounts';
 import { z } from 'zod';
 import { noContentResponse } from '../../http/schemas.js';
 import { userSchema } from '../users/schemas.js';
 import { SIGN_IN_RATE_LIMIT } from './attempt-limits.js';
+import { sendPasswordReset } from './password-service.js';
 import { createSession, endSession } from './session-service.js';
 import { authenticateMagicCode, authenticatePassword, sendMagicLink } from './sign-in-service.js';
 
@@ -72,6 +74,20 @@ export function registerSignInRoutes(server, context) {
       response: { 200: sessionSchema },
     },
     handler: async ({ body }) => startSession(await authenticateMagicCode(context, body)),
+  });
+
+  server.post('/auth/password-reset', {
+    config,
+    schema: {
+      summary: 'Email a single-use link to set a new password',
+      security: [],
+      body: passwordResetRequestSchema,
+      response: noContentResponse,
+    },
+    handler: async ({ body }, reply) => {
+      await sendPasswordReset(context, body.email);
+      return reply.status(204).send();
+    },
   });
 }
 

@@ -1,5 +1,6 @@
 import { RequestError } from '../../errors.js';
 import { findAccountByEmail } from '../users/repository.js';
+import { sendAccountMail } from './account-mail.js';
 import { recordAttempt } from './attempt-limits.js';
 import { consumeOneTimeSecret, saveOneTimeSecret } from './repository.js';
 import { generateMagicCode, hashSecret, verifyPassword } from './secrets.js';
@@ -27,7 +28,6 @@ export async function authenticateMagicCode(context, { email, code }) {
   return user;
 }
 
-/** Sends during the request, because a queued job would have to store the code unhashed. */
 export async function sendMagicLink(context, email) {
   await recordAttempt(context, 'send_email', email);
   const user = await getActiveAccount(context, email);
@@ -39,31 +39,22 @@ export async function sendMagicLink(context, email) {
     secretHash: hashSecret(code),
     expiresAt: new Date(context.clock.now().getTime() + MAGIC_CODE_LIFETIME_MINUTES * 60_000),
   });
-  try {
-    await context.mailer.sendMail(buildMagicLinkMail(context.config.PUBLIC_URL, user, code));
-  } catch (error) {
-    throw new RequestError(
-      503,
-      'mail_unavailable',
-      'No pudimos enviar el correo. Inténtalo de nuevo',
-      { cause: error },
-    );
-  }
+  await sendAccountMail(context, user, buildMagicLinkMail(context.config.PUBLIC_URL, email, code));
 }
 
-async function getActiveAccount({ database }, email) {
+/** Throws 403 for an unknown or deactivated account. */
+export async function getActiveAccount({ database }, email) {
   const account = await findAccountByEmail(database.directory, email);
   if (!account?.active) throw new RequestError(403, 'no_access', 'Tu empresa debe darte acceso');
   return account;
 }
 
-function buildMagicLinkMail(publicUrl, { email, displayName }, code) {
+function buildMagicLinkMail(publicUrl, email, code) {
   const link = `${publicUrl}/auth/magic-link/open?${new URLSearchParams({ email, code })}`;
   const paragraphs = [
-    `Hola, ${displayName}:`,
     `Abre este enlace en tu teléfono para entrar a Lindero:\n${link}`,
     `O escribe este código en la app: ${code}`,
     `Sirve una sola vez y vence en ${MAGIC_CODE_LIFETIME_MINUTES} minutos. Si no lo pediste, ignora este correo.`,
   ];
-  return { to: email, subject: 'Tu enlace para entrar a Lindero', text: paragraphs.join('\n\n') };
+  return { subject: 'Tu enlace para entrar a Lindero', paragraphs };
 }

@@ -10,6 +10,24 @@ export function fetchUsers(transaction, orgId) {
   return selectUsers(transaction, orgId).orderBy('displayName').execute();
 }
 
+/** Returns the users with `hasSignedIn`, which is false while an invitation is unanswered. */
+export function fetchAccounts(transaction, orgId) {
+  return selectUsers(transaction, orgId)
+    .select((builder) =>
+      builder
+        .or([
+          builder('passwordHash', 'is not', null),
+          builder.exists(
+            builder.selectFrom('sessions').select('id').whereRef('userId', '=', 'users.id'),
+          ),
+        ])
+        .as('hasSignedIn'),
+    )
+    .orderBy('active', 'desc')
+    .orderBy('displayName')
+    .execute();
+}
+
 export function fetchUser(transaction, orgId, userId) {
   return selectUsers(transaction, orgId)
     .where('id', '=', userId)
@@ -33,4 +51,14 @@ export function insertUser(transaction, values) {
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning(USER_COLUMNS)
     .executeTakeFirst();
+}
+
+export function updateUser(transaction, orgId, userId, values) {
+  return transaction
+    .updateTable('users')
+    .set(values)
+    .where('orgId', '=', orgId)
+    .where('id', '=', userId)
+    .returning(USER_COLUMNS)
+    .executeTakeFirstOrThrow();
 }
