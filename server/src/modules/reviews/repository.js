@@ -98,9 +98,8 @@ export async function deleteReviewItem(transaction, orgId, itemId) {
     .execute();
 }
 
-/** Returns the documents that `items` link to, deleted ones too, with their `storageKey`. */
-export function fetchLinkedDocuments(transaction, orgId, items) {
-  const documentIds = items.flatMap((item) => item.documentId ?? []);
+/** Returns the documents of `documentIds`, deleted ones too, each with its `storageKey`. */
+export function fetchStoredDocuments(transaction, orgId, documentIds) {
   return selectDocumentSummaries(transaction, orgId)
     .select('storageKey')
     .where('id', '=', sql`any(${documentIds})`)
