@@ -3,6 +3,7 @@ import { createJobQueue } from './adapters/job-queue.js';
 import { migrateDatabase } from './adapters/migrations.js';
 import { createStorage } from './adapters/storage.js';
 import { JOB_DEFINITIONS } from './job-definitions.js';
+import { createLegalIndex } from './modules/legal/legal-index.js';
 import { createPortfolioCache } from './modules/sync/portfolio-cache.js';
 
 /** Migrates the database and returns the dependencies that every service and job receives. */
@@ -16,6 +17,7 @@ export async function createContext({ config, logger, clock, classifier, mailer,
   });
   const storage = createStorage(config.STORAGE_DIRECTORY);
   const portfolioCache = createPortfolioCache({ database, clock });
+  const legalIndex = createLegalIndex({ config, database, logger });
   return {
     config,
     logger,
@@ -27,11 +29,13 @@ export async function createContext({ config, logger, clock, classifier, mailer,
     jobQueue,
     storage,
     portfolioCache,
+    legalIndex,
   };
 }
 
-export async function closeContext({ jobQueue, classifier, database }) {
+export async function closeContext({ jobQueue, classifier, legalIndex, database }) {
   await jobQueue.close();
   await classifier.close();
+  await legalIndex.close();
   await database.close();
 }

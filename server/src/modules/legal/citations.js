@@ -1,0 +1,40 @@
+import { findSummary } from './annotations.js';
+import { computeSimilarity } from './search/embedding.js';
+import { splitPassages } from './search/passages.js';
+
+const MAX_CITATION_COUNT = 3;
+const NEAR_IDENTICAL_SIMILARITY = 0.6;
+
+/** Returns the first of the ranked `sources`, without those that repeat another code's wording. */
+export function selectDistinctSources(sources) {
+  const selectedSources = [];
+  for (const source of sources) {
+    if (!selectedSources.some((selectedSource) => isSameRule(selectedSource, source))) {
+      selectedSources.push(source);
+    }
+  }
+  return selectedSources.slice(0, MAX_CITATION_COUNT);
+}
+
+export function buildCitation(source, annotations) {
+  const { id, statuteSlug, article, title, jurisdiction, publishedOn, text, passageIndex } = source;
+  const { start, end } = splitPassages(text)[passageIndex];
+  return {
+    sourceId: id,
+    label: `${title}, artículo ${article}`,
+    excerpt: text.slice(start, end).trim(),
+    statuteSlug,
+    article,
+    title,
+    jurisdiction,
+    publishedOn,
+    summary: findSummary(annotations, source),
+  };
+}
+
+function isSameRule(first, second) {
+  return (
+    first.statuteSlug !== second.statuteSlug &&
+    computeSimilarity(first.chunkEmbedding, second.chunkEmbedding) >= NEAR_IDENTICAL_SIMILARITY
+  );
+}

@@ -1,0 +1,37 @@
+/** What publishers add to a statute's text: amendment notes, editor's notes and repeal marks. */
+
+// The SCJN prints "(REFORMADO, P.O. 3 DE MAYO DE 2020)" in capitals before a paragraph.
+const NOTE_START = String.raw`^(?:\((?:REFORMAD|ADICIONAD|REUBICAD|RECORRID|ACTUALIZAD|MODIFICAD|REPUBLICAD|DEROGAD|FE? ?\.? DE E)|[([]NOTA\b|\[?N\. ?DE\.? E|\[En cuanto a los efectos)`;
+const NOTE_END = String.raw`[)\]]\.?$`;
+// A note closes on its own line, or wraps in a PDF, or lacks its closing bracket.
+const LEADING_NOTE_PATTERN = new RegExp(
+  String.raw`${NOTE_START}(?:.*${NOTE_END}|.*(?:\n(?!ART\S+ [\d,]+\.-)[^\p{Ll}\n]*){0,8}?${NOTE_END}|.*)`,
+  'gmu',
+);
+const INLINE_NOTE_PATTERN = / \[N\. ?DE\.? E[^\]\n]*\]/g;
+
+// Other publishers print "Párrafo reformado DOF 19-01-2018" after it.
+const NOTE_SUBJECT_PATTERN =
+  /^(?:P[aá]rrafos?|Art[ií]culo|Fracci[oó]n|(?:Sub)?inciso|Numeral|Apartado|Cap[ií]tulo|Secci[oó]n|T[ií]tulo|Denominación|Epígrafe|Encabezado|Tabla|Tarifa|Base|Multas?|Cantidad(?:es)?|Montos?|Fe de|Reforma|Compiladas?|Actualizadas?|Suspensión provisional)\s(?!\d)/i;
+const GAZETTE_DATE_PATTERN = /(?:DOF|G\.? ?O\.? ?(?:CDMX|D\.?F)?)[. ]*\d{1,2}[-/]\d{2}[-/]\d{2}/;
+const WRAPPED_NOTE_PATTERN = /^(?:DOF )?\d{2}-\d{2}-\d{4}\b/;
+
+const REPEAL_PATTERN = /^(?:\S?\(|[\s.-])*(?:se deroga|derogad[oa])(?:[\s).]*$|,| por )/i;
+
+/** Removes the notes that are delimited by brackets, and so can span lines. */
+export function removeBracketedNotes(text) {
+  return text.replace(LEADING_NOTE_PATTERN, '').replace(INLINE_NOTE_PATTERN, '');
+}
+
+/** A note on a court's invalidation is not one of these: readers need it beside the void text. */
+export function isAmendmentNote(line) {
+  if (/inv[aá]lid/.test(line)) return false;
+  return (
+    WRAPPED_NOTE_PATTERN.test(line) ||
+    (NOTE_SUBJECT_PATTERN.test(line) && GAZETTE_DATE_PATTERN.test(line))
+  );
+}
+
+export function isRepealed(articleText) {
+  return articleText === '' || REPEAL_PATTERN.test(articleText);
+}

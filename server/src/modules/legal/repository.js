@@ -1,0 +1,67 @@
+import { createNotFoundError } from '../../errors.js';
+
+/** Returns a string that changes at each import, and is empty when nothing is imported. */
+export async function fetchCorpusRevision(directory) {
+  const statutes = await directory
+    .selectFrom('legalStatutes')
+    .select('revision')
+    .distinct()
+    .orderBy('revision')
+    .execute();
+  return statutes.map((statute) => statute.revision).join();
+}
+
+export function fetchStatutes(directory) {
+  return directory
+    .selectFrom('legalStatutes')
+    .selectAll()
+    .select((builder) =>
+      selectCurrentSources(builder, builder.ref('legalStatutes.slug'))
+        .select('id')
+        .orderBy('position')
+        .limit(1)
+        .as('firstSourceId'),
+    )
+    .orderBy('slug')
+    .execute();
+}
+
+export function fetchCurrentSources(directory, statuteSlug) {
+  return selectCurrentSources(directory, statuteSlug)
+    .select(['id', 'statuteSlug', 'jurisdiction', 'article', 'headings', 'text'])
+    .orderBy('position')
+    .execute();
+}
+
+export function fetchSources(directory, sourceIds) {
+  return directory
+    .selectFrom('legalSources')
+    .selectAll()
+    .where((builder) => builder('id', '=', builder.fn.any(builder.val(sourceIds))))
+    .execute();
+}
+
+export function fetchSource(directory, sourceId) {
+  return directory
+    .selectFrom('legalSources')
+    .innerJoin('legalStatutes', 'slug', 'statuteSlug')
+    .selectAll('legalSources')
+    .select('officialUrl')
+    .where('id', '=', sourceId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('No encontramos esa fuente'));
+}
+
+/** Returns the source in force that matches `filter`: `{ position }` or `{ article }`. */
+export function findSourceLink(directory, statuteSlug, filter) {
+  return selectCurrentSources(directory, statuteSlug)
+    .select(['id', 'article', 'position'])
+    .where((builder) => builder.and(filter))
+    .executeTakeFirst();
+}
+
+function selectCurrentSources(queryCreator, statuteSlug) {
+  return queryCreator
+    .selectFrom('legalSources')
+    .where('statuteSlug', '=', statuteSlug)
+    .where((builder) => builder.not(builder.ref('isReplaced')));
+}

@@ -1,0 +1,63 @@
+import { indexById } from '@lindero/domain/collections';
+import { FEDERAL_JURISDICTION } from '@lindero/domain/legal';
+import { recordExchange } from '../chat/service.js';
+import { findSummary } from './annotations.js';
+import { composeAnswer } from './answer.js';
+import { buildCitation, selectDistinctSources } from './citations.js';
+import { fetchSource, fetchSources, fetchStatutes, findSourceLink } from './repository.js';
+
+export async function answerLegalQuestion(context, actor, question) {
+  const { database, legalIndex } = context;
+  const result = await legalIndex.searchArticles(question);
+  const sources = selectDistinctSources(await fetchMatchedSources(database, result?.matches ?? []));
+  const annotations = await legalIndex.getAnnotations();
+  const answer = composeAnswer({
+    citations: sources.map((source) => buildCitation(source, annotations)),
+    headings: sources[0]?.headings,
+    result,
+  });
+  return recordExchange(context, actor, { channel: 'legal', question: question.text, answer });
+}
+
+export async function getSource({ database: { directory }, legalIndex }, sourceId) {
+  const source = await fetchSource(directory, sourceId);
+  const replacement = source.isReplaced
+    ? await findSourceLink(directory, source.statuteSlug, { article: source.article })
+    : undefined;
+  // The position of a replaced text belongs to an earlier edition.
+  const position = source.isReplaced ? replacement?.position : source.position;
+  const [previous, next] = await findAdjacentSources(directory, source.statuteSlug, position);
+  return {
+    ...source,
+    summary: findSummary(await legalIndex.getAnnotations(), source),
+    previous: previous ?? null,
+    next: next ?? null,
+    replacement: replacement ?? null,
+  };
+}
+
+/** Lists the federal statutes and then each state's, by title. */
+export async function listStatutes({ database }) {
+  const getSortKey = ({ jurisdiction, title }) =>
+    jurisdiction === FEDERAL_JURISDICTION ? `0 ${title}` : `${jurisdiction} ${title}`;
+  const statutes = await fetchStatutes(database.directory);
+  statutes.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second), 'es'));
+  return { items: statutes, nextCursor: null };
+}
+
+async function fetchMatchedSources({ directory }, matches) {
+  const sourceIds = matches.map((match) => match.sourceId);
+  const sourcesById = indexById(await fetchSources(directory, sourceIds));
+  return matches.map(({ sourceId, passageIndex }) => ({
+    ...sourcesById.get(sourceId),
+    passageIndex,
+  }));
+}
+
+async function findAdjacentSources(directory, statuteSlug, position) {
+  if (position === undefined) return [];
+  return Promise.all([
+    findSourceLink(directory, statuteSlug, { position: position - 1 }),
+    findSourceLink(directory, statuteSlug, { position: position + 1 }),
+  ]);
+}
