@@ -11,6 +11,7 @@ import { createTemporaryDatabase } from '../database/databases.js';
 import { LOCAL_ENVIRONMENT } from '../local-environment.js';
 import { createFixedClassifier } from '../stand-ins/fixed-classifier.js';
 import { createMemoryMailer } from '../stand-ins/memory-mailer.js';
+import { createMemoryPushSender } from '../stand-ins/memory-push-sender.js';
 import { registerTestRoutes } from './test-routes.js';
 
 /**
@@ -31,6 +32,7 @@ export async function startTestServer({ hasWorker = false, extendServer, ...depe
     clock: systemClock,
     classifier: createFixedClassifier({ confidence: 0.5 }),
     mailer: createMemoryMailer(),
+    pushSender: createMemoryPushSender(),
     ...dependencies,
   });
   const server = await buildServer(context);

@@ -13,7 +13,7 @@ const DEFAULT_JOB_OPTIONS = {
 
 /**
  * A job definition is `{ name, handleJob(context, data), options?, concurrency?, schedule? }`.
- * `options` are pg-boss send options, and `schedule` is `{ cron, timeZone }`.
+ * `options` are pg-boss send options, and `schedule` is `{ cron, timeZone, runsAtStartup? }`.
  */
 export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
   const boss = new PgBoss({
@@ -55,6 +55,8 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
     }
     if (schedule)
       await boss.schedule(name, schedule.cron, {}, { ...queue.options, tz: schedule.timeZone });
+    // pg-boss skips a scheduled time that passes while no process is running.
+    if (schedule?.runsAtStartup) await boss.send(name, {}, queue.options);
   }
 
   return {

@@ -1,6 +1,7 @@
 import { OTHER_TYPE_KEY } from '@lindero/domain/document-types';
 import { normalizeText } from '@lindero/domain/text';
 import { createValidationError, RequestError } from '../../errors.js';
+import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import {
   fetchDocumentType,
@@ -52,6 +53,9 @@ export function editDocumentType(context, actor, typeId, fields) {
       summary: `Editó el tipo de documento ${documentType.name}`,
       changes,
     });
+    if (changes.some(({ field }) => field === 'leadDays' || field === 'expires')) {
+      await reconcileAlerts(context, transaction, actor.orgId);
+    }
     return documentType;
   });
 }

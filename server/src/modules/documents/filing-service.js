@@ -8,8 +8,10 @@ import { normalizeText } from '@lindero/domain/text';
 import { createValidationError, RequestError } from '../../errors.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { fetchDocumentType } from '../document-types/repository.js';
+import { linkReplacement, unlinkDocument } from '../procedures/document-links.js';
 import { fetchWritableProperty } from '../properties/service.js';
 import { fetchDocument, fetchVersions, updateDocument } from './repository.js';
+import { reconcileDocumentWorkflow } from './workflow-effects.js';
 
 /** Files a document with a user's `input`, or corrects one that is already filed. */
 export function confirmDocument(context, actor, documentId, input) {
@@ -64,11 +66,14 @@ export async function fileDocument(
     state: 'superseded',
     reviewReason: null,
   });
-  await recomputeCurrentVersion(context, transaction, orgId, values);
+  const hasChangedProperty = wasFiled && document.propertyId !== values.propertyId;
+  if (hasChangedProperty) await unlinkDocument(context, transaction, document);
+  const replacedDocument = await recomputeCurrentVersion(transaction, orgId, values);
+  if (replacedDocument) await linkReplacement(context, transaction, document, replacedDocument.id);
 
   const title = formatDocumentTitle(documentType, values.label);
   if (wasFiled && !isCorrection) {
-    await recomputeCurrentVersion(context, transaction, orgId, document);
+    await recomputeCurrentVersion(transaction, orgId, document);
     await recordAuditEvent(context, transaction, actor, {
       action: 'document.moved',
       subjectId: document.id,
@@ -85,20 +90,28 @@ export async function fileDocument(
       : `Guardó ${title}, versión ${version}`,
     changes,
   });
+  const propertyIds = hasChangedProperty
+    ? [values.propertyId, document.propertyId]
+    : [values.propertyId];
+  await reconcileDocumentWorkflow(context, transaction, actor, propertyIds);
 }
 
-/** Marks as `filed` the highest version of `series` that is neither deleted nor history. */
-export async function recomputeCurrentVersion(context, transaction, orgId, series) {
+/**
+ * Marks as `filed` the highest version of `series` that is neither deleted nor history. Returns the
+ * document that it supersedes, or undefined.
+ */
+export async function recomputeCurrentVersion(transaction, orgId, series) {
   const versions = (await fetchVersions(transaction, orgId, series)).filter((other) =>
     isSameSeries(other, series),
   );
   const previousDocument = versions.find(({ state }) => state === 'filed');
   const currentDocument = versions.find(({ deletedAt, isHistory }) => !deletedAt && !isHistory);
-  if (previousDocument === currentDocument) return;
+  if (previousDocument === currentDocument) return undefined;
   if (previousDocument)
     await updateDocument(transaction, orgId, previousDocument.id, { state: 'superseded' });
   if (currentDocument)
     await updateDocument(transaction, orgId, currentDocument.id, { state: 'filed' });
+  return previousDocument;
 }
 
 /** Throws 409 when the document is in the expediente of an archived property. */

@@ -9,6 +9,7 @@ import {
 import { assertDocumentIsWritable, recomputeCurrentVersion } from './filing-service.js';
 import { deleteTrashedDocuments, fetchDocument, updateDocument } from './repository.js';
 import { listStorageKeys } from './storage-keys.js';
+import { reconcileDocumentWorkflow } from './workflow-effects.js';
 
 const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 86_400_000;
 
@@ -55,7 +56,6 @@ async function setDeletedAt(context, transaction, actor, { document, deletedAt }
     deletedAt,
     state: hasVersion ? 'superseded' : document.state,
   });
-  if (hasVersion) await recomputeCurrentVersion(context, transaction, actor.orgId, document);
   await recordAuditEvent(context, transaction, actor, {
     action: deletedAt ? 'document.deleted' : 'document.restored',
     subjectId: document.id,
@@ -64,6 +64,10 @@ async function setDeletedAt(context, transaction, actor, { document, deletedAt }
       ? `Envió ${document.fileName} a la papelera`
       : `Restauró ${document.fileName}`,
   });
+  if (hasVersion) {
+    await recomputeCurrentVersion(transaction, actor.orgId, document);
+    await reconcileDocumentWorkflow(context, transaction, actor, [document.propertyId]);
+  }
 }
 
 async function purgeRows(context, transaction, orgId) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_DOCUMENT_TYPES, DEFAULT_LEAD_DAYS } from '@lindero/domain/document-types';
+import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { createSystemActor, listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { insertDocumentTypes } from '../document-types/repository.js';
 import { addUser } from '../users/service.js';
@@ -47,6 +48,7 @@ export function setDefaultLeadDays(context, actor, defaultLeadDays) {
       summary: 'Cambió los días de aviso',
       changes: listFieldChanges(previousOrganization, { defaultLeadDays }),
     });
+    await reconcileAlerts(context, transaction, actor.orgId);
     return organization;
   });
 }

@@ -1,6 +1,7 @@
 import { getToday } from '@lindero/domain/calendar-dates';
 import { attachSlots } from '@lindero/domain/portfolio';
 import { RequestError } from '../../errors.js';
+import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { fetchDocumentType, fetchDocumentTypes } from '../document-types/repository.js';
 import { assertTypeCanBeRequired } from '../document-types/service.js';
@@ -57,6 +58,9 @@ export function editProperty(context, actor, propertyId, fields) {
       propertyId,
       changes,
     });
+    if (property.archived !== previousProperty.archived) {
+      await reconcileAlerts(context, transaction, actor.orgId, { propertyIds: [propertyId] });
+    }
     return loadPropertyDetail(context, transaction, property);
   });
 }

@@ -1,0 +1,40 @@
+import { isProcedureOpen } from '@lindero/domain/procedures';
+import { createValidationError } from '../../errors.js';
+import { fetchDocument } from '../documents/repository.js';
+import { fetchLinkedProcedures, replaceDocumentLinks, updateProcedure } from './repository.js';
+
+/** Replaces the links of `procedure`. A document that is added must be in its property's expediente. */
+export async function setLinkedDocuments(transaction, procedure, documentIds) {
+  const addedIds = documentIds.filter((documentId) => !procedure.documentIds.includes(documentId));
+  for (const documentId of addedIds) {
+    const document = await fetchDocument(transaction, procedure.orgId, documentId);
+    if (document.version === null || document.propertyId !== procedure.propertyId) {
+      throw createValidationError(
+        'Solo puedes vincular documentos del expediente de este inmueble',
+      );
+    }
+  }
+  await replaceDocumentLinks(transaction, procedure, documentIds);
+}
+
+/** Adds `document` to the open procedures of the version that it replaces. */
+export async function linkReplacement(context, transaction, document, replacedDocumentId) {
+  const procedures = await fetchLinkedProcedures(transaction, document.orgId, replacedDocumentId);
+  for (const procedure of procedures.filter(isProcedureOpen)) {
+    const documentIds = [...new Set([...procedure.documentIds, document.id])];
+    await saveLinks(context, transaction, procedure, documentIds);
+  }
+}
+
+/** Removes `document` from every procedure. */
+export async function unlinkDocument(context, transaction, document) {
+  for (const procedure of await fetchLinkedProcedures(transaction, document.orgId, document.id)) {
+    const documentIds = procedure.documentIds.filter((documentId) => documentId !== document.id);
+    await saveLinks(context, transaction, procedure, documentIds);
+  }
+}
+
+async function saveLinks({ clock }, transaction, procedure, documentIds) {
+  await replaceDocumentLinks(transaction, procedure, documentIds);
+  await updateProcedure(transaction, procedure, {}, clock.now());
+}
