@@ -11,6 +11,13 @@ const environmentSchema = z.object({
   COOKIE_SECRET: z.string().min(20),
   TRUSTED_PROXIES: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_TOPIC: z.string().optional(),
+  APNS_URL: z.url({ protocol: /^https?$/ }).default('https://api.push.apple.com'),
+  FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  FCM_URL: z.url({ protocol: /^https?$/ }).default('https://fcm.googleapis.com'),
 });
 
 export class ConfigError extends Error {}

@@ -1,18 +1,21 @@
 import { systemClock } from './adapters/clock.js';
 import { createLogger } from './adapters/logger.js';
 import { createMailer } from './adapters/mailer.js';
+import { createPushSender } from './adapters/push/push-sender.js';
 import { createClassifier } from './classification/classifier.js';
 import { parseConfig } from './config.js';
 import { createContext } from './context.js';
 
 /** Returns a context with the real adapters, configured from `environment`. */
-export function createProductionContext(environment) {
+export async function createProductionContext(environment) {
   const config = parseConfig(environment);
+  const logger = createLogger(config.LOG_LEVEL);
   return createContext({
     config,
-    logger: createLogger(config.LOG_LEVEL),
+    logger,
     clock: systemClock,
     classifier: createClassifier(),
     mailer: createMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
+    pushSender: await createPushSender({ config, clock: systemClock, logger }),
   });
 }

@@ -1,0 +1,86 @@
+import { once } from 'node:events';
+import http2 from 'node:http2';
+import { text as readText } from 'node:stream/consumers';
+import { importPKCS8, SignJWT } from 'jose';
+import { ConfigError } from '../../config.js';
+import { createBearerTokenCache, readCredentialFile } from './credentials.js';
+
+const VARIABLE_NAMES = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TOPIC'];
+const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+
+/** Returns a client of Apple's HTTP/2 provider API, or null when `config` has no APNs settings. */
+export async function createApnsGateway({ config, clock, logger }) {
+  const missingNames = VARIABLE_NAMES.filter((name) => !config[name]);
+  if (missingNames.length === VARIABLE_NAMES.length) return null;
+  if (missingNames.length > 0) {
+    throw new ConfigError(`Invalid configuration: APNs also needs ${missingNames.join(', ')}`);
+  }
+
+  const privateKey = await readCredentialFile(config, 'APNS_KEY_FILE', (pem) =>
+    importPKCS8(pem, 'ES256'),
+  );
+  const tokenCache = createBearerTokenCache(clock, () =>
+    new SignJWT()
+      .setProtectedHeader({ alg: 'ES256', kid: config.APNS_KEY_ID })
+      .setIssuer(config.APNS_TEAM_ID)
+      .setIssuedAt(clock.now())
+      .sign(privateKey),
+  );
+  const sendRequest = createHttp2Client(config.APNS_URL, logger);
+
+  return {
+    async sendPush({ token, title, body, data }, signal) {
+      const headers = {
+        ':method': 'POST',
+        ':path': `/3/device/${encodeURIComponent(token)}`,
+        authorization: `bearer ${await tokenCache.getToken()}`,
+        'apns-topic': config.APNS_TOPIC,
+        'apns-push-type': 'alert',
+      };
+      // On iOS, expo-notifications reads `content.data` from the top-level key `body`.
+      const payload = { aps: { alert: { title, body }, sound: 'default' }, body: data };
+      const { status, responseText } = await sendRequest(headers, JSON.stringify(payload), signal);
+      if (status === 200) return 'sent';
+      if (isInvalidTokenResponse(status, responseText)) return 'invalid_token';
+      throw new Error(`APNs responded with status ${status}: ${responseText}`);
+    },
+  };
+}
+
+function isInvalidTokenResponse(status, responseText) {
+  return (
+    [400, 410].includes(status) && INVALID_TOKEN_REASONS.includes(JSON.parse(responseText).reason)
+  );
+}
+
+/** Reuses one connection, as Apple requires, and opens another once it closes or a request fails. */
+function createHttp2Client(origin, logger) {
+  let currentSession = null;
+
+  function getSession() {
+    if (currentSession && !currentSession.closed && !currentSession.destroyed)
+      return currentSession;
+    const session = http2.connect(origin);
+    session.on('error', (error) => logger.warn({ err: error }, 'APNs connection lost'));
+    session.setTimeout(IDLE_TIMEOUT_MS, () => session.close());
+    currentSession = session;
+    return session;
+  }
+
+  return async function sendRequest(headers, body, signal) {
+    const session = getSession();
+    try {
+      const stream = session.request(headers, { signal });
+      stream.end(body);
+      const [[responseHeaders], responseText] = await Promise.all([
+        once(stream, 'response', { signal }),
+        readText(stream),
+      ]);
+      return { status: responseHeaders[':status'], responseText };
+    } catch (error) {
+      session.destroy();
+      throw error;
+    }
+  };
+}
