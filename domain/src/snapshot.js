@@ -35,6 +35,24 @@ export function applyChanges(snapshot, page) {
   };
 }
 
+/** Whether only the cursor differs, as it does after a write outside the snapshot (a chat message). */
+export function hasSameContent(first, second) {
+  const serializeSettings = ({ organization }) =>
+    JSON.stringify([organization?.name, organization?.defaultLeadDays]);
+  return (
+    serializeSettings(first) === serializeSettings(second) &&
+    SNAPSHOT_COLLECTIONS.every((collection) => first[collection] === second[collection])
+  );
+}
+
+/** Also counts the rows of a page. */
+export function countSnapshotRows(snapshot) {
+  return SNAPSHOT_COLLECTIONS.reduce(
+    (rowCount, collection) => rowCount + snapshot[collection].length,
+    0,
+  );
+}
+
 function mergeRows(rows, changedRows) {
   if (changedRows.length === 0) return rows;
   const changedIds = new Set(changedRows.map((row) => row.id));

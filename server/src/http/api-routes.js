@@ -9,6 +9,13 @@ import { registerDocumentFileRoutes } from '../modules/documents/file-routes.js'
 import { registerDocumentRoutes } from '../modules/documents/routes.js';
 import { registerOrganizationRoutes } from '../modules/organizations/routes.js';
 import { registerPropertyRoutes } from '../modules/properties/routes.js';
+import { registerProcedureRoutes } from '../modules/procedures/routes.js';
+import { registerApprovalRoutes } from '../modules/approvals/routes.js';
+import { registerAlertRoutes } from '../modules/alerts/routes.js';
+import { registerReviewRoutes } from '../modules/reviews/routes.js';
+import { registerReportRoutes } from '../modules/reports/routes.js';
+import { registerAssistantRoutes } from '../modules/assistant/routes.js';
+import { registerLegalRoutes } from '../modules/legal/routes.js';
 import { registerSyncRoutes } from '../modules/sync/routes.js';
 import { registerUserRoutes } from '../modules/users/routes.js';
 
@@ -27,6 +34,13 @@ async function registerAuthenticatedRoutes(server, { context }) {
   registerPropertyRoutes(server, context);
   registerDocumentRoutes(server, context);
   registerDocumentFileRoutes(server, context);
+  registerProcedureRoutes(server, context);
+  registerApprovalRoutes(server, context);
+  registerAlertRoutes(server, context);
+  registerReviewRoutes(server, context);
+  registerReportRoutes(server, context);
+  registerAssistantRoutes(server, context);
+  registerLegalRoutes(server, context);
   registerAuditRoutes(server, context);
   registerSyncRoutes(server, context);
   registerChatHistoryRoutes(server, context);

@@ -1,6 +1,11 @@
 import { getToday } from '@lindero/domain/calendar-dates';
 import { buildPortfolio } from '@lindero/domain/portfolio';
-import { applyChanges, EMPTY_SNAPSHOT, SNAPSHOT_COLLECTIONS } from '@lindero/domain/snapshot';
+import {
+  applyChanges,
+  countSnapshotRows,
+  EMPTY_SNAPSHOT,
+  hasSameContent,
+} from '@lindero/domain/snapshot';
 import { LRUCache } from 'lru-cache';
 import { listChanges } from './service.js';
 
@@ -37,8 +42,9 @@ export function createPortfolioCache({ database, clock }) {
     } while (page.hasMore);
 
     const today = getToday(clock.now());
-    if (snapshot === entry.snapshot && entry.portfolio.today === today) return entry;
-    return { snapshot, portfolio: buildPortfolio(snapshot, today) };
+    const isUnchanged =
+      entry.portfolio?.today === today && hasSameContent(snapshot, entry.snapshot);
+    return { snapshot, portfolio: isUnchanged ? entry.portfolio : buildPortfolio(snapshot, today) };
   }
 
   return {
