@@ -25,6 +25,8 @@ export function convertToRequestError(error) {
 export function handleError(error, request, reply) {
   const { statusCode, code, message } = convertToRequestError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  // A download that fails before its first byte has already set these headers.
+  reply.removeHeader('content-disposition').type('application/json');
   return reply.status(statusCode).send({ code, message });
 }
 
