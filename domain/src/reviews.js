@@ -8,6 +8,7 @@ export const TOO_MANY_ITEMS_MESSAGE = `Una revisión admite hasta ${MAX_REVIEW_I
 
 export const REVIEW_FLAG_LABELS = {
   deleted: 'El documento se eliminó',
+  unfiled: 'El documento aún no está en el expediente',
   moved: 'El documento pasó a otro inmueble',
   replaced: 'Ya no es la versión actual',
   expired: 'El documento venció',
@@ -73,13 +74,13 @@ export function canDeleteReview(user, review) {
   return review.createdBy === user.id || hasRole(user, 'admin');
 }
 
-/** Any version in the expediente of the review's property can be linked, current or not. */
+/**
+ * Any version in the expediente of the review's property can be linked. So can an upload that is
+ * not filed yet, so that an upload from an item stays linked whenever it is reviewed.
+ */
 export function canLinkDocument(review, document) {
-  return (
-    document.version !== null &&
-    document.deletedAt === null &&
-    document.propertyId === review.propertyId
-  );
+  if (document.deletedAt !== null) return false;
+  return document.version === null || document.propertyId === review.propertyId;
 }
 
 /**
@@ -101,6 +102,7 @@ export function findMatchingDocument(filedDocuments, typeId) {
  */
 export function getLinkFlag({ review, document, expires, today }) {
   if (document === null || document.deletedAt !== null) return 'deleted';
+  if (document.version === null) return 'unfiled';
   if (document.propertyId !== review.propertyId) return 'moved';
   if (document.state !== 'filed') return 'replaced';
   return expires && document.expiresOn !== null && document.expiresOn < today ? 'expired' : null;

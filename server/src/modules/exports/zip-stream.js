@@ -5,9 +5,6 @@ import yazl from 'yazl';
 
 export const ZIP_MIME_TYPE = 'application/zip';
 
-// Scans barely compress, but Java's ZipInputStream rejects a streamed entry that is not deflated.
-const COMPRESSION_LEVEL = 1;
-
 /**
  * Returns a readable stream of a ZIP file. It opens one stored file at a time, and destroying the
  * stream closes that file.
@@ -23,7 +20,8 @@ export function createZipStream(context, { storedFiles, createIndexFiles }) {
   const zipFile = new yazl.ZipFile();
   const { outputStream } = zipFile;
   const abortController = new AbortController();
-  const entryOptions = { mtime: context.clock.now(), compressionLevel: COMPRESSION_LEVEL };
+  // PDF, JPEG and XLSX files are already compressed.
+  const entryOptions = { mtime: context.clock.now(), compress: false };
   // A failure aborts the download, so that a partial ZIP never looks complete.
   const failStream = (error) => outputStream.destroy(error);
 

@@ -1,0 +1,18 @@
+import { buildReport } from '@lindero/domain/reports';
+import { fetchReviewSummaries } from '../reviews/repository.js';
+
+export async function getReport(context, actor) {
+  const { report } = await loadPortfolioReport(context, actor);
+  return report;
+}
+
+/** Returns the `report`, with its `reviews`, and the `portfolio` that it was computed from. */
+export async function loadPortfolioReport({ portfolioCache, database }, { orgId }) {
+  const [portfolio, reviews] = await Promise.all([
+    portfolioCache.loadPortfolio(orgId),
+    database.withOrgReadTransaction(orgId, (transaction) =>
+      fetchReviewSummaries(transaction, orgId),
+    ),
+  ]);
+  return { portfolio, report: { ...buildReport(portfolio), reviews } };
+}
