@@ -1,0 +1,15 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { DEFAULT_DOCUMENT_TYPES } from '@lindero/domain/document-types';
+
+/** Reads the labels and the portfolio in `directory`. The id of a type or a property is its key. */
+export async function loadDataSet(directory) {
+  const readJson = async (fileName) =>
+    JSON.parse(await readFile(path.join(directory, fileName), 'utf8'));
+  const properties = await readJson('properties.json');
+  return {
+    samples: await readJson('manifest.json'),
+    properties: properties.map((property) => ({ ...property, id: property.key })),
+    documentTypes: DEFAULT_DOCUMENT_TYPES.map((type) => ({ ...type, id: type.key, keywords: [] })),
+  };
+}

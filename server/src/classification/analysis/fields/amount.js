@@ -1,0 +1,29 @@
+import { findLabel, quoteSpans } from '../layout/labels.js';
+import { findAmounts } from '../parsers/amounts.js';
+import { compilePhrases } from '../parsers/phrases.js';
+
+const MAX_AMOUNT_COUNT = 400;
+const LABEL_REACH = 110;
+
+const OTHER_AMOUNT_LABELS = [
+  /sub total|descuento.{0,30}|bonificacion.{0,30}|reduccion.{0,30}|subsidio|recargos?|multa|sancion|\bi v a\b(?=[\d\s%]*$)(?<!(mas|sin|con|incluye|de)\s.{3,6})|saldo|anticipo|enganche|\bcambio|ultimo pago|pago anterior|adeudo anterior/,
+  /valor (catastral|fiscal|estimado|unitario|fisico|de (la )?(obra|construccion))|valor del (terreno|suelo)|base gravable|suma asegurada|prima neta|credito|hipoteca|capital social|presupuesto|costo estimado/,
+];
+
+/**
+ * Returns `{ value, source }` for the amount with the best of `labels`, or undefined.
+ * `labels` are in order of preference; `otherLabels` mark amounts that are not the one sought.
+ */
+export function findLabelledAmount(layout, labels, otherLabels = []) {
+  const rules = [
+    ...labels.map((label, rank) => ({ pattern: compilePhrases(label), reach: LABEL_REACH, rank })),
+    { pattern: compilePhrases(...OTHER_AMOUNT_LABELS, ...otherLabels), reach: 45 },
+  ];
+  const amounts = findAmounts(layout.folded).slice(0, MAX_AMOUNT_COUNT);
+  const [best] = amounts
+    .filter(({ amount }) => amount !== '0.00')
+    .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: amounts }) }))
+    .filter(({ label }) => label?.rule.rank !== undefined)
+    .sort((first, second) => first.label.rule.rank - second.label.rule.rank);
+  return best && { value: best.span.amount, source: quoteSpans(layout, best.label, best.span) };
+}

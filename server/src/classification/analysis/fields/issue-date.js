@@ -1,0 +1,21 @@
+import { quoteSpans } from '../layout/labels.js';
+
+const ISSUE_ROLES_BY_PRIORITY = ['preferred', 'issue', 'dateline', 'registration', 'standalone'];
+
+/**
+ * Returns `{ date, source, isCertain }` for the date of issue, signature or payment, or undefined.
+ * It is not certain when another date has an equal claim.
+ */
+export function findIssueDate(layout, labelledDates) {
+  for (const role of ISSUE_ROLES_BY_PRIORITY) {
+    const dates = labelledDates.filter((date) => date.role === role);
+    if (dates.length === 0) continue;
+    const [first] = dates;
+    return {
+      ...first,
+      source: quoteSpans(layout, role === 'dateline' ? undefined : first.label, first),
+      isCertain: dates.every(({ date }) => date === first.date),
+    };
+  }
+  return undefined;
+}

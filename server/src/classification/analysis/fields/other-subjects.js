@@ -1,0 +1,43 @@
+import { getLineAt } from '../layout/build-layout.js';
+import { getFoldedText, getRowTextBefore, getSentenceBefore } from '../layout/labels.js';
+import { compilePhrases, findMatches } from '../parsers/phrases.js';
+import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
+
+const SUBJECT_REACH = 130;
+
+/** Things with dates of their own that a document cites. */
+const OTHER_SUBJECTS = [
+  /credencial|carnet|pasaporte|cedula profesional|identificacion oficial|\bine\b|poder notarial|nombramiento/,
+  /\b(d r o|c se|c s e)\b|registro (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)|(perito|corresponsable|responsable de obra|consultor|valuador)\b.{0,70}\b(registro|reg\b|acreditacion)/,
+  /certificado (digital|de sello)|firma electronica|linea de captura|referencia (bancaria|de pago)|descuento|promocion/,
+  /extintor|recarga|fianza|garantia|dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
+  /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))|sustituye a|renueva a/,
+  /poliza|escritura|arrendamiento|uso del? suelo|visto bueno|avaluo|recibo/,
+];
+const SELF_REFERENCE =
+  /\b(el|la) presente|este documento|se (expide|extiende|emite|otorga|concede|autoriza|firma)/;
+
+/** Whether the value at `span` belongs to a cited paper: "con carnet vigente al 4 de mayo". */
+export function isAboutOtherSubject(layout, span, { label, definition }) {
+  const sentence = getSentenceBefore(layout, span);
+  const isCellLabel = label && (label.start < sentence.start || label.start > span.start);
+  const line = getLineAt(layout, span.start);
+  const context = [
+    line.block.length === 1 ? getRowTextBefore(layout, span) : '',
+    isCellLabel ? getLineAt(layout, label.start).folded : '',
+    getFoldedText(layout, sentence),
+  ]
+    .join(' ')
+    .slice(-SUBJECT_REACH);
+
+  const getLastEnd = (phrases) =>
+    findMatches(context, compilePhrases(...phrases)).at(-1)?.end ?? -1;
+  const otherTitles = BUILT_IN_DEFINITIONS.filter(({ key }) => key !== definition.key).flatMap(
+    ({ titles }) => titles,
+  );
+  const ownEnd = Math.max(
+    getLastEnd(definition.titles),
+    getLastEnd([definition.selfNames, SELF_REFERENCE]),
+  );
+  return Math.max(getLastEnd(OTHER_SUBJECTS), getLastEnd(otherTitles)) > ownEnd;
+}

@@ -1,0 +1,120 @@
+import { countDaysBetween, splitCalendarDate } from '@lindero/domain/calendar-dates';
+import { findLabel, getFoldedText, getSentenceBefore, quoteSpans } from '../layout/labels.js';
+import { findCurrentYearDates } from '../parsers/dates.js';
+import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
+import { labelDates, VALIDITY_PHRASE } from './date-labels.js';
+import { isAboutOtherSubject } from './other-subjects.js';
+import { findValidityDurations } from './validity-durations.js';
+
+// An office counts "one year" to the anniversary, the day before or the day after.
+const MAX_ROUNDING_DAYS = 2;
+const MAX_UNLABELLED_PREFIX_LENGTH = 30;
+const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
+
+const TERM_PATTERN = compilePhrases(
+  VALIDITY_PHRASE,
+  /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)|arrendamiento|autorizad[oa]|protegid[oa]|forzos/,
+);
+const VALIDITY_RULES = [
+  { pattern: compilePhrases(VALIDITY_PHRASE, /vencimiento|vence/), reach: 24 },
+];
+const YEAR_PATTERN = compilePhrases(
+  /(?<![\d/-]|\d\s?al?\s?)(?<year>20\d\d)(?![\d/]|\s?(-|al?)\s?\d)/,
+  /(presente|actual) (ejercicio|ano)|(ejercicio|ano)( fiscal| calendario)? (en curso|actual|en que se (expid|emit)|de su (expedicion|emision))/,
+);
+const YEAR_PREFIX_PATTERN = compilePhrases(
+  /^( (unicamente|solo|exclusivamente|durante|para|por|todo|hasta|al|el|la|esta|presente|licencia|del?|en|sera|es|corresponde|cierre|termino|fin|ejercicio|fiscal|ano|anual|calendario))* $/,
+);
+const INDEFINITE_VALUE_PATTERN = compilePhrases(
+  /indefinid[oa]|indeterminad[oa]|permanente|ilimitad[oa]/,
+);
+const NO_EXPIRY_PATTERN = compilePhrases(
+  /sin (fecha de )?(vencimiento|caducidad)|no (tiene|tendra|esta sujet[oa] a) (fecha de |plazo de )?(vencimiento|caducidad)|\bno (vence|caduca|expira)\b|(por|a) (tiempo|plazo) (indefinido|indeterminado)|no (perdera|pierde) (su )?vigencia/,
+  /(vigente|vigencia|validez|valid[oa]|efectos) (mientras|en tanto|hasta en tanto|hasta que) (no )?(se )?(modifi|cambi|varie|actuali|subsist|prevale|manteng)/,
+);
+
+/**
+ * Returns the validity that the document prints for itself: `{ date, source, span }`,
+ * `{ hasNoExpiry, source }`, `{ problem }` with a reason for review, or an empty object.
+ */
+export function findPrintedValidity(layout, { labelledDates, issueDate, definition }) {
+  const endDates = findEndDates(layout, { labelledDates, issueDate, definition });
+  const durations = findValidityDurations(layout, { labelledDates, issueDate, definition });
+  const years = findValidityYears(layout, { labelledDates, issueDate, definition });
+  const indefinite = findIndefiniteValidity(layout, definition);
+  const candidates = [...endDates, ...durations, ...years].filter(({ date }) => date);
+
+  const [best] = [endDates, durations, years].flat();
+  if (!best) return indefinite ? { hasNoExpiry: true, source: indefinite.source } : {};
+  if (best.problem) return { ...best, candidates };
+  // A printed range outranks a duration, which often starts later than the date of issue.
+  const rivals = endDates.length > 0 && hasStart(labelledDates) ? endDates : candidates;
+  const hasConflict = rivals.some((rival) => {
+    const dayCount = Math.abs(countDaysBetween(best.date, rival.date));
+    return dayCount > (endDates.includes(rival) ? 0 : MAX_ROUNDING_DAYS);
+  });
+  return {
+    ...best,
+    candidates,
+    problem: hasConflict || indefinite?.isLabelled ? CONFLICT_REASON : undefined,
+  };
+}
+
+function hasStart(labelledDates) {
+  return labelledDates.some(({ role }) => role === 'start');
+}
+
+function findEndDates(layout, { labelledDates, issueDate, definition }) {
+  const currentYearDates = issueDate
+    ? findCurrentYearDates(layout.folded, splitCalendarDate(issueDate.date).year)
+    : [];
+  return [...labelledDates, ...labelDates(layout, currentYearDates, definition)]
+    .filter((date) => ['expiry', 'validity'].includes(date.role) || isEndOfTerm(layout, date))
+    .map((date) => ({
+      date: date.date,
+      span: date,
+      source: quoteSpans(layout, date.rangeStart ?? date.label, date),
+    }));
+}
+
+/** "Hasta" ends the validity in a cell, or in a sentence that is about the validity. */
+function isEndOfTerm(layout, date) {
+  if (date.role !== 'until') return false;
+  const prefix = getFoldedText(layout, getSentenceBefore(layout, date.rangeStart ?? date));
+  return prefix.length <= MAX_UNLABELLED_PREFIX_LENGTH || hasMatch(prefix, TERM_PATTERN);
+}
+
+/** Finds "vigente durante el ejercicio fiscal 2026". */
+function findValidityYears(layout, { labelledDates, issueDate, definition }) {
+  return findMatches(layout.folded, YEAR_PATTERN).flatMap((span) => {
+    const year = span.groups.year ?? (issueDate && splitCalendarDate(issueDate.date).year);
+    if (!year || labelledDates.some((date) => isOverlapping(date, span))) return [];
+    const rules = [{ ...VALIDITY_RULES[0], reach: 60 }];
+    const label = findLabel(layout, span, { rules, peers: labelledDates });
+    if (!label || isAboutOtherSubject(layout, span, { label, definition })) return [];
+    const sentence = getSentenceBefore(layout, span);
+    const start = isOverlapping(label, sentence) ? label.end : sentence.start;
+    if (!hasMatch(layout.folded.slice(start, span.start), YEAR_PREFIX_PATTERN)) return [];
+    return { date: `${year}-12-31`, span, source: quoteSpans(layout, label, span) };
+  });
+}
+
+function findIndefiniteValidity(layout, definition) {
+  const labelledValues = findMatches(layout.folded, INDEFINITE_VALUE_PATTERN)
+    .map((span) => ({ span, label: findLabel(layout, span, { rules: VALIDITY_RULES, peers: [] }) }))
+    .filter(({ label }) => label);
+  const statements = findMatches(layout.folded, NO_EXPIRY_PATTERN).map((span) => ({ span }));
+  const match = [...labelledValues, ...statements].find(({ span, label }) => {
+    const sentence = getFoldedText(layout, getSentenceBefore(layout, span));
+    return (
+      !/\b(no|ni|si|sin|ningun|tacita|continu[a-z]+)\b/.test(sentence) &&
+      !isAboutOtherSubject(layout, span, { label, definition })
+    );
+  });
+  return (
+    match && {
+      source: quoteSpans(layout, match.label, match.span),
+      isLabelled: Boolean(match.label),
+    }
+  );
+}

@@ -1,0 +1,78 @@
+import { addDays, addMonths } from '@lindero/domain/calendar-dates';
+import { getLineAt } from '../layout/build-layout.js';
+import { quoteSpans } from '../layout/labels.js';
+import { findDates } from '../parsers/dates.js';
+import { labelDates } from './date-labels.js';
+import { findIssueDate } from './issue-date.js';
+import { findPaidPeriod } from './paid-period.js';
+import { findPrintedValidity } from './printed-validity.js';
+
+const MAX_DATE_COUNT = 300;
+const MAX_CANDIDATE_COUNT = 5;
+const MIN_DATE_LINE_CONFIDENCE = 0.8;
+const MAX_PREPAID_MONTHS = 15;
+const MAX_ARREARS_MONTHS = 24;
+
+const VALIDITY_READERS = {
+  none: () => ({}),
+  paidPeriod: findPaidPeriod,
+  printed: findPrintedValidity,
+};
+
+/**
+ * Returns the document's `issue`, `start` and `validity` (each with a `date` and a `source` when
+ * found), other `candidates`, and a `problem` when the dates need a person's review.
+ */
+export function readDates(layout, definition, today) {
+  const labelledDates = labelDates(
+    layout,
+    findDates(layout.folded).slice(0, MAX_DATE_COUNT),
+    definition,
+  );
+  const issue = findIssueDate(layout, labelledDates);
+  const validity = VALIDITY_READERS[definition.validity](layout, {
+    labelledDates,
+    issueDate: issue,
+    definition,
+  });
+  const printedDates = labelledDates.map((date) => ({
+    ...date,
+    source: quoteSpans(layout, date.label, date),
+  }));
+  return {
+    issue,
+    validity,
+    start: printedDates.find(({ role }) => role === 'start'),
+    candidates: listCandidates([validity, ...(validity.candidates ?? []), issue, ...printedDates]),
+    problem:
+      validity.problem ?? findImplausibleDates(layout, { issue, validity, definition, today }),
+  };
+}
+
+function listCandidates(dates) {
+  const sourcesByDate = new Map();
+  for (const candidate of dates) {
+    if (candidate?.date && !sourcesByDate.has(candidate.date))
+      sourcesByDate.set(candidate.date, candidate.source);
+  }
+  return [...sourcesByDate]
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(([date, source]) => ({ date, source }));
+}
+
+/** A misread digit or label usually yields dates that no office would print together. */
+function findImplausibleDates(layout, { issue, validity, definition, today }) {
+  if (issue?.date > addDays(today, 1)) return 'La fecha de expedición es futura. Revísala';
+  if (!validity.date) return undefined;
+  if (getLineAt(layout, validity.span.end - 1).confidence < MIN_DATE_LINE_CONFIDENCE)
+    return 'La fecha no se lee con claridad. Revísala';
+
+  const isReceipt = definition.validity === 'paidPeriod';
+  const maxMonthCount = isReceipt ? MAX_PREPAID_MONTHS : 12 * definition.maxValidityYears + 3;
+  const isTooLate = validity.date > addMonths(issue?.date ?? today, maxMonthCount);
+  const isTooEarly =
+    issue && validity.date <= addMonths(issue.date, isReceipt ? -MAX_ARREARS_MONTHS : 0);
+  return isTooLate || isTooEarly
+    ? 'El vencimiento no concuerda con la expedición. Revisa las fechas'
+    : undefined;
+}

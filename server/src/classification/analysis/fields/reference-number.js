@@ -1,0 +1,79 @@
+import { getLineAt } from '../layout/build-layout.js';
+import { findLabel, quoteSpans } from '../layout/labels.js';
+import { findDates } from '../parsers/dates.js';
+import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
+import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
+import { isAboutOtherSubject } from './other-subjects.js';
+
+const SEARCH_LENGTH = 6000;
+const GENERIC_LABELS = [
+  /folio( unico| de (control|tramite|registro))?/,
+  /oficio/,
+  /^(no|num|numero|n°|registro)/,
+  /expediente|\bexp\b|registro|control|referencia|\bref\b|tramite/,
+];
+const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio))?/;
+const IDENTIFIER_PATTERN =
+  /(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:(?<![A-Za-z])(?!NO|DE|EL|AL)[A-Z]{1,2} (?=\d{4}))?(?:[A-Z][A-Za-z]{0,7}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)){0,5}\d[A-Z\d]*(?:(?:[-/.]|,(?=\d{3}))[A-Z\d]+)*(?![a-z%]| ?m[23²])/g;
+
+/** Returns `{ value, source }` for the document's own number, or undefined. */
+export function findReferenceNumber(layout, { definition, title }) {
+  const dates = findDates(layout.folded.slice(0, SEARCH_LENGTH));
+  const identifiers = findMatches(layout.text.slice(0, SEARCH_LENGTH), IDENTIFIER_PATTERN).filter(
+    (span) =>
+      span.text.length >= 3 &&
+      !/^20\d\d$|\.\d\d$/.test(span.text) &&
+      !dates.some((date) => date.start <= span.start && isOverlapping(date, span)),
+  );
+  const [ownLabel, ...otherLabels] = definition.referenceLabels;
+  const ownLabels =
+    definition.validity === 'paidPeriod' ? [ownLabel] : [ownLabel, ...definition.titles];
+  const rules = [ownLabels, ...[...otherLabels, ...GENERIC_LABELS].map((label) => [label])].map(
+    (labels, rank) => ({
+      pattern: compilePhrases(
+        ...labels.map(({ source }) => new RegExp(`(${source})${NUMBER_WORD.source} $`)),
+      ),
+      reach: 0,
+      rank,
+    }),
+  );
+  const [labelled] = identifiers
+    .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: identifiers }) }))
+    .filter(({ span, label }) => label && isAdjacent(layout, label, span))
+    .filter(({ span, label }) => !isAboutOtherSubject(layout, span, { label, definition }))
+    .sort((first, second) => first.label.rule.rank - second.label.rule.rank);
+  const spelledOut = findSpelledOutNumber(layout, ownLabel);
+  if (spelledOut && !(labelled?.span.start < spelledOut.end + 10)) return spelledOut;
+
+  const span =
+    labelled?.span ?? identifiers.find((identifier) => isInHeader(layout, identifier, title));
+  return span && { value: span.text, source: quoteSpans(layout, labelled?.label, span) };
+}
+
+function isAdjacent(layout, label, span) {
+  const line = getLineAt(layout, span.start);
+  return span.start === line.start || (label.end <= span.start && span.start - label.end < 5);
+}
+
+/** Finds "escritura número doce mil cuarenta". */
+function findSpelledOutNumber(layout, label) {
+  const pattern = compilePhrases(
+    new RegExp(`(?:${label.source}) numero (?<words>${NUMBER_WORDS_SOURCE})`),
+  );
+  const [span] = findMatches(layout.folded.slice(0, SEARCH_LENGTH), pattern);
+  return (
+    span && {
+      end: span.end,
+      value: String(parseNumber(span.groups.words)),
+      source: quoteSpans(layout, span),
+    }
+  );
+}
+
+/** An unlabelled code that ends its line, level with the title, above it or just under it. */
+function isInHeader(layout, span, title) {
+  const line = getLineAt(layout, span.start);
+  if (!title || line.page !== title.line.page || span.end !== line.end) return false;
+  const isAlone = span.start === line.start || line === title.line;
+  return isAlone && /[-/]/.test(span.text) && line.y < title.line.y + 3 * title.line.height;
+}

@@ -1,0 +1,120 @@
+import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { getVerticalGap } from '../layout/geometry.js';
+import { getSentenceAfter, quoteSpans } from '../layout/labels.js';
+import { compilePhrases, findMatches } from '../parsers/phrases.js';
+
+const MAX_VALUE_LENGTH = 300;
+const MAX_VALUE_GAP_IN_HEIGHTS = 1.2;
+
+const NAME_PATTERN =
+  /^[ ,]*(?:(?:el|la) )?(?<value>(?!(?:QUE|EL|LA|Y|EN|SE|POR|CON|DEL?)\b)\p{Lu}[\p{L}.]+(?: (?:(?:de|del|la|y) )*(?!(?:COMO|EN|QUIEN|REPRESENTAD[AO])\b)\p{Lu}[\p{L}.]+){1,6}(?:,? S\. ?(?:[A-Z]\. ?|de |DE ){1,7})?)/du;
+const MEASURE_PATTERN =
+  /^[ :=]*(?:(?:total )?de |es de )?(?<value>\d[\d,.]* ?(?:m[23²³]?|mts?|metros(?: c[uú]\w+)?|ha|personas))(?!\p{L})/diu;
+const CODE_PATTERN =
+  /^[ :=.]*(?:n[uú]mero |no\.? ?|de )?(?<value>[A-Z/-]{0,8}\d(?:[\w/.-]*\w)?)/diu;
+
+/** How a value looks in running text, where no colon or cell delimits it. */
+const INLINE_PATTERNS_BY_KEY = {
+  ...Object.fromEntries(
+    ['owner', 'holder', 'notary', 'buyer', 'landlord', 'tenant', 'creditor'].map((key) => [
+      key,
+      NAME_PATTERN,
+    ]),
+  ),
+  ...Object.fromEntries(
+    ['landArea', 'builtArea', 'frontage', 'consumption', 'capacity'].map((key) => [
+      key,
+      MEASURE_PATTERN,
+    ]),
+  ),
+  ...Object.fromEntries(
+    [
+      'registryFolio',
+      'accountNumber',
+      'credential',
+      'officialNumber',
+      'occupancyCoefficient',
+      'floorAreaCoefficient',
+    ].map((key) => [key, CODE_PATTERN]),
+  ),
+};
+
+/** Returns `{ value, source }` for the text after, beside or under `label`, or undefined. */
+export function findLabelledText(layout, key, label) {
+  const inlinePattern = INLINE_PATTERNS_BY_KEY[key];
+  const isNumeric = inlinePattern && inlinePattern !== NAME_PATTERN;
+  const pattern = compilePhrases(label);
+  for (const line of layout.lines) {
+    for (const match of findMatches(line.folded, pattern)) {
+      const labelSpan = { start: line.start + match.start, end: line.start + match.end };
+      const span =
+        findFieldValue(layout, labelSpan) ?? findInlineValue(layout, labelSpan, inlinePattern);
+      const value = span && getValueText(layout, span);
+      if (
+        value &&
+        (isNumeric ? /^[^$]{0,12}\d/.test(value) && value.length < 40 : /\p{L}/u.test(value))
+      )
+        return { value, source: quoteSpans(layout, labelSpan) };
+    }
+  }
+  return undefined;
+}
+
+/** Returns `{ value, source }` for the first occurrence of `phrase`, or undefined. */
+export function findPhraseText(layout, phrase) {
+  const [span] = findMatches(layout.folded, compilePhrases(phrase));
+  return span && { value: getValueText(layout, span), source: quoteSpans(layout, span) };
+}
+
+export function getValueText(layout, { start, end }) {
+  return layout.text
+    .slice(start, Math.min(end, start + MAX_VALUE_LENGTH))
+    .replaceAll('\n', ', ')
+    .replace(/^[ :.,-]+|[ ,;:-]{1,5}$/g, '');
+}
+
+/** Returns the span of the value of a form field, whose label ends in a colon or fills a cell. */
+export function findFieldValue(layout, labelSpan) {
+  const line = getLineAt(layout, labelSpan.start);
+  const rest = layout.text.slice(labelSpan.end, line.end);
+  if (/^ ?:.*[\p{L}\d]/u.test(rest)) {
+    const sentence = getSentenceAfter(layout, labelSpan);
+    const nextLabel = layout.text
+      .slice(sentence.start + 2, sentence.end)
+      .search(/ \p{Lu}[\p{L}.]{1,20}:/u);
+    return {
+      start: sentence.start,
+      end: nextLabel < 0 ? sentence.end : sentence.start + 2 + nextLabel,
+    };
+  }
+  const prefix = layout.text.slice(line.start, labelSpan.start);
+  if (!/^[ :.]*$/.test(rest) || !/^(?:\d{1,2}[.)] ?)?$/.test(prefix)) return undefined;
+  const cell = findValueCell(line);
+  return cell && { start: cell.start, end: getBlockSpan(cell).end };
+}
+
+/** In a row of column headers the value is under the label; in a list of fields it is beside it. */
+function findValueCell(label) {
+  const { right, below } = label;
+  const isBelowClose = below && getVerticalGap(label, below) < MAX_VALUE_GAP_IN_HEIGHTS;
+  if (!right || !isBelowClose) return right ?? (isBelowClose ? below : undefined);
+  if (label.text.endsWith(':') && !right.text.endsWith(':')) return right;
+  return getStyleDifference(label, below) > getStyleDifference(label, right) ? below : right;
+}
+
+function getStyleDifference(label, cell) {
+  const isUpperCase = ({ text }) => !/\p{Ll}{2}/u.test(text);
+  return (
+    Math.abs(Math.log(cell.height / label.height)) +
+    (isUpperCase(cell) === isUpperCase(label) ? 0 : 0.5) +
+    (/\d|,/.test(cell.text.slice(2)) || /^\d+$/.test(cell.text) ? 1 : 0) +
+    cell.text.length / 200
+  );
+}
+
+function findInlineValue(layout, labelSpan, pattern) {
+  const match = pattern?.exec(layout.text.slice(labelSpan.end, labelSpan.end + MAX_VALUE_LENGTH));
+  if (!match) return undefined;
+  const [start, end] = match.indices.groups.value;
+  return { start: labelSpan.end + start, end: labelSpan.end + end };
+}

@@ -1,0 +1,81 @@
+import { getRight, getVerticalGap } from './geometry.js';
+import { buildPageLines } from './page-lines.js';
+
+const LEADING_PAGE_COUNT = 30;
+const TRAILING_PAGE_COUNT = 10;
+const MIN_WRAPPED_LINE_LENGTH = 28;
+const UNFINISHED_LINE_PATTERN =
+  /(?:,|\S-|\b(?:de|del|la|el|los|las|y|e|en|al|por|para|con|que|su|col\.|no\.))$/;
+const LABEL_START_PATTERN = /^\p{Lu}[^:,\d]{1,40}:|^(?:\d{1,2}|[IVX]{1,4}|[a-z])[.)]-? \p{Lu}/u;
+
+/**
+ * Returns `{ text, folded, lines }` for a document. `text` has one block per row of text: a
+ * paragraph or a cell, with its wrapped lines joined. Each line has its `start` and `end` offsets
+ * in `text` and `folded`, and the lines of its `block`.
+ */
+export function buildLayout(pages) {
+  const blocks = pages
+    .filter((_, index) => index < LEADING_PAGE_COUNT || index >= pages.length - TRAILING_PAGE_COUNT)
+    .flatMap((page) => groupIntoBlocks(buildPageLines(page)));
+  const lines = blocks.flat();
+  let offset = 0;
+  for (const line of lines) {
+    line.start = offset;
+    line.end = offset + line.text.length;
+    offset = line.end + 1;
+  }
+  const joinBlocks = (key) =>
+    blocks.map((block) => block.map((line) => line[key]).join(' ')).join('\n');
+  return { text: joinBlocks('text'), folded: joinBlocks('folded'), lines };
+}
+
+export function getLineAt({ lines }, offset) {
+  let low = 0;
+  let high = lines.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (lines[middle].start <= offset) low = middle;
+    else high = middle - 1;
+  }
+  return lines[low];
+}
+
+export function getBlockSpan(line) {
+  return { start: line.block[0].start, end: line.block.at(-1).end };
+}
+
+/** Whether `line` carries on a phrase, as opposed to following another line of its block. */
+export function isMidPhrase(line) {
+  if (line.block[0] === line) return false;
+  return /^\p{Ll}/u.test(line.text) || UNFINISHED_LINE_PATTERN.test(line.above.folded);
+}
+
+function groupIntoBlocks(lines) {
+  const blocks = [];
+  for (const line of lines) {
+    const { above } = line;
+    if (above && above.block?.at(-1) === above && isWrappedLine(above, line)) {
+      line.block = above.block;
+      line.block.push(line);
+    } else {
+      line.block = [line];
+      blocks.push(line.block);
+    }
+  }
+  return blocks;
+}
+
+function isWrappedLine(upper, lower) {
+  const heightRatio = Math.max(upper.height, lower.height) / Math.min(upper.height, lower.height);
+  const isUnfinished = UNFINISHED_LINE_PATTERN.test(upper.folded) || /^\p{Ll}{2}/u.test(lower.text);
+  if (heightRatio > 1.5 || getVerticalGap(upper, lower) > (isUnfinished ? 1.3 : 0.9)) return false;
+  if (isUnfinished && upper.text.length > 10) return true;
+
+  const hasOwnLabel = lower.left?.block?.length === 1 && lower.left.text.length < 45;
+  if (hasOwnLabel || LABEL_START_PATTERN.test(lower.text)) return false;
+  const firstWordWidth = (lower.width / lower.text.length) * (lower.text.split(' ')[0].length + 3);
+  return (
+    upper.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+    getRight(upper) + firstWordWidth > getRight(lower)
+  );
+}

@@ -1,0 +1,55 @@
+/** A box is `{ x, y, width, height }`, with the origin at the top left of the page. */
+
+export function getRight(box) {
+  return box.x + box.width;
+}
+
+export function getBottom(box) {
+  return box.y + box.height;
+}
+
+export function getHorizontalOverlap(first, second) {
+  return Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);
+}
+
+export function isSameRow(first, second) {
+  const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
+  return overlap > 0.5 * Math.min(first.height, second.height);
+}
+
+/** Returns the space between two stacked boxes, in heights of the smaller one. */
+export function getVerticalGap(upper, lower) {
+  return (lower.y - getBottom(upper)) / Math.min(upper.height, lower.height);
+}
+
+/** Returns the nearest of `boxes` on each side of `box`, or undefined. */
+export function findNeighbors(box, boxes) {
+  const neighbors = {};
+  const distances = {};
+  const keepNearest = (side, other, distance) => {
+    if (distance >= distances[side]) return;
+    neighbors[side] = other;
+    distances[side] = distance;
+  };
+  for (const other of boxes) {
+    if (other === box) continue;
+    if (isSameRow(box, other)) {
+      keepNearest(other.x < box.x ? 'left' : 'right', other, Math.abs(other.x - box.x));
+      continue;
+    }
+    // A centred header and its right-aligned value can miss each other by a few characters.
+    const overlap = getHorizontalOverlap(box, other);
+    if (overlap <= -box.height) continue;
+    const overlapBonus = (box.height * Math.min(overlap / box.width, 1)) / 2;
+    keepNearest(
+      other.y < box.y ? 'above' : 'below',
+      other,
+      Math.abs(other.y - box.y) - overlapBonus,
+    );
+  }
+  return neighbors;
+}
+
+export function getMedian(numbers) {
+  return numbers.toSorted((first, second) => first - second)[Math.floor(numbers.length / 2)];
+}

@@ -1,0 +1,135 @@
+/** A span is `{ start, end }`, two offsets in the layout's text. */
+import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
+import { getBlockSpan, getLineAt } from './build-layout.js';
+import { getVerticalGap } from './geometry.js';
+
+const MAX_SENTENCE_LENGTH = 400;
+const MAX_CELL_PREFIX_LENGTH = 32;
+const MAX_CELL_LABEL_LENGTH = 70;
+const MAX_LABEL_GAP_IN_HEIGHTS = 2.5;
+const MAX_TABLE_ROW_COUNT = 14;
+const MAX_QUOTE_LENGTH = 90;
+// A period after a short word is usually an abbreviation's: "Av.", "No.", "S.A. de C.V."
+const SENTENCE_END_PATTERN =
+  /(?<=[a-z]{5}|\d|\)|\bano|\banos|\bdias|\bmes|\bpago|\bobra|\biva)(?<!fracc|depto)\.\s(?=[a-z])/g;
+const CONDITION_BEFORE_PATTERN = compilePhrases(
+  /\b(si|cuando|en (su )?caso|de no|de lo contrario|podran?|pueden?|causas?|causales|salvo|mientras|una vez|sin|no (existe|presenta|hay|se observa))\b/,
+);
+const CONDITION_AFTER_PATTERN = compilePhrases(
+  /^.{0,45}\b(si\b|cuando|en caso|mientras|salvo|hasta que|a menos|sin (el|la|sello|firma|certif))/,
+);
+
+export function getFoldedText(layout, { start, end }) {
+  return layout.folded.slice(Math.max(start, 0), end);
+}
+
+/** Returns the span from the start of the sentence to `span`. */
+export function getSentenceBefore(layout, span) {
+  const block = getBlockSpan(getLineAt(layout, span.start));
+  const start = Math.max(block.start, span.start - MAX_SENTENCE_LENGTH);
+  const lastEnd = findMatches(layout.folded.slice(start, span.start + 1), SENTENCE_END_PATTERN).at(
+    -1,
+  );
+  return { start: start + (lastEnd?.end ?? 0), end: span.start };
+}
+
+/** Returns the span from `span` to the end of its sentence. */
+export function getSentenceAfter(layout, span) {
+  const block = getBlockSpan(getLineAt(layout, span.end - 1));
+  const text = layout.folded.slice(span.start, Math.min(block.end, span.end + MAX_SENTENCE_LENGTH));
+  const nextEnd = findMatches(text, SENTENCE_END_PATTERN).find(
+    ({ start }) => span.start + start >= span.end,
+  );
+  return { start: span.end, end: span.start + (nextEnd?.start ?? text.length) };
+}
+
+/** Whether the sentence of `span` states a condition or a possibility instead of a fact. */
+export function isConditional(layout, span) {
+  return (
+    hasMatch(getFoldedText(layout, getSentenceBefore(layout, span)), CONDITION_BEFORE_PATTERN) ||
+    hasMatch(getFoldedText(layout, getSentenceAfter(layout, span)), CONDITION_AFTER_PATTERN)
+  );
+}
+
+/**
+ * Returns the spans of the cells that can label the value at `span`: the one to its left and the
+ * header of its column. A cell that holds one of `peers`, the values of the same kind, is no label.
+ */
+export function getCellLabels(layout, span, peers) {
+  const valueLine = getLineAt(layout, span.start);
+  const hasPeer = (line) => peers.some((peer) => isOverlapping(peer, line));
+  const startLines = new Set([valueLine, valueLine.block[0]]);
+  return [...startLines]
+    .filter((line) => span.start - line.start <= MAX_CELL_PREFIX_LENGTH)
+    .flatMap((line) => [line.left, findColumnHeader(line, hasPeer)])
+    .filter((line) => line && !hasPeer(line) && line.text.length <= MAX_CELL_LABEL_LENGTH)
+    .map((line) => {
+      const block = getBlockSpan(line);
+      const isWrappedLabel =
+        line.block !== valueLine.block && block.end - block.start <= MAX_CELL_LABEL_LENGTH;
+      return isWrappedLabel ? block : { start: line.start, end: line.end };
+    });
+}
+
+/** Returns the folded text of the cells to the left of `span`. */
+export function getRowTextBefore(layout, span) {
+  const cells = [];
+  for (let cell = getLineAt(layout, span.start).left; cell; cell = cell.left) cells.unshift(cell);
+  return cells.map((cell) => cell.folded).join(' ');
+}
+
+/**
+ * Returns `{ rule, start, end }` for the label of the value at `span`, or undefined. A rule has a
+ * `pattern` and a `reach`, the most characters between it and the value. The words before the value
+ * decide, back to the previous one of `peers`; without a label there, the adjacent cells do.
+ */
+export function findLabel(layout, span, { rules, peers }) {
+  const sentence = getSentenceBefore(layout, span);
+  const previousPeer = peers.findLast((peer) => peer.end <= span.start);
+  const start = Math.max(sentence.start, previousPeer?.end ?? 0);
+  const inlineLabel = findLastLabel(layout, { start, end: span.start }, rules);
+  if (inlineLabel && !inlineLabel.rule.isWeak) return inlineLabel;
+
+  // A neighbouring value can read like a label ("VIGENTE"), so the more specific match wins.
+  const [cellLabel] = getCellLabels(layout, span, peers)
+    .flatMap((cell) => findLastLabel(layout, cell, rules) ?? [])
+    .sort((first, second) => second.end - second.start - (first.end - first.start));
+  return cellLabel ?? inlineLabel;
+}
+
+/** Returns the match of `rules` that ends last in `span`; of two, the longer, then the first rule. */
+export function findLastLabel(layout, span, rules) {
+  const text = getFoldedText(layout, span).replace(/[ .:$*]{1,12}$/, '');
+  let lastLabel;
+  for (const rule of rules) {
+    const match = findMatches(text, rule.pattern).at(-1);
+    if (!match || text.length - match.end > rule.reach) continue;
+    const label = { rule, start: span.start + match.start, end: span.start + match.end };
+    if (!lastLabel || (label.end - lastLabel.end || lastLabel.start - label.start) > 0)
+      lastLabel = label;
+  }
+  return lastLabel;
+}
+
+/** Returns the printed words of `spans` in curly quotes, for the Review sheet. */
+export function quoteSpans(layout, ...spans) {
+  const [first, second] = spans.filter(Boolean);
+  const isContiguous = second && first.start <= second.start && second.start - first.end < 25;
+  const parts = isContiguous ? [{ start: first.start, end: second.end }] : [first, second];
+  const text = parts
+    .filter(Boolean)
+    .map(({ start, end }) => layout.text.slice(start, end).replaceAll('\n', ' ').trim())
+    .join(' ');
+  return `“${text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text}”`;
+}
+
+function findColumnHeader(line, hasPeer) {
+  let cell = line;
+  for (let rowCount = 0; rowCount < MAX_TABLE_ROW_COUNT; rowCount += 1) {
+    const { above } = cell;
+    if (!above || getVerticalGap(above, cell) > MAX_LABEL_GAP_IN_HEIGHTS) return undefined;
+    if (!hasPeer(above)) return above;
+    cell = above;
+  }
+  return undefined;
+}

@@ -1,0 +1,29 @@
+import { parseAmount } from '@lindero/domain/money';
+import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
+import { findMatches, removeOverlaps } from './phrases.js';
+
+// OCR confuses commas and periods, so the length of a group decides what its separator means.
+const DIGITS_PATTERN =
+  /(?<symbol>\$[ *]{0,8}|mxn ?)?(?<![\d/]|\d[.,-])(?<integer>\d{1,3}(?:(?:[,.'] ?)\d{3}){1,3}|\d{1,10})(?:(?:\. ?|,)(?<cents>\d\d))?(?![\d/%]|[.,-]\d| ?(?:%|m[23²³]|m\b(?!\.? ?n)|mts|metros))(?<currency> ?(?:mxn|m\.? ?n\b|pesos))?/g;
+const WORDS_PATTERN = new RegExp(
+  String.raw`(?<integer>${NUMBER_WORDS_SOURCE})\s?(?:de\s?)?pesos(?:[\s,]{0,2}(?:con\s?)?(?:(?<cents>\d\d)\s?/\s?100|(?<centWords>${NUMBER_WORDS_SOURCE})\s?centavos))?`,
+  'g',
+);
+const FOREIGN_CURRENCY_PATTERN = /^ ?(?:usd|dls|dlls|us\b|udis|\(?[a-z ]{0,90}dolares)/;
+
+/** Returns `{ start, end, amount }` for each amount in pesos, in digits or in words. */
+export function findAmounts(foldedText) {
+  const digitMatches = findMatches(foldedText, DIGITS_PATTERN).filter(
+    ({ start, end, groups }) =>
+      (groups.symbol || groups.cents || groups.currency) &&
+      !/\busd? ?$/.test(foldedText.slice(Math.max(0, start - 5), start)) &&
+      !FOREIGN_CURRENCY_PATTERN.test(foldedText.slice(end, end + 100)),
+  );
+  const spans = [...digitMatches, ...findMatches(foldedText, WORDS_PATTERN)].map(
+    ({ start, end, groups }) => {
+      const cents = String(parseNumber(groups.cents ?? groups.centWords ?? '0')).padStart(2, '0');
+      return { start, end, amount: parseAmount(`${parseNumber(groups.integer)}.${cents}`) };
+    },
+  );
+  return removeOverlaps(spans.filter(({ amount }) => amount !== null));
+}

@@ -1,0 +1,72 @@
+import { buildCalendarDate, isCalendarDate } from '@lindero/domain/calendar-dates';
+import { MONTH_NAMES } from '@lindero/domain/date-formatting';
+import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
+import { findMatches, removeOverlaps } from './phrases.js';
+
+const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
+const FIRST_TWO_DIGIT_YEAR = 1970;
+const MIN_YEAR = 1900;
+const MAX_YEAR = 2130;
+
+export const MONTH_SOURCE = [...MONTH_NAMES, 'setiembre', 'sept', ...MONTH_ABBREVIATIONS].join('|');
+
+const GAP = String.raw`[\s.,/-]{0,3}`;
+const DAY_WORDS = `primero?|${NUMBER_WORDS_SOURCE}`;
+// A notary repeats a number in words: "15 (quince)" or "15 quince".
+const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${DAY_WORDS})(?:°|o|ro|ero)?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
+const MONTH = `(?<month>${MONTH_SOURCE})`;
+const YEAR_PREFIX = String.raw`(?:del?${GAP})?(?:a[nfi]{0,2}o${GAP})?(?:de${GAP})?`;
+// The lookahead refuses a year whose last word is damaged: "dos mil veint1seis" is not 2000.
+const YEAR_WORDS = String.raw`(?=dos\s?mil|mil\s?nov)${NUMBER_WORDS_SOURCE}(?![a-z\d]|\s?(?:v.{1,2}nt|.{1,2}einti|diec|treint))`;
+const FULL_YEAR = String.raw`(?:1,?9|2,?[01])\d\d(?!\d)|${YEAR_WORDS}`;
+const SHORT_YEAR = String.raw`\d\d(?![\d:]|[.,/]\d|\s?(?:de|h)\b)`;
+const DAY_AND_MONTH = String.raw`${DAY}${GAP}(?:dias?${GAP})?(?:del${GAP}mes${GAP})?(?:de${GAP})?${MONTH}${GAP}`;
+const YEAR_BEFORE_TIME = String.raw`20\d\d(?=\d\d?:\d\d)`;
+
+const DATE_PATTERNS = [
+  String.raw`${DAY_AND_MONTH}${YEAR_PREFIX}(?<year>${FULL_YEAR}|${YEAR_BEFORE_TIME})`,
+  String.raw`(?<![\d/]|[a-z]-)(?<year>(?:19|20)\d\d)(?<separator>[-/.])(?<month>\d\d|${MONTH_SOURCE})\k<separator>(?<day>\d\d)(?:(?!-?\d)|(?=\d\d:))`,
+  String.raw`(?<!\d|[a-z]{2}-)(?<day>\d{1,2}) ?(?<separator>[-/.]) ?(?<month>\d{1,2}) ?\k<separator> ?(?<year>(?:19|20)\d\d(?!\d)|${YEAR_BEFORE_TIME})`,
+  String.raw`(?<![a-z])${MONTH}${GAP}${DAY}[\s,/-]{0,2}${YEAR_PREFIX}(?<!\d)(?<year>${FULL_YEAR})`,
+  String.raw`(?<![\d/]|\w-)(?<day>\d{1,2})(?<separator>[-/.])(?<month>\d\d)\k<separator>(?<year>\d\d)(?:(?![-/.]?\d)|(?=\d\d:))`,
+  String.raw`(?<!\d)(?<day>\d{1,2})(?<separator>[-/. ]?)${MONTH}\.?\k<separator>(?<year>${SHORT_YEAR}|\d\d(?=\d\d:))`,
+  String.raw`dia[:\s]{0,2}(?<day>\d{1,2})\s?mes[:\s]{0,2}(?<month>\d{1,2}|${MONTH_SOURCE})\s?ano[:\s]{0,2}(?<year>\d{4})`,
+  String.raw`(?<![\d-] ?)(?<day>\d\d) (?<month>\d\d) (?<year>20\d\d)(?! ?[\d-])`,
+].map((source) => new RegExp(source, 'g'));
+
+const CURRENT_YEAR_DATE_PATTERN = new RegExp(
+  String.raw`${DAY_AND_MONTH}del?\s?(?:presente|mismo|es[t]?e\s?(?:ano|ejercicio|mismo)|(?:ano|ejercicio(?:\s?fiscal)?)\s?(?:en\s?curso|actual|corriente|que\s?transcurre|de\s?(?:su\s?)?(?:expedicion|emision)|en\s?que\s?se\s?(?:expid|emit)))`,
+  'g',
+);
+
+/** Returns `{ start, end, date }` for each complete, real date in `foldedText`. Day comes first. */
+export function findDates(foldedText) {
+  const matches = DATE_PATTERNS.flatMap((pattern) => findMatches(foldedText, pattern));
+  return removeOverlaps(matches.flatMap((match) => buildDateSpans(match, match.groups.year)));
+}
+
+/** Finds dates such as "31 de diciembre del presente año", in a document issued in `year`. */
+export function findCurrentYearDates(foldedText, year) {
+  return findMatches(foldedText, CURRENT_YEAR_DATE_PATTERN).flatMap((match) =>
+    buildDateSpans(match, String(year)),
+  );
+}
+
+/** Returns 1-12 for a match of MONTH_SOURCE, and the value of digits. */
+export function parseMonth(text) {
+  if (/^\d/.test(text)) return Number(text);
+  return MONTH_ABBREVIATIONS.indexOf(text.replace(/^set/, 'sep').slice(0, 3)) + 1;
+}
+
+export function parseYear(text) {
+  const year = parseNumber(text);
+  if (text.length > 2) return year;
+  return year + (1900 + year < FIRST_TWO_DIGIT_YEAR ? 2000 : 1900);
+}
+
+function buildDateSpans({ start, end, groups }, yearText) {
+  const year = parseYear(yearText);
+  const day = groups.day.startsWith('primer') ? 1 : parseNumber(groups.day);
+  const date = buildCalendarDate({ year, month: parseMonth(groups.month), day });
+  return year >= MIN_YEAR && year <= MAX_YEAR && isCalendarDate(date) ? [{ start, end, date }] : [];
+}

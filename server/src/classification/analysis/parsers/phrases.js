@@ -1,0 +1,52 @@
+import { LRUCache } from 'lru-cache';
+
+// Bounded, because organizations add phrases through their own types and keywords.
+const patternsBySource = new LRUCache({ max: 2000 });
+
+const WORD_GAP = String.raw`[ .,:°#"'()/-]{0,4}`;
+
+/**
+ * Returns one global RegExp that matches any of `phrases` in folded text (see `foldText`).
+ * A space in a phrase matches punctuation or nothing, because OCR drops spaces; `\s` matches a
+ * required space. With no phrases, the result never matches.
+ */
+export function compilePhrases(...phrases) {
+  const source = phrases.map((phrase) => phrase.source).join('|') || '(?!)';
+  if (!patternsBySource.has(source))
+    patternsBySource.set(source, new RegExp(source.replaceAll(' ', WORD_GAP), 'g'));
+  return patternsBySource.get(source);
+}
+
+/** Unlike `RegExp.test`, ignores the `lastIndex` of a global `pattern`. */
+export function hasMatch(text, pattern) {
+  return text.search(pattern) >= 0;
+}
+
+/** Returns the span `{ start, end, text, groups }` of each match of the global `pattern`. */
+export function findMatches(text, pattern) {
+  const spans = [];
+  pattern.lastIndex = 0;
+  // `matchAll` copies the pattern on every call, which costs more than searching a short label.
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    const { index: start, groups } = match;
+    spans.push({ start, end: start + match[0].length, text: match[0], groups });
+    if (match[0] === '') pattern.lastIndex += 1;
+  }
+  return spans;
+}
+
+export function isOverlapping(first, second) {
+  return first.start < second.end && second.start < first.end;
+}
+
+/** Returns `spans` in text order. Of two that overlap, the earlier one in `spans` stays. */
+export function removeOverlaps(spans) {
+  const usedOffsets = new Set();
+  const keptSpans = spans.filter(({ start, end }) => {
+    const offsets = Array.from({ length: end - start }, (_, index) => start + index);
+    if (offsets.some((offset) => usedOffsets.has(offset))) return false;
+    for (const offset of offsets) usedOffsets.add(offset);
+    return true;
+  });
+  return keptSpans.sort((first, second) => first.start - second.start);
+}

@@ -1,0 +1,124 @@
+import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { getVerticalGap } from '../layout/geometry.js';
+import { findLabel, findLastLabel, getSentenceBefore } from '../layout/labels.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+
+const MAX_SECTION_ROW_COUNT = 7;
+const MAX_ADDRESS_COUNT = 60;
+
+const PARTY =
+  /propietari[oa]|contribuyente|solicitante|contratante|asegurad[oa]|titular|arrendador|arrendatari[oa]|inquilin[oa]|fiador|comprador|vendedor|notari[oa]|correduria|perito|valuador|empresa|cliente|receptor|emisor|interesad[oa]|promovente|representante|agente|beneficiari[oa]|acreedor|director|responsable/
+    .source;
+const PLACE =
+  /inmueble|predio|establecimiento|negocio|negociacion|finca|riesgo|obra|toma|servicio|suministro|local\b|lote\b|terreno|edificio|edificacion|vivienda|\bcasa\b|\bbien\b|activo\b|instalaciones|unidad economica|bodega|\bnave\b|departamento/
+    .source;
+
+const createRule = (role, reach, source) => ({
+  role,
+  reach,
+  pattern: compilePhrases(new RegExp(source)),
+});
+
+const ADDRESS_RULES = [
+  createRule(
+    'party',
+    110,
+    String.raw`(domicilio|dom\b|direccion) (fiscal|social|particular|convencional|legal|postal|de (cobro|notif|correspondencia|envio|entrega|facturacion)|para (oir|recibir|notif|efectos|corresp)|del? (la )?(${PARTY}))(.{0,50}(ubicad|sit|situad)[oa] en)?|notificacion(es)?(.{0,40}ubicad[oa] en)?|(senala|designa).{0,60}domicilio(.{0,50}ubicad[oa] en)?`,
+  ),
+  createRule(
+    'party',
+    70,
+    String.raw`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ubicad[oa]s?)? en|(notaria|correduria|modulo|ventanilla|dependencia).{0,50}(ubicad|sit)[oa] en|comparables?|ofertas?\b|testigo|muestra|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|lugar de (expedicion|pago)|oficinas? (central|matriz)|linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$|vecin[oa] de`,
+  ),
+  createRule(
+    'subject',
+    110,
+    String.raw`ubicacion|\bubic\b|localizacion|(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b|se (ubica|localiza|encuentra en)|(domicilio|dom\b|direccion) (del? (la )?(${PLACE})|asegurad|autorizad|comercial|arrendad)|(donde|que) opera|(${PLACE}|propiedad) (asegurad|arrendad|amparad|valuad|objeto|que se)[a-z]*`,
+  ),
+  createRule('subject', 40, `(?<!responsable\\sde\\s)(${PLACE})`),
+  createRule(
+    'owned',
+    60,
+    String.raw`(con|su|tiene) domicilio( (ubicado|sito|el ubicado))?( en)?( el (inmueble|local)| la (casa|finca))?`,
+  ),
+  createRule(
+    'address',
+    40,
+    String.raw`domicilio|direccion(?! (de|general|municipal))|\bdom\b|^calle( y (numero|no))?$`,
+  ),
+];
+const OWNER_RULES = [
+  createRule(
+    'party',
+    250,
+    String.raw`${PARTY}|propiedad de|a nombre de|representad[oa]|originari[oa]|mexican[oa]`,
+  ),
+  createRule('subject', 130, `${PLACE}|giro|denominad[oa]`),
+];
+const SECTION_RULES = [
+  createRule(
+    'party',
+    25,
+    String.raw`^(\w{1,4}[.)] )?((datos|informacion)( generales| fiscales)? del? (la )?|persona )(${PARTY})|notificacion|datos fiscales|facturar a`,
+  ),
+  createRule(
+    'subject',
+    25,
+    String.raw`^(\w{1,4}[.)] )?((datos|informacion|identificacion|descripcion|ficha)( generales)? del? (la )?)?(${PLACE})|ubicacion|domicilio del? (la )?(${PLACE})`,
+  ),
+];
+const PARTY_CELL_PATTERN = compilePhrases(
+  new RegExp(String.raw`^(\w{1,4}[.)] )?((el|la) )?(${PARTY})`),
+);
+const CONTACT_PATTERN = compilePhrases(/^[^]{0,130}(\ntel|\btel(efono)?s?\b|\npresente\b|www|@)/);
+const ADDRESS_PATTERN = compilePhrases(
+  /\b(calle|avenida|av|ave|blvd|boulevard|bulevar|calzada|calz|carretera|carr|camino|privada|priv|cerrada|cda|circuito|cto|paseo|prolongacion|prol|andador|callejon|periferico|libramiento)\b\.?\s(?!y\s|de su|publica)[a-z\d.\s]{2,45}?[\s,]+(#\s?|n°\s?|no\.?)?(\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero)/,
+);
+
+/**
+ * Returns whose address starts at `span`: `subject` for the property that the document is about,
+ * `party` for an owner, an office or a neighbour, and `neutral` when nothing says.
+ */
+export function getAddressRole(layout, span, title) {
+  const line = getLineAt(layout, span.start);
+  const label = findLabel(layout, span, { rules: ADDRESS_RULES, peers: [] });
+  const role = label?.rule.role;
+  if (role === 'party' || role === 'subject') return role;
+  if (role === 'owned')
+    return (
+      findLastLabel(layout, getSentenceBefore(layout, label), OWNER_RULES)?.rule.role ??
+      (line.block.length > 2 ? 'party' : 'neutral')
+    );
+
+  const sectionRole = findSectionRole(layout, label ? getLineAt(layout, label.start) : line);
+  if (sectionRole || label) return sectionRole ?? 'neutral';
+  const isLetterhead = title && line.page === title.line.page && line.y < title.line.y;
+  const isPartyCell = [line.block[0].left, line.block[0].above?.left, line.block[0].above].some(
+    (cell) => cell && hasMatch(cell.folded, PARTY_CELL_PATTERN),
+  );
+  const isContact = hasMatch(
+    layout.folded.slice(span.end, getBlockSpan(line).end + 60),
+    CONTACT_PATTERN,
+  );
+  return isLetterhead || isPartyCell || isContact ? 'party' : 'neutral';
+}
+
+/** Returns `{ start, end, role }` for every street address, whether or not it is in the portfolio. */
+export function findAddresses(layout, title) {
+  return findMatches(layout.folded, ADDRESS_PATTERN)
+    .filter(({ text }) => !text.includes('\n'))
+    .slice(0, MAX_ADDRESS_COUNT)
+    .map((span) => ({ ...span, role: getAddressRole(layout, span, title) }));
+}
+
+/** Looks above a field for a caption such as "Datos del propietario". */
+function findSectionRole(layout, fieldLine) {
+  let line = fieldLine;
+  for (let rowCount = 0; rowCount < MAX_SECTION_ROW_COUNT; rowCount += 1) {
+    if (!line.above || getVerticalGap(line.above, line) > 3) return undefined;
+    line = line.above;
+    const label = line.text.length < 60 && findLastLabel(layout, line, SECTION_RULES);
+    if (label) return label.rule.role;
+  }
+  return undefined;
+}

@@ -1,0 +1,106 @@
+import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
+import { findMatches } from '../parsers/phrases.js';
+
+const ABBREVIATIONS = {
+  avenida: 'av ave avda',
+  boulevard: 'blvd blv bulevar boulevar blvr',
+  calzada: 'calz czda',
+  callejon: 'cjon',
+  camino: 'cam',
+  carretera: 'carr ctra',
+  cerrada: 'cda cerr',
+  circuito: 'cto circ',
+  privada: 'priv pvda',
+  prolongacion: 'prol',
+  numero: 'no num nro nos numeros',
+  exterior: 'ext',
+  interior: 'int',
+  oficina: 'of ofna ofic',
+  departamento: 'depto dpto dep',
+  despacho: 'desp',
+  local: 'loc locales',
+  bodega: 'bod',
+  edificio: 'edif',
+  lote: 'lt lte',
+  manzana: 'mz mza mzna manz',
+  supermanzana: 'sm smz smza',
+  kilometro: 'km',
+  colonia: 'col',
+  fraccionamiento: 'fracc frac',
+  norte: 'nte',
+  oriente: 'ote',
+  poniente: 'pte',
+  general: 'gral',
+  licenciado: 'lic',
+  doctor: 'dr',
+  ingeniero: 'ing',
+  profesor: 'prof profr',
+  presidente: 'pdte',
+  francisco: 'fco',
+  guadalupe: 'gpe',
+  maria: 'ma',
+  santa: 'sta',
+  santo: 'sto',
+  ciudad: 'cd',
+  industrial: 'ind',
+  febrero: 'feb',
+  septiembre: 'sep sept',
+  noviembre: 'nov',
+  1: 'primero primera',
+};
+
+const WORDS_BY_ABBREVIATION = new Map(
+  Object.entries(ABBREVIATIONS).flatMap(([word, list]) =>
+    list.split(' ').map((short) => [short, word]),
+  ),
+);
+const CONNECTORS = new Set(['de', 'del', 'la', 'las', 'los', 'el', 'a', 'al', 'y']);
+const TOKEN_PATTERN = new RegExp(
+  String.raw`(?<words>(?!un\b)${NUMBER_WORDS_SOURCE})(?![a-z])|(?<none>s ?/ ?n\b|s\.n\b|sn\b|sin numero)|[a-z]+|#|(?<digits>\d,\d{3}(?!\d)|\d+(?:[.+]\d{1,3}(?!\d))?)(?:(?:o|ro|ra|do|da|er|to|ta)\b)?`,
+  'g',
+);
+
+export const NO_NUMBER = 's/n';
+
+/** Splits `foldedText` into `{ text, start, end }`, with abbreviations expanded and numbers in digits. */
+export function tokenizeAddress(foldedText) {
+  const tokens = [];
+  for (const { start, end, text, groups } of findMatches(foldedText, TOKEN_PATTERN)) {
+    const token = {
+      start,
+      end,
+      text: getTokenText(text, groups),
+      isSpelledOut: Boolean(groups.words),
+    };
+    const previous = tokens.at(-1);
+    // A notary writes "120 (ciento veinte)".
+    if (previous?.text === token.text && previous.isSpelledOut !== token.isSpelledOut)
+      previous.end = end;
+    else tokens.push(token);
+  }
+  return tokens;
+}
+
+export function isNumber(token) {
+  return token !== undefined && token.text[0] >= '0' && token.text[0] <= '9';
+}
+
+export function isConnector(token) {
+  return CONNECTORS.has(token.text);
+}
+
+/** Joins `tokens` without connectors or spaces, so that spacing and "de los" do not matter. */
+export function compactTokens(tokens) {
+  return tokens.reduce((text, token) => (isConnector(token) ? text : text + token.text), '');
+}
+
+function getTokenText(text, { words, none, digits }) {
+  if (words) return String(parseNumber(words));
+  if (none) return NO_NUMBER;
+  if (text === '#') return 'numero';
+  if (!digits) return WORDS_BY_ABBREVIATION.get(text) ?? text;
+  // "3+500" is kilometre 3.5. A postal code keeps its leading zero.
+  return /^\d{5,}$/.test(digits)
+    ? digits
+    : String(Number(digits.replace(',', '').replace('+', '.')));
+}

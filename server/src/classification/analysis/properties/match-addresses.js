@@ -1,0 +1,132 @@
+import { LRUCache } from 'lru-cache';
+import { getAddressRole } from './address-roles.js';
+import { tokenizeAddress } from './address-tokens.js';
+import { compareLocality } from './locality.js';
+import { parseStreetAddress } from './street-address.js';
+import { findStreetNames, readMention } from './street-mentions.js';
+
+const MAX_MENTIONS_PER_NAME = 20;
+const MIN_SHORT_NAME_LENGTH = 5;
+const INTERIOR_KINDS = ['unit', 'floor', 'tower'];
+
+const addressesByStreet = new LRUCache({ max: 20_000, memoMethod: describeStreet });
+
+/**
+ * Returns `{ property, mention, fit, role }` for each mention of the street of one of `properties`.
+ * `fit` is `full` when every part of the address agrees, `partial` when one is missing or unsure,
+ * and `different` when the number, the unit or the town is another. Only `different` has no `role`.
+ */
+export function matchAddresses(layout, properties, title) {
+  const tokens = tokenizeAddress(layout.folded);
+  const entries = properties.map((property) => ({
+    property,
+    address: addressesByStreet.memo(property.street),
+  }));
+  const occurrences = findStreetNames(
+    tokens,
+    new Set(entries.flatMap(({ address }) => address.names)),
+  );
+  const mentionsByName = new Map(
+    [...occurrences].map(([name, list]) => [
+      name,
+      list
+        .slice(0, MAX_MENTIONS_PER_NAME)
+        .map((occurrence) => ({ ...occurrence, ...readMention(layout.folded, tokens, occurrence) }))
+        .filter(isStreet),
+    ]),
+  );
+  const getRole = (mention) => (mention.role ??= getAddressRole(layout, mention, title));
+
+  return entries.flatMap((entry) =>
+    entry.address.names
+      .flatMap((name) => mentionsByName.get(name) ?? [])
+      .filter(
+        (mention, index, mentions) =>
+          !mentions
+            .slice(0, index)
+            .some(
+              (other) =>
+                other.lastIndex >= mention.firstIndex && other.firstIndex <= mention.lastIndex,
+            ),
+      )
+      .map((mention) => ({
+        property: entry.property,
+        mention,
+        fit: getFit(layout, mention, entry),
+        role: getRole(mention),
+      })),
+  );
+}
+
+/** Adds the compact `names` of the street: in full, then as people shorten it ("Av. Hidalgo"). */
+function describeStreet(street) {
+  const address = parseStreetAddress(street);
+  const { nameWords } = address;
+  const shortNames = nameWords.some((word) => /\d/.test(word))
+    ? []
+    : [nameWords.filter((word) => word.length > 1), nameWords.slice(1), nameWords.slice(2)]
+        .map((words) => words.join(''))
+        .filter((name) => name.length >= MIN_SHORT_NAME_LENGTH);
+  return { ...address, names: [...new Set([nameWords.join(''), ...shortNames])] };
+}
+
+function isStreet(mention) {
+  if (mention.hasStreetType) return true;
+  if (mention.isNeighborhood || /^\d+$/.test(mention.name) || mention.name.length < 3) return false;
+  return mention.number !== undefined || mention.hasNoNumber || mention.parts.length > 0;
+}
+
+function getFit(layout, mention, entry) {
+  const { address } = entry;
+  const fits = [compareNumbers(mention, address), ...compareParts(mention, address)];
+  const differs = (key) => mention[key] && address[key] && mention[key] !== address[key];
+  if (fits.includes('different') || differs('direction') || differs('streetType'))
+    return 'different';
+
+  const locality = compareLocality(layout, mention, entry);
+  if (locality === 'conflict') return 'different';
+  if (mention.streetType && !address.streetType) return 'partial';
+  const isSameStreet =
+    mention.isExact &&
+    mention.name === address.names[0] &&
+    !mention.continuesName &&
+    mention.direction === address.direction &&
+    mention.streetType === address.streetType;
+  const isSamePlace = locality === 'exact' || (locality === 'municipality' && isSameStreet);
+  return isSamePlace && !fits.includes('partial') ? 'full' : 'partial';
+}
+
+function compareNumbers(mention, address) {
+  if (address.number === undefined) {
+    const isIdentified = address.parts.length > 0 && mention.number === undefined;
+    return isIdentified ? 'full' : 'partial';
+  }
+  if (mention.number === undefined) return 'partial';
+  if (mention.number !== address.number) return 'different';
+  const hasPart = ({ parts }, value) => parts.some((part) => part.value === value);
+  const isSameSuffix =
+    mention.suffix === address.suffix ||
+    (!address.suffix && hasPart(address, mention.suffix)) ||
+    (!mention.suffix && (hasPart(mention, address.suffix) || mention.nextWord === address.suffix));
+  return isSameSuffix ? 'full' : 'different';
+}
+
+function compareParts(mention, address) {
+  const findPart = ({ parts }, kind) => parts.find((part) => part.kind === kind);
+  const fits = address.parts.map(({ kind, value }) => {
+    const printedPart = findPart(mention, kind);
+    if (printedPart) return printedPart.value === value ? 'full' : 'different';
+    if (!INTERIOR_KINDS.includes(kind)) return address.number === undefined ? 'partial' : 'full';
+    const isImplied = kind === 'floor' && findPart(address, 'unit');
+    const bareValues = [mention.suffix, mention.nextWord, findPart(mention, 'unit')?.value];
+    return isImplied || bareValues.includes(value) ? 'full' : 'partial';
+  });
+  // One unit of a building, such as a tenant's shop, is not the building.
+  const unit = findPart(mention, 'unit');
+  const isExtraUnit =
+    unit &&
+    unit.value !== address.suffix &&
+    !findPart(address, 'unit') &&
+    !address.parts.some(({ value }) => value === unit.value);
+  return isExtraUnit ? [...fits, 'partial'] : fits;
+}

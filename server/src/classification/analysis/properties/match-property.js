@@ -1,0 +1,181 @@
+import { getValueText } from '../fields/text-fields.js';
+import { getLineAt } from '../layout/build-layout.js';
+import {
+  getFoldedText,
+  getSentenceAfter,
+  getSentenceBefore,
+  quoteSpans,
+} from '../layout/labels.js';
+import { compilePhrases, hasMatch, isOverlapping } from '../parsers/phrases.js';
+import { findAddresses } from './address-roles.js';
+import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
+import { matchAddresses } from './match-addresses.js';
+
+const MAX_CANDIDATE_COUNT = 4;
+const CONFIDENCES = { keyAndAddress: 0.99, key: 0.95, subject: 0.9, neutral: 0.8, doubtful: 0.6 };
+const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
+const SUBJECT_LABEL_PATTERN = compilePhrases(
+  /(^|\n)(ubicacion|localizacion)|(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
+);
+const NEIGHBOR_PATTERN =
+  /linda|al (?:norte|sur|oriente|poniente)\b|comparable|anterior|de origen|matriz/;
+const ADDRESS_END_PATTERN = /,? (?:con |cuy[oa] |que |propiedad |y |esta |bajo |clave |\()|;/;
+
+/**
+ * Returns the `property` that the document is about, if exactly one matches, with its `source` and
+ * `confidence`; the `candidates`; a `problem` that needs review; and the key and address `fields`.
+ */
+export function matchProperty(layout, properties, title) {
+  const codes = findKeyCandidates(layout).filter(
+    (code) =>
+      !NEIGHBOR_PATTERN.test(getFoldedText(layout, getSentenceBefore(layout, code)).slice(-70)),
+  );
+  const evidence = {
+    layout,
+    codes,
+    keyMatches: matchKeys(codes, properties),
+    addressMatches: matchAddresses(layout, properties, title),
+    addresses: findAddresses(layout, title).filter(({ role }) => role !== 'party'),
+  };
+  const match = evidence.keyMatches.length > 0 ? decideByKey(evidence) : decideByAddress(evidence);
+  const code = match.code ?? codes.find(({ isLabelled }) => isLabelled);
+  const address = match.mention ?? evidence.addresses.find(({ role }) => role === 'subject');
+  return {
+    ...match,
+    candidates: listCandidates(match, evidence),
+    fields: {
+      cadastralKey: code && {
+        value: code.text.replace(/ ?- ?/g, '-'),
+        source: quoteSpans(layout, code.label, code),
+      },
+      address: address && describeAddress(layout, address),
+    },
+  };
+}
+
+function matchKeys(codes, properties) {
+  const codesByKey = new Map(codes.toReversed().map((code) => [code.key, code]));
+  return properties.flatMap((property) => {
+    const code = property.cadastralKey && codesByKey.get(normalizeKey(property.cadastralKey));
+    return code ? { property, code } : [];
+  });
+}
+
+function decideByKey({ keyMatches, addressMatches, addresses }) {
+  const subjects = addressMatches.filter(({ role }) => role !== 'party');
+  const findMatch = (property, fit) =>
+    subjects.find((match) => match.property === property && match.fit === fit);
+  // Units of one building can share a key, and then the address decides.
+  const isSharedKey =
+    new Set(keyMatches.map(({ code }) => code.key)).size === 1 && keyMatches.length > 1;
+  const matches = isSharedKey
+    ? keyMatches.filter(({ property }) => findMatch(property, 'full'))
+    : keyMatches;
+  if (matches.length !== 1) return { problem: SEVERAL_PROPERTIES_REASON };
+
+  const [{ property, code }] = matches;
+  const mention = (findMatch(property, 'full') ?? findMatch(property, 'partial'))?.mention;
+  const rival = subjects.find(
+    (match) =>
+      match.fit === 'full' &&
+      match.role === 'subject' &&
+      match.property !== property &&
+      !(mention && isOverlapping(mention, match.mention)),
+  );
+  if (rival) return { problem: SEVERAL_PROPERTIES_REASON };
+
+  const source = `Coincide la clave catastral ${property.cadastralKey}`;
+  const isContradicted =
+    !mention &&
+    (findMatch(property, 'different') || addresses.some(({ role }) => role === 'subject'));
+  if (isContradicted)
+    return {
+      property,
+      code,
+      source,
+      confidence: CONFIDENCES.doubtful,
+      problem: 'La clave catastral coincide, pero el domicilio no',
+    };
+  return {
+    property,
+    code,
+    mention,
+    source,
+    confidence: mention ? CONFIDENCES.keyAndAddress : CONFIDENCES.key,
+  };
+}
+
+function decideByAddress(evidence) {
+  const { layout, codes, addressMatches } = evidence;
+  const findMatches = (fit, role) =>
+    addressMatches.filter((match) => match.fit === fit && match.role === role);
+  const matches = [
+    findMatches('full', 'subject'),
+    findMatches('partial', 'subject').filter(
+      ({ mention }) => mention.number || mention.hasNoNumber,
+    ),
+    findMatches('full', 'neutral'),
+    findMatches('partial', 'neutral'),
+  ].find((list) => list.length > 0);
+  if (!matches) return {};
+  if (new Set(matches.map(({ property }) => property)).size > 1)
+    return { problem: SEVERAL_PROPERTIES_REASON };
+
+  const [{ property, mention, fit, role }] = matches;
+  if (fit === 'partial')
+    return { problem: 'El domicilio coincide solo en parte. Elige el inmueble' };
+  const match = {
+    property,
+    mention,
+    source: `Coincide el domicilio ${quoteSpans(layout, mention)}`,
+  };
+  const doubtfulMatch = { ...match, confidence: CONFIDENCES.doubtful };
+  const conflictingKey = findConflictingKey(codes, property.cadastralKey);
+  if (conflictingKey) {
+    const isMisread =
+      conflictingKey.isNearMiss && getLineAt(layout, conflictingKey.start).page.source === 'ocr';
+    return {
+      ...(isMisread && doubtfulMatch),
+      problem: 'El domicilio coincide, pero la clave catastral no',
+    };
+  }
+  if (!hasOtherAddress(evidence, property, role))
+    return { ...match, confidence: CONFIDENCES[role] };
+  return {
+    ...(role === 'subject' && doubtfulMatch),
+    problem: 'Menciona más de un domicilio. Confirma el inmueble',
+  };
+}
+
+/** Whether an address outside the portfolio has as good a claim as that of `property`. */
+function hasOtherAddress({ layout, addressMatches, addresses }, property, role) {
+  const ownMatches = addressMatches.filter(
+    (match) => match.property === property && match.fit !== 'different',
+  );
+  const others = addresses.filter(
+    (address) => !ownMatches.some(({ mention }) => isOverlapping(mention, address)),
+  );
+  if (role === 'subject') return others.some((address) => address.role === 'subject');
+  return others.length > 0 || hasMatch(layout.folded, SUBJECT_LABEL_PATTERN);
+}
+
+function listCandidates({ property }, { keyMatches, addressMatches }) {
+  const getRank = ({ fit, role }) =>
+    ['full', 'partial', 'different'].indexOf(fit) + (role === 'party' ? 2.5 : 0);
+  const rankedMatches = addressMatches
+    .filter((match) => getRank(match) < 3)
+    .sort((first, second) => getRank(first) - getRank(second));
+  const candidates = [
+    property,
+    ...[...keyMatches, ...rankedMatches].map((match) => match.property),
+  ];
+  return [...new Set(candidates.filter(Boolean))].slice(0, MAX_CANDIDATE_COUNT);
+}
+
+function describeAddress(layout, span) {
+  const rest = getFoldedText(layout, getSentenceAfter(layout, span)).split(ADDRESS_END_PATTERN)[0];
+  return {
+    value: getValueText(layout, { start: span.start, end: span.end + rest.length }),
+    source: quoteSpans(layout, span),
+  };
+}

@@ -1,0 +1,133 @@
+/**
+ * Papers that mention a type without being a valid document of it. A rule matches through:
+ * - `headings`: a line that starts with the phrase and outranks the type's own title;
+ * - `subtitles`: the same, or a line next to the title;
+ * - `stamps`: a line that holds nothing but the phrase;
+ * - `statements`: the phrase anywhere, unless its sentence is conditional;
+ * - `subjects`: the phrase anywhere, unless `unless` occurs before it or right after it.
+ * In `reason`, {noun} is the type's noun. `validities` and `exceptKeys` limit a rule to some types.
+ */
+export const STATUS_RULES = [
+  {
+    reason: 'Parece una solicitud, no {noun}',
+    subtitles: [
+      /(formato|formulario|forma)( unic[oa]| multiple| oficial)? (de|para) (solicitud|tramite|solicitar)|(pre )?solicitud( unica| multiple)? (de|del|para)(?! (fecha|folio))/,
+      /acuse de (recibo|recepcion|solicitud|ingreso|tramite)|(comprobante|constancia|ficha|volante|contrasena|talon) de (ingreso\b|recepcion|tramite|solicitud|cita|inicio de tramite)|pre registro/,
+    ],
+    headings: [/solicitud$|acuse$|requisitos|(guia|ficha|cedula) (informativa )?del? tramite/],
+    stamps: [/en (tramite|revision|proceso)|pendiente de (resolucion|autorizacion|aprobacion)/],
+    statements: [
+      /(su|tu) (solicitud|tramite) (fue|ha sido|quedo) (recibid|registrad|ingresad|turnad)|(solicitud|tramite|expediente) (se encuentra|esta|sigue|continua) en (tramite|revision|proceso)/,
+      /\b(solicito|solicitamos|vengo a solicitar|me permito solicitar)\b.{0,40}(expid|otorg|expedicion|autori|renov|licencia|constancia|dictamen|certificado|visto bueno)/,
+    ],
+  },
+  {
+    reason: 'Parece una cotización, no {noun}',
+    subtitles: [
+      /(cotizacion|propuesta|presupuesto|oferta) (de (?!declaracion|pago|valor)|para|economica|comercial)|slip de|proforma/,
+    ],
+    headings: [/cotizacion|propuesta(?! de (declaracion|pago|valor))|presupuesto|simulacion/],
+    statements: [/(esta|presente|vigencia de la) cotizacion/],
+  },
+  {
+    reason: 'Parece un borrador, no {noun}',
+    subtitles: [
+      /borrador|(ante)?proyecto de (escritura|contrato|dictamen|avaluo|resolucion|instrumento)|version (preliminar|para revision)|minuta|pre (avaluo|dictamen)|vista previa/,
+    ],
+    stamps: [
+      /borrador.{0,40}|preliminar|muestra|especimen|sin (validez|valor)( oficial| legal)?|(solo )?para revision|vista previa|draft/,
+    ],
+    largeStamps: [/proyecto|ejemplo/],
+    statements: [
+      /(este|presente|es un) (borrador|proyecto de (escritura|contrato))|documento (preliminar|de trabajo|sin validez)|pendiente de firma|sujeto a revision de las partes|\bno paso\b/,
+    ],
+  },
+  {
+    reason: 'Parece una negativa o un resultado desfavorable',
+    subtitles: [
+      /negativa|(resolucion|dictamen|oficio|acuerdo) (negativ[oa]|de (negativa|rechazo|improcedencia|desechamiento))|desechamiento/,
+    ],
+    stamps: [
+      /(de)?negad[oa]|rechazad[oa]|improcedente|desfavorable|incompatible|negativo|no (favorable|procede(nte)?|factible|compatible|aprobad[oa]|autorizad[oa]|apt[oa])/,
+    ],
+    statements: [
+      /se (le )?(niega|deniega|desecha|rechaza)\b|\b(negar|denegar|desechar) (la|el)\b|(ha sido|fue|queda) (negad|denegad|rechazad|desechad)/,
+      /no (se (le )?(otorga|concede|expide|aprueba|autoriza|emite)|ha lugar a [a-z]+|es posible [a-z]+|procede( [a-z]+)?) (el|la|su) (licencia|permiso|visto bueno|dictamen|constancia|registro|solicitud|renovacion|refrendo|certificado|expedicion|otorgamiento|programa|uso (del? suelo )?(solicitado|pretendido))/,
+      /(resulta|\bes|declara|considera|dictamina|determina|resultado|sentido|dictamen|opinion|resolucion)( como)?[\s:]+(improcedente|desfavorable|incompatible|negativ[oa]|no (favorable|procedente|factible|compatible|viable|aprobad|aprobatori|apt[oa]))/,
+      /no (es|resulta|se considera) (procedente|factible|compatible|viable|favorable|(estructuralmente )?segur[oa]|habitable|apt[oa])|no (cumple con|reune|satisface) (las|los) (medidas|condiciones|requisitos)|riesgo (inminente )?de colapso/,
+    ],
+    validities: ['printed'],
+    exceptKeys: ['contrato_arrendamiento', 'poliza_seguro', 'avaluo'],
+  },
+  {
+    reason: 'Parece un documento cancelado o suspendido',
+    subtitles: [
+      /((aviso|acuerdo|resolucion|endoso|oficio|orden|acta|notificacion|constancia|acuse) de )?(cancelacion(?! de hipoteca)|revocacion|suspension|clausura|baja (de|del|definitiva))/,
+    ],
+    stamps: [
+      /(cancelad|revocad|anulad|suspendid|clausurad|rescindid|sustituid)[oa]|sin efectos?|nulo|dad[oa] de baja/,
+    ],
+    statements: [
+      /se (revoca|declara (la nulidad|nul[oa]))|(poliza|licencia|recibo|permiso|comprobante|cfdi)\b.{0,30}(ha sido|fue|quedo|ha quedado) (cancelad|revocad|anulad|suspendid)|dan por (terminado|rescindido)/,
+    ],
+    exceptKeys: ['libertad_gravamen'],
+  },
+  {
+    reason: 'Parece un documento cancelado o suspendido',
+    largeStamps: [/(cancelad|anulad)[oa]|sin efectos?/],
+  },
+  {
+    reason: 'Parece un requerimiento o un acta de visita, no {noun}',
+    subtitles: [
+      /(acta|orden) (circunstanciada|de (visita|inspeccion|verificacion|infraccion)(?!.{0,12}\d))|citatorio|apercibimiento|(oficio|acuerdo|notificacion|pliego) de (prevencion|observaciones|requerimiento)/,
+    ],
+    headings: [
+      /(acta|orden) de (visita|inspeccion|verificacion)|prevencion(?! de| y)|requerimiento|multa\b|boleta de infraccion|recordatorio|(aviso|notificacion) de (vencimiento|renovacion|refrendo)|carta invitacion/,
+    ],
+    statements: [/se le (previene|requiere) (para|a fin|a efecto|que)/],
+  },
+  {
+    reason: 'Parece un pago de derechos o una factura, no {noun}',
+    headings: [
+      /recibo\b|comprobante (de pago|fiscal)|factura\b|(orden|ficha|formato( universal| multiple)?) de pago|pase (a|de) caja|aviso de cobro/,
+    ],
+    validities: ['printed', 'none'],
+    exceptKeys: [null],
+  },
+  {
+    reason: 'Parece que el pago no se completó',
+    stamps: [/rechazad[oa]|declinad[oa]|no pagad[oa]|sin pagar|pendiente( de pago)?|vencido/],
+    statements: [
+      /(pago|transaccion|operacion|tarjeta|cargo) (fue |ha sido )?(rechazad|declinad|fallid|no (procesad|aplicad|autorizad|realizad|completad|exitos)|en (proceso|validacion))/,
+      /no (se pudo|pudimos|fue posible) (procesar|realizar|completar|aplicar)|no (tenemos|se tiene|se ha|hemos) (registrado|recibido) (su|el|tu) pago/,
+    ],
+    validities: ['paidPeriod'],
+  },
+  {
+    reason: 'Parece un pago parcial. Confirma el periodo que cubre',
+    headings: [/convenio de pago/],
+    statements: [
+      /pago parcial|abono a cuenta|pago a cuenta|parcialidad (no )?\d{1,2} (de|\/) (?!1\b)\d/,
+    ],
+    validities: ['paidPeriod'],
+    keepsType: true,
+  },
+];
+
+/** Other papers of a property. They do not apply when an organization's own type fits the paper. */
+export const UNRELATED_RULES = [
+  {
+    reason: 'Parece una constancia de no adeudo, no {noun}',
+    subtitles: [/(constancia|certificado|certificacion|carta) de (no )?adeudos?/],
+  },
+  {
+    reason: 'Parece un documento que no está en el catálogo',
+    headings: [
+      /(licencia|permiso|autorizacion|dictamen|registro|visto bueno|constancia|resolucion)( municipal| unica| de funcionamiento)? (ambiental|sanitari[oa]|(de|para) (anuncio|impacto (ambiental|vial|urbano)|descarga|demolicion|tala|poda|subdivision|fusion|evento|conducir|(las )?instalaci))/,
+      /(constancia|diploma|certificado) de (capacitacion|participacion|habilidades|competencias|simulacro|fumigacion|situacion fiscal|no (propiedad|inscripcion)|residencia|recarga|habitabilidad)/,
+      /(aviso|constancia|manifestacion|certificado|acta|autorizacion|licencia) de (terminacion de obra|(uso y )?ocupacion)|visto bueno de seguridad y operacion/,
+      /poliza de (fianza|garantia|mantenimiento|cheque|servicio)|poliza juridica|contrato (privado )?de (comodato|subarrendamiento|prestacion|obra|mantenimiento|administracion|trabajo|servicios|comision)/,
+      /curriculum|memoria de calculo|estudio de mecanica|reglamento (interno|de condominio)|(acta|convocatoria) (de|a) asamblea|(gaceta|periodico|diario) oficial|circular\b|boletin|comunicado|lista de (verificacion|documentos)/,
+    ],
+  },
+];

@@ -1,0 +1,86 @@
+import { matchHeadings } from '../layout/headings.js';
+import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
+
+const MIN_UNTITLED_PROMINENCE = 0.7;
+const MIN_LARGE_STAMP_SIZE = 1.6;
+const SUBJECT_REACH = 100;
+const STAMP_AFFIX_PATTERN = compilePhrases(
+  /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite)\s)?/,
+  /[^a-z]+$/,
+);
+const DISCLAIMER_PATTERN = compilePhrases(
+  /\b(no|ni) (es|constituye|sustituye( a)?|equivale a|hace las veces de|representa|tiene (validez|valor|efectos) (de|como)|debe considerarse( como)?)l? ((un|una|la|el) )?$/,
+);
+
+/** Returns `{ reason, keepsType }` when the paper is not a valid document of `type`, or undefined. */
+export function findBlockingRule(layout, headings, type) {
+  const { definition } = type;
+  const isOwnType = type.documentType?.key === null;
+  const rule = [...STATUS_RULES, ...definition.lookalikes, ...(isOwnType ? [] : UNRELATED_RULES)]
+    .filter(({ validities }) => validities?.includes(definition.validity) ?? true)
+    .filter(({ exceptKeys }) => !exceptKeys?.includes(definition.key))
+    .find(
+      (candidate) =>
+        hasHeading(headings, candidate, type) ||
+        hasStamp(layout, candidate) ||
+        hasStatement(layout, candidate) ||
+        hasOtherSubject(layout, candidate),
+    );
+  if (rule) return { ...rule, reason: rule.reason.replace('{noun}', definition.noun) };
+  if (hasDisclaimer(layout, definition))
+    return { reason: `El documento aclara que no es ${definition.noun}` };
+  return undefined;
+}
+
+function hasHeading(headings, { headings: phrases = [], subtitles = [] }, type) {
+  const { title, isGranted } = type;
+  // "Asunto: solicitud de licencia" also heads the letter that grants it.
+  const rivals = headings.filter(
+    ({ line, start }) =>
+      !(isGranted && line.folded.startsWith('asunto')) &&
+      !(type.definition.key === null && start === title?.start),
+  );
+  const isNextToTitle = ({ line }) => title && [line, line.above, line.below].includes(title.line);
+  return (
+    matchHeadings(rivals, compilePhrases(...phrases, ...subtitles)).some((heading) =>
+      outranksTitle(heading, title),
+    ) || matchHeadings(rivals, compilePhrases(...subtitles)).some(isNextToTitle)
+  );
+}
+
+function outranksTitle({ line, prominence }, title) {
+  if (!title) return prominence >= MIN_UNTITLED_PROMINENCE;
+  if (line.y <= title.line.y) return prominence >= 0.85 * title.prominence;
+  return prominence > 1.08 * title.prominence;
+}
+
+function hasStamp(layout, { stamps = [], largeStamps = [] }) {
+  const patterns = [compilePhrases(...stamps), compilePhrases(...stamps, ...largeStamps)];
+  return layout.lines.some((line) => {
+    if (/^\p{Ll}/u.test(line.text)) return false;
+    const text = line.folded.replace(STAMP_AFFIX_PATTERN, '');
+    const pattern = patterns[line.size >= MIN_LARGE_STAMP_SIZE ? 1 : 0];
+    return findMatches(text, pattern)[0]?.text === text;
+  });
+}
+
+function hasStatement(layout, { statements = [] }) {
+  return findMatches(layout.folded, compilePhrases(...statements)).some(
+    (span) => !isConditional(layout, span),
+  );
+}
+
+function hasOtherSubject(layout, { subjects = [], unless }) {
+  const [subject] = findMatches(layout.folded, compilePhrases(...subjects));
+  if (!subject) return false;
+  return !hasMatch(layout.folded.slice(0, subject.end + SUBJECT_REACH), compilePhrases(unless));
+}
+
+/** Finds "este acuse no constituye la licencia de funcionamiento". */
+function hasDisclaimer(layout, { titles }) {
+  return findMatches(layout.folded, compilePhrases(...titles)).some((span) =>
+    hasMatch(getFoldedText(layout, getSentenceBefore(layout, span)), DISCLAIMER_PATTERN),
+  );
+}

@@ -1,0 +1,53 @@
+import { PAYMENT_DATE_LABELS, RECEIPT_NUMBER_LABELS, TOTAL_LABELS } from './shared-labels.js';
+
+export default {
+  key: 'agua',
+  noun: 'el recibo del agua',
+  titles: [
+    /(recibo|boleta|comprobante|pago)( oficial| anual)?( de pago)?( del?| por)?( los)?( servicios?| consumo| derechos)?( de)? agua/,
+    /(derechos por (el )?)?(suministro|servicios?|consumo) de agua|agua (potable|y (drenaje|alcantarillado|saneamiento))/,
+  ],
+  declarations: [
+    /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos/,
+  ],
+  issuers: [
+    /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b|\baguas del?\b|agua de [a-z]/,
+    /\b(sacmex|segiagua|siapa|sadm|[cjos][a-z]{0,3}apa[a-z]{0,3}(?<!capas?|chapa|chapala|capaz|chiapas|solapa|solapas)|cesp[temn]e?|jmas|simas|japay|interapas|aguakan|ceas?)\b/,
+  ],
+  terms: [
+    /\bagua/,
+    /drenaje|alcantarillado/,
+    /saneamiento/,
+    /medidor/,
+    /lectura/,
+    /consumo/,
+    /\btoma\b/,
+    /total pagado|(fecha|forma|medio) de pago/,
+  ],
+  lookalikes: [
+    {
+      reason: 'Parece el recibo de otro servicio, no el del agua',
+      subjects: [/kwh|energia electrica|electricidad|gas (natural|l p)|telefonia|internet/],
+      unless: /agua/,
+    },
+    {
+      reason: 'Parece otro trámite o cobro, no el recibo del agua',
+      headings: [
+        /(dictamen|constancia|certificado|carta) de factibilidad|contrato de (adhesion|prestacion|servicio|suministro)/,
+      ],
+      subjects: [
+        /garrafon|\bpipas?\b|agua purificada|cuota (ordinaria )?(de mantenimiento|condominal)|derechos de (conexion|incorporacion)/,
+      ],
+      unless: /lectura|alcantarillado/,
+    },
+  ],
+  validity: 'paidPeriod',
+  selfNames: /recibo|boleta|comprobante/,
+  issueLabels: PAYMENT_DATE_LABELS,
+  amountLabels: TOTAL_LABELS,
+  referenceLabels: RECEIPT_NUMBER_LABELS,
+  fields: {
+    accountNumber: /((numero|no|num) de )?(cuenta|contrato)|\bnis\b|(numero|no|num) de servicio/,
+    consumption: /consumo( del periodo| facturado)?|volumen( estimado)?/,
+  },
+};

@@ -1,0 +1,32 @@
+import { FEE_LABELS } from './shared-labels.js';
+
+export default {
+  key: 'alineamiento',
+  noun: 'la constancia',
+  titles: [
+    /(constancia|certificado|licencia|dictamen|certificacion|cedula|permiso)( oficial)? de alineamiento(?! y compatibilidad)|alineamiento (vial|oficial|y (asignacion de )?(numero|no|num) oficial)/,
+    /(constancia|certificado|asignacion|certificacion|designacion|licencia|cedula|oficio) de (nomenclatura|(numero|no|num|numeracion) oficial)|numero oficial y alineamiento/,
+  ],
+  declarations: [/se (le )?(asigna|ratifica|otorga) (el |como )?numero oficial/],
+  issuers: [/desarrollo urbano|obras publicas|nomenclatura|planeacion|ordenamiento/],
+  terms: [
+    /alineamiento/,
+    /numero oficial/,
+    /banqueta|guarnicion/,
+    /paramento|derecho de via|seccion (vial|de la calle)|arroyo/,
+    /afectacion|afectado/,
+    /restriccion/,
+    /\bfrente\b/,
+    /croquis/,
+  ],
+  validity: 'printed',
+  maxValidityYears: 5,
+  selfNames: /constancia|certificado|alineamiento|licencia|dictamen/,
+  amountLabels: FEE_LABELS,
+  referenceLabels: [/constancia|certificado|licencia|dictamen/],
+  fields: {
+    officialNumber: /(numero|no|num) oficial( asignado)?/,
+    frontage: /frente( del (predio|lote))?/,
+    restrictions: /restriccion(es)?( al frente| frontal)?/,
+  },
+};

@@ -1,0 +1,45 @@
+import { BUILT_AREA_LABEL, LAND_AREA_LABEL } from './shared-labels.js';
+
+export default {
+  key: 'avaluo',
+  noun: 'el avalúo',
+  titles: [
+    /avaluo(?! catastral)/,
+    /(dictamen|informe|reporte|resumen|certificado|estudio)( ejecutivo| tecnico| pericial)? (valuatorio|de (valuacion|avaluo|valor(?! catastral)))|valuacion (inmobiliaria|comercial|de inmueble)/,
+  ],
+  issuers: [/valuador|valuacion|avaluos|correduria|corredor publico/],
+  terms: [
+    /valor (comercial|de mercado)/,
+    /valor concluido|conclusion de valor|numeros redondos/,
+    /valor fisico|enfoque de|reposicion/,
+    /capitalizacion/,
+    /comparables?|comparativo|homolog/,
+    /valuador/,
+    /vida (util|remanente)|demerito/,
+  ],
+  lookalikes: [
+    {
+      reason: 'Parece una opinión de valor, no un avalúo',
+      headings: [
+        /(opinion|estimacion|estimado) (comercial )?de (valor|precio)|analisis comparativo de mercado/,
+      ],
+    },
+  ],
+  hasAnnexes: true,
+  validity: 'printed',
+  maxValidityYears: 2,
+  selfNames: /avaluo|dictamen|informe|reporte|valor|valuacion/,
+  issueLabels: [/fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/],
+  amountLabels: [
+    /valor (comercial )?(concluido|conclusivo|dictaminado|final)|conclusion de(l)? valor|numeros redondos|se concluye|concluy[oe]/,
+    /valor comercial|conclusion/,
+    /valor (de mercado|del (inmueble|avaluo|bien))/,
+  ],
+  referenceLabels: [/avaluo|dictamen|reporte|informe/],
+  fields: {
+    appraiser: /(nombre del )?(perito )?valuadora?( profesional)?/,
+    purpose: /(proposito|finalidad|objeto)( del avaluo)?/,
+    landArea: LAND_AREA_LABEL,
+    builtArea: BUILT_AREA_LABEL,
+  },
+};

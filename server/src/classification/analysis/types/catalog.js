@@ -1,0 +1,78 @@
+import { foldText } from '../layout/text-folding.js';
+import agua from './agua.js';
+import alineamiento from './alineamiento.js';
+import avaluo from './avaluo.js';
+import cedulaCatastral from './cedula-catastral.js';
+import contratoArrendamiento from './contrato-arrendamiento.js';
+import escritura from './escritura.js';
+import libertadGravamen from './libertad-gravamen.js';
+import licenciaConstruccion from './licencia-construccion.js';
+import licenciaFuncionamiento from './licencia-funcionamiento.js';
+import polizaSeguro from './poliza-seguro.js';
+import predial from './predial.js';
+import proteccionCivil from './proteccion-civil.js';
+import seguridadEstructural from './seguridad-estructural.js';
+import { FEE_LABELS } from './shared-labels.js';
+import usoSuelo from './uso-suelo.js';
+
+const CONNECTORS = ['de', 'del', 'la', 'el', 'los', 'las', 'y', 'para'];
+
+/** Applies where a definition is silent. docs/document-reading.md describes each property. */
+export const DEFAULT_DEFINITION = {
+  key: null,
+  noun: 'el documento',
+  titles: [],
+  issuerTitles: [],
+  declarations: [],
+  issuers: [],
+  terms: [],
+  lookalikes: [],
+  validity: 'printed',
+  maxValidityYears: 30,
+  selfNames: /licencia|permiso|dictamen|constancia|certificado|contrato|poliza|registro/,
+  durationLabels: [],
+  issueLabels: [],
+  amountLabels: FEE_LABELS,
+  otherAmountLabels: [],
+  referenceLabels: [/licencia|permiso|dictamen|constancia|certificado|contrato|poliza/],
+  fields: {},
+  phraseFields: {},
+};
+
+export const BUILT_IN_DEFINITIONS = [
+  escritura,
+  predial,
+  agua,
+  libertadGravamen,
+  usoSuelo,
+  licenciaFuncionamiento,
+  proteccionCivil,
+  seguridadEstructural,
+  polizaSeguro,
+  contratoArrendamiento,
+  avaluo,
+  licenciaConstruccion,
+  alineamiento,
+  cedulaCatastral,
+].map((definition) => ({ ...DEFAULT_DEFINITION, ...definition }));
+
+/**
+ * Returns the definition of an organization's `documentType`, with `keywords` as phrases.
+ * The name of an organization's own type is its title.
+ */
+export function getDefinition({ key, name, keywords }) {
+  const definition = BUILT_IN_DEFINITIONS.find((candidate) => candidate.key === key) ?? {
+    ...DEFAULT_DEFINITION,
+    titles: key === null ? buildLiteralPhrases(name) : [],
+  };
+  return { ...definition, keywords: keywords.flatMap(buildLiteralPhrases) };
+}
+
+/** Returns a phrase for the words of `text`, in singular or plural and with any connectors. */
+function buildLiteralPhrases(text) {
+  const words = (foldText(text.normalize('NFC')).match(/[a-z\d]+/g) ?? [])
+    .filter((word) => !CONNECTORS.includes(word))
+    .map((word) => (word.length > 3 ? `${word.replace(/e?s?$/, '')}e?s?` : word));
+  if (words.length === 0) return [];
+  return [new RegExp(`\\b${words.join(` (?:(?:${CONNECTORS.join('|')}) ){0,2}`)}(?![a-z])`)];
+}

@@ -1,0 +1,29 @@
+import { BUILT_AREA_LABEL, LAND_AREA_LABEL, OWNER_LABEL } from './shared-labels.js';
+
+export default {
+  key: 'cedula_catastral',
+  noun: 'la cédula',
+  titles: [
+    /(cedula|constancia|certificado|certificacion|ficha|informe)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
+    /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
+  ],
+  issuers: [/catastro|instituto[a-z\s]{0,30}catastral/],
+  terms: [
+    /valor catastral/,
+    /(clave|cuenta|expediente) catastral/,
+    /valor del? (la )?(terreno|suelo|construccion)|valores unitarios/,
+    /superficie/,
+    /padron/,
+    /colindancias|coordenadas|vertice|cartograf/,
+  ],
+  validity: 'printed',
+  maxValidityYears: 5,
+  selfNames: /cedula|constancia|certificado|certificacion/,
+  amountLabels: [
+    /valor (catastral )?total|total (del )?valor|valor catastral del (predio|inmueble)/,
+    /valor catastral(?! del? (la )?(terreno|suelo|constru)| anterior)|avaluo catastral/,
+    /valor fiscal/,
+  ],
+  referenceLabels: [/cedula|constancia|certificado|certificacion/],
+  fields: { owner: OWNER_LABEL, landArea: LAND_AREA_LABEL, builtArea: BUILT_AREA_LABEL },
+};

@@ -1,0 +1,56 @@
+export default {
+  key: 'contrato_arrendamiento',
+  noun: 'el contrato',
+  titles: [
+    /(contrato|caratula|convenio)( privado| mercantil| civil)?( del contrato)? de (arrendamiento|renta|alquiler)/,
+  ],
+  declarations: [/\b(da|dan|otorga|concede|entrega) en (arrendamiento|renta)|uso y goce temporal/],
+  issuers: [],
+  terms: [
+    /arrendador/,
+    /arrendatari|inquilin/,
+    /renta (mensual|base)|mensualidades/,
+    /deposito/,
+    /fiador|obligado solidario/,
+    /subarr/,
+    /forzos[oa]/,
+    /rescision|desocupa/,
+  ],
+  lookalikes: [
+    {
+      reason: 'Parece un documento relacionado con la renta, no el contrato',
+      headings: [
+        /convenio (modificatorio|de (terminacion|rescision|desocupacion|prorroga|modificacion|transaccion))|adendum|addendum|adenda/,
+        /carta (de )?intencion|(contrato de )?promesa de|(aviso|carta|notificacion) de (terminacion|incremento|no renovacion|rescision|desocupacion|aumento)|acta de entrega|recibo de (renta|arrendamiento|deposito)/,
+      ],
+    },
+    {
+      reason: 'Parece la renta de un bien que no es un inmueble',
+      subjects: [
+        /arrendamiento (puro|financiero|de (equipo|vehiculo|maquinaria|bienes muebles|auto|mobiliario))/,
+      ],
+      unless: /(inmueble|local|casa|bodega|oficina) (arrendad|objeto)/,
+    },
+  ],
+  hasAnnexes: true,
+  validity: 'printed',
+  maxValidityYears: 30,
+  selfNames: /contrato|arrendamiento/,
+  durationLabels: [/plazo|termino/],
+  issueLabels: [/fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra/],
+  amountLabels: [
+    /renta (base |fija |neta |inicial )?(mensual|por mes)|mensualidad|(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente|(pension|contraprestacion|alquiler) (rentaria|mensual)/,
+    /renta\b(?! anual)|alquiler|contraprestacion/,
+  ],
+  otherAmountLabels: [
+    /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual/,
+  ],
+  referenceLabels: [/contrato/],
+  fields: {
+    landlord:
+      /((la|el|parte) )?arrendadora?(?=:|$)|como arrendadora?|que celebran( por una parte)?/,
+    tenant:
+      /((la|el|parte) )?(arrendatari|inquilin)[oa](?=:|$)|como (arrendatari|inquilin)[oa]|arrendadora?" y|por (la )?otra( parte)?/,
+    deposit: /deposito/,
+  },
+};

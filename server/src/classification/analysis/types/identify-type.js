@@ -1,0 +1,113 @@
+import { CONFIDENCE_THRESHOLD } from '@lindero/domain/documents';
+import { matchHeadings } from '../layout/headings.js';
+import { quoteSpans } from '../layout/labels.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { DEFAULT_DEFINITION, getDefinition } from './catalog.js';
+
+const WEIGHTS = {
+  title: 5,
+  ownTitle: 7,
+  grant: 4,
+  declaration: 2.5,
+  issuer: 2,
+  term: 0.7,
+  keyword: 2.5,
+};
+const MIN_CANDIDATE_SCORE = 2.5;
+const MIN_SUGGESTION_SCORE = 4.5;
+const MIN_FILING_SCORE = 6.5;
+const MIN_FILING_MARGIN = 2.5;
+const MAX_CANDIDATE_COUNT = 3;
+const MAX_TERM_SCORE = 4.2;
+const MAX_KEYWORD_SCORE = 7.5;
+const MIN_ISSUER_PROMINENCE = 0.75;
+const MAX_ISSUER_BLOCK_LINE_COUNT = 4;
+const GRANT_REACH = 60;
+
+/** What may precede a title and leave it the same document. "Solicitud de" may not. */
+const TITLE_PREFIX_PATTERN = new RegExp(
+  compilePhrases(
+    /^(\d{1,8} )?((renovacion|refrendo|revalidacion|prorroga|registro|constancia|certificado|cedula|caratula|dictamen|autorizacion|resolucion|resolutivo|oficio|expedicion|otorgamiento|tarjeton|asignacion|testimonio|copia certificada|resumen)( anual| municipal| oficial| favorable| 20\d\d)* (del? )?(la )?){0,2}$/,
+  ).source,
+);
+const GRANT_PATTERN = compilePhrases(
+  /(?<!\bno\s(se\s)?(le\s)?)\b(otorga|concede|expide|emite|extiende|autoriza|aprueba|refrenda|revalida|renueva|otorgo|expido|emito|extiendo|(procedente|a bien|resuelve) (otorgar|expedir|conceder|emitir|autorizar))[\s:]*((el|la|este|esta|su|mi)\s*)?((presente|siguiente)\s*)?((refrendo|renovacion|revalidacion|constancia) del? (la )?)?[\s:"]*$/,
+  /\b((el|la) presente|este|esta) $/,
+);
+
+/**
+ * Returns the best of `documentTypes` as `documentType`, if one fits, with its `definition`, the
+ * `title` heading that names it, a `source`, a `confidence`, the `candidates`, and a `problem`
+ * when the evidence is too weak or too close to another type's to file the document.
+ */
+export function identifyType(layout, headings, documentTypes) {
+  const ranking = rankTypes(layout, headings, documentTypes);
+  const [best, runnerUp] = ranking;
+  const candidates = ranking
+    .filter(({ score }) => score >= MIN_CANDIDATE_SCORE)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ documentType }) => documentType);
+  if (!best || best.score < MIN_SUGGESTION_SCORE)
+    return { definition: DEFAULT_DEFINITION, confidence: 0, candidates };
+
+  // Reaches CONFIDENCE_THRESHOLD when both the score and the margin reach their minimum.
+  const margin = best.score - (runnerUp?.score ?? 0);
+  const strength = Math.min(
+    best.score / MIN_FILING_SCORE,
+    margin / MIN_FILING_MARGIN,
+    best.nameSpan ? Infinity : 0.8,
+  );
+  return {
+    ...best,
+    candidates,
+    confidence: 1 - (1 - CONFIDENCE_THRESHOLD) ** strength,
+    source: best.nameSpan && quoteSpans(layout, best.nameSpan),
+    problem: strength < 1 ? 'No queda claro qué documento es. Confirma el tipo' : undefined,
+  };
+}
+
+function rankTypes(layout, headings, documentTypes) {
+  const letterhead = headings
+    .filter(({ prominence }) => prominence >= MIN_ISSUER_PROMINENCE)
+    .filter(({ line }) => line.block.length <= MAX_ISSUER_BLOCK_LINE_COUNT)
+    .map((heading) => heading.text)
+    .join('\n');
+  return documentTypes
+    .map((documentType) => {
+      const definition = getDefinition(documentType);
+      return {
+        documentType,
+        definition,
+        ...scoreType({ layout, headings, letterhead }, definition),
+      };
+    })
+    .sort((first, second) => second.score - first.score);
+}
+
+/** Returns the most prominent of `headings` that is one of `titles`, or undefined. */
+export function findTitle(headings, titles) {
+  return matchHeadings(headings, compilePhrases(...titles), TITLE_PREFIX_PATTERN)[0];
+}
+
+function scoreType({ layout, headings, letterhead }, definition) {
+  const countMatches = (phrases) =>
+    phrases.filter((phrase) => hasMatch(layout.folded, compilePhrases(phrase))).length;
+  const hasIssuer = hasMatch(letterhead, compilePhrases(...definition.issuers));
+  const titles = [...definition.titles, ...(hasIssuer ? definition.issuerTitles : [])];
+  const namedTitle = findTitle(headings, titles);
+  const title = namedTitle ?? findTitle(headings, definition.keywords);
+  const grant = findMatches(layout.folded, compilePhrases(...titles)).find(({ start }) =>
+    hasMatch(layout.folded.slice(Math.max(0, start - GRANT_REACH), start), GRANT_PATTERN),
+  );
+  const [declaration] = findMatches(layout.folded, compilePhrases(...definition.declarations));
+
+  // An organization's own type has no issuers or terms, so its name has to weigh as much as they do.
+  const titleWeight = namedTitle && definition.key === null ? WEIGHTS.ownTitle : WEIGHTS.title;
+  const score =
+    (title ? titleWeight * title.prominence : 0) +
+    Math.max(grant ? WEIGHTS.grant : 0, declaration ? WEIGHTS.declaration : 0) +
+    (hasIssuer ? WEIGHTS.issuer : 0) +
+    Math.min(WEIGHTS.term * countMatches(definition.terms), MAX_TERM_SCORE) +
+    Math.min(WEIGHTS.keyword * countMatches(definition.keywords), MAX_KEYWORD_SCORE);
+  return { score, title, nameSpan: title ?? grant ?? declaration, isGranted: Boolean(grant) };
+}

@@ -1,0 +1,33 @@
+import { BUILT_AREA_LABEL, ENGINEER_LABEL, FEE_LABELS } from './shared-labels.js';
+
+export default {
+  key: 'licencia_construccion',
+  noun: 'la licencia',
+  titles: [
+    /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion)/,
+  ],
+  issuers: [/obras publicas|desarrollo urbano|control (urbano|de la edificacion)|permisos de obra/],
+  terms: [
+    /obra nueva|ampliacion|remodelacion|demolicion/,
+    /(director|perito) responsable|\bd r o\b/,
+    /bitacora/,
+    /planos/,
+    /(tipo|ubicacion|domicilio|valor|destino)[a-z\s]{0,12} de (la )?obra/,
+    /superficie (a|por|de) constru|niveles/,
+    /terminacion de obra|escombro|los trabajos/,
+  ],
+  validity: 'printed',
+  maxValidityYears: 5,
+  selfNames: /licencia|permiso|manifestacion|registro|prorroga/,
+  durationLabels: [
+    /plazo( de ejecucion| autorizado)?(?=:|$| de$)|tiempo (de ejecucion|autorizado)/,
+  ],
+  amountLabels: FEE_LABELS,
+  referenceLabels: [/licencia|permiso|manifestacion|numero de registro/],
+  fields: {
+    workType:
+      /tipo( de (obra|licencia|construccion))?(?=:|$)|modalidad|trabajos|obra autorizada(?=:)/,
+    builtArea: BUILT_AREA_LABEL,
+    engineer: ENGINEER_LABEL,
+  },
+};

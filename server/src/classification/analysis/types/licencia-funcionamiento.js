@@ -1,0 +1,38 @@
+import { FEE_LABELS } from './shared-labels.js';
+
+export default {
+  key: 'licencia_funcionamiento',
+  noun: 'la licencia',
+  titles: [
+    /(licencia|cedula|permiso|autorizacion|tarjeton|constancia|certificado|patente)( municipal| unica| anual| comercial| ordinaria| definitiva| provisional)* (de|para( el| la)?) (funcionamiento|operacion|apertura|giros?\b)/,
+    /(placa|cedula|licencia|constancia|tarjeton|tarjeta|certificado)( municipal)? de empadronamiento/,
+    /licencia (municipal )?(comercial|mercantil|de (comercio|negocio|establecimiento|actividad))|licencia municipal(?! (de|para)\b)/,
+    /(aviso|declaracion) (de|para el) (funcionamiento|apertura) de (un )?establecimiento|(aviso|permiso) de (establecimiento mercantil|impacto (vecinal|zonal))/,
+    /(refrendo|revalidacion)( anual)? de (la )?(licencia(?! (de|para)\b)|giro)/,
+  ],
+  issuers: [
+    /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos|establecimientos mercantiles|\bsare\b|normatividad/,
+  ],
+  terms: [
+    /\bgiro/,
+    /horario/,
+    /establecimiento|negocio|unidad economica/,
+    /nombre comercial|denominacion/,
+    /refrend|revalid/,
+    /aforo/,
+    /lugar visible|a la vista del publico/,
+    /bajo (impacto|riesgo)|bebidas alcoholicas/,
+  ],
+  validity: 'printed',
+  maxValidityYears: 5,
+  selfNames: /licencia|permiso|cedula|refrendo|placa|aviso|revalidacion|tarjeton/,
+  amountLabels: FEE_LABELS,
+  referenceLabels: [/licencia|permiso|cedula|placa|tarjeton/],
+  fields: {
+    holder:
+      /(nombre del )?(titular|contribuyente|propietario)|(nombre o )?razon social|se (otorga|autoriza) a\b|a favor de/,
+    businessActivity: /(giro|actividad)( autorizad[oa]| comercial| principal)?/,
+    openingHours: /(dias y )?horario( autorizado| de (funcionamiento|operacion))?/,
+    capacity: /aforo( maximo| autorizado)?|capacidad/,
+  },
+};

@@ -1,0 +1,50 @@
+import { TOTAL_LABELS } from './shared-labels.js';
+
+export default {
+  key: 'poliza_seguro',
+  noun: 'la póliza',
+  titles: [
+    /caratula de (la )?poliza|poliza (de seguro|de danos|de incendio|de responsabilidad|multiple|paquete|empresarial|integral)|certificado (individual )?de seguro/,
+    /seguro (de |contra |para )?(danos|incendio|responsabilidad civil|casa|hogar|inmueble|edificio|multiple|empresa|paquete|integral|todo riesgo|negocio|pyme|patrimonial)/,
+    /(multiple|paquete) (empresarial|familiar)/,
+  ],
+  issuerTitles: [/poliza/, /(numero|no|num) de poliza/],
+  issuers: [/seguros\b|aseguradora/],
+  terms: [
+    /poliza/,
+    /sumas? aseguradas?|limite (unico|maximo|de responsabilidad)/,
+    /deducible/,
+    /prima (neta|total)/,
+    /cobertura/,
+    /coaseguro|siniestro/,
+    /contratante|asegurado\b/,
+    /ubicacion del riesgo|agente/,
+  ],
+  lookalikes: [
+    {
+      reason: 'Parece un seguro que no cubre un inmueble',
+      subjects: [
+        /seguro (de |para )?(auto|vehiculo|vida|viaje|flotilla|transporte|accidentes)|automoviles|gastos medicos mayores|(datos|descripcion) del vehiculo|vehiculo asegurado|\bplacas\b/,
+      ],
+      unless: /ubicacion (del riesgo|asegurada)|inmueble|edificio|multiple empresarial/,
+    },
+    {
+      reason: 'Parece un endoso o un aviso, no la póliza',
+      headings: [
+        /endoso(?! (no )?\d{1,3}\b|$)|^endoso$|(aviso|carta|invitacion|oferta|recordatorio) de (renovacion|vencimiento|cobertura)|carta cobertura|condiciones generales|(reporte|aviso|declaracion) de siniestro|recibo de prima/,
+      ],
+    },
+  ],
+  hasAnnexes: true,
+  validity: 'printed',
+  maxValidityYears: 5,
+  selfNames: /poliza|seguro|cobertura|contrato|proteccion|certificado/,
+  amountLabels: [
+    /prima (anual )?total|total de (la )?prima|(costo|precio) (total|anual|del seguro)/,
+    ...TOTAL_LABELS.slice(0, 3),
+    /prima(?! neta)/,
+  ],
+  referenceLabels: [/poliza/],
+  fields: { insuredSum: /sumas? aseguradas?|limite (unico|maximo|de responsabilidad)/ },
+  phraseFields: { insurer: /(?<=^|\n)[a-z\s]{0,30}?(seguros|aseguradora)\b[^,\n]{0,40}/ },
+};

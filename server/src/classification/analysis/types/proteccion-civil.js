@@ -1,0 +1,37 @@
+import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+
+export default {
+  key: 'proteccion_civil',
+  noun: 'el visto bueno',
+  titles: [
+    /(visto bueno|vo bo|dictamen|constancia|certificado|opinion|anuencia|autorizacion|resolutivo|carta|cedula)[a-z\s]{0,50}(de|en) proteccion civil/,
+    /(registro|aprobacion|autorizacion|validacion|revalidacion|acreditacion|dictamen) del? (programa interno|plan de contingencia)|programa interno de proteccion civil/,
+    /(visto bueno|dictamen|constancia|certificado)[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de seguridad(?! estructural)/,
+  ],
+  issuerTitles: [
+    /visto bueno|vo bo\b|anuencia|opinion (tecnica|favorable)/,
+    /(dictamen|constancia|certificado)( tecnico)? (favorable|aprobatori|de (seguridad(?! estructural)|(bajo )?riesgo|viabilidad|cumplimiento|factibilidad|verificacion|inspeccion|aprobacion|liberacion|no riesgo))/,
+  ],
+  issuers: [/proteccion civil|gestion (integral )?de riesgos|bomberos/],
+  terms: [
+    /proteccion civil/,
+    /extintor/,
+    /evacuacion|salidas? de emergencia/,
+    /simulacro/,
+    /brigada/,
+    /(grado|nivel) de riesgo|riesgo (ordinario|alto|bajo|medio)/,
+    /medidas de seguridad/,
+    /senal(izacion|etica|amiento)|botiquin/,
+  ],
+  validity: 'printed',
+  maxValidityYears: 3,
+  selfNames:
+    /visto bueno|vo bo|dictamen|constancia|registro|programa|opinion|anuencia|certificado|aprobacion/,
+  amountLabels: FEE_LABELS,
+  referenceLabels: [/visto bueno|dictamen|constancia|certificado|folio de registro/],
+  fields: {
+    riskLevel: /(grado|nivel|clasificacion|tipo) del? riesgo|riesgo(?=:|$)/,
+    result: RESULT_LABEL,
+    conditions: /condicionantes|condiciones|recomendaciones/,
+  },
+};

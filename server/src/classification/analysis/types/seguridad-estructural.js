@@ -1,0 +1,33 @@
+import { ENGINEER_LABEL, FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+
+export default {
+  key: 'seguridad_estructural',
+  noun: 'el dictamen estructural',
+  titles: [
+    /(constancia|dictamen|certificado|(carta )?responsiva|peritaje|evaluacion|revision|informe|visto bueno|carta)( tecnic[oa]| pericial)?( (de|en|sobre)( la)? (seguridad|estabilidad|integridad|condiciones|revision|evaluacion)( y (seguridad|estabilidad))?)? estructural/,
+    /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,
+  ],
+  declarations: [/estructuralmente (segur|estable|apt)/],
+  issuers: [/ingenier|estructur|responsable de obra/],
+  terms: [
+    /estructural/,
+    /cimentacion|zapatas/,
+    /columnas|trabes|losas|marcos de/,
+    /sism[oi]/,
+    /grietas|fisuras|desplome|asentamiento|hundimiento/,
+    /corresponsable|perito en estructuras|estructurista/,
+    /estabilidad/,
+  ],
+  hasAnnexes: true,
+  validity: 'printed',
+  maxValidityYears: 10,
+  selfNames: /constancia|dictamen|responsiva|peritaje|informe|certificado/,
+  amountLabels: FEE_LABELS.slice(0, 2).concat(/derechos|honorarios/),
+  referenceLabels: [/constancia|dictamen|informe|reporte|peritaje/],
+  fields: {
+    engineer: ENGINEER_LABEL,
+    credential: /cedula profesional|ced prof|carnet|registro (d r o|c se|de perito)/,
+    buildingGroup: /grupo( de la (edificacion|construccion))?/,
+    result: RESULT_LABEL,
+  },
+};

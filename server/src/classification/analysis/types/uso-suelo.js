@@ -1,0 +1,39 @@
+import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+
+export default {
+  key: 'uso_suelo',
+  noun: 'el uso de suelo',
+  titles: [
+    /(licencia|dictamen|constancia|certificado|certificacion|permiso|cedula|factibilidad|autorizacion|informe|carta)( unic[oa]| estatal| municipal| informativa| tecnico)?( de (factibilidad|compatibilidad|congruencia|acreditacion|zonificacion))? (de|para el|y) usos? (especifico )?del? suelo/,
+    /(certificado|constancia|cedula|dictamen|licencia)( unic[oa]| informativa| municipal)? de zonificacion/,
+    /dictamen de (trazo )?usos y destinos|(constancia|dictamen|licencia|informe)( municipal| estatal)? de (alineamiento y )?compatibilidad urban/,
+    /^uso del? suelo$/,
+  ],
+  issuers: [
+    /desarrollo urbano|ordenamiento|planeacion|control urbano|desarrollo territorial|seduvi/,
+  ],
+  terms: [
+    /uso del? suelo/,
+    /zonificacion/,
+    /usos? (permitido|condicionado|prohibido|pretendido|solicitado|autorizado)/,
+    /\bcos\b|coeficiente de ocupacion/,
+    /\bcus\b|coeficiente de utilizacion/,
+    /(plan|programa) (parcial|director|municipal|de desarrollo|delegacional)/,
+    /compatible|factible/,
+    /densidad|area libre|altura maxima/,
+  ],
+  validity: 'printed',
+  maxValidityYears: 10,
+  selfNames: /licencia|dictamen|constancia|certificado|cedula|factibilidad|permiso/,
+  amountLabels: FEE_LABELS,
+  referenceLabels: [/licencia|dictamen|constancia|certificado|cedula/],
+  fields: {
+    zoning: /zonificacion( secundaria)?|zona|clave de uso/,
+    permittedUses: /usos? (permitidos?|autorizados?|que se autoriza|compatibles?)/,
+    result: RESULT_LABEL,
+    occupancyCoefficient:
+      /(coeficiente de ocupacion del suelo )?c o s\b\)?|coeficiente de ocupacion( del suelo)?/,
+    floorAreaCoefficient:
+      /(coeficiente de utilizacion del suelo )?c u s\b\)?|coeficiente de utilizacion( del suelo)?/,
+  },
+};
