@@ -1,17 +1,27 @@
-/** Entry file of the child processes that classifier.js starts. Each export is a task. */
-import { setPriority } from 'node:os';
+/** Entry file of the child processes that classifier.js starts. */
+import './child-lifecycle.js';
 import { analyzeDocument } from './analysis/analyze-document.js';
 import { createOcrEngine } from './reading/ocr/ocr-engine.js';
 import { readDocument } from './reading/read-document.js';
 import { joinPageText } from './reading/reading-order.js';
 
+// No page starts after maxDurationMs, which leaves the last one over half of the job's timeout.
 const CLASSIFICATION_OCR_BUDGET = { maxPageCount: 6, maxDurationMs: 25_000 };
+const TASK_HANDLERS = { classifyDocument, readFullText };
 
-const { threadCount, priority } = JSON.parse(process.argv[2]);
-if (priority !== undefined) setPriority(priority);
-const ocrEngine = await createOcrEngine(threadCount);
+const { threadCount, shouldPreloadModels } = JSON.parse(process.argv[2]);
+const ocrEngine = createOcrEngine(threadCount);
+if (shouldPreloadModels) await ocrEngine.loadModels();
 
-export async function classifyDocument({ filePath, mimeType, documentTypes, properties, today }) {
+process.on('message', async ({ name, input }) => {
+  try {
+    process.send({ result: await TASK_HANDLERS[name](input) });
+  } catch (error) {
+    process.send({ error });
+  }
+});
+
+async function classifyDocument({ filePath, mimeType, documentTypes, properties, today }) {
   const { pages, ...result } = await readDocument({
     filePath,
     mimeType,
@@ -23,7 +33,7 @@ export async function classifyDocument({ filePath, mimeType, documentTypes, prop
   return { ...result, text: joinPageText(pages), analysis };
 }
 
-export async function readFullText({ filePath, mimeType }) {
+async function readFullText({ filePath, mimeType }) {
   const { pages } = await readDocument({ filePath, mimeType, ocrEngine });
   return joinPageText(pages);
 }

@@ -1,11 +1,17 @@
-import { availableParallelism, constants } from 'node:os';
-import { Tinypool } from 'tinypool';
+import { fork } from 'node:child_process';
+import { availableParallelism, constants, getPriority, setPriority } from 'node:os';
 import { PROCESS_COUNTS } from './process-counts.js';
+import { createProcessPool } from './process-pool.js';
 
 // Each thread holds its own copy of the recognition model.
 const MAX_THREAD_COUNT = 4;
 const IDLE_TIMEOUT_MS = 30_000;
-const BACKGROUND_SETTINGS = { threadCount: 1, priority: constants.priority.PRIORITY_LOW };
+const CHILD_ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+  // By default, glibc retains the freed image and tensor buffers of every thread.
+  MALLOC_MMAP_THRESHOLD_: String(2 * 1024 ** 2),
+  MALLOC_TRIM_THRESHOLD_: String(8 * 1024 ** 2),
+};
 
 /**
  * Reads documents in child processes. Phone uploads, bulk imports and full-text reading have
@@ -13,14 +19,17 @@ const BACKGROUND_SETTINGS = { threadCount: 1, priority: constants.priority.PRIOR
  * the task rejects and its process is killed.
  */
 export function createClassifier() {
-  // Created on first use: a server that runs no worker needs no child process.
-  let pools = null;
-  const getPool = (name) => (pools ??= createPools())[name];
+  const backgroundOptions = { forkChild: forkBackgroundChild, idleTimeoutMs: IDLE_TIMEOUT_MS };
+  const pools = {
+    phone: createProcessPool({ processCount: PROCESS_COUNTS.phone, forkChild: forkPhoneChild }),
+    bulk: createProcessPool({ processCount: PROCESS_COUNTS.bulk, ...backgroundOptions }),
+    fullText: createProcessPool({ processCount: 1, ...backgroundOptions }),
+  };
 
   return {
     /** Starts the phone processes, which load their models in the background. */
     async start() {
-      getPool('phone');
+      pools.phone.start();
     },
 
     /**
@@ -28,51 +37,41 @@ export function createClassifier() {
      * `{ outcome, pageCount, text, isTextComplete, thumbnail, preview, analysis }`, where `analysis`
      * is null unless `outcome` is 'read'.
      */
-    async classifyDocument({ origin, signal, ...task }) {
-      const result = await getPool(origin).run(task, { name: 'classifyDocument', signal });
-      // A Buffer arrives from the pool as a plain Uint8Array.
-      return {
-        ...result,
-        thumbnail: result.thumbnail && Buffer.from(result.thumbnail),
-        preview: result.preview && Buffer.from(result.preview),
-      };
+    classifyDocument({ origin, signal, ...input }) {
+      return pools[origin].runTask({ name: 'classifyDocument', input }, signal);
     },
 
     /** Takes `{ filePath, mimeType, signal }`, and resolves to the text of every page. */
-    readFullText({ signal, ...task }) {
-      return getPool('fullText').run(task, { name: 'readFullText', signal });
+    readFullText({ signal, ...input }) {
+      return pools.fullText.runTask({ name: 'readFullText', input }, signal);
     },
 
     async close() {
-      await Promise.all(Object.values(pools ?? {}).map((pool) => pool.destroy()));
+      await Promise.all(Object.values(pools).map((pool) => pool.close()));
     },
   };
 }
 
-function createPools() {
-  return {
-    phone: createPool({
-      minProcessCount: PROCESS_COUNTS.phone,
-      maxProcessCount: PROCESS_COUNTS.phone,
-      settings: { threadCount: Math.min(availableParallelism(), MAX_THREAD_COUNT) },
-    }),
-    bulk: createPool({ maxProcessCount: PROCESS_COUNTS.bulk, settings: BACKGROUND_SETTINGS }),
-    fullText: createPool({ maxProcessCount: 1, settings: BACKGROUND_SETTINGS }),
-  };
+function forkPhoneChild() {
+  const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
+  return forkChild({ threadCount, shouldPreloadModels: true });
 }
 
-function createPool({ minProcessCount = 0, maxProcessCount, settings }) {
-  return new Tinypool({
-    filename: new URL('classification-process.js', import.meta.url).href,
-    // Terminating a worker thread during inference would abort the whole server.
-    runtime: 'child_process',
-    serialization: 'advanced',
-    minThreads: minProcessCount,
-    maxThreads: maxProcessCount,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    argv: [JSON.stringify(settings)],
+function forkBackgroundChild() {
+  const child = forkChild({ threadCount: 1, shouldPreloadModels: false });
+  // Relative to the server's own priority, which an unprivileged process cannot exceed. At
+  // PRIORITY_LOW itself, a busy server would starve the child until its task timed out.
+  const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
+  const priority = Math.min(getPriority() + PRIORITY_BELOW_NORMAL, PRIORITY_LOW);
+  // On Linux a priority belongs to one thread, so it is set before the child starts its others.
+  child.once('spawn', () => setPriority(child.pid, priority));
+  return child;
+}
+
+function forkChild(settings) {
+  return fork(new URL('./classification-process.js', import.meta.url), [JSON.stringify(settings)], {
+    env: { ...process.env, ...CHILD_ENVIRONMENT },
     execArgv: [],
-    // The child parses untrusted files, so it does not inherit the server's secrets.
-    env: { ORT_DISABLE_TELEMETRY: '1' },
+    serialization: 'advanced',
   });
 }

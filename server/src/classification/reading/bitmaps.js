@@ -4,7 +4,10 @@ import sharp from 'sharp';
 // Every image is processed once, so the operation cache would only retain memory.
 sharp.cache(false);
 
-const THUMBNAIL_EDGE_PIXELS = 900;
+export const THUMBNAIL_EDGE_PIXELS = 900;
+export const PREVIEW_EDGE_PIXELS = 2400;
+// A limit on the area, unlike one on the long edge, keeps a long receipt or screenshot legible.
+const MAX_PAGE_PIXEL_COUNT = 2400 * 1800;
 
 /** Returns a sharp pipeline that reads `bitmap`. */
 export function openBitmap({ data, width, height, channels }) {
@@ -17,14 +20,24 @@ export async function renderBitmap(pipeline) {
   return { data, width: info.width, height: info.height, channels: info.channels };
 }
 
-export function limitLongEdge(pipeline, edgePixels) {
-  return pipeline.resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
+/** Returns the image of `pipeline`, which has the given size, as an RGB bitmap sized for OCR. */
+export function renderPageBitmap(pipeline, { width, height }) {
+  const scale = Math.min(1, Math.sqrt(MAX_PAGE_PIXEL_COUNT / (width * height)));
+  return renderBitmap(pipeline.flatten({ background: 'white' }).resize(Math.ceil(width * scale)));
 }
 
 /** Returns a JPEG of `bitmap`, turned clockwise by `rotationDegrees`. */
 export function createThumbnail(bitmap, rotationDegrees) {
-  return limitLongEdge(openBitmap(bitmap), THUMBNAIL_EDGE_PIXELS)
-    .rotate(rotationDegrees)
-    .jpeg()
-    .toBuffer();
+  return limitLongEdge(bitmap, THUMBNAIL_EDGE_PIXELS).rotate(rotationDegrees).jpeg().toBuffer();
+}
+
+export function createPreview(bitmap) {
+  return limitLongEdge(bitmap, PREVIEW_EDGE_PIXELS).jpeg().toBuffer();
+}
+
+function limitLongEdge(bitmap, edgePixels) {
+  return openBitmap(bitmap).resize(edgePixels, edgePixels, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
 }

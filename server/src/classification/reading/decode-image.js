@@ -1,9 +1,7 @@
-import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
-import { limitLongEdge, openBitmap, renderBitmap } from './bitmaps.js';
+import { Tinypool } from 'tinypool';
+import { PREVIEW_EDGE_PIXELS, renderPageBitmap } from './bitmaps.js';
 import { assertPixelCount, MAX_HEIC_PIXEL_COUNT, UnreadableFileError } from './limits.js';
-
-const MAX_EDGE_PIXELS = 2400;
 
 /**
  * Returns `{ bitmap, isDisplayable }`. `bitmap` is RGB, with the EXIF orientation applied.
@@ -11,37 +9,37 @@ const MAX_EDGE_PIXELS = 2400;
  */
 export async function decodeImage(bytes, mimeType) {
   try {
-    const { pipeline, isDisplayable } =
-      mimeType === 'image/heic' ? await openHeic(bytes) : await openJpegOrPng(bytes);
-    const bitmap = await renderBitmap(
-      limitLongEdge(pipeline, MAX_EDGE_PIXELS).flatten({ background: 'white' }),
-    );
-    return { bitmap, isDisplayable };
+    return await (mimeType === 'image/heic' ? decodeHeic(bytes) : decodeJpegOrPng(bytes));
   } catch (error) {
     if (error instanceof UnreadableFileError) throw error;
     throw new UnreadableFileError('corrupt', `Cannot decode ${mimeType}`, { cause: error });
   }
 }
 
-async function openJpegOrPng(bytes) {
+async function decodeJpegOrPng(bytes) {
   // The default `failOn` also rejects the harmless JPEG warnings that some phone cameras cause.
   const pipeline = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { format, space, width, height } = await pipeline.metadata();
-  assertPixelCount({ width, height });
+  const { format, space, autoOrient: size } = await pipeline.metadata();
+  assertPixelCount(size);
+  const isWithinPreviewSize = Math.max(size.width, size.height) <= PREVIEW_EDGE_PIXELS;
   return {
-    pipeline,
-    isDisplayable:
-      format === 'jpeg' && space !== 'cmyk' && Math.max(width, height) <= MAX_EDGE_PIXELS,
+    bitmap: await renderPageBitmap(pipeline, size),
+    isDisplayable: format === 'jpeg' && space !== 'cmyk' && isWithinPreviewSize,
   };
 }
 
-async function openHeic(bytes) {
-  const images = await decodeHeic.all({ buffer: bytes });
+/** sharp reads the header of a HEIC image, but its prebuilt binaries have no HEVC decoder. */
+async function decodeHeic(bytes) {
+  const size = await sharp(bytes, { limitInputPixels: false }).metadata();
+  assertPixelCount(size, MAX_HEIC_PIXEL_COUNT);
+  // WebAssembly memory never shrinks, so the decoder runs in a thread that ends with the image.
+  const pool = new Tinypool({
+    filename: new URL('./heic-thread.js', import.meta.url).href,
+    maxThreads: 1,
+  });
   try {
-    assertPixelCount(images[0], MAX_HEIC_PIXEL_COUNT);
-    const pixels = await images[0].decode();
-    return { pipeline: openBitmap({ ...pixels, channels: 4 }), isDisplayable: false };
+    return { bitmap: await pool.run(bytes), isDisplayable: false };
   } finally {
-    images.dispose();
+    await pool.destroy();
   }
 }

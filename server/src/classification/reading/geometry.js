@@ -1,12 +1,28 @@
 /** Angles are in radians and positive clockwise, because the y axis points down. */
 
-const QUARTER_TURN = Math.PI / 2;
+export const QUARTER_TURN = Math.PI / 2;
 
-/** Returns the coordinates of `point` on axes that are turned by `angle`. */
-export function projectPoint({ x, y }, angle) {
+/** Returns a function that converts a point to axes that start at `origin`, turned by `angle`. */
+export function createProjection(origin, angle) {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
-  return { x: x * cosine + y * sine, y: y * cosine - x * sine };
+  return ({ x, y }) => ({
+    x: (x - origin.x) * cosine + (y - origin.y) * sine,
+    y: (y - origin.y) * cosine - (x - origin.x) * sine,
+  });
+}
+
+/** Returns the bounding rectangle of `points` as `{ x, y, width, height }`. */
+export function getBounds(points) {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const { x, y } of points) {
+    bounds.left = Math.min(bounds.left, x);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.right = Math.max(bounds.right, x);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  }
+  const { left, top, right, bottom } = bounds;
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 /** Returns the number of quarter turns nearest to `angle`, from 0 to 3. */
@@ -22,12 +38,13 @@ export function createUprightFrame(size, textAngle) {
   const quarterTurnCount = countQuarterTurns(-textAngle);
   const [width, height] =
     quarterTurnCount % 2 === 0 ? [size.width, size.height] : [size.height, size.width];
+  const projectPoint = createProjection({ x: size.width / 2, y: size.height / 2 }, textAngle);
   return {
     width,
     height,
     rotationDegrees: quarterTurnCount * 90,
-    convertPoint({ x, y }) {
-      const offset = projectPoint({ x: x - size.width / 2, y: y - size.height / 2 }, textAngle);
+    convertPoint(point) {
+      const offset = projectPoint(point);
       return { x: offset.x + width / 2, y: offset.y + height / 2 };
     },
   };

@@ -11,8 +11,9 @@ export function cropLine(bitmap, box) {
   const data = new Uint8Array(width * height);
   for (let column = 0; column < width; column += 1) {
     const offsetX = ((column + 0.5) / width - 0.5) * box.width;
+    const curveOffset = interpolateOffset(box.curveOffsets, (column + 0.5) / width);
     for (let row = 0; row < height; row += 1) {
-      const offsetY = ((row + 0.5) / height - 0.5) * box.height;
+      const offsetY = ((row + 0.5) / height - 0.5) * box.height + curveOffset;
       data[row * width + column] = interpolatePixel(
         bitmap,
         box.center.x + offsetX * cosine - offsetY * sine,
@@ -23,10 +24,18 @@ export function cropLine(bitmap, box) {
   return { data, width, height };
 }
 
+/** `fraction` is the position along the box. The first and last slopes extend to its ends. */
+function interpolateOffset(offsets, fraction) {
+  if (offsets.length === 1) return offsets[0];
+  const position = fraction * offsets.length - 0.5;
+  const index = clampValue(Math.floor(position), offsets.length - 2);
+  return mixValues(offsets[index], offsets[index + 1], position - index);
+}
+
 /** Bilinear interpolation. A position outside the bitmap takes the value of the nearest edge. */
 function interpolatePixel({ data, width, height }, x, y) {
-  const column = Math.min(Math.max(x - 0.5, 0), width - 1);
-  const row = Math.min(Math.max(y - 0.5, 0), height - 1);
+  const column = clampValue(x - 0.5, width - 1);
+  const row = clampValue(y - 0.5, height - 1);
   const left = Math.floor(column);
   const right = Math.ceil(column);
   const top = Math.floor(row);
@@ -34,6 +43,10 @@ function interpolatePixel({ data, width, height }, x, y) {
   const upper = mixValues(data[top * width + left], data[top * width + right], column - left);
   const lower = mixValues(data[bottom * width + left], data[bottom * width + right], column - left);
   return mixValues(upper, lower, row - top);
+}
+
+function clampValue(value, maximum) {
+  return Math.min(Math.max(value, 0), maximum);
 }
 
 function mixValues(first, second, fraction) {

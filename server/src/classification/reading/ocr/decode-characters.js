@@ -14,6 +14,9 @@ export function createCharacterDecoder(dictionary) {
   const latinClasses = [...characters.keys()].filter((index) =>
     LATIN_CHARACTER.test(characters[index]),
   );
+  const otherCaseClasses = new Map(
+    latinClasses.map((index) => [index, findOtherCaseClass(characters, latinClasses, index)]),
+  );
 
   return function decodeCharacters(probabilities) {
     let text = '';
@@ -26,16 +29,25 @@ export function createCharacterDecoder(dictionary) {
       const bestClass = findBestClass(step, latinClasses, spaceClass);
       if (bestClass === BLANK_CLASS) {
         hasPendingSpace ||= step[spaceClass] > MIN_SPACE_PROBABILITY;
-      } else if (bestClass !== previousClass) {
+      } else if (bestClass !== previousClass && bestClass !== otherCaseClasses.get(previousClass)) {
         text += (hasPendingSpace && text ? ' ' : '') + characters[bestClass];
         characterCount += 1;
-        probabilitySum += step[bestClass];
+        // Doubt between "c" and "C" is no doubt about the letter.
+        probabilitySum += step[bestClass] + (step[otherCaseClasses.get(bestClass)] ?? 0);
         hasPendingSpace = false;
       }
       previousClass = bestClass;
     }
     return { text, confidence: characterCount > 0 ? probabilitySum / characterCount : 0 };
   };
+}
+
+/** Returns undefined for a character that has no other case among `latinClasses`. */
+function findOtherCaseClass(characters, latinClasses, characterClass) {
+  const letter = characters[characterClass].toLowerCase();
+  return latinClasses.find(
+    (index) => index !== characterClass && characters[index].toLowerCase() === letter,
+  );
 }
 
 /** Returns BLANK_CLASS when a blank or a space is more probable than every Latin character. */

@@ -1,4 +1,5 @@
 import { getWeightedMean, sumValues } from '../statistics.js';
+import { invertBox } from './text-boxes.js';
 
 const SAMPLE_LINE_COUNT = 8;
 const SAMPLE_ASPECT_RATIO = 12;
@@ -39,10 +40,6 @@ function selectSample(boxes) {
     sampleBoxes: sortedBoxes.slice(0, SAMPLE_LINE_COUNT),
     otherBoxes: sortedBoxes.slice(SAMPLE_LINE_COUNT),
   };
-}
-
-function invertBox(box) {
-  return { ...box, angle: box.angle + Math.PI };
 }
 
 function getMeanConfidence(lines) {

@@ -1,11 +1,16 @@
-/** A text box is `{ center, angle, width, height }`, where `width` runs along the text. */
-import { projectPoint } from '../geometry.js';
+/**
+ * A text box is `{ center, angle, hasOwnAngle, width, height, curveOffsets }`. `width` runs along
+ * the text. `curveOffsets` holds, for equal segments of that width, how far the text lies below the
+ * box's axis, as it does on folded or curled paper.
+ */
+import { createProjection, getBounds } from '../geometry.js';
 import { getWeightedMean } from '../statistics.js';
 
 // The principal axis of a short region, such as a two-digit number, is not its text direction.
 const MIN_ELONGATION_FOR_PAGE_ANGLE = 4;
 const MIN_ELONGATION_FOR_OWN_ANGLE = 6;
 const WIDTH_MARGIN_IN_HEIGHTS = 0.3;
+const SEGMENT_WIDTH_IN_HEIGHTS = 4;
 
 /** Returns `{ boxes, pageAngle }`. The angles are ambiguous by a half turn. */
 export function fitTextBoxes(regions) {
@@ -19,6 +24,15 @@ export function fitTextBoxes(regions) {
     return { ...fitBox(regions[index], centroid, boxAngle), hasOwnAngle };
   });
   return { boxes, pageAngle };
+}
+
+/** Returns the same area of the image, read in the opposite direction. */
+export function invertBox(box) {
+  return {
+    ...box,
+    angle: box.angle + Math.PI,
+    curveOffsets: box.curveOffsets.map((offset) => -offset).reverse(),
+  };
 }
 
 function findPrincipalAxis(points) {
@@ -58,25 +72,31 @@ function alignAngle(angle, pageAngle) {
 }
 
 function fitBox({ points, area }, centroid, angle) {
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
-  let start = Infinity;
-  let end = -Infinity;
-  for (const { x, y } of points) {
-    const position = (x - centroid.x) * cosine + (y - centroid.y) * sine;
-    start = Math.min(start, position);
-    end = Math.max(end, position);
-  }
-  const coreWidth = end - start + 1;
+  const levelPoints = points.map(createProjection(centroid, angle));
+  const { x: start, width: span } = getBounds(levelPoints);
+  const coreWidth = span + 1;
   const coreHeight = area / coreWidth;
   // The model marks a shrunken core of the text. This is PaddleOCR's "unclip", with a ratio of 2.
   const margin = area / (coreWidth + coreHeight);
   const height = coreHeight + 2 * margin;
-  const offset = projectPoint({ x: (start + end) / 2, y: 0 }, -angle);
+  const width = coreWidth + 2 * margin + WIDTH_MARGIN_IN_HEIGHTS * height;
+  const middle = start + span / 2;
   return {
-    center: { x: centroid.x + offset.x, y: centroid.y + offset.y },
+    center: { x: centroid.x + middle * Math.cos(angle), y: centroid.y + middle * Math.sin(angle) },
     angle,
-    width: coreWidth + 2 * margin + WIDTH_MARGIN_IN_HEIGHTS * height,
+    width,
     height,
+    curveOffsets: measureCurveOffsets(levelPoints, { left: middle - width / 2, width, height }),
   };
+}
+
+function measureCurveOffsets(levelPoints, { left, width, height }) {
+  const segmentCount = Math.max(1, Math.floor(width / height / SEGMENT_WIDTH_IN_HEIGHTS));
+  const segments = Array.from({ length: segmentCount }, () => ({ offsetSum: 0, pointCount: 0 }));
+  for (const { x, y } of levelPoints) {
+    const segment = segments[Math.floor(((x - left) / width) * segmentCount)];
+    segment.offsetSum += y;
+    segment.pointCount += 1;
+  }
+  return segments.map(({ offsetSum, pointCount }) => offsetSum / Math.max(pointCount, 1));
 }

@@ -14,6 +14,7 @@ const FORM_INFO_VERSION = 1;
  * `withPage(pageNumber, readPage)` calls the synchronous `readPage` with a PDFium page handle.
  */
 export async function withPdf(bytes, callback) {
+  assertNotTruncated(bytes);
   const bytesPointer = copyToHeap(bytes);
   const document = pdfium._FPDF_LoadMemDocument(bytesPointer, bytes.length, 0);
   if (!document) {
@@ -40,6 +41,12 @@ export async function withPdf(bytes, callback) {
     pdfium._free(formInfoPointer);
     pdfium._free(bytesPointer);
   }
+}
+
+/** PDFium repairs some truncated files, and then shows their missing pages as blank. */
+function assertNotTruncated(bytes) {
+  if (bytes.lastIndexOf('%%EOF') < bytes.lastIndexOf('endobj'))
+    throw new UnreadableFileError('corrupt', 'The PDF has no %%EOF marker after its last object');
 }
 
 function copyToHeap(bytes) {

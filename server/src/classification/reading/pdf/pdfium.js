@@ -4,21 +4,28 @@
  */
 import { PDFiumModule } from '@hyzyla/pdfium';
 
+const VALUE_BYTES = 4;
+// The largest output is an FS_MATRIX.
+const MAX_OUTPUT_COUNT = 6;
+
 export const pdfium = await PDFiumModule();
 pdfium._FPDF_InitLibrary();
 
+const outputPointer = pdfium._malloc(MAX_OUTPUT_COUNT * VALUE_BYTES);
+const outputPointers = Array.from(
+  { length: MAX_OUTPUT_COUNT },
+  (_, index) => outputPointer + index * VALUE_BYTES,
+);
+
 /**
- * Calls `writeValues` with the pointers to `count` consecutive C values of `ArrayType`, and returns
- * the values that it wrote there.
+ * Reads the output parameters of a C function. Calls `writeValues` with an array of pointers to
+ * consecutive 32-bit values, and returns the first `count` of them. `heapName` is 'HEAPF32' for
+ * floats and 'HEAP32' for integers.
  */
-export function readOutputValues(ArrayType, count, writeValues) {
-  const size = ArrayType.BYTES_PER_ELEMENT;
-  const pointer = pdfium._malloc(count * size);
-  try {
-    pdfium.HEAPU8.fill(0, pointer, pointer + count * size);
-    writeValues(...Array.from({ length: count }, (_, index) => pointer + index * size));
-    return [...new ArrayType(pdfium.HEAPU8.buffer, pointer, count)];
-  } finally {
-    pdfium._free(pointer);
-  }
+export function readOutputValues(heapName, count, writeValues) {
+  const startIndex = outputPointer / VALUE_BYTES;
+  pdfium[heapName].fill(0, startIndex, startIndex + count);
+  writeValues(outputPointers);
+  // The heap view is read again because a call that grows the memory replaces it.
+  return outputPointers.slice(0, count).map((pointer) => pdfium[heapName][pointer / VALUE_BYTES]);
 }

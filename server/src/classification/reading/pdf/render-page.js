@@ -1,13 +1,9 @@
+import { getPageSize } from './page-coordinates.js';
 import { pdfium } from './pdfium.js';
 
 const CHANNEL_COUNT = 4;
 const OPAQUE_WHITE = 0xffffffff;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-
-/** Returns the displayed size of `page` in points, after its /Rotate entry. */
-export function getPageSize(page) {
-  return { width: pdfium._FPDF_GetPageWidth(page), height: pdfium._FPDF_GetPageHeight(page) };
-}
 
 /** Returns `page` as an opaque RGBA bitmap with a long edge of `edgePixels`. */
 export function renderPage(page, edgePixels) {

@@ -1,9 +1,10 @@
-import { createUprightFrame } from '../geometry.js';
+import { countQuarterTurns, createUprightFrame, getBounds, QUARTER_TURN } from '../geometry.js';
 import { isSameRow, sortLines } from '../reading-order.js';
 
 // Both are fractions of the line height. Justified text stretches a space to less than one height.
 const MAX_GAP_IN_RUN = 1;
 const MAX_OVERLAP_IN_RUN = 1;
+const ANGLE_TOLERANCE_RADIANS = 0.02;
 const QUARTER_TURN_COUNTS = [0, 1, 2, 3];
 
 /**
@@ -13,16 +14,19 @@ const QUARTER_TURN_COUNTS = [0, 1, 2, 3];
 export function buildTextRuns(characters, size) {
   const glyphs = markSpaces(characters);
   const directions = QUARTER_TURN_COUNTS.map((quarterTurnCount) => ({
-    frame: createUprightFrame(size, (quarterTurnCount * Math.PI) / 2),
-    glyphs: glyphs.filter((glyph) => glyph.quarterTurnCount === quarterTurnCount),
+    frame: createUprightFrame(size, quarterTurnCount * QUARTER_TURN),
+    glyphs: glyphs.filter((glyph) => countQuarterTurns(glyph.angle) === quarterTurnCount),
   })).toSorted((first, second) => second.glyphs.length - first.glyphs.length);
 
   const { convertPoint, ...page } = directions[0].frame;
-  const lines = directions.flatMap(splitRuns).map((run) => ({
-    text: joinGlyphs(run),
-    ...getBounds(run.flatMap((glyph) => glyph.corners).map(convertPoint)),
-    confidence: 1,
-  }));
+  const lines = directions
+    .flatMap(splitRuns)
+    .filter((run) => !isSealFragment(run))
+    .map((run) => ({
+      text: joinGlyphs(run),
+      ...getBounds(run.flatMap((glyph) => glyph.corners).map(convertPoint)),
+      confidence: 1,
+    }));
   return { ...page, lines: sortLines(lines) };
 }
 
@@ -54,6 +58,12 @@ function isAdjacent(previous, next) {
   return isSameRow(previous, next) && gap < MAX_GAP_IN_RUN && gap > -MAX_OVERLAP_IN_RUN;
 }
 
+/** The circular text of a seal breaks into single letters, each at an angle of its own. */
+function isSealFragment(run) {
+  const slant = run[0].angle - Math.round(run[0].angle / QUARTER_TURN) * QUARTER_TURN;
+  return run.length === 1 && Math.abs(slant) > ANGLE_TOLERANCE_RADIANS;
+}
+
 function joinGlyphs(run) {
   return run
     .map((glyph) => (glyph.hasLeadingSpace ? ` ${glyph.text}` : glyph.text))
@@ -61,16 +71,4 @@ function joinGlyphs(run) {
     .trimStart()
     .toWellFormed()
     .normalize();
-}
-
-function getBounds(points) {
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
-    bounds.left = Math.min(bounds.left, x);
-    bounds.top = Math.min(bounds.top, y);
-    bounds.right = Math.max(bounds.right, x);
-    bounds.bottom = Math.max(bounds.bottom, y);
-  }
-  const { left, top, right, bottom } = bounds;
-  return { x: left, y: top, width: right - left, height: bottom - top };
 }
