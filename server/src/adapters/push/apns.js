@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import http2 from 'node:http2';
-import { text as readText } from 'node:stream/consumers';
 import { importPKCS8, SignJWT } from 'jose';
 import { ConfigError } from '../../config.js';
 import { createBearerTokenCache, readCredentialFile } from './credentials.js';
@@ -71,16 +69,26 @@ function createHttp2Client(origin, logger) {
   return async function sendRequest(headers, body, signal) {
     const session = getSession();
     try {
-      const stream = session.request(headers, { signal });
-      stream.end(body);
-      const [[responseHeaders], responseText] = await Promise.all([
-        once(stream, 'response', { signal }),
-        readText(stream),
-      ]);
-      return { status: responseHeaders[':status'], responseText };
+      return await readResponse(session.request(headers, { signal }).end(body));
     } catch (error) {
       session.destroy();
       throw error;
     }
   };
+}
+
+/** A lost connection can close `stream` with neither a response nor an error. */
+function readResponse(stream) {
+  return new Promise((resolve, reject) => {
+    let status;
+    let responseText = '';
+    stream.setEncoding('utf8');
+    stream.on('response', (headers) => (status = headers[':status']));
+    stream.on('data', (chunk) => (responseText += chunk));
+    stream.on('error', reject);
+    stream.on('close', () => {
+      if (status) resolve({ status, responseText });
+      else reject(new Error(`The APNs stream closed with code ${stream.rstCode} and no response`));
+    });
+  });
 }
