@@ -78,9 +78,11 @@ function selectGroups(transaction, criteria) {
 
 /** Joins each of `groups` to its newest alert, and to the names that describe that alert. */
 function selectGroupDetails(transaction, { orgId, userId }, groups) {
-  const matchId = (table, idExpression) => (join) =>
-    join.on(`${table}.orgId`, '=', orgId).onRef(`${table}.id`, '=', idExpression);
-  const propertyId = sql`coalesce(approvals.property_id, documents.property_id, procedures.property_id)`;
+  const matchId = (table, idColumn) => (join) =>
+    join.on(`${table}.orgId`, '=', orgId).onRef(`${table}.id`, '=', idColumn);
+  // As a join, the planner would hash every property of the organization.
+  const propertyName = sql`(select name from properties where org_id = ${orgId}
+    and id = coalesce(approvals.property_id, documents.property_id, procedures.property_id))`;
   return transaction
     .selectFrom(groups.as('groups'))
     .innerJoin(
@@ -92,10 +94,9 @@ function selectGroupDetails(transaction, { orgId, userId }, groups) {
     .leftJoin('documentTypes', matchId('documentTypes', 'documents.typeId'))
     .leftJoin('procedures', matchId('procedures', 'alerts.procedureId'))
     .leftJoin('approvals', matchId('approvals', 'alerts.approvalId'))
-    .leftJoin('properties', matchId('properties', propertyId))
     .selectAll(['groups', 'alerts'])
     .select([
-      'properties.name as propertyName',
+      propertyName.as('propertyName'),
       'documents.label as documentLabel',
       'documentTypes.key as typeKey',
       'documentTypes.name as typeName',
