@@ -1,0 +1,74 @@
+import { isUtf8 } from 'node:buffer';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { unzipSync } from 'fflate';
+import { fileTypeFromBuffer } from 'file-type';
+import Papa from 'papaparse';
+import readWorkbook from 'read-excel-file/universal';
+import { createValidationError } from '../../errors.js';
+import { OVERSIZED_WORKBOOK_MESSAGE } from './limits.js';
+
+const MAX_UNZIPPED_BYTES = 60 * 1024 ** 2;
+const CSV_DELIMITERS = [',', ';', '\t', '|'];
+const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
+// `cfb` is the container of both .xls files and password-protected workbooks.
+const UNSUPPORTED_EXTENSIONS = ['cfb', 'ods', 'pdf', 'docx', 'jpg', 'png'];
+const UNREADABLE_FILE_MESSAGE =
+  'No pudimos abrir el archivo. Guárdalo como libro de Excel (.xlsx), sin contraseña, o como CSV';
+
+export const HEADER_SEARCH_ROW_COUNT = 50;
+
+/**
+ * Returns the sheets of an XLSX or CSV file as `{ name, rows }`; a CSV sheet has a null name. A
+ * title can have more commas than the table, so the CSV delimiter is the one that yields the row
+ * with the highest `scoreHeader(cells)`.
+ */
+export async function readSheets(bytes, scoreHeader) {
+  const extension = (await fileTypeFromBuffer(bytes))?.ext;
+  if (UNSUPPORTED_EXTENSIONS.includes(extension))
+    throw createValidationError(UNREADABLE_FILE_MESSAGE);
+  if (WORKBOOK_EXTENSIONS.includes(extension)) return readWorkbookSheets(bytes);
+  return [{ name: null, rows: readCsvRows(bytes, scoreHeader) }];
+}
+
+async function readWorkbookSheets(bytes) {
+  try {
+    if (sumUnzippedBytes(bytes) <= MAX_UNZIPPED_BYTES) {
+      const sheets = await readWorkbook(bytes);
+      return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
+    }
+  } catch {
+    throw createValidationError(UNREADABLE_FILE_MESSAGE);
+  }
+  throw createValidationError(OVERSIZED_WORKBOOK_MESSAGE);
+}
+
+/** Reads only the ZIP directory. The reader allocates these declared sizes and no more. */
+function sumUnzippedBytes(bytes) {
+  let totalBytes = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      totalBytes += originalSize;
+      return false;
+    },
+  });
+  return totalBytes;
+}
+
+function readCsvRows(bytes, scoreHeader) {
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(
+    /\r\n?/g,
+    '\n',
+  );
+  const scores = CSV_DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    return Math.max(0, ...data.map(scoreHeader));
+  });
+  const delimiter = CSV_DELIMITERS[scores.indexOf(Math.max(...scores))];
+  const { data, errors } = Papa.parse(text, { delimiter });
+  if (errors.length > 0) {
+    throw createValidationError(
+      `La fila ${errors[0].row + 1} tiene comillas sin cerrar o fuera de lugar`,
+    );
+  }
+  return data;
+}
