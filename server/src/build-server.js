@@ -4,6 +4,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { registerConsole } from './console/console-plugin.js';
 import { registerApiRoutes } from './http/api-routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
 import { registerOpenApi } from './http/openapi.js';
@@ -13,6 +14,18 @@ const MAX_BODY_BYTES = 256 * 1024;
 const MAX_REQUESTS_PER_MINUTE = 60_000;
 // Long enough for a 25 MB upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 20 * 60_000;
+
+// Helmet's defaults include upgrade-insecure-requests, which breaks the console over plain http.
+const CONTENT_SECURITY_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+    objectSrc: ["'none'"],
+  },
+};
 
 export async function buildServer(context) {
   const server = Fastify({
@@ -28,7 +41,7 @@ export async function buildServer(context) {
   server.setNotFoundHandler(handleUnknownRoute);
   server.decorateRequest('actor', null);
 
-  await server.register(helmet);
+  await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   await server.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
   await server.register(compress, {
     encodings: ['gzip'],
@@ -36,6 +49,7 @@ export async function buildServer(context) {
     globalDecompression: false,
   });
   await server.register(multipart);
+  await server.register(registerConsole, { context, prefix: '/console' });
   await registerOpenApi(server);
   await server.register(registerApiRoutes, { context });
 

@@ -11,7 +11,7 @@ export async function insertAuditEvents(transaction, events) {
 
 /**
  * Returns the newest events first, each with `actorName` and `propertyName`. Every filter is
- * optional: `subjectTypes` are prefixes of `action`, and `startDate` and `endDate` are inclusive.
+ * optional: `subjectType` is the prefix of `action`, and `startDate` and `endDate` are inclusive.
  */
 export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filters }) {
   const query = transaction
@@ -37,14 +37,14 @@ export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filt
 
 function listConditions(
   builder,
-  { propertyId, actorId, subjectTypes, startDate, endDate, searchText },
+  { propertyId, actorId, subjectType, startDate, endDate, searchText },
 ) {
   const getDayStart = (date) => sql`${date}::timestamp at time zone ${TIME_ZONE}`;
   const searchedText = sql`lower(unaccent(concat_ws(' ', summary, properties.name)))`;
   return [
     propertyId && builder('propertyId', '=', propertyId),
     actorId && builder('actorId', '=', actorId),
-    subjectTypes && builder(sql`split_part(action, '.', 1)`, 'in', subjectTypes),
+    subjectType && builder(sql`split_part(action, '.', 1)`, '=', subjectType),
     startDate && builder('auditEvents.createdAt', '>=', getDayStart(startDate)),
     endDate && builder('auditEvents.createdAt', '<', getDayStart(addDays(endDate, 1))),
     searchText && sql`strpos(${searchedText}, lower(unaccent(${searchText}))) > 0`,

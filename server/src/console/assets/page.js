@@ -1,0 +1,42 @@
+/** Behaviour that every page has. */
+
+const menuButton = document.querySelector('.menu-button');
+let hasUnsavedInput = false;
+
+function toggleAriaState(element, attributeName) {
+  const isOn = element.getAttribute(attributeName) !== 'true';
+  element.setAttribute(attributeName, isOn);
+  return isOn;
+}
+
+function preventRepeatedSubmit(event) {
+  const form = event.target;
+  // A download leaves the page in place, so its form would stay busy.
+  if (form.method !== 'post' || 'download' in form.dataset) return;
+  if (form.ariaBusy === 'true') event.preventDefault();
+  form.ariaBusy = 'true';
+  hasUnsavedInput = false;
+}
+
+menuButton?.addEventListener('click', () => toggleAriaState(menuButton, 'aria-expanded'));
+
+for (const button of document.querySelectorAll('[data-reveal]')) {
+  button.addEventListener('click', () => {
+    const input = document.getElementById(button.dataset.reveal);
+    input.type = toggleAriaState(button, 'aria-pressed') ? 'text' : 'password';
+  });
+}
+
+document.addEventListener('submit', preventRepeatedSubmit);
+document.querySelector('[data-confirm-leave]')?.addEventListener('input', () => {
+  hasUnsavedInput = true;
+});
+window.addEventListener('beforeunload', (event) => {
+  if (hasUnsavedInput) event.preventDefault();
+});
+// The back button can restore a page as it was while submitting.
+window.addEventListener('pageshow', () => {
+  for (const form of document.forms) form.ariaBusy = null;
+});
+
+document.querySelector('[aria-invalid="true"]')?.focus();

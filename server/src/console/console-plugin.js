@@ -1,0 +1,72 @@
+import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import formBody from '@fastify/formbody';
+import staticFiles from '@fastify/static';
+import { convertToRequestError, handleError, handleUnknownRoute } from '../http/error-handler.js';
+import { createTaskPool } from '../modules/imports/task-pool.js';
+import { registerCookies } from './cookies.js';
+import { isScriptRequest, registerViews, renderPage } from './rendering.js';
+import { registerActivityRoutes } from './routes/activity.js';
+import { registerBulkUploadRoutes } from './routes/bulk-upload.js';
+import { registerDocumentTypeRoutes } from './routes/document-types.js';
+import { registerHomeRoute } from './routes/home.js';
+import { registerPasswordRoutes } from './routes/passwords.js';
+import { registerPropertyImportRoutes } from './routes/property-import.js';
+import { registerReviewRoutes } from './routes/review.js';
+import { registerSignInRoutes } from './routes/sign-in.js';
+import { registerUserRoutes } from './routes/users.js';
+import { createSessionHook, requireAdmin } from './session.js';
+
+const ASSET_DIRECTORY = fileURLToPath(new URL('assets', import.meta.url));
+const FONT_DIRECTORY = path.join(
+  createRequire(import.meta.url).resolve('@fontsource/inter'),
+  '../files',
+);
+
+/** Register with the prefix `/console`. */
+export async function registerConsole(server, { context: serverContext }) {
+  const context = { ...serverContext, taskPool: createTaskPool(serverContext.clock) };
+  server.addHook('onClose', () => context.taskPool.close());
+  await server.register(staticFiles, {
+    root: [ASSET_DIRECTORY, FONT_DIRECTORY],
+    prefix: '/assets/',
+  });
+  await server.register(registerPages, { context });
+}
+
+async function registerPages(server, { context }) {
+  await server.register(formBody);
+  await registerCookies(server, context.config);
+  await registerViews(server);
+  server.addHook('onRequest', createSessionHook(context));
+  server.setErrorHandler(handlePageError);
+
+  registerHomeRoute(server, context);
+  registerSignInRoutes(server, context);
+  registerPasswordRoutes(server, context);
+  await server.register(registerAdminPages, { context });
+  server.get('/*', handleUnknownRoute);
+}
+
+async function registerAdminPages(server, { context }) {
+  server.addHook('onRequest', requireAdmin);
+  registerUserRoutes(server, context);
+  registerDocumentTypeRoutes(server, context);
+  registerPropertyImportRoutes(server, context);
+  registerBulkUploadRoutes(server, context);
+  registerReviewRoutes(server, context);
+  registerActivityRoutes(server, context);
+}
+
+/** The error page reads nothing from the database, so it also renders during an outage. */
+function handlePageError(error, request, reply) {
+  if (isScriptRequest(request)) return handleError(error, request, reply);
+  const { statusCode, message } = convertToRequestError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  const isStaleForm = String(error.code).startsWith('FST_CSRF');
+  return renderPage(reply.status(statusCode), 'error', {
+    statusCode,
+    message: isStaleForm ? 'El formulario venció. Ábrelo de nuevo' : message,
+  });
+}

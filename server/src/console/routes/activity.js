@@ -1,0 +1,72 @@
+import { getToday } from '@lindero/domain/calendar-dates';
+import { groupRows } from '@lindero/domain/collections';
+import {
+  calendarDateSchema,
+  createOptionalTextSchema,
+  idSchema,
+} from '@lindero/domain/field-schemas';
+import contentDisposition from 'content-disposition';
+import { z } from 'zod';
+import { createOptionalParameterSchema, pageQuerySchema } from '../../http/schemas.js';
+import { listActivity } from '../../modules/audit/activity-service.js';
+import { exportOrganization } from '../../modules/exports/organization-service.js';
+import { ZIP_MIME_TYPE } from '../../modules/exports/zip-stream.js';
+import { listUsers } from '../../modules/users/service.js';
+import { renderAdminPage } from '../rendering.js';
+
+/** Keyed by the part of an event's `action` before the dot. */
+const SUBJECT_TYPES = {
+  property: { label: 'Inmuebles', icon: 'business-outline' },
+  document: { label: 'Documentos', icon: 'document-text-outline' },
+  procedure: { label: 'Trámites', icon: 'clipboard-outline' },
+  approval: { label: 'Aprobaciones', icon: 'checkmark-done-circle-outline' },
+  review: { label: 'Due diligence', icon: 'checkbox-outline' },
+  user: { label: 'Usuarios', icon: 'person-outline' },
+  document_type: { label: 'Tipos de documento', icon: 'pricetags-outline' },
+  organization: { label: 'Organización', icon: 'settings-outline' },
+};
+
+const activityQuerySchema = pageQuerySchema.extend({
+  searchText: createOptionalTextSchema(200),
+  actorId: createOptionalParameterSchema(idSchema),
+  subjectType: createOptionalParameterSchema(z.enum(Object.keys(SUBJECT_TYPES))),
+  startDate: createOptionalParameterSchema(calendarDateSchema),
+  endDate: createOptionalParameterSchema(calendarDateSchema),
+});
+
+export function registerActivityRoutes(server, context) {
+  server.get(
+    '/activity',
+    { schema: { querystring: activityQuerySchema } },
+    async ({ actor, query }, reply) => {
+      const { cursor, limit, ...values } = query;
+      const { items, nextCursor } = await listActivity(context, actor, query);
+      return renderAdminPage(context, reply, 'activity', {
+        eventsByDate: groupRows(items, ({ createdAt }) => getToday(createdAt)),
+        nextCursor,
+        filters: query,
+        values,
+        isFiltered: Object.values(values).some(Boolean),
+        users: await listUsers(context, actor),
+        subjectTypes: SUBJECT_TYPES,
+      });
+    },
+  );
+
+  server.get('/export', async ({ actor }, reply) => {
+    const { propertiesById, documents } = await context.portfolioCache.loadPortfolio(actor.orgId);
+    return renderAdminPage(context, reply, 'export', {
+      propertyCount: propertiesById.size,
+      documentCount: documents.length,
+      totalBytes: documents.reduce((total, { sizeBytes }) => total + sizeBytes, 0),
+    });
+  });
+
+  server.post('/export', async ({ actor }, reply) => {
+    const { fileName, stream } = await exportOrganization(context, actor);
+    return reply
+      .type(ZIP_MIME_TYPE)
+      .header('content-disposition', contentDisposition(fileName))
+      .send(stream);
+  });
+}

@@ -1,0 +1,34 @@
+/** Every export is available to the templates as a property of `it`. */
+import { createRequire } from 'node:module';
+
+export {
+  formatDate,
+  formatDateTime,
+  formatLongDate,
+  formatTime,
+} from '@lindero/domain/date-formatting';
+export { getDocumentTypeIcon } from '@lindero/domain/document-type-icons';
+export { TRASH_RETENTION_DAYS } from '@lindero/domain/documents';
+export { PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
+export { ROLE_LABELS } from '@lindero/domain/roles';
+export {
+  formatCount,
+  formatFileSize,
+  formatInteger,
+  formatList,
+  getInitials,
+} from '@lindero/domain/text';
+export { formatLeadDays } from '../modules/audit/change-descriptions.js';
+
+const { icons } = createRequire(import.meta.url)('@iconify-json/ion/icons.json');
+
+/** Returns the markup of an Ionicon, the phone's icon set. */
+export function renderIcon(name) {
+  return `<svg class="icon" viewBox="0 0 512 512" aria-hidden="true">${icons[name].body}</svg>`;
+}
+
+/** Appends the `parameters` that have a value to `path`, as its query. */
+export function buildUrl(path, parameters) {
+  const query = new URLSearchParams(Object.entries(parameters).filter(([, value]) => value));
+  return query.size === 0 ? path : `${path}?${query}`;
+}

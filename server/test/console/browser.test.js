@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import {
+  chooseSpreadsheet,
+  clickButton,
+  findEmailedLink,
+  openConsolePage,
+  submitInvitation,
+  submitNewPassword,
+  submitSignIn,
+  writeFileTree,
+} from '@lindero/dev/browser/console-page';
+import { launchBrowser } from '@lindero/dev/browser/launch-browser';
+import {
+  createAdmin,
+  createColleague,
+  createPdfBytes,
+  createProperty,
+} from '@lindero/dev/testing/fixtures';
+import { signIn } from '@lindero/dev/testing/server-process';
+import { afterAll, afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { setUpServer } from '../set-up-server.js';
+import { CSV_HEADER } from './fixtures.js';
+
+const server = await setUpServer();
+const browser = await launchBrowser();
+let admin;
+let page;
+
+beforeEach(async () => {
+  admin = await createAdmin(server);
+  page = await openConsolePage(browser, server.baseUrl);
+});
+afterEach(() => page.close());
+afterAll(() => browser.close());
+
+async function createPdfTree(filePaths) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'lindero-tree-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await writeFileTree(
+    directory,
+    filePaths.map((filePath) => ({ path: filePath, bytes: createPdfBytes() })),
+  );
+  return directory;
+}
+
+/** Playwright has no API for dragging from the file manager, so this uses the DevTools protocol. */
+async function dropDirectory(directory) {
+  const session = await page.context().newCDPSession(page);
+  const data = { items: [], files: [directory], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop']) {
+    await session.send('Input.dispatchDragEvent', { type, x: 800, y: 300, data });
+  }
+}
+
+async function openReviewQueue(filePaths) {
+  await submitSignIn(page, admin.user.email);
+  await page.goto('/console/uploads');
+  await dropDirectory(await createPdfTree(filePaths));
+  await page.getByText('Leyendo').waitFor();
+  await server.runPendingJobs();
+  await page.goto('/console/review');
+}
+
+test('an invited user signs in through the API, and gets 401 after being deactivated', async () => {
+  const email = `${randomUUID()}@example.com`;
+  await submitSignIn(page, admin.user.email);
+  await submitInvitation(page, { displayName: 'Diego Salas', email });
+  await page.goto(findEmailedLink(server.context.mailer, email));
+  await submitNewPassword(page, 'una contraseña propia');
+  await page.getByText('Tu contraseña está lista').waitFor();
+  const member = await signIn(server.baseUrl, email, 'una contraseña propia');
+  expect((await member.get('/me')).status).toBe(200);
+
+  await page.goto('/console/users');
+  await page.getByRole('link', { name: 'Diego Salas' }).click();
+  await page.getByRole('link', { name: 'Desactivar cuenta' }).click();
+  await clickButton(page, 'Desactivar cuenta');
+  await page.getByText('Desactivamos la cuenta').waitFor();
+
+  expect((await member.get('/me')).status).toBe(401);
+});
+
+test.each(['member', 'approver'])('keeps a user with the role %s out', async (role) => {
+  const colleague = await createColleague(admin, role);
+
+  await submitSignIn(page, colleague.user.email);
+
+  expect(await page.getByRole('alert').innerText()).toContain('solo para administradores');
+  await page.goto('/console/users');
+  expect(await page.getByRole('heading').innerText()).toBe('Inicia sesión');
+});
+
+test("keeps an admin out of another organization's user page", async () => {
+  const otherAdmin = await createAdmin(server);
+  await submitSignIn(page, otherAdmin.user.email);
+
+  const response = await page.goto(`/console/users/${admin.user.id}`);
+
+  expect(response.status()).toBe(404);
+});
+
+test('imports the valid rows of a spreadsheet after showing the invalid one', async () => {
+  const rows = [
+    'Torre Niza,Niza 48,Cuauhtémoc,CDMX,6600,Oficinas,',
+    'Lote 9,Lago 9,León,Gto,3,Terreno,',
+  ];
+  await submitSignIn(page, admin.user.email);
+  await page.goto('/console/import');
+
+  await chooseSpreadsheet(page, 'inmuebles.csv', [CSV_HEADER, ...rows].join('\n'));
+  await page.getByText('Código postal «3»').waitFor();
+  await clickButton(page, 'Importar 1 inmueble');
+  await page.getByText('Importamos 1 inmueble').waitFor();
+
+  const { body } = await admin.get('/properties');
+  expect(body.items).toMatchObject([{ name: 'Torre Niza', postalCode: '06600' }]);
+});
+
+test('files a dropped directory tree through bulk confirmation', async () => {
+  const tower = await createProperty(admin, { name: 'Torre Niza' });
+  const plaza = await createProperty(admin, { name: 'Plaza Sur' });
+  await openReviewQueue(['Torre Niza/escritura.pdf', 'Plaza Sur/Escrituras/001.pdf']);
+
+  await page.keyboard.type('ac');
+  await page.getByText('Nada por revisar').waitFor();
+
+  const { body } = await admin.get('/documents?state=filed');
+  expect(body.items.map(({ propertyId }) => propertyId).sort()).toEqual(
+    [tower.id, plaza.id].sort(),
+  );
+});
+
+test('files one document from its review page with the keyboard', async () => {
+  const property = await createProperty(admin, { name: 'Torre Niza' });
+  await openReviewQueue(['scan.pdf']);
+  await page.keyboard.type('j\n');
+  await page.waitForURL('/console/review/*');
+
+  await page.keyboard.type('12\n');
+  await page.getByText('Nada por revisar').waitFor();
+
+  const { body } = await admin.get('/documents');
+  expect(body.items).toMatchObject([{ state: 'filed', propertyId: property.id }]);
+});
+
+test('sends only the missing bytes when a directory is dropped again', async () => {
+  const directory = await createPdfTree(['1.pdf', '2.pdf', '3.pdf', '4.pdf', '5.pdf']);
+  await submitSignIn(page, admin.user.email);
+  await page.goto('/console/uploads');
+  await page.route('**/file', () => {});
+  await page.route('**/file', (route) => route.continue(), { times: 3 });
+  await dropDirectory(directory);
+  await page.getByText('3 de 5').waitFor();
+  await clickButton(page, 'Detener');
+
+  let uploadCount = 0;
+  await page.route('**/file', (route) => {
+    uploadCount += 1;
+    return route.continue();
+  });
+  await dropDirectory(directory);
+  await page.getByText('Leyendo 2 documentos').waitFor();
+
+  expect(uploadCount).toBe(2);
+  expect((await admin.get('/documents')).body.items).toHaveLength(5);
+});
