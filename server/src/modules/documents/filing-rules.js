@@ -6,6 +6,14 @@ import {
   isSameSeries,
 } from '@lindero/domain/documents';
 
+/** The review reasons that choosing the property and the type resolves. */
+export const UNIDENTIFIED_SLOT_REASONS = {
+  both: 'Elige el inmueble y el tipo',
+  property: 'No identificamos el inmueble',
+  type: 'No reconocimos el tipo de documento',
+  confidence: 'La lectura no fue clara. Elige el inmueble y el tipo',
+};
+
 /**
  * Decides whether the server may file `document` by itself. Returns `{ reviewReason }` with the
  * Spanish reason when it may not, and otherwise `{ reviewReason: null, isHistory }`.
@@ -47,15 +55,14 @@ function findReadingProblem(document, analysis, documentType) {
   const errors = getFilingErrors({ ...analysis, label: document.label }, documentType);
   if (document.duplicateOfId) return 'Este archivo ya se había subido';
   if (analysis.reviewReason) return analysis.reviewReason;
-  if (errors.propertyId && errors.typeId) return 'Elige el inmueble y el tipo';
-  if (errors.propertyId) return 'No identificamos el inmueble';
-  if (errors.typeId) return 'No reconocimos el tipo de documento';
+  if (errors.propertyId && errors.typeId) return UNIDENTIFIED_SLOT_REASONS.both;
+  if (errors.propertyId) return UNIDENTIFIED_SLOT_REASONS.property;
+  if (errors.typeId) return UNIDENTIFIED_SLOT_REASONS.type;
   if (requestedPropertyId && requestedPropertyId !== analysis.propertyId)
     return 'Parece ser de un inmueble distinto del que elegiste';
   if (requestedTypeId && requestedTypeId !== analysis.typeId)
     return 'Parece un tipo de documento distinto del que elegiste';
-  if (analysis.confidence < CONFIDENCE_THRESHOLD)
-    return 'La lectura no fue clara. Elige el inmueble y el tipo';
+  if (analysis.confidence < CONFIDENCE_THRESHOLD) return UNIDENTIFIED_SLOT_REASONS.confidence;
   if (errors.expiresOn) return 'No encontramos la fecha de vencimiento';
   return errors.label ?? null;
 }
