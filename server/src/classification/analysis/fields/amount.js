@@ -21,7 +21,11 @@ export function findLabelledAmount(layout, labels, otherLabels = []) {
   ];
   const amounts = findAmounts(layout.folded).slice(0, MAX_AMOUNT_COUNT);
   const [best] = amounts
-    .filter(({ amount }) => amount !== '0.00')
+    .filter(
+      ({ amount, start }) =>
+        amount !== '0.00' &&
+        !/(?:^|\s)-s?$/.test(layout.folded.slice(Math.max(0, start - 3), start)),
+    )
     .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: amounts }) }))
     .filter(({ label }) => label?.rule.rank !== undefined)
     .sort((first, second) => first.label.rule.rank - second.label.rule.rank);

@@ -1,6 +1,7 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { findLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
-import { compilePhrases, hasMatch } from '../parsers/phrases.js';
+import { MONTH_SOURCE } from '../parsers/dates.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
 const MAX_STANDALONE_BLOCK_LENGTH = 70;
@@ -19,7 +20,7 @@ const DATE_RULES = [
   createRule(
     'other',
     30,
-    /limite( de pago)?|pag(ue|ar|uese) (antes|hasta)( del?| el)?|antes del?|a mas tardar( el)?|vencimiento del? (pago|recibo|la prima)|corte|factura hasta( el)?/,
+    /(limite|maxima|ultimo dia)( (de|para)( el)? pago)?|pago oportuno|pag(ue|ar|uese) (antes|hasta)( del?| el)?|antes del?|a mas tardar( el)?|vencimiento del? (pago|recibo|la prima)|corte|factura hasta( el)?/,
   ),
   createRule(
     'other',
@@ -44,9 +45,9 @@ const DATE_RULES = [
   createRule(
     'expiry',
     42,
-    /\b(venc(e|era|iendo)|caduca(ra)?|expira(ra)?|fenece(ra)?|conclu(ye|ira|yendo|ir)|termina(ra|ndo|r)?|finaliza(ra|ndo)?)(\b|(?=el))|^(termino|fin|venc|vto)\b$/,
+    /deja(ra)? de (surtir|tener|ser|estar) [a-z]+|(pierde|perdera) (su )?(vigencia|validez)|\b(venc(e|era|iendo)|caduca(ra)?|expira(ra)?|fenece(ra)?|conclu(ye|ira|yendo|ir)|termina(ra|ndo|r)?|finaliza(ra|ndo)?)(\b|(?=el))|^(termino|fin|venc|vto)\b$/,
   ),
-  createRule('until', 34, /hasta|\bal( dia)?$|^a$/),
+  createRule('until', 34, /((valid[oa]|vigente|vigencia) )?(hasta|\bal( dia)?$)|^a$/),
   createRule(
     'start',
     34,
@@ -61,7 +62,7 @@ const DATE_RULES = [
   createRule(
     'issue',
     70,
-    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|dad)[oa]\b|emitimos|qued[o6] registrad[oa]/,
+    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|dad)[oa]\b|emitimos|quedo registrad[oa]/,
   ),
   createRule(
     'issue',
@@ -80,7 +81,9 @@ const RANGE_CONNECTOR_PATTERN = compilePhrases(
   /^ ((a las )?\d\d(:\d\d)? (h[a-z]*)? )?(y )?(al?|hasta|-)( (el|dia|las|\d\d(:\d\d)?|h[a-z]*|del?))* $/,
 );
 const YEARLESS_START_PATTERN = compilePhrases(
-  /\b(del?|desde el) (\d\d?|primero)o? (de )?[a-z]{3,10} al $/,
+  new RegExp(
+    String.raw`(?<![\d:/-])(\d\d?o?|primero)(( (de )?(${MONTH_SOURCE})|/\d\d) (al?|hasta el|-)|\sal) $`,
+  ),
 );
 
 /**
@@ -97,7 +100,9 @@ export function labelDates(layout, dates, definition) {
   const labelledDates = dates.map((date) => {
     const label = findLabel(layout, date, { rules, peers: dates });
     const isForeign = isAboutOtherSubject(layout, date, { label, definition });
-    return { ...date, label, role: isForeign ? 'other' : getRole(layout, date, label) };
+    const role = isForeign ? 'other' : getRole(layout, date, label);
+    const rangeStart = role === 'other' ? undefined : findYearlessStart(layout, date);
+    return { ...date, label, rangeStart, role: rangeStart ? 'until' : role };
   });
   labelledDates.forEach((date, index) => {
     const previous = labelledDates[index - 1];
@@ -109,9 +114,14 @@ export function labelDates(layout, dates, definition) {
   return labelledDates;
 }
 
+/** Finds the "1 de enero al" of "del 1 de enero al 30 de junio de 2026". */
+function findYearlessStart(layout, date) {
+  const sentence = getSentenceBefore(layout, date);
+  const [match] = findMatches(getFoldedText(layout, sentence), YEARLESS_START_PATTERN);
+  return match && { start: sentence.start + match.start, end: date.start };
+}
+
 function getRole(layout, date, label) {
-  if (hasMatch(getFoldedText(layout, getSentenceBefore(layout, date)), YEARLESS_START_PATTERN))
-    return 'until';
   if (label) return label.rule.role;
   const block = getBlockSpan(getLineAt(layout, date.start));
   return block.end - block.start <= MAX_STANDALONE_BLOCK_LENGTH ? 'standalone' : 'unlabelled';
@@ -123,5 +133,6 @@ function isRange(layout, first, second) {
   if (connector.length < 60 && hasMatch(connector, RANGE_CONNECTOR_PATTERN)) return true;
   // "Vigencia | 01/01/2026 | 31/12/2026", or a dash that OCR dropped.
   const hasNoOwnLabel = ['validity', 'standalone', 'unlabelled'].includes(second.role);
-  return connector.trim() === '' && first.role === 'validity' && hasNoOwnLabel;
+  const isSameLine = getLineAt(layout, first.start) === getLineAt(layout, second.start);
+  return connector.trim() === '' && (isSameLine || first.role === 'validity') && hasNoOwnLabel;
 }

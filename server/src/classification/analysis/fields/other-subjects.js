@@ -4,12 +4,14 @@ import { compilePhrases, findMatches } from '../parsers/phrases.js';
 import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
 
 const SUBJECT_REACH = 130;
+const MAX_CELL_LINE_COUNT = 2;
 
 /** Things with dates of their own that a document cites. */
 const OTHER_SUBJECTS = [
   /credencial|carnet|pasaporte|cedula profesional|identificacion oficial|\bine\b|poder notarial|nombramiento/,
   /\b(d r o|c se|c s e)\b|registro (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)|(perito|corresponsable|responsable de obra|consultor|valuador)\b.{0,70}\b(registro|reg\b|acreditacion)/,
   /certificado (digital|de sello)|firma electronica|linea de captura|referencia (bancaria|de pago)|descuento|promocion/,
+  /(\bley|reglamento|codigo|tarifa|norma|tablas? de valores)\b.{0,70}vigentes?|periodo de gracia|exhibicion|parcialidad/,
   /extintor|recarga|fianza|garantia|dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
   /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))|sustituye a|renueva a/,
   /poliza|escritura|arrendamiento|uso del? suelo|visto bueno|avaluo|recibo/,
@@ -23,7 +25,7 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
   const isCellLabel = label && (label.start < sentence.start || label.start > span.start);
   const line = getLineAt(layout, span.start);
   const context = [
-    line.block.length === 1 ? getRowTextBefore(layout, span) : '',
+    line.block.length <= MAX_CELL_LINE_COUNT ? getRowTextBefore(layout, span) : '',
     isCellLabel ? getLineAt(layout, label.start).folded : '',
     getFoldedText(layout, sentence),
   ]

@@ -8,12 +8,12 @@ import { findValidityDurations } from './validity-durations.js';
 
 // An office counts "one year" to the anniversary, the day before or the day after.
 const MAX_ROUNDING_DAYS = 2;
-const MAX_UNLABELLED_PREFIX_LENGTH = 30;
 const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
 
 const TERM_PATTERN = compilePhrases(
   VALIDITY_PHRASE,
-  /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)|arrendamiento|autorizad[oa]|protegid[oa]|forzos/,
+  /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)|arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|\brige/,
+  /^( (del?|desde|hasta|al?|el|dia|las|fecha|\d\d(:\d\d)?|h[a-z]{0,4})\b){0,12} $/,
 );
 const VALIDITY_RULES = [
   { pattern: compilePhrases(VALIDITY_PHRASE, /vencimiento|vence/), reach: 24 },
@@ -81,7 +81,7 @@ function findEndDates(layout, { labelledDates, issueDate, definition }) {
 function isEndOfTerm(layout, date) {
   if (date.role !== 'until') return false;
   const prefix = getFoldedText(layout, getSentenceBefore(layout, date.rangeStart ?? date));
-  return prefix.length <= MAX_UNLABELLED_PREFIX_LENGTH || hasMatch(prefix, TERM_PATTERN);
+  return date.rangeStart?.label?.rule.role === 'validity' || hasMatch(prefix, TERM_PATTERN);
 }
 
 /** Finds "vigente durante el ejercicio fiscal 2026". */

@@ -9,7 +9,7 @@ import { findPrintedValidity } from './printed-validity.js';
 
 const MAX_DATE_COUNT = 300;
 const MAX_CANDIDATE_COUNT = 5;
-const MIN_DATE_LINE_CONFIDENCE = 0.8;
+const MIN_DATE_LINE_CONFIDENCE = 0.7;
 const MAX_PREPAID_MONTHS = 15;
 const MAX_ARREARS_MONTHS = 24;
 

@@ -1,7 +1,7 @@
 import { EXTRACTED_FIELDS } from '@lindero/domain/document-fields';
 import { findLabelledAmount } from './amount.js';
 import { findReferenceNumber } from './reference-number.js';
-import { findLabelledText, findPhraseText, getValueText } from './text-fields.js';
+import { findLabelledText, findPartyName, findPhraseText, getValueText } from './text-fields.js';
 
 /** Returns `{ value, source }` or undefined for each key of EXTRACTED_FIELDS that `type` has. */
 export function readFields(layout, type, dates) {
@@ -17,6 +17,8 @@ export function readFields(layout, type, dates) {
         ? findLabelledAmount(layout, [label])
         : findLabelledText(layout, key, label);
   }
+  for (const [key, role] of Object.entries(definition.partyFields))
+    fields[key] ??= findPartyName(layout, role);
   for (const [key, phrase] of Object.entries(definition.phraseFields))
     fields[key] = findPhraseText(layout, phrase);
   return fields;

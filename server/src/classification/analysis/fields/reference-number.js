@@ -22,7 +22,7 @@ export function findReferenceNumber(layout, { definition, title }) {
   const identifiers = findMatches(layout.text.slice(0, SEARCH_LENGTH), IDENTIFIER_PATTERN).filter(
     (span) =>
       span.text.length >= 3 &&
-      !/^20\d\d$|\.\d\d$/.test(span.text) &&
+      !/^20\d\d$|\.\d\d$|^\d\d?\/\d\d?$/.test(span.text) &&
       !dates.some((date) => date.start <= span.start && isOverlapping(date, span)),
   );
   const [ownLabel, ...otherLabels] = definition.referenceLabels;

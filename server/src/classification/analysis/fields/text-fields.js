@@ -1,13 +1,33 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { isCaption } from '../layout/captions.js';
 import { getVerticalGap } from '../layout/geometry.js';
 import { getSentenceAfter, quoteSpans } from '../layout/labels.js';
 import { compilePhrases, findMatches } from '../parsers/phrases.js';
 
 const MAX_VALUE_LENGTH = 300;
+const MAX_NAME_REACH = 160;
+const MAX_NUMERIC_VALUE_LENGTH = 40;
 const MAX_VALUE_GAP_IN_HEIGHTS = 1.2;
 
-const NAME_PATTERN =
-  /^[ ,]*(?:(?:el|la) )?(?<value>(?!(?:QUE|EL|LA|Y|EN|SE|POR|CON|DEL?)\b)\p{Lu}[\p{L}.]+(?: (?:(?:de|del|la|y) )*(?!(?:COMO|EN|QUIEN|REPRESENTAD[AO])\b)\p{Lu}[\p{L}.]+){1,6}(?:,? S\. ?(?:[A-Z]\. ?|de |DE ){1,7})?)/du;
+const NAME_WORD = String.raw`(?!(?:QUE|EL|LA|Y|EN|SE|POR|CON|DEL?|COMO|QUIEN|PARTE|UNA|OTRA|CELEBRAN|COMPARECEN|REPRESENTAD[AO])\b)\p{Lu}[\p{L}.]{1,25}`;
+const NAME = String.raw`(?<!\p{L})(?<value>${NAME_WORD}(?: (?:(?:del?|DEL?|la|y) ){0,2}${NAME_WORD}){1,6}(?:,? S\.(?: ?[A-Za-z]\.| de| DE){1,7})?)`;
+const NAME_PATTERN = new RegExp(`^[ ,]*(?:(?:el|la) )?${NAME}`, 'du');
+const NAME_BEFORE_ROLE_PATTERN = new RegExp(
+  String.raw`${NAME}(?:\n|[ ,(]{1,3}(?:(?:como|COMO|en adelante|EN ADELANTE|en lo sucesivo|EN LO SUCESIVO|en su car.cter de|EN SU CAR.CTER DE|a quien|A QUIEN)[^,;]{0,50})?)$`,
+  'u',
+);
+const NAME_KEYS = [
+  'owner',
+  'holder',
+  'notary',
+  'seller',
+  'buyer',
+  'landlord',
+  'tenant',
+  'creditor',
+  'appraiser',
+  'engineer',
+];
 const MEASURE_PATTERN =
   /^[ :=]*(?:(?:total )?de |es de )?(?<value>\d[\d,.]* ?(?:m[23²³]?|mts?|metros(?: c[uú]\w+)?|ha|personas))(?!\p{L})/diu;
 const CODE_PATTERN =
@@ -15,12 +35,7 @@ const CODE_PATTERN =
 
 /** How a value looks in running text, where no colon or cell delimits it. */
 const INLINE_PATTERNS_BY_KEY = {
-  ...Object.fromEntries(
-    ['owner', 'holder', 'notary', 'buyer', 'landlord', 'tenant', 'creditor'].map((key) => [
-      key,
-      NAME_PATTERN,
-    ]),
-  ),
+  ...Object.fromEntries(NAME_KEYS.map((key) => [key, NAME_PATTERN])),
   ...Object.fromEntries(
     ['landArea', 'builtArea', 'frontage', 'consumption', 'capacity'].map((key) => [
       key,
@@ -42,7 +57,6 @@ const INLINE_PATTERNS_BY_KEY = {
 /** Returns `{ value, source }` for the text after, beside or under `label`, or undefined. */
 export function findLabelledText(layout, key, label) {
   const inlinePattern = INLINE_PATTERNS_BY_KEY[key];
-  const isNumeric = inlinePattern && inlinePattern !== NAME_PATTERN;
   const pattern = compilePhrases(label);
   for (const line of layout.lines) {
     for (const match of findMatches(line.folded, pattern)) {
@@ -50,12 +64,19 @@ export function findLabelledText(layout, key, label) {
       const span =
         findFieldValue(layout, labelSpan) ?? findInlineValue(layout, labelSpan, inlinePattern);
       const value = span && getValueText(layout, span);
-      if (
-        value &&
-        (isNumeric ? /^[^$]{0,12}\d/.test(value) && value.length < 40 : /\p{L}/u.test(value))
-      )
+      if (value && hasExpectedForm(value, inlinePattern))
         return { value, source: quoteSpans(layout, labelSpan) };
     }
+  }
+  return undefined;
+}
+
+/** Finds the name before a `role`: "Ana Ruiz, como vendedora", or a signature over its caption. */
+export function findPartyName(layout, role) {
+  for (const span of findMatches(layout.folded, compilePhrases(role))) {
+    const before = layout.text.slice(Math.max(0, span.start - MAX_NAME_REACH), span.start);
+    const value = NAME_BEFORE_ROLE_PATTERN.exec(before)?.groups.value;
+    if (value) return { value, source: quoteSpans(layout, span) };
   }
   return undefined;
 }
@@ -95,10 +116,12 @@ export function findFieldValue(layout, labelSpan) {
 
 /** In a row of column headers the value is under the label; in a list of fields it is beside it. */
 function findValueCell(label) {
-  const { right, below } = label;
-  const isBelowClose = below && getVerticalGap(label, below) < MAX_VALUE_GAP_IN_HEIGHTS;
-  if (!right || !isBelowClose) return right ?? (isBelowClose ? below : undefined);
-  if (label.text.endsWith(':') && !right.text.endsWith(':')) return right;
+  const isValue = (cell) => cell !== undefined && !isCaption(cell) && !cell.text.endsWith(':');
+  const right = isValue(label.right) ? label.right : undefined;
+  const isBelowClose =
+    isValue(label.below) && getVerticalGap(label, label.below) < MAX_VALUE_GAP_IN_HEIGHTS;
+  const below = isBelowClose ? label.below : undefined;
+  if (!right || !below || label.text.endsWith(':')) return right ?? below;
   return getStyleDifference(label, below) > getStyleDifference(label, right) ? below : right;
 }
 
@@ -117,4 +140,10 @@ function findInlineValue(layout, labelSpan, pattern) {
   if (!match) return undefined;
   const [start, end] = match.indices.groups.value;
   return { start: labelSpan.end + start, end: labelSpan.end + end };
+}
+
+function hasExpectedForm(value, inlinePattern) {
+  if (!inlinePattern) return /\p{L}/u.test(value);
+  if (inlinePattern === NAME_PATTERN) return NAME_PATTERN.test(value);
+  return /^[^$]{0,12}\d/.test(value) && value.length <= MAX_NUMERIC_VALUE_LENGTH;
 }

@@ -17,7 +17,7 @@ const DURATION_LABELS = [
   /(otorga|concede|expide|autoriza|celebra|renueva|extiende|arrienda)\b.{0,60}\bpor|\b(vence|caduca|expira|dura)(ra)?\b|vencimiento/,
 ];
 const DEADLINE_BEFORE_PATTERN = compilePhrases(
-  /(dentro de|prorrog|renov|revalid|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
+  /(dentro de|\bprorrog|renov|revalid|devol|reembols|desocup|subsan|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
 );
 const DEADLINE_AFTER_PATTERN = compilePhrases(
   /^ (naturales |calendario )?(antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad)|adicional|mas\b|para (?!amb|las partes|(el|la) (arrenda|inquil)))/,

@@ -1,8 +1,10 @@
+import { isCaption } from './captions.js';
 import { getRight, getVerticalGap } from './geometry.js';
 import { buildPageLines } from './page-lines.js';
 
 const LEADING_PAGE_COUNT = 30;
 const TRAILING_PAGE_COUNT = 10;
+const MAX_FIELD_LABEL_LENGTH = 45;
 const MIN_WRAPPED_LINE_LENGTH = 28;
 const UNFINISHED_LINE_PATTERN =
   /(?:,|\S-|\b(?:de|del|la|el|los|las|y|e|en|al|por|para|con|que|su|col\.|no\.))$/;
@@ -71,11 +73,25 @@ function isWrappedLine(upper, lower) {
   if (heightRatio > 1.5 || getVerticalGap(upper, lower) > (isUnfinished ? 1.3 : 0.9)) return false;
   if (isUnfinished && upper.text.length > 10) return true;
 
-  const hasOwnLabel = lower.left?.block?.length === 1 && lower.left.text.length < 45;
-  if (hasOwnLabel || LABEL_START_PATTERN.test(lower.text)) return false;
+  const isStampAfterSentence = /\p{Ll}{4}\.$/u.test(upper.text) && !/\p{Ll}/u.test(lower.text);
+  if (isStampAfterSentence || startsField(lower)) return false;
   const firstWordWidth = (lower.width / lower.text.length) * (lower.text.split(' ')[0].length + 3);
   return (
     upper.text.length >= MIN_WRAPPED_LINE_LENGTH &&
     getRight(upper) + firstWordWidth > getRight(lower)
+  );
+}
+
+/** A field starts with a caption, or has a label beside it, or sits closer to its value. */
+function startsField(line) {
+  const { left, right, above, below } = line;
+  const isShort = (cell) => cell !== undefined && cell.text.length < MAX_FIELD_LABEL_LENGTH;
+  if (isCaption(line) || LABEL_START_PATTERN.test(line.text)) return true;
+  if (isShort(left) && left.text.length > 2 && left.block?.length === 1) return true;
+  if (isShort(right) && /\d/.test(right.text) && above.right && above.right !== right) return true;
+  return (
+    isShort(line) &&
+    below !== undefined &&
+    getVerticalGap(line, below) < getVerticalGap(above, line) - 0.25
   );
 }

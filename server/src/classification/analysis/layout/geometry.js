@@ -51,5 +51,5 @@ export function findNeighbors(box, boxes) {
 }
 
 export function getMedian(numbers) {
-  return numbers.toSorted((first, second) => first - second)[Math.floor(numbers.length / 2)];
+  return numbers.toSorted((first, second) => first - second)[Math.floor((numbers.length - 1) / 2)];
 }

@@ -13,10 +13,10 @@ const MAX_QUOTE_LENGTH = 90;
 const SENTENCE_END_PATTERN =
   /(?<=[a-z]{5}|\d|\)|\bano|\banos|\bdias|\bmes|\bpago|\bobra|\biva)(?<!fracc|depto)\.\s(?=[a-z])/g;
 const CONDITION_BEFORE_PATTERN = compilePhrases(
-  /\b(si|cuando|en (su )?caso|de no|de lo contrario|podran?|pueden?|causas?|causales|salvo|mientras|una vez|sin|no (existe|presenta|hay|se observa))\b/,
+  /\b(si|cuando|en (su )?caso|de no|de lo contrario|podran?|pueden?|causas?|causales|salvo|mientras|una vez (?=pagad|que)|sin(?= (el|su|sello|riesgo|$))|no (existe|presenta|hay|se observa))\b/,
 );
 const CONDITION_AFTER_PATTERN = compilePhrases(
-  /^.{0,45}\b(si\b|cuando|en caso|mientras|salvo|hasta que|a menos|sin (el|la|sello|firma|certif))/,
+  /^.{0,45}\b(si\b|cuando|en caso|mientras|salvo|a menos|sin (el|la|sello|firma|certif))/,
 );
 
 export function getFoldedText(layout, { start, end }) {
@@ -51,26 +51,6 @@ export function isConditional(layout, span) {
   );
 }
 
-/**
- * Returns the spans of the cells that can label the value at `span`: the one to its left and the
- * header of its column. A cell that holds one of `peers`, the values of the same kind, is no label.
- */
-export function getCellLabels(layout, span, peers) {
-  const valueLine = getLineAt(layout, span.start);
-  const hasPeer = (line) => peers.some((peer) => isOverlapping(peer, line));
-  const startLines = new Set([valueLine, valueLine.block[0]]);
-  return [...startLines]
-    .filter((line) => span.start - line.start <= MAX_CELL_PREFIX_LENGTH)
-    .flatMap((line) => [line.left, findColumnHeader(line, hasPeer)])
-    .filter((line) => line && !hasPeer(line) && line.text.length <= MAX_CELL_LABEL_LENGTH)
-    .map((line) => {
-      const block = getBlockSpan(line);
-      const isWrappedLabel =
-        line.block !== valueLine.block && block.end - block.start <= MAX_CELL_LABEL_LENGTH;
-      return isWrappedLabel ? block : { start: line.start, end: line.end };
-    });
-}
-
 /** Returns the folded text of the cells to the left of `span`. */
 export function getRowTextBefore(layout, span) {
   const cells = [];
@@ -91,9 +71,11 @@ export function findLabel(layout, span, { rules, peers }) {
   if (inlineLabel && !inlineLabel.rule.isWeak) return inlineLabel;
 
   // A neighbouring value can read like a label ("VIGENTE"), so the more specific match wins.
-  const [cellLabel] = getCellLabels(layout, span, peers)
-    .flatMap((cell) => findLastLabel(layout, cell, rules) ?? [])
-    .sort((first, second) => second.end - second.start - (first.end - first.start));
+  const [cellLabel] = getLabelCells(layout, span, peers).flatMap((cells) =>
+    cells
+      .flatMap((cell) => findLastLabel(layout, cell, rules) ?? [])
+      .sort((first, second) => second.end - second.start - (first.end - first.start)),
+  );
   return cellLabel ?? inlineLabel;
 }
 
@@ -111,16 +93,47 @@ export function findLastLabel(layout, span, rules) {
   return lastLabel;
 }
 
-/** Returns the printed words of `spans` in curly quotes, for the Review sheet. */
+/** Returns the printed words of a label and its value, in curly quotes, for the Review sheet. */
 export function quoteSpans(layout, ...spans) {
-  const [first, second] = spans.filter(Boolean);
-  const isContiguous = second && first.start <= second.start && second.start - first.end < 25;
-  const parts = isContiguous ? [{ start: first.start, end: second.end }] : [first, second];
-  const text = parts
-    .filter(Boolean)
-    .map(({ start, end }) => layout.text.slice(start, end).replaceAll('\n', ' ').trim())
-    .join(' ');
-  return `“${text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text}”`;
+  const [first, second = first] = spans.filter(Boolean);
+  const getWords = (start, end) =>
+    layout.text.slice(start, end) + /^\p{L}*/u.exec(layout.text.slice(end, end + 20))[0];
+  const isContiguous =
+    first.start <= second.start && /^[^\n]{0,25}$/.test(layout.text.slice(first.end, second.start));
+  const text = (
+    isContiguous
+      ? getWords(first.start, second.end)
+      : `${getWords(first.start, first.end)}: ${getWords(second.start, second.end)}`
+  ).replaceAll('\n', ' ');
+  return `“${text.length > MAX_QUOTE_LENGTH ? `…${text.slice(-MAX_QUOTE_LENGTH).replace(/^\S* /, '')}` : text.trim()}”`;
+}
+
+/**
+ * Returns the spans of the cells that can label the value at `span`, in two groups: the adjacent
+ * ones, to its left and above it, then the header at the top of a column of `peers`.
+ */
+function getLabelCells(layout, span, peers) {
+  const valueLine = getLineAt(layout, span.start);
+  const hasPeer = (line) => peers.some((peer) => isOverlapping(peer, line));
+  const startLines = [...new Set([valueLine, valueLine.block[0]])].filter(
+    (line) => span.start - line.start <= MAX_CELL_PREFIX_LENGTH,
+  );
+  const headers = startLines.map((line) => findColumnHeader(line, hasPeer));
+  const isAdjacent = (header) => startLines.some((line) => line.above === header);
+  const getTextAfterPeers = (cell) => {
+    const { start, end } = getBlockSpan(cell);
+    const lastPeer = peers.findLast((peer) => isOverlapping(peer, { start, end }));
+    return { start: Math.min(lastPeer?.end ?? start, end), end };
+  };
+  return [
+    [...startLines.map((line) => line.left), ...headers.filter(isAdjacent)],
+    headers.filter((header) => !isAdjacent(header)),
+  ].map((cells) =>
+    cells
+      .filter((cell) => cell && cell.block !== valueLine.block)
+      .map(getTextAfterPeers)
+      .filter(({ start, end }) => end > start && end - start <= MAX_CELL_LABEL_LENGTH),
+  );
 }
 
 function findColumnHeader(line, hasPeer) {

@@ -1,7 +1,10 @@
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { distance } from 'fastest-levenshtein';
 
-/** The words that decide a type, a date's role or a refusal to file. */
+/**
+ * The words that decide a type, a date's role or a refusal to file, and the real words one letter
+ * away from them, which must stay as they are.
+ */
 const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendador arrendamiento
   arrendatario asegurado autorizacion avaluo ayuntamiento bimestre borrador cancelada cancelado
   caratula catastral catastro certificado clausura compraventa comprobante concluido constancia
@@ -12,7 +15,7 @@ const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendado
   seguridad solicitante solicitud terminacion termina testimonio ubicacion vencimiento vigencia
   vigente zonificacion dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
   veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta fecha limite hasta
-  valido valida suelo total folio`
+  valido valida suelo total folio interior bonificacion proyeccion`
   .split(/\s+/)
   .concat(MONTH_NAMES);
 
@@ -30,6 +33,13 @@ export function repairOcrText(text) {
     )
     .replace(/\b(a)(?:ni|fi|f|ri|h|ii|nf)(os?)\b/gi, '$1n$2')
     .replace(/\baval[a-z\d]{0,2}o\b(?<!avalado)/gi, (word) => matchCase('avaluo', word))
+    .replace(/(?<=\b[A-Z]{2,15})0(?=[A-Z]+\b|\b(?![/.]\d))/g, 'O')
+    .replace(
+      /(?<=[a-z]{2})[06](?=[a-z]+\b|[ ,]|$)(?<!(?:lote|piso|local|nave|casa|bim|bimestre)6)/g,
+      'o',
+    )
+    .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])/g, 'I')
+    .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
     .replace(/[a-z\d]{5,}/gi, repairWord)
     .replace(/\b([a-z]+) (?=([a-z]+)\b)/gi, (match, firstPart, secondPart) =>
       KEY_WORDS_BY_SHAPE.has(getWordShape(firstPart + secondPart)) ? firstPart : match,
@@ -52,6 +62,12 @@ function repairWord(word) {
         candidate.endsWith(lowerCaseWord.slice(-1)) && distance(candidate, lowerCaseWord) === 1,
     );
   return keyWord && keyWord !== lowerCaseWord ? matchCase(keyWord, word) : word;
+}
+
+/** "junio" and "julio" are one letter apart, so only a single nearest month is a repair. */
+function repairMonth(word) {
+  const months = MONTH_NAMES.filter((name) => distance(name, word.toLowerCase()) <= 1);
+  return months.length === 1 ? matchCase(months[0], word) : word;
 }
 
 /** Maps the characters that OCR confuses to one of them. */

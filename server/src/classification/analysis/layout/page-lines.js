@@ -71,7 +71,8 @@ function joinAdjacentRuns(row) {
 
 function joinRuns(runs, text) {
   const width = Math.max(...runs.map(getRight)) - runs[0].x;
-  return { ...runs[0], text, width, confidence: Math.min(...runs.map((run) => run.confidence)) };
+  const longestRun = runs.toSorted((first, second) => second.width - first.width)[0];
+  return { ...longestRun, x: runs[0].x, text, width };
 }
 
 /** Turns the cells "12", "06" and "2025" into one date, and drops their DÍA, MES and AÑO captions. */

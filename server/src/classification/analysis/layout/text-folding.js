@@ -1,4 +1,7 @@
-/** Removes leaders, rules and letter spacing ("P A G A D O"), and unifies punctuation. */
+/**
+ * Removes leaders, rules and letter spacing ("P A G A D O"), and unifies punctuation.
+ * The result has no surrogate pairs, so any slice of it is well formed.
+ */
 export function cleanText(text) {
   return text
     .replace(/[ºª]/g, '°')
@@ -6,7 +9,7 @@ export function cleanText(text) {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[“”«»]/g, '"')
     .replace(/[‘’`]/g, "'")
-    .replace(/[\s\p{C}|[\]]+/gu, ' ')
+    .replace(/[\s\p{C}|[\]\u{10000}-\u{10ffff}]+/gu, ' ')
     .replace(/\.(?: ?\.)+|[-=_]{2,}|_/g, ' ')
     .replace(/(?<!\S)\p{L}(?: \p{L}){3,}(?!\S)/gu, (letters) => letters.replaceAll(' ', ''))
     .replace(/ +/g, ' ')

@@ -1,4 +1,4 @@
-import { buildCalendarDate, isCalendarDate } from '@lindero/domain/calendar-dates';
+import { buildCalendarDate, getDaysInMonth, isCalendarDate } from '@lindero/domain/calendar-dates';
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
 import { findMatches, removeOverlaps } from './phrases.js';
@@ -11,7 +11,7 @@ const MAX_YEAR = 2130;
 export const MONTH_SOURCE = [...MONTH_NAMES, 'setiembre', 'sept', ...MONTH_ABBREVIATIONS].join('|');
 
 const GAP = String.raw`[\s.,/-]{0,3}`;
-const DAY_WORDS = `primero?|${NUMBER_WORDS_SOURCE}`;
+const DAY_WORDS = `primero?|ultimo|${NUMBER_WORDS_SOURCE}`;
 // A notary repeats a number in words: "15 (quince)" or "15 quince".
 const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${DAY_WORDS})(?:°|o|ro|ero)?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
 const MONTH = `(?<month>${MONTH_SOURCE})`;
@@ -66,7 +66,12 @@ export function parseYear(text) {
 
 function buildDateSpans({ start, end, groups }, yearText) {
   const year = parseYear(yearText);
-  const day = groups.day.startsWith('primer') ? 1 : parseNumber(groups.day);
-  const date = buildCalendarDate({ year, month: parseMonth(groups.month), day });
+  const month = parseMonth(groups.month);
+  const namedDays = { primer: 1, primero: 1, ultimo: getDaysInMonth({ year, month }) };
+  const date = buildCalendarDate({
+    year,
+    month,
+    day: namedDays[groups.day] ?? parseNumber(groups.day),
+  });
   return year >= MIN_YEAR && year <= MAX_YEAR && isCalendarDate(date) ? [{ start, end, date }] : [];
 }

@@ -11,19 +11,28 @@ const DURATION_PATTERN = new RegExp(
   'g',
 );
 
+// Without a first day, "vigencia anual" can also mean the calendar year.
+const ANNUAL_PATTERN = /\b(?<twice>bi)?anual(?=,? ?(?:contad[oa] ?)?(?:a ?partir|desde))/g;
+
 /** Returns `{ start, end, monthCount, dayCount, isExact }` for each duration in `foldedText`. */
 export function findDurations(foldedText) {
-  return findMatches(foldedText, DURATION_PATTERN).map(({ start, end, groups }) => {
-    const count = parseNumber(groups.count);
-    const isInYears = groups.unit.startsWith('ano');
-    let monthCount = groups.extraMonthCount ? parseNumber(groups.extraMonthCount) : 0;
-    if (isInYears) monthCount += count * 12 + (groups.half ? 6 : 0);
-    if (groups.unit.startsWith('mes')) monthCount += count;
-    const dayCount = count * ({ dias: 1, semanas: 7 }[groups.unit] ?? 0);
-    // Business days depend on each office's holidays, and half a month has no fixed length.
-    const isExact = !groups.business && (isInYears || !groups.half);
-    return { start, end, monthCount, dayCount, isExact };
-  });
+  const annualDurations = findMatches(foldedText, ANNUAL_PATTERN).map((span) => ({
+    ...span,
+    groups: { count: span.groups.twice ? '2' : '1', unit: 'ano' },
+  }));
+  return [...findMatches(foldedText, DURATION_PATTERN), ...annualDurations].map(
+    ({ start, end, groups }) => {
+      const count = parseNumber(groups.count);
+      const isInYears = groups.unit.startsWith('ano');
+      let monthCount = groups.extraMonthCount ? parseNumber(groups.extraMonthCount) : 0;
+      if (isInYears) monthCount += count * 12 + (groups.half ? 6 : 0);
+      if (groups.unit.startsWith('mes')) monthCount += count;
+      const dayCount = count * ({ dias: 1, semanas: 7 }[groups.unit] ?? 0);
+      // Business days depend on each office's holidays, and half a month has no fixed length.
+      const isExact = !groups.business && (isInYears || !groups.half);
+      return { start, end, monthCount, dayCount, isExact };
+    },
+  );
 }
 
 /** 15 March 2026 plus one year is 15 March 2027. */

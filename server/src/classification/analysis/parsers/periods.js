@@ -8,7 +8,8 @@ const GAP = '[ .,:/-]{0,3}';
 const YEAR = String.raw`20\d\d(?!\d|[.,]\d)`;
 const YEAR_SUFFIX = String.raw`(?:${GAP}\(?(?:del? ?)?(?:ano ?|ejercicio ?(?:fiscal ?)?)?(?:de ?)?${YEAR})`;
 const UNIT = String.raw`(?<unit>(?:bi|cuatri|tri|se)mestres?|(?:bim|trim|sem)s?(?![a-z]))`;
-const INDEX = String.raw`(?:(?<![\d$]|\d\.)0?[1-6](?!\d|[.,]\d\d|%)(?:\.?(?:°|er|ro|do|to|o)(?![a-z]{2}\b))?|(?:${ORDINAL_STEMS.join('|')})o?)`;
+// OCR reads the ordinal "3o" as "30".
+const INDEX = String.raw`(?:(?<![\d$]|\d\.)(?:0[1-6]|[1-6]0?)(?!\d|[.,]\d\d|%)(?:\.?(?:°|er|ro|do|to|o)(?![a-z]{2}\b))?|(?:${ORDINAL_STEMS.join('|')})o?)`;
 const CONNECTOR = String.raw`\.? ?(?:al?|y|hasta(?: ?el)?|[,-]) ?`;
 const INDEX_LIST = `${INDEX}(?:${CONNECTOR}${INDEX}){0,5}`;
 const DATED_INDEX = String.raw`(?:${YEAR}[ /-]{1,3})?${INDEX}${YEAR_SUFFIX}?`;
@@ -24,7 +25,7 @@ const YEAR_PATTERN = new RegExp(YEAR, 'g');
 
 const MONTH = `(?:${MONTH_SOURCE})`;
 const MONTH_PERIOD_PATTERN = new RegExp(
-  String.raw`(?:(?<![a-z])|(?<=de|al?|periodo))(?:${MONTH}(?:${CONNECTOR}|\.? ?/ ?| ))?(?<month>${MONTH})(?:(?<year>${YEAR_SUFFIX})|[ /'-]?(?<shortYear>[23]\d)(?![\d:/]|[.,]\d)|(?![a-z]))`,
+  String.raw`(?:(?<![a-z])|(?<=de|al?|periodo))(?<firstMonth>${MONTH}(?:${CONNECTOR}|\.? ?/ ?| ))?(?<month>${MONTH})(?:(?<year>${YEAR_SUFFIX})|[ /'-]?(?<shortYear>[23]\d)(?![\d:/]|[.,]\d)|(?![a-z]))`,
   'g',
 );
 const NUMBERED_PERIOD_PATTERN =
@@ -60,12 +61,19 @@ function parseIndexedPeriod({ start, end, text, groups }) {
   const year = findMatches(text, YEAR_PATTERN).at(-1)?.text;
   const lastIndex = findMatches(text.replace(YEAR_PATTERN, ' '), INDEX_PATTERN).at(-1).text;
   const index =
-    parseInt(lastIndex, 10) || ORDINAL_STEMS.findIndex((stem) => lastIndex.startsWith(stem)) + 1;
+    Number(/[1-6]/.exec(lastIndex)?.[0]) ||
+    ORDINAL_STEMS.findIndex((stem) => lastIndex.startsWith(stem)) + 1;
   const lastMonth = index * MONTH_COUNTS_BY_UNIT[groups.unit.slice(0, 3)];
   return { start, end, year: year ? Number(year) : null, lastMonth };
 }
 
 function parseMonthPeriod({ start, end, groups }) {
   const year = groups.year?.slice(-4) ?? groups.shortYear;
-  return { start, end, year: year ? parseYear(year) : null, lastMonth: parseMonth(groups.month) };
+  return {
+    start,
+    end,
+    year: year ? parseYear(year) : null,
+    lastMonth: parseMonth(groups.month),
+    isSingleMonth: !groups.firstMonth,
+  };
 }

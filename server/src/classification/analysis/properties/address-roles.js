@@ -33,7 +33,7 @@ const ADDRESS_RULES = [
   createRule(
     'subject',
     110,
-    String.raw`ubicacion|\bubic\b|localizacion|(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b|se (ubica|localiza|encuentra en)|(domicilio|dom\b|direccion) (del? (la )?(${PLACE})|asegurad|autorizad|comercial|arrendad)|(donde|que) opera|(${PLACE}|propiedad) (asegurad|arrendad|amparad|valuad|objeto|que se)[a-z]*`,
+    String.raw`ubicacion|\bubic\b|localizacion|(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b|se (ubica|localiza|encuentra en)|(domicilio|dom\b|direccion) (del? (la )?(${PLACE})|asegurad|autorizad|comercial|arrendad)|(donde|que) opera|lugar del? (los trabajos|servicio|la obra)|(${PLACE}|propiedad) (asegurad|arrendad|amparad|valuad|objeto|que se)[a-z]*`,
   ),
   createRule('subject', 40, `(?<!responsable\\sde\\s)(${PLACE})`),
   createRule(
@@ -70,7 +70,9 @@ const SECTION_RULES = [
 const PARTY_CELL_PATTERN = compilePhrases(
   new RegExp(String.raw`^(\w{1,4}[.)] )?((el|la) )?(${PARTY})`),
 );
-const CONTACT_PATTERN = compilePhrases(/^[^]{0,130}(\ntel|\btel(efono)?s?\b|\npresente\b|www|@)/);
+const CONTACT_PATTERN = compilePhrases(
+  /^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente\b|www|@)/,
+);
 const ADDRESS_PATTERN = compilePhrases(
   /\b(calle|avenida|av|ave|blvd|boulevard|bulevar|calzada|calz|carretera|carr|camino|privada|priv|cerrada|cda|circuito|cto|paseo|prolongacion|prol|andador|callejon|periferico|libramiento)\b\.?\s(?!y\s|de su|publica)[a-z\d.\s]{2,45}?[\s,]+(#\s?|n°\s?|no\.?)?(\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero)/,
 );
@@ -93,7 +95,8 @@ export function getAddressRole(layout, span, title) {
   const sectionRole = findSectionRole(layout, label ? getLineAt(layout, label.start) : line);
   if (sectionRole || label) return sectionRole ?? 'neutral';
   const isLetterhead = title && line.page === title.line.page && line.y < title.line.y;
-  const isPartyCell = [line.block[0].left, line.block[0].above?.left, line.block[0].above].some(
+  const [{ left, above }] = line.block;
+  const isPartyCell = [left ?? above?.left, left ? undefined : above].some(
     (cell) => cell && hasMatch(cell.folded, PARTY_CELL_PATTERN),
   );
   const isContact = hasMatch(

@@ -72,7 +72,8 @@ function describeStreet(street) {
 
 function isStreet(mention) {
   if (mention.hasStreetType) return true;
-  if (mention.isNeighborhood || /^\d+$/.test(mention.name) || mention.name.length < 3) return false;
+  const isBareCode = /^(?:\d+|.{1,2})$/.test(mention.name) && !mention.direction;
+  if (mention.isNeighborhood || isBareCode) return false;
   return mention.number !== undefined || mention.hasNoNumber || mention.parts.length > 0;
 }
 
@@ -85,7 +86,8 @@ function getFit(layout, mention, entry) {
 
   const locality = compareLocality(layout, mention, entry);
   if (locality === 'conflict') return 'different';
-  if (mention.streetType && !address.streetType) return 'partial';
+  const isOtherName = mention.continuesName && mention.name !== address.names[0];
+  if (isOtherName || (mention.streetType && !address.streetType)) return 'partial';
   const isSameStreet =
     mention.isExact &&
     mention.name === address.names[0] &&
@@ -118,7 +120,9 @@ function compareParts(mention, address) {
     if (printedPart) return printedPart.value === value ? 'full' : 'different';
     if (!INTERIOR_KINDS.includes(kind)) return address.number === undefined ? 'partial' : 'full';
     const isImplied = kind === 'floor' && findPart(address, 'unit');
-    const bareValues = [mention.suffix, mention.nextWord, findPart(mention, 'unit')?.value];
+    // "L-4" is a lot or a shop.
+    const otherPart = findPart(mention, 'unit') ?? findPart(mention, 'lot');
+    const bareValues = [mention.suffix, mention.nextWord, otherPart?.value];
     return isImplied || bareValues.includes(value) ? 'full' : 'partial';
   });
   // One unit of a building, such as a tenant's shop, is not the building.

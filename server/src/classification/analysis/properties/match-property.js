@@ -16,6 +16,7 @@ const CONFIDENCES = { keyAndAddress: 0.99, key: 0.95, subject: 0.9, neutral: 0.8
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
 const SUBJECT_LABEL_PATTERN = compilePhrases(
   /(^|\n)(ubicacion|localizacion)|(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
+  /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
 );
 const NEIGHBOR_PATTERN =
   /linda|al (?:norte|sur|oriente|poniente)\b|comparable|anterior|de origen|matriz/;

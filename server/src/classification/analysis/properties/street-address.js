@@ -58,6 +58,8 @@ const PART_KINDS_BY_MARKER = new Map([
     torre: 'tower',
     edificio: 'tower',
     lote: 'lot',
+    l: 'lot',
+    m: 'block',
     manzana: 'block',
     supermanzana: 'superblock',
     kilometro: 'kilometer',
@@ -101,7 +103,7 @@ export function parseStreetAddress(street) {
 export function findParts(tokens, foldedText) {
   return tokens.flatMap((marker, markerIndex) => {
     const kind = PART_KINDS_BY_MARKER.get(marker.text);
-    if (!kind) return [];
+    if (!kind || (marker.text.length === 1 && foldedText[marker.end] !== '-')) return [];
     let index = markerIndex + 1;
     while (
       PART_FILLERS.has(tokens[index]?.text) ||

@@ -21,8 +21,11 @@ const MAX_PART_DISTANCE = 75;
 // OCR joins a name to its neighbours: "AVDELOSLAMINADORESNO".
 const JOINED_AFFIX_PATTERN =
   /^(?:calle|avenida|av|blvd|calz|paseo)?(?:del?)?(?:l[ao]s?)?|(?:no|num|numero)$/g;
+// Streets named after Hidalgo or Morelos may add the second surname.
 const NUMBER_FILLERS = new Set(
-  'numero n exterior oficial marcado marcada con el casa finca inmueble predio'.split(' '),
+  'numero n exterior oficial marcado marcada con el casa finca inmueble predio y costilla pavon'.split(
+    ' ',
+  ),
 );
 const ADDRESS_BOUNDARY_PATTERN = /domicilio|ubicacion|linda|linderos|notificacion|comparable/g;
 const LEADING_NUMBER_PATTERN =

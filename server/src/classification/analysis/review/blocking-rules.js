@@ -1,8 +1,9 @@
 /**
  * Papers that mention a type without being a valid document of it. A rule matches through:
  * - `headings`: a line that starts with the phrase and outranks the type's own title;
- * - `subtitles`: the same, or a line next to the title;
- * - `stamps`: a line that holds nothing but the phrase;
+ * - `mainHeadings`: the same, but clearly more prominent than the title, and not the title itself;
+ * - `subtitles`: as `headings`, or a line next to the title;
+ * - `stamps`: a line that holds nothing but the phrase, and `largeStamps`, the same in large type;
  * - `statements`: the phrase anywhere, unless its sentence is conditional;
  * - `subjects`: the phrase anywhere, unless `unless` occurs before it or right after it.
  * In `reason`, {noun} is the type's noun. `validities` and `exceptKeys` limit a rule to some types.
@@ -24,7 +25,7 @@ export const STATUS_RULES = [
   {
     reason: 'Parece una cotización, no {noun}',
     subtitles: [
-      /(cotizacion|propuesta|presupuesto|oferta) (de (?!declaracion|pago|valor)|para|economica|comercial)|slip de|proforma/,
+      /(cotizacion|propuesta|presupuesto|oferta) (de (?!declaracion|pago|valor)|para|economica|comercial)|cotizacion( no| num| folio)? \S*\d|cotizacion$|slip de|proforma/,
     ],
     headings: [/cotizacion|propuesta(?! de (declaracion|pago|valor))|presupuesto|simulacion/],
     statements: [/(esta|presente|vigencia de la) cotizacion/],
@@ -54,6 +55,7 @@ export const STATUS_RULES = [
       /se (le )?(niega|deniega|desecha|rechaza)\b|\b(negar|denegar|desechar) (la|el)\b|(ha sido|fue|queda) (negad|denegad|rechazad|desechad)/,
       /no (se (le )?(otorga|concede|expide|aprueba|autoriza|emite)|ha lugar a [a-z]+|es posible [a-z]+|procede( [a-z]+)?) (el|la|su) (licencia|permiso|visto bueno|dictamen|constancia|registro|solicitud|renovacion|refrendo|certificado|expedicion|otorgamiento|programa|uso (del? suelo )?(solicitado|pretendido))/,
       /(resulta|\bes|declara|considera|dictamina|determina|resultado|sentido|dictamen|opinion|resolucion)( como)?[\s:]+(improcedente|desfavorable|incompatible|negativ[oa]|no (favorable|procedente|factible|compatible|viable|aprobad|aprobatori|apt[oa]))/,
+      /(uso|giro|actividad)( del? suelo)? (solicitad|pretendid)[oa]\b[^.;]{0,90}?\b(prohibid|no (esta |es |se encuentra )?permitid)[oa]\b/,
       /no (es|resulta|se considera) (procedente|factible|compatible|viable|favorable|(estructuralmente )?segur[oa]|habitable|apt[oa])|no (cumple con|reune|satisface) (las|los) (medidas|condiciones|requisitos)|riesgo (inminente )?de colapso/,
     ],
     validities: ['printed'],
@@ -129,5 +131,12 @@ export const UNRELATED_RULES = [
       /poliza de (fianza|garantia|mantenimiento|cheque|servicio)|poliza juridica|contrato (privado )?de (comodato|subarrendamiento|prestacion|obra|mantenimiento|administracion|trabajo|servicios|comision)/,
       /curriculum|memoria de calculo|estudio de mecanica|reglamento (interno|de condominio)|(acta|convocatoria) (de|a) asamblea|(gaceta|periodico|diario) oficial|circular\b|boletin|comunicado|lista de (verificacion|documentos)/,
     ],
+  },
+  {
+    reason: 'El título parece de otro documento. Confirma el tipo',
+    mainHeadings: [
+      /(constancia|aviso|acta|carta|convenio|contrato|notificacion|informe|reporte|orden|manual|guia|invitacion|acuse|plano|estudio|cita|permiso|licencia|dictamen|certificado|poliza) (de|del|para)\s(?!pago|cobro)[a-z]/,
+    ],
+    keepsType: true,
   },
 ];

@@ -1,17 +1,19 @@
 import { matchHeadings } from '../layout/headings.js';
 import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
+import { foldText } from '../layout/text-folding.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
 
 const MIN_UNTITLED_PROMINENCE = 0.7;
 const MIN_LARGE_STAMP_SIZE = 1.6;
+const MAIN_HEADING_RATIO = 1.15;
 const SUBJECT_REACH = 100;
 const STAMP_AFFIX_PATTERN = compilePhrases(
   /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite)\s)?/,
   /[^a-z]+$/,
 );
 const DISCLAIMER_PATTERN = compilePhrases(
-  /\b(no|ni) (es|constituye|sustituye( a)?|equivale a|hace las veces de|representa|tiene (validez|valor|efectos) (de|como)|debe considerarse( como)?)l? ((un|una|la|el) )?$/,
+  /\b(no|ni) (es|constituye|sustituye( a)?|equivale a|hace las veces de|representa|tiene (validez|valor|efectos) (de|como)|debe considerarse( como)?|(garantiza|implica) (el|la) (otorgamiento|expedicion|obtencion) de)l? ((un|una|la|el) )?((permiso|autorizacion|contrato) (o|ni)? )*$/,
 );
 
 /** Returns `{ reason, keepsType }` when the paper is not a valid document of `type`, or undefined. */
@@ -24,6 +26,7 @@ export function findBlockingRule(layout, headings, type) {
     .find(
       (candidate) =>
         hasHeading(headings, candidate, type) ||
+        hasMainHeading(headings, candidate, type) ||
         hasStamp(layout, candidate) ||
         hasStatement(layout, candidate) ||
         hasOtherSubject(layout, candidate),
@@ -48,6 +51,12 @@ function hasHeading(headings, { headings: phrases = [], subtitles = [] }, type) 
       outranksTitle(heading, title),
     ) || matchHeadings(rivals, compilePhrases(...subtitles)).some(isNextToTitle)
   );
+}
+
+function hasMainHeading(headings, { mainHeadings = [] }, { title, documentType }) {
+  const [heading] = matchHeadings(headings, compilePhrases(...mainHeadings));
+  const minProminence = MAIN_HEADING_RATIO * Math.max(title?.prominence ?? 0, 1);
+  return documentType !== undefined && heading?.prominence > minProminence;
 }
 
 function outranksTitle({ line, prominence }, title) {
@@ -78,9 +87,11 @@ function hasOtherSubject(layout, { subjects = [], unless }) {
   return !hasMatch(layout.folded.slice(0, subject.end + SUBJECT_REACH), compilePhrases(unless));
 }
 
-/** Finds "este acuse no constituye la licencia de funcionamiento". */
-function hasDisclaimer(layout, { titles }) {
-  return findMatches(layout.folded, compilePhrases(...titles)).some((span) =>
+/** Finds "este acuse no constituye la licencia". */
+function hasDisclaimer(layout, { titles, noun, validity }) {
+  const ownNoun = new RegExp(`${foldText(noun).replace(/^\w+ /, '')}(?! (de|para|que|fiscal)\\b)`);
+  const names = validity === 'printed' ? [...titles, ownNoun] : titles;
+  return findMatches(layout.folded, compilePhrases(...names)).some((span) =>
     hasMatch(getFoldedText(layout, getSentenceBefore(layout, span)), DISCLAIMER_PATTERN),
   );
 }

@@ -17,7 +17,5 @@ export function findContentProblem(layout, { headings, type, dates }) {
   if (requiredEvidence && !hasMatch(layout.folded, compilePhrases(requiredEvidence.phrase)))
     return { reason: requiredEvidence.reason, keepsType: true };
   if (definition.validity !== 'paidPeriod') return undefined;
-  return findPaymentProblem(layout, headings, {
-    hasPaymentDate: dates.issue?.role === 'preferred',
-  });
+  return findPaymentProblem(layout, headings, dates.issue);
 }

@@ -7,7 +7,7 @@ const MIN_BILL_HEADING_PROMINENCE = 0.9;
 
 /** Only a completed payment prints these. */
 const PAID_PATTERN = compilePhrases(
-  /pagad[oa]\b|cobrado|liquidad[oa]|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|qued[o6] cubierto|gracias por (su|tu) pago/,
+  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|quedo cubierto|gracias por (su|tu) pago/,
   /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)|(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)|pago en una sola exhibicion|\bpue\b/,
 );
 /** A receipt prints these, and so do some bills. */
@@ -23,15 +23,18 @@ const BILL_HEADING_PATTERN = compilePhrases(
 const DISCLAIMER_PATTERN = compilePhrases(
   /no (es|constituye|representa|sirve como|(es valido|tiene validez) como) (un |el )?(comprobante|recibo)(?! fiscal)|no (acredita|ampara|comprueba) (el |su )?pago(?! de)/,
 );
+const PREVIOUS_PAYMENT_PATTERN =
+  /ultimos? pago|(?:pago|periodo|mes|recibo|saldo) anterior|historial de pago/;
 const NOT_THIS_PAYMENT_PATTERN = compilePhrases(
   /\b(no|ultimo|anterior|historial|ser|sera|ya|solo|unicamente|sello de|conserve|exija|debe|debera)\b/,
 );
 
-/**
- * Returns `{ reason, keepsType }` when a tax or water bill does not show that it was paid.
- * `hasPaymentDate` is whether a date on it is labelled as the day of payment.
- */
-export function findPaymentProblem(layout, headings, { hasPaymentDate }) {
+/** Returns `{ reason, keepsType }` when a tax or water bill does not show that it was paid. */
+export function findPaymentProblem(layout, headings, issueDate) {
+  const issueLabel = issueDate?.label ? getFoldedText(layout, issueDate.label) : '';
+  const hasPaymentDate =
+    /pag|cobr|liquid|operacion|transaccion/.test(issueLabel) &&
+    isThisPayment(layout, issueDate.label);
   const isPaid = hasPaymentDate || hasEvidence(layout, PAID_PATTERN);
   const isDisclaimed = findMatches(layout.folded, DISCLAIMER_PATTERN).some(
     (span) => !isConditional(layout, span),
@@ -40,23 +43,30 @@ export function findPaymentProblem(layout, headings, { hasPaymentDate }) {
     matchHeadings(headings, BILL_HEADING_PATTERN)[0]?.prominence >= MIN_BILL_HEADING_PROMINENCE;
   if (isDisclaimed || (hasBillHeading && !hasPaymentDate))
     return { reason: 'Parece un cobro sin pagar, no el comprobante de pago', keepsType: isPaid };
-  if (isPaid || (hasEvidence(layout, RECEIPT_PATTERN) && !hasMatch(layout.folded, BILL_PATTERN)))
-    return undefined;
-  return { reason: 'No encontramos el sello ni la constancia de pago', keepsType: true };
+  const isBill = hasMatch(layout.folded, BILL_PATTERN);
+  if (isPaid || (!isBill && hasEvidence(layout, RECEIPT_PATTERN))) return undefined;
+  // OCR can miss a stamp, whereas a digital bill has none.
+  const keepsType = !isBill || layout.lines[0].page.source === 'ocr';
+  return { reason: 'No encontramos el sello ni la constancia de pago', keepsType };
 }
 
 function hasEvidence(layout, pattern) {
-  return findMatches(layout.folded, pattern).some((span) => {
-    const { left, above } = getLineAt(layout, span.start);
-    const sentence = getSentenceBefore(layout, span);
-    const context = getFoldedText(layout, { start: sentence.start, end: span.start });
-    const surroundings = `${left?.folded} ${above?.folded} ${layout.folded.slice(span.end, span.end + 25)}`;
-    return (
-      !hasMatch(context.replace(/\bno\.? ?\S*\d/g, ''), NOT_THIS_PAYMENT_PATTERN) &&
-      !/ultimos? pago|pago anterior|(periodo|mes|recibo|ano) anterior|historial de pago/.test(
-        surroundings,
-      ) &&
-      !isConditional(layout, span)
-    );
-  });
+  return findMatches(layout.folded, pattern).some((span) => isThisPayment(layout, span));
+}
+
+/** A bill also reports the previous payment, and says what a paid copy would bear. */
+function isThisPayment(layout, span) {
+  const line = getLineAt(layout, span.start);
+  const before = getFoldedText(layout, getSentenceBefore(layout, span)).replace(
+    /\bno\.? ?\S*\d/g,
+    '',
+  );
+  const isStamp = /^pagad[oa]\b/.test(line.folded) && !/\p{Ll}/u.test(line.text);
+  const nearbyLines = isStamp ? [] : [line.left, line.above, line.left?.above];
+  return (
+    !hasMatch(before, NOT_THIS_PAYMENT_PATTERN) &&
+    !/^[a-z]* (?:anterior|puntual|oportuno)/.test(layout.folded.slice(span.end, line.end)) &&
+    !nearbyLines.some((nearby) => nearby && PREVIOUS_PAYMENT_PATTERN.test(nearby.folded)) &&
+    !isConditional(layout, span)
+  );
 }

@@ -7,6 +7,9 @@ export default {
     /(recibo|boleta|comprobante|pago)( oficial| anual)?( de pago)?( del?| por)?( los)?( servicios?| consumo| derechos)?( de)? agua/,
     /(derechos por (el )?)?(suministro|servicios?|consumo) de agua|agua (potable|y (drenaje|alcantarillado|saneamiento))/,
   ],
+  issuerTitles: [
+    /(recibo|comprobante|boleta|ticket|factura)( oficial| de (pago|caja))?|aviso recibo/,
+  ],
   declarations: [
     /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos/,
   ],

@@ -42,4 +42,5 @@ export default {
     landArea: LAND_AREA_LABEL,
     builtArea: BUILT_AREA_LABEL,
   },
+  partyFields: { appraiser: /(perito )?valuador|especialista en valuacion|corredor publico/ },
 };

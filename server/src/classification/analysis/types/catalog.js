@@ -36,6 +36,7 @@ export const DEFAULT_DEFINITION = {
   otherAmountLabels: [],
   referenceLabels: [/licencia|permiso|dictamen|constancia|certificado|contrato|poliza/],
   fields: {},
+  partyFields: {},
   phraseFields: {},
 };
 

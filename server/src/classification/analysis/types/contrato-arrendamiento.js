@@ -47,10 +47,9 @@ export default {
   ],
   referenceLabels: [/contrato/],
   fields: {
-    landlord:
-      /((la|el|parte) )?arrendadora?(?=:|$)|como arrendadora?|que celebran( por una parte)?/,
-    tenant:
-      /((la|el|parte) )?(arrendatari|inquilin)[oa](?=:|$)|como (arrendatari|inquilin)[oa]|arrendadora?" y|por (la )?otra( parte)?/,
+    landlord: /((la|el|parte) )?arrendadora?(?=:|$)|como arrendadora?/,
+    tenant: /((la|el|parte) )?(arrendatari|inquilin)[oa](?=:|$)|como (arrendatari|inquilin)[oa]/,
     deposit: /deposito/,
   },
+  partyFields: { landlord: /arrendador/, tenant: /arrendatari|inquilin/ },
 };

@@ -58,6 +58,7 @@ export default {
   amountLabels: [
     /precio(?! (anterior|por metro|unitario))|contraprestacion|(valor|monto|importe) de (la |esta )?(operacion|compraventa|transmision|adjudicacion|donacion)/,
   ],
+  otherAmountLabels: [/(adquirio|adquirieron|compro).{0,400}precio/],
   referenceLabels: [
     /escritura( publica)?|instrumento( publico| notarial)?|acta( notarial)?|^numero/,
   ],
@@ -68,5 +69,6 @@ export default {
     registryFolio: REGISTRY_FOLIO_LABEL,
     landArea: LAND_AREA_LABEL,
   },
+  partyFields: { seller: /vendedor|enajenante|donante/, buyer: /comprador|adquirente|donatari/ },
   phraseFields: { legalAct: TRANSFER_ACT },
 };

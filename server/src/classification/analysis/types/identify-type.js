@@ -72,14 +72,22 @@ function rankTypes(layout, headings, documentTypes) {
     .filter(({ line }) => line.block.length <= MAX_ISSUER_BLOCK_LINE_COUNT)
     .map((heading) => heading.text)
     .join('\n');
-  return documentTypes
-    .map((documentType) => {
-      const definition = getDefinition(documentType);
-      return {
-        documentType,
-        definition,
-        ...scoreType({ layout, headings, letterhead }, definition),
-      };
+  const evidenceByType = documentTypes.map((documentType) => {
+    const definition = getDefinition(documentType);
+    return {
+      documentType,
+      definition,
+      ...findEvidence({ layout, headings, letterhead }, definition),
+    };
+  });
+  const topProminence = Math.max(...evidenceByType.map(({ title }) => title?.prominence ?? 0));
+  return evidenceByType
+    .map((evidence) => {
+      // A title under a more prominent one is usually a field or a cited document.
+      const prominence = evidence.title?.prominence ?? 0;
+      const titleScore =
+        prominence && evidence.titleWeight * prominence * (prominence / topProminence);
+      return { ...evidence, score: titleScore + evidence.textScore };
     })
     .sort((first, second) => second.score - first.score);
 }
@@ -89,7 +97,7 @@ export function findTitle(headings, titles) {
   return matchHeadings(headings, compilePhrases(...titles), TITLE_PREFIX_PATTERN)[0];
 }
 
-function scoreType({ layout, headings, letterhead }, definition) {
+function findEvidence({ layout, headings, letterhead }, definition) {
   const countMatches = (phrases) =>
     phrases.filter((phrase) => hasMatch(layout.folded, compilePhrases(phrase))).length;
   const hasIssuer = hasMatch(letterhead, compilePhrases(...definition.issuers));
@@ -103,11 +111,16 @@ function scoreType({ layout, headings, letterhead }, definition) {
 
   // An organization's own type has no issuers or terms, so its name has to weigh as much as they do.
   const titleWeight = namedTitle && definition.key === null ? WEIGHTS.ownTitle : WEIGHTS.title;
-  const score =
-    (title ? titleWeight * title.prominence : 0) +
+  const textScore =
     Math.max(grant ? WEIGHTS.grant : 0, declaration ? WEIGHTS.declaration : 0) +
     (hasIssuer ? WEIGHTS.issuer : 0) +
     Math.min(WEIGHTS.term * countMatches(definition.terms), MAX_TERM_SCORE) +
     Math.min(WEIGHTS.keyword * countMatches(definition.keywords), MAX_KEYWORD_SCORE);
-  return { score, title, nameSpan: title ?? grant ?? declaration, isGranted: Boolean(grant) };
+  return {
+    textScore,
+    titleWeight,
+    title,
+    nameSpan: title ?? grant ?? declaration,
+    isGranted: Boolean(grant),
+  };
 }

@@ -46,5 +46,5 @@ export default {
   ],
   referenceLabels: [/poliza/],
   fields: { insuredSum: /sumas? aseguradas?|limite (unico|maximo|de responsabilidad)/ },
-  phraseFields: { insurer: /(?<=^|\n)[a-z\s]{0,30}?(seguros|aseguradora)\b[^,\n]{0,40}/ },
+  phraseFields: { insurer: /(?<=^|\n)[^\d\n:,]{0,30}?(seguros|aseguradora)\b[^,\n]{0,40}/ },
 };

@@ -16,6 +16,7 @@ export default {
     /(recibo|boleta|comprobante|pago|cobro)( oficial| anual)?( de pago)?( del?)?( impuesto| imp)? predial/,
     /(?<!(cuenta|clave|cta\.?|padron)\s?)predial (urbano|rustico|corriente|anual|ejercicio|20\d\d)|declaracion de valor catastral y pago/,
   ],
+  issuerTitles: [/predial/],
   declarations: [
     TAX_NAME,
     /(?<!(cuenta|clave|cta\.?)\s?)predial (urbano|rustico|corriente|anual|20\d\d)/,

@@ -30,4 +30,5 @@ export default {
     buildingGroup: /grupo( de la (edificacion|construccion))?/,
     result: RESULT_LABEL,
   },
+  partyFields: { engineer: ENGINEER_LABEL },
 };

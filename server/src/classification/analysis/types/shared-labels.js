@@ -4,14 +4,14 @@ export const TOTAL_LABELS = [
   /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]|(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste|\bsu pago(?! anterior)/,
   /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|gran total|total (neto|general)|(importe|monto|cargo|costo) (total|neto)/,
   /(?<!sub-?|sub\s|valor\s|superficie\s)total(?! (de )?(descuento|recargo|impuestos tras))|\bneto\b/,
-  /la (cantidad|suma) de|pago (aplicado|exitoso|realizado|aprobado|por|de)|pagad[oa]|\bpago\b|cubri[o6]/,
+  /la (cantidad|suma) de|pago (aplicado|exitoso|realizado|aprobado|por|de)|pagad[oa]|\bpago\b|cubrio/,
   /importe|monto/,
 ];
 
 export const FEE_LABELS = [
   /total de derechos|derechos (pagados|cubiertos|causados|enterados)|(pago|importe|monto|costo) (total )?de (los )?derechos/,
   ...TOTAL_LABELS.slice(0, 3),
-  /derechos|costo(?! (total )?(estimado|aproximado|de (la )?(obra|repar|constr)))|cuota|tarifa|arancel|cubri[o6]|\bpago\b|pag(ad[oa]|aron)|entero/,
+  /derechos|costo(?! (total )?(estimado|aproximado|de (la )?(obra|repar|constr)))|cuota|tarifa|arancel|cubrio|\bpago\b|pag(ad[oa]|aron)|entero/,
   /importe/,
 ];
 

@@ -1,0 +1,208 @@
+import { buildCalendarDate, getDaysInMonth } from '@lindero/domain/calendar-dates';
+import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { findLabel, getFoldedText, getSentenceAfter, getSentenceBefore } from '../layout/labels.js';
+import { findNumberedPeriods, findPeriods } from '../parsers/periods.js';
+import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
+
+const MAX_CELL_LENGTH = 90;
+const ADVICE_REACH = 14;
+const MAX_MENTION_COUNT = 150;
+
+export const PERIOD_UNIT_PATTERN = compilePhrases(/(bi|tri|cuatri|se)mestres?|\bbims?\b/);
+
+const createRule = (role, reach, phrase) => ({ role, reach, pattern: compilePhrases(phrase) });
+
+const PERIOD_RULES = [
+  createRule(
+    'other',
+    45,
+    /(periodo|bimestre|semestre|mes|pago|lectura|consumo|ejercicio)e?s? (anterior(es)?|pendientes?|vencidos?|restantes?|inicial|por (pagar|vencer|cubrir))|(ultim|proxim|siguient)[oae] (pago|periodo|bimestre|vencimiento|recibo|lectura|factura)[a-z]*( pagado)?|histori(al|co)( de (consumo|pago)s?)?|pendientes?.{0,30}/,
+  ),
+  createRule(
+    'other',
+    30,
+    /ley de (ingresos|hacienda).{0,90}|codigo (fiscal|financiero).{0,60}|administracion|limite( de pago)?|antes del?|tarifas? (de|vigentes?)/,
+  ),
+  createRule(
+    'other',
+    0,
+    /(descuento|bonificacion|estimulo|reduccion|subsidio|pronto pago|campana).{0,45}/,
+  ),
+  createRule(
+    'period',
+    30,
+    /periodos?|\bper\b|ampara|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|\bmes(es)?\b|(bi|se|tri)mestres?|\bbim\b|vigencia|ciclo|correspondientes? al?|^hasta$|^al$/,
+  ),
+  createRule('year', 12, /ejercicio( fiscal)?|\bano( fiscal)?\b|anualidad|anual( anticipado)?/),
+  createRule(
+    'concept',
+    40,
+    /(?<!(cuenta|clave)\s)predial|impuesto|servicios?|consumo|agua|suministro|cuota|concepto|descripcion|facturacion/,
+  ),
+];
+const YEAR_PATTERN = /(?<![\d/$,#-]|\d\.|no\.? ?)20\d\d(?![\d/]|[.,]\d|-\w)/g;
+const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
+const ADVICE_PATTERN = /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence)\b/;
+const UNPAID_PATTERN = /pendiente|por pagar|no pagado|por vencer|\bvence\b|adeud/;
+const INDEX_CELL_PATTERN =
+  /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
+
+/**
+ * Returns the periods that a receipt names, by form: `ranges` of dates, `periods` of months and
+ * `years`. Each has the `date` of its last day and the `role` of its label: `period`, `year`,
+ * `concept` or undefined. Those of other payments, of laws and of advice are left out.
+ */
+export function findPeriodMentions(layout, labelledDates) {
+  const isOutside = (spans) => (span) => !spans.some((other) => isOverlapping(other, span));
+  const undatedText = maskSpans(layout.folded, labelledDates);
+  const named = [...findPeriods(undatedText), ...findIndexCells(layout)].slice(
+    0,
+    MAX_MENTION_COUNT,
+  );
+  const numbered = findUnitlessPeriods(undatedText).filter(isOutside(named));
+  const yearSpans = findMatches(undatedText, YEAR_PATTERN).slice(0, MAX_MENTION_COUNT);
+
+  const years = addLabels(layout, yearSpans.filter(isOutside([...named, ...numbered])))
+    .filter(({ label }) => label)
+    .map((span) => ({ ...span, year: Number(span.text), lastMonth: 12 }));
+  const periods = addLabels(layout, [...named, ...numbered])
+    .filter(
+      (period) =>
+        period.role === 'period' || (!period.isUnitless && (period.year || !period.isSingleMonth)),
+    )
+    .map((period) => ({ ...period, year: period.year ?? findYearOf(layout, period, years) }));
+  return {
+    ranges: findDateRanges(layout, labelledDates),
+    periods: periods.filter(({ year }) => year).map(addLastDay),
+    years: years.map(addLastDay),
+  };
+}
+
+export function isInCell(layout, span) {
+  const block = getBlockSpan(getLineAt(layout, span.start));
+  return block.end - block.start <= MAX_CELL_LENGTH && !isAdvice(layout, span);
+}
+
+function isAdvice(layout, span) {
+  const { start } = getSentenceBefore(layout, span);
+  const end = Math.min(getSentenceAfter(layout, span).end, span.end + ADVICE_REACH);
+  return ADVICE_PATTERN.test(layout.folded.slice(start, end).replace(/vence:.*/, ''));
+}
+
+function maskSpans(text, spans) {
+  const characters = text.split('');
+  for (const { start, end } of spans) characters.fill('~', start, end);
+  return characters.join('');
+}
+
+function addLastDay(period) {
+  const { year, lastMonth: month } = period;
+  return {
+    ...period,
+    date: buildCalendarDate({ year, month, day: getDaysInMonth({ year, month }) }),
+  };
+}
+
+function addLabels(layout, spans) {
+  const peers = spans.toSorted((first, second) => first.start - second.start);
+  const labelledSpans = [];
+  for (const span of peers) {
+    const previous = labelledSpans.at(-1);
+    const isRangeEnd =
+      previous && RANGE_CONNECTOR_PATTERN.test(layout.folded.slice(previous.end, span.start));
+    const label = isRangeEnd
+      ? previous.label
+      : findLabel(layout, span, { rules: PERIOD_RULES, peers });
+    const range = isRangeEnd && { start: previous.start, isSingleMonth: false };
+    labelledSpans.push({ ...span, ...range, label, role: label?.rule.role });
+  }
+  return labelledSpans.filter(
+    (span) =>
+      span.role !== 'other' &&
+      !isUnpaid(layout, span) &&
+      !isColumnHeader(layout, span, peers) &&
+      (span.label ? !isAdvice(layout, span) : isInCell(layout, span)),
+  );
+}
+
+function isUnpaid(layout, span) {
+  const line = getLineAt(layout, span.end - 1);
+  let rowText = layout.folded.slice(span.end, line.end).split(/[.;] /)[0];
+  for (let cell = line.right; cell; cell = cell.right) rowText += ` ${cell.folded}`;
+  return span.role !== 'period'
+    ? UNPAID_PATTERN.test(rowText)
+    : /(?:pendiente|por pagar|no pagado)$/.test(rowText);
+}
+
+/** Periods side by side are the axis of a chart or the boxes of a form, not what was paid. */
+function isColumnHeader(layout, span, peers) {
+  const { left, right } = getLineAt(layout, span.start);
+  const hasPeer = (cell) => cell && peers.some((peer) => isOverlapping(peer, cell));
+  return [left?.left, left, right, right?.right].filter(hasPeer).length >= 2;
+}
+
+/** Finds a cell such as "1 a 6" whose unit is in its label. */
+function findIndexCells(layout) {
+  const cells = layout.lines
+    .filter((line) => INDEX_CELL_PATTERN.test(line.folded))
+    .slice(0, MAX_MENTION_COUNT);
+  return cells.flatMap((cell) => {
+    const label = findLabel(layout, cell, {
+      rules: [{ pattern: PERIOD_UNIT_PATTERN, reach: 14 }],
+      peers: cells,
+    });
+    const [period] = label ? findPeriods(`${getFoldedText(layout, label)} ${cell.folded}`) : [];
+    return period ? { ...period, start: cell.start, end: cell.end } : [];
+  });
+}
+
+/** "6/2026" is a bimester or a month, by the words on the receipt. */
+function findUnitlessPeriods(foldedText) {
+  const namesMonths = /\bmes(?:es)?\b|mensual/.test(foldedText);
+  const namesBimesters = /\bbim/.test(foldedText);
+  return findNumberedPeriods(foldedText)
+    .slice(0, MAX_MENTION_COUNT)
+    .map((period) => {
+      const isMonth = period.index > 6 || (namesMonths && !namesBimesters);
+      const isAmbiguous =
+        period.index <= 6 && (namesMonths === namesBimesters || /(?:se|tri)mestr/.test(foldedText));
+      return {
+        ...period,
+        lastMonth: period.index * (isMonth ? 1 : 2),
+        isUnitless: true,
+        isAmbiguous,
+      };
+    });
+}
+
+function findDateRanges(layout, labelledDates) {
+  return labelledDates
+    .filter(({ role }) => role === 'until')
+    .map((date) => {
+      const span = { start: (date.rangeStart ?? date).start, end: date.end };
+      const label = findLabel(layout, span, { rules: PERIOD_RULES, peers: labelledDates });
+      return {
+        ...span,
+        date: date.date,
+        label,
+        role: label?.rule.role,
+        isRange: Boolean(date.rangeStart),
+      };
+    })
+    .filter((range) => range.role !== 'other' && !isAdvice(layout, range))
+    .filter((range) =>
+      range.isRange
+        ? range.label || isInCell(layout, range)
+        : range.role === 'period' && getFoldedText(layout, range.label) !== 'vigencia',
+    );
+}
+
+/** A period without a year takes the one in its row, or the only one that the receipt names. */
+function findYearOf(layout, period, years) {
+  const line = getLineAt(layout, period.start);
+  const rowYear = [line, line.left, line.right, line.left?.left]
+    .map((cell) => cell && years.find((year) => isOverlapping(year, cell)))
+    .find(Boolean);
+  if (rowYear) return rowYear.year;
+  return new Set(years.map(({ year }) => year)).size === 1 ? years[0].year : undefined;
+}

@@ -1,0 +1,21 @@
+const MAX_CAPTION_LENGTH = 42;
+
+const CAPTION_WORDS =
+  `actividad aforo arrendador arrendatario asegurado asunto calle cargo clave cliente
+  cobertura colonia concepto contratante contribuyente cuenta datos derechos descripcion desde
+  domicilio ejercicio emision estatus expedicion expediente fecha fiador folio forma giro hasta horario
+  importe inicio inmueble inquilino medio modalidad moneda monto nombre numero observaciones periodo
+  plazo poliza predio prima propietario razon resultado rfc solicitante subtotal superficie tipo
+  titular total ubicacion uso usuario valor vence vencimiento vigencia vigente zona`.split(/\s+/);
+const CAPTION_PATTERN = new RegExp(
+  String.raw`^(?:\w{1,3}[.)] )?(?:${CAPTION_WORDS.join('|')})a?\b(?:[^\d,]|12 ?h)*$`,
+);
+
+/** Whether `line` reads like the caption of a form field, as opposed to a value or a sentence. */
+export function isCaption(line) {
+  return (
+    line.text.length <= MAX_CAPTION_LENGTH &&
+    !/^\p{Ll}/u.test(line.text) &&
+    CAPTION_PATTERN.test(line.folded)
+  );
+}

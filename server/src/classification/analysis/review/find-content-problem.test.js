@@ -1,0 +1,89 @@
+import { analyzeText } from '@lindero/dev/testing/text-analysis';
+import { expect, test } from 'vitest';
+
+const FILING_ROWS = `Clave catastral: 24-020-113-008
+  Fecha de emisión: 15/03/2026
+  Vigencia: del 01/01/2026 al 31/12/2026`;
+
+function getReviewReason(heading, body = '') {
+  return analyzeText(`${heading}\n${FILING_ROWS}\n${body}`).reviewReason;
+}
+
+test.each([
+  ['# SOLICITUD DE LICENCIA DE FUNCIONAMIENTO', '', /solicitud/],
+  ['# LICENCIA DE CONSTRUCCIÓN\nAcuse de recepción', '', /solicitud/],
+  ['# LICENCIA DE FUNCIONAMIENTO', 'Estatus: EN TRÁMITE', /solicitud/],
+  [
+    '# LICENCIA DE FUNCIONAMIENTO',
+    'Este comprobante no constituye la licencia.',
+    /no es la licencia/,
+  ],
+  ['# SEGURO DE DAÑOS\nCotización No. 4471', '', /cotización/],
+  ['# SEGURO DE DAÑOS', 'Este documento no es una póliza ni otorga cobertura.', /no es la póliza/],
+  ['# CONTRATO DE ARRENDAMIENTO (BORRADOR)', '', /borrador/],
+  ['# CONTRATO DE ARRENDAMIENTO', '# B O R R A D O R', /borrador/],
+  ['# DICTAMEN DE USO DE SUELO', 'El uso solicitado resulta NO FACTIBLE.', /negativa/],
+  [
+    '# DICTAMEN DE USO DE SUELO',
+    'El giro solicitado se encuentra PROHIBIDO en la zona.',
+    /negativa/,
+  ],
+  ['# DICTAMEN DE USO DE SUELO', 'Resultado | NO PROCEDENTE', /negativa/],
+  [
+    '# VISTO BUENO DE PROTECCIÓN CIVIL',
+    'Por operar sin extintores, no se otorga el visto bueno hasta que los instale.',
+    /negativa/,
+  ],
+  ['# DICTAMEN ESTRUCTURAL', 'El inmueble no reúne las condiciones de seguridad.', /negativa/],
+  ['# LICENCIA DE FUNCIONAMIENTO', '# CANCELADA', /cancelado/],
+  ['# PÓLIZA DE SEGURO\nEndoso de cancelación', '', /cancelado/],
+  ['PROTECCIÓN CIVIL\n# ACTA DE INSPECCIÓN No. 114', 'Visto bueno en trámite.', /acta de visita/],
+  ['# RECIBO OFICIAL\nConcepto: Licencia de funcionamiento', 'Giro: farmacia', /pago de derechos/],
+  [
+    'Seguros del Centro\n# RECIBO DE PRIMAS\nPóliza 4471',
+    'Prima total: $900.00',
+    /pago de derechos/,
+  ],
+  ['TESORERÍA\n# CONSTANCIA DE NO ADEUDO\nImpuesto predial', 'PAGADO', /no adeudo/],
+  ['# PÓLIZA DE SEGURO DE AUTOMÓVILES', '', /no cubre un inmueble/],
+  [
+    '# ESCRITURA PÚBLICA 9,114',
+    'Ante mí comparece Ana Ruiz a otorgar un poder general.',
+    /acto notarial/,
+  ],
+  [
+    '# CONVENIO DE TERMINACIÓN\nContrato de arrendamiento',
+    'El arrendador y el arrendatario.',
+    /no el contrato/,
+  ],
+  ['# LICENCIA DE FUNCIONAMIENTO AMBIENTAL', '', /catálogo/],
+  [
+    '# LICENCIA DE FUNCIONAMIENTO',
+    '---\n# CÉDULA CATASTRAL\nValor: $1.00\nUso: comercial',
+    /varios documentos/,
+  ],
+])('refuses to file "%s" with "%s"', (heading, body, expected) => {
+  expect(getReviewReason(heading, body)).toMatch(expected);
+});
+
+test.each([
+  'Total a pagar: $900.00',
+  'Total a pagar: $900.00\nSolo es válido con el sello de PAGADO.',
+  'Total a pagar: $900.00\nÚltimo pago\nFecha de pago: 12/01/2025',
+  'Total a pagar: $900.00\nGracias por su pago anterior.',
+  'Total a pagar: $900.00\nTotal pagado: $0.00',
+  'Total a pagar: $900.00\nÚltimo día de pago: 31/03/2026',
+  'Total a pagar: $900.00\nSaldo anterior | $850.00\nPago recibido | -$850.00',
+  'Forma de pago: tarjeta\nPago rechazado por el banco',
+  'Forma de pago: ventanilla\nEste documento no es un comprobante de pago.',
+])('refuses to file a bill with "%s"', (body) => {
+  expect(getReviewReason('# IMPUESTO PREDIAL 2026', body)).toMatch(/pago/);
+});
+
+test.each([
+  'Total a pagar: $900.00\n# PAGADO',
+  'Total a pagar: $900.00\nNo es comprobante de pago sin el sello de la caja.\nPAGADO 20 MAR 2026',
+  'Método de pago: PUE Pago en una sola exhibición',
+])('accepts a bill with "%s"', (body) => {
+  expect(getReviewReason('# IMPUESTO PREDIAL 2026', body)).toBeNull();
+});
