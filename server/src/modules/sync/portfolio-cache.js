@@ -20,11 +20,7 @@ const EMPTY_ENTRY = { snapshot: EMPTY_SNAPSHOT, portfolio: null };
 export function createPortfolioCache({ database, clock }) {
   const entries = new LRUCache({
     maxSize: MAX_CACHED_ROW_COUNT,
-    sizeCalculation: ({ snapshot }) =>
-      SNAPSHOT_COLLECTIONS.reduce(
-        (rowCount, collection) => rowCount + snapshot[collection].length,
-        0,
-      ),
+    sizeCalculation: ({ snapshot }) => countSnapshotRows(snapshot),
     // Simultaneous first loads of one organization share this call.
     fetchMethod: (orgId) => refreshEntry(orgId, EMPTY_ENTRY),
     ignoreFetchAbort: true,
