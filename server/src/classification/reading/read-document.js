@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createThumbnail, openBitmap } from './bitmaps.js';
+import { createPreview, createThumbnail } from './bitmaps.js';
 import { decodeImage } from './decode-image.js';
 import { UnreadableFileError } from './limits.js';
 import { readPdf } from './pdf/read-pdf.js';
@@ -41,7 +41,7 @@ async function readImage(bytes, mimeType, ocrEngine) {
   const { bitmap, isDisplayable } = await decodeImage(bytes, mimeType);
   const [{ rotationDegrees, ...page }, preview] = await Promise.all([
     ocrEngine.recognizePage(bitmap),
-    isDisplayable ? null : openBitmap(bitmap).jpeg().toBuffer(),
+    isDisplayable ? null : createPreview(bitmap),
   ]);
   return {
     pageCount: 1,
