@@ -80,9 +80,11 @@ function selectGroups(transaction, criteria) {
 function selectGroupDetails(transaction, { orgId, userId }, groups) {
   const matchId = (table, idColumn) => (join) =>
     join.on(`${table}.orgId`, '=', orgId).onRef(`${table}.id`, '=', idColumn);
-  // As a join, the planner would hash every property of the organization.
-  const propertyName = sql`(select name from properties where org_id = ${orgId}
-    and id = coalesce(approvals.property_id, documents.property_id, procedures.property_id))`;
+  // Under row-level security, a single lookup by `id = coalesce(...)` cannot use the index.
+  const propertyNames = ['documents', 'procedures'].map(
+    (table) =>
+      sql`(select name from properties where org_id = ${orgId} and id = ${sql.table(table)}.property_id)`,
+  );
   return transaction
     .selectFrom(groups.as('groups'))
     .innerJoin(
@@ -96,7 +98,7 @@ function selectGroupDetails(transaction, { orgId, userId }, groups) {
     .leftJoin('approvals', matchId('approvals', 'alerts.approvalId'))
     .selectAll(['groups', 'alerts'])
     .select([
-      propertyName.as('propertyName'),
+      sql`coalesce(${sql.join(propertyNames)})`.as('propertyName'),
       'documents.label as documentLabel',
       'documentTypes.key as typeKey',
       'documentTypes.name as typeName',
