@@ -1,0 +1,64 @@
+import { groupRows } from '@lindero/domain/collections';
+import { sumAmounts } from '@lindero/domain/money';
+
+const NO_DATE = '9999';
+
+const SORT_VALUES = {
+  amount: (row) => (row.amount === null ? null : Number(row.amount)),
+  count: (group) => group.rows.length,
+  date: (row) => row.date,
+  upcomingDate: (row, { today }) => (row.date >= today ? row.date : null),
+  issueDate: (row) => row.record.document?.issuedOn ?? null,
+  uploadDate: (row) => row.record.document?.uploadedAt ?? null,
+  progress: (row) => row.record.progress,
+  pendingCount: (row) => row.record.totalCount - row.record.doneCount,
+};
+
+const GROUP_KEYS = {
+  property: (row) => row.propertyId,
+  state: (row, property) => property.state,
+  municipality: (row, property) => property.municipality,
+  type: ({ kind, record }, property) => (kind === 'document' ? record.typeId : property.type),
+  status: ({ record }) => record.status ?? record.stage,
+  stage: ({ record }) => record.stage,
+  owner: ({ record }) => record.ownerId ?? record.requestedBy ?? record.document?.uploadedBy,
+};
+
+/** Returns the first `order.limit` of the rows or groups `items`, and any that tie with the last. */
+export function selectTopItems(items, { key, isDescending, limit }, portfolio) {
+  const itemsByValue = groupRows(items, (item) => SORT_VALUES[key](item, portfolio));
+  itemsByValue.delete(null);
+  const sign = isDescending ? -1 : 1;
+  const values = [...itemsByValue.keys()].sort((first, second) => (first < second ? -sign : sign));
+  let topItems = [];
+  for (const value of values) {
+    if (topItems.length >= limit) break;
+    topItems = topItems.concat(itemsByValue.get(value));
+  }
+  return topItems;
+}
+
+/** Returns `{ key, rows, amount }` for each group, largest first, or null if the rows lack the key. */
+export function buildGroups(rows, groupBy, { propertiesById }) {
+  const rowsByKey = groupRows(rows, (row) =>
+    GROUP_KEYS[groupBy](row, propertiesById.get(row.propertyId)),
+  );
+  if (rowsByKey.has(undefined)) return null;
+  return Array.from(rowsByKey, ([key, members]) => ({
+    key,
+    rows: members,
+    amount: sumRowAmounts(members),
+  })).sort((first, second) => second.rows.length - first.rows.length);
+}
+
+/** Returns null if no row has an amount. */
+export function sumRowAmounts(rows) {
+  const amounts = rows.map((row) => row.amount).filter((amount) => amount !== null);
+  return amounts.length > 0 ? sumAmounts(amounts) : null;
+}
+
+/** Earliest first, and rows without a date last. Many rows share few dates, so it sorts the dates. */
+export function sortRowsByDate(rows) {
+  const rowsByDate = groupRows(rows, (row) => row.date ?? NO_DATE);
+  return [...rowsByDate.keys()].sort().flatMap((date) => rowsByDate.get(date));
+}

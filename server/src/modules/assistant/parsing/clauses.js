@@ -1,0 +1,141 @@
+/** Groups the terms of a question into clauses, each of which becomes one condition. */
+import { DOCUMENT_HEADS, REVIEW_HEADS, hasTerm, isTerm, SCOPE_TAGS, selectTerms } from './terms.js';
+
+const PREDICATES = ['status', 'period', 'comparison', 'verb:expire'];
+
+/** The terms that put a clause outside documents, by subject and in order of precedence. */
+const CUES_BY_SUBJECT = {
+  review: [...REVIEW_HEADS, 'noun:item', 'unknown'],
+  approval: ['noun:approval', 'noun:request', 'decision', 'verb:request'],
+  procedure: [
+    'noun:procedure',
+    'kind',
+    'stage',
+    'keyword',
+    'verb:own',
+    'ask:owner',
+    'ask:stage',
+    'group:owner',
+    'group:stage',
+    'person',
+  ],
+};
+const WORKFLOW_CUES = Object.values(CUES_BY_SUBJECT).flat();
+const CONTENT_SELECTORS = [...DOCUMENT_HEADS, ...PREDICATES, ...WORKFLOW_CUES, 'verb:upload'];
+
+/** Returns `{ subject, terms, conjunction }` for each clause. At most one is not about documents. */
+export function buildClauses(terms) {
+  const clauses = splitClauses(terms);
+  const workflowSubject = findWorkflowSubject(terms);
+  if (!workflowSubject) return completeDocumentClauses(clauses);
+
+  const firstCueIndex = clauses.findIndex((clause) => hasTerm(clause.terms, ...WORKFLOW_CUES));
+  const documentClauses = clauses.filter((clause, index) =>
+    isDocumentClause(clause.terms, { workflowSubject, precedesCue: index < firstCueIndex }),
+  );
+  const workflowClauses = clauses.filter((clause) => !documentClauses.includes(clause));
+  const workflowClause = {
+    subject: workflowSubject,
+    terms: workflowClauses.flatMap((clause) => clause.terms),
+    conjunction: workflowClauses[0].conjunction,
+  };
+  const completedClauses = completeDocumentClauses(documentClauses);
+  return documentClauses[0] === clauses[0]
+    ? [...completedClauses, workflowClause]
+    : [workflowClause, ...completedClauses];
+}
+
+function findWorkflowSubject(terms) {
+  const cueTerms = hasTerm(terms, 'verb:upload')
+    ? terms.filter((term) => !isTerm(term, 'person'))
+    : terms;
+  return Object.keys(CUES_BY_SUBJECT).find((subject) =>
+    hasTerm(cueTerms, ...CUES_BY_SUBJECT[subject]),
+  );
+}
+
+function splitClauses(terms) {
+  const clauses = [{ terms: [], conjunction: null }];
+  for (const [index, term] of terms.entries()) {
+    if (startsClause(term, clauses.at(-1).terms, terms.slice(index + 1))) {
+      clauses.push({ terms: [], conjunction: isTerm(term, 'or') ? 'or' : 'and' });
+    }
+    clauses.at(-1).terms.push(term);
+  }
+  return clauses.filter((clause) => hasTerm(clause.terms, ...CONTENT_SELECTORS, 'negation'));
+}
+
+function startsClause(term, currentTerms, followingTerms) {
+  const contentTerms = selectTerms(currentTerms, ...CONTENT_SELECTORS);
+  if (contentTerms.length === 0) return false;
+  if (isTerm(term, 'and', 'or')) {
+    return !isTerm(followingTerms[0], ...SCOPE_TAGS, 'noun:property', 'person', 'ask');
+  }
+  if (isTerm(term, 'with', 'negation')) {
+    const nextContent = followingTerms.find((next) => isTerm(next, ...CONTENT_SELECTORS));
+    const hasHead = hasTerm(contentTerms, ...DOCUMENT_HEADS, ...WORKFLOW_CUES);
+    return (
+      isTerm(nextContent, ...WORKFLOW_CUES) ||
+      (hasHead && hasTerm(followingTerms.slice(0, 2), ...DOCUMENT_HEADS))
+    );
+  }
+  // Without a conjunction, "predial vencido seguro faltante" is still two clauses.
+  const isComplete =
+    isTerm(contentTerms[0], ...DOCUMENT_HEADS) && isTerm(contentTerms.at(-1), 'status');
+  const startsOwnHead =
+    isTerm(term, 'noun:procedure') ||
+    (isTerm(term, 'documentType') && hasTerm(contentTerms, 'documentType'));
+  return isComplete && startsOwnHead;
+}
+
+function isDocumentClause(terms, { workflowSubject, precedesCue }) {
+  if (hasTerm(terms, ...WORKFLOW_CUES)) return false;
+  const hasExpiry = hasTerm(terms, 'status:vencido', 'status:por_vencer', 'status:vigente');
+  if (workflowSubject === 'review') {
+    const asksForProperties =
+      hasTerm(terms, 'noun:property') || isTerm(terms[0], 'with', 'negation');
+    return hasTerm(terms, ...DOCUMENT_HEADS) && (hasExpiry || asksForProperties);
+  }
+  if (hasTerm(terms, ...DOCUMENT_HEADS)) return hasTerm(terms, 'status', 'period', 'negation');
+  return (
+    precedesCue &&
+    (hasExpiry || hasTerm(terms, 'status:faltante')) &&
+    hasTerm(terms, 'with', 'noun:property')
+  );
+}
+
+/** Shares an omitted type or predicate: "seguro o uso de suelo vencido", "predial vencido o faltante". */
+function completeDocumentClauses(clauses) {
+  return clauses.map((clause, index) => {
+    const { terms } = clause;
+    const earlierClauses = clauses.slice(0, index).reverse();
+    const laterClauses = clauses.slice(index + 1);
+    const borrowTerms = (sources, selectors) =>
+      sources
+        .map((source) => selectTerms(source.terms, ...selectors))
+        .find((found) => found.length > 0) ?? [];
+    const isElliptical = (other) => !hasTerm(other.terms, 'with', 'negation', 'which');
+
+    const sharedTerms = [];
+    if (!hasTerm(terms, ...DOCUMENT_HEADS)) {
+      sharedTerms.push(
+        ...borrowTerms([...earlierClauses, ...laterClauses.filter(isElliptical)], ['documentType']),
+      );
+    }
+    const continuesList = isElliptical(clause) || terms[0].text === 'ni';
+    if (!hasTerm(terms, ...PREDICATES)) {
+      const listClauses = laterClauses.filter(
+        (other) => isElliptical(other) || other.terms[0].text === 'ni',
+      );
+      sharedTerms.push(
+        ...borrowTerms([...listClauses, ...(continuesList ? earlierClauses : [])], PREDICATES),
+      );
+    }
+    const sharesNegation =
+      continuesList &&
+      !hasTerm(terms, 'negation') &&
+      (clause.conjunction === 'or' || !hasTerm(terms, ...PREDICATES));
+    const negations = sharesNegation ? borrowTerms(earlierClauses, ['negation']) : [];
+    return { ...clause, subject: 'document', terms: [...negations, ...terms, ...sharedTerms] };
+  });
+}

@@ -1,0 +1,152 @@
+import { addDays } from '@lindero/domain/calendar-dates';
+import { collectValues, findTerm, hasTerm, isTerm, selectTerms } from './terms.js';
+
+export const FILED_STATUSES = ['vigente', 'por_vencer', 'vencido'];
+const VALID_STATUSES = ['vigente', 'por_vencer'];
+const PROBLEM_STATUSES = ['vencido', 'faltante'];
+
+const STATUSES_BY_TERM_VALUE = {
+  vencido: ['vencido'],
+  late: ['vencido'],
+  por_vencer: ['por_vencer'],
+  soon: ['por_vencer'],
+  faltante: ['faltante'],
+  vigente: VALID_STATUSES,
+  compliant: VALID_STATUSES,
+  onTime: VALID_STATUSES,
+  complete: FILED_STATUSES,
+  problem: PROBLEM_STATUSES,
+  pending: PROBLEM_STATUSES,
+  renewable: ['vencido', 'por_vencer'],
+};
+
+/** Statuses that a more exact status or a period in the same clause overrides. */
+const VAGUE_STATUSES = ['status:soon', 'status:problem', 'status:pending', 'status:renewable'];
+
+/**
+ * Returns the condition on slots that the `terms` of one clause express. With `selectsProperties`,
+ * the result can be `isNegated`: it then selects the properties that have no such slot.
+ */
+export function buildDocumentCondition(
+  terms,
+  { selectsProperties, namesProperty, portfolio, actor },
+) {
+  const typeTerms = selectTerms(terms, 'documentType').map((term) =>
+    namesProperty && term.familyIds ? { ...term, value: term.familyIds } : term,
+  );
+  const typeIds = collectValues(typeTerms, 'documentType');
+  const condition = {
+    subject: 'document',
+    typeIds,
+    statuses: readStatuses(terms, typeIds.included.length > 0),
+    uploaderIds: hasTerm(terms, 'verb:upload') ? readUploaderIds(terms, actor) : [],
+    ...readDates(terms, portfolio.today),
+    ...readComparison(terms),
+    isNegated: false,
+  };
+  const isNegated = hasTerm(terms, 'negation');
+  if (typeIds.included.length === 0 && selectsProperties && assertsAllValid(terms)) {
+    const statuses = hasTerm(terms, 'status:complete') ? ['faltante'] : PROBLEM_STATUSES;
+    return { ...condition, statuses, isNegated: !isNegated };
+  }
+  return isNegated
+    ? negateCondition(condition, terms, { selectsProperties, portfolio })
+    : condition;
+}
+
+/** Returns `amountRange` or, for "más de 2 documentos", `countRange`. */
+export function readComparison(terms) {
+  const comparisons = selectTerms(terms, 'comparison');
+  if (comparisons.length === 0) return {};
+  const range = Object.assign({}, ...comparisons.map((term) => term.value));
+  const nextTerm = terms[terms.indexOf(comparisons[0]) + 1];
+  const isCount =
+    isTerm(nextTerm, 'noun', 'status', 'documentType') &&
+    nextTerm.precedingText === '' &&
+    (range.minimum ?? range.maximum) < 100;
+  return isCount ? { countRange: range } : { amountRange: range };
+}
+
+/** Returns the range of the clause's period, in the tense of its verb, or undefined. */
+export function readDateRange(terms, { isPast, today }) {
+  const ranges = selectTerms(terms, 'period').map((term) => term.value[isPast ? 'past' : 'future']);
+  if (ranges.length === 0) return undefined;
+  const { from, to } = ranges[0];
+  // What "vence este año" has not expired yet.
+  const includesToday = !(from > today) && !(to < today);
+  return !isPast && includesToday && !(from < today && to === today)
+    ? { from: today, to }
+    : { from, to };
+}
+
+function readStatuses(terms, hasType) {
+  const statusTerms = selectTerms(terms, 'status');
+  const exactTerms = statusTerms.filter((term) => !isTerm(term, ...VAGUE_STATUSES));
+  const isOverridden = exactTerms.length > 0 || hasTerm(terms, 'period', 'ask:when');
+  const values = (isOverridden ? exactTerms : statusTerms).map((term) => term.value);
+  if (values.includes('faltante') && values.includes('vigente')) return PROBLEM_STATUSES;
+  // Without a type, "vigentes" is the counter of that name, which excludes "por vencer".
+  if (values.includes('vigente') && !hasType && !hasTerm(terms, 'negation', 'period'))
+    return ['vigente'];
+  if (values.length > 0)
+    return [...new Set(values.flatMap((value) => STATUSES_BY_TERM_VALUE[value]))];
+  const asksWhatExpires =
+    hasTerm(terms, 'verb:expire') && !hasTerm(terms, 'period', 'ask:when', 'order', 'negation');
+  const namesExpiryField =
+    hasType && /^(vigencia|vencimiento|caducidad)/.test(findTerm(terms, 'verb:expire')?.text);
+  return asksWhatExpires && !namesExpiryField ? ['por_vencer'] : null;
+}
+
+function readDates(terms, today) {
+  const dateField = readDateField(terms);
+  const isExpired = hasTerm(terms, 'status:vencido', 'status:late');
+  const dateRange = readDateRange(terms, { isPast: isExpired || dateField !== 'expiresOn', today });
+  if (!dateRange || dateField !== 'expiresOn') return { dateField, dateRange };
+  // "¿Qué está vencido hoy?" asks about the present state, not about one expiry date.
+  const isToday = dateRange.from === today && dateRange.to === today;
+  if (isToday && hasTerm(terms, 'status') && !hasTerm(terms, 'verb:expire')) return { dateField };
+  if (hasTerm(terms, 'status:faltante')) return { dateField, dateRange };
+  if (!isExpired || dateRange.from >= today) return { dateField, dateRange, statuses: null };
+  const to = dateRange.to < today ? dateRange.to : addDays(today, -1);
+  return { dateField, dateRange: { ...dateRange, to }, statuses: null };
+}
+
+function readDateField(terms) {
+  if (hasTerm(terms, 'verb:expire', 'status')) return 'expiresOn';
+  if (hasTerm(terms, 'verb:upload')) return 'uploadedOn';
+  const wasPaid = /^pag(amos|aron|ad)/.test(findTerm(terms, 'verb:pay')?.text);
+  return hasTerm(terms, 'verb:issue') || wasPaid ? 'issuedOn' : 'expiresOn';
+}
+
+function readUploaderIds(terms, actor) {
+  const isOwnUpload = /^(subi|cargue)$/.test(findTerm(terms, 'verb:upload').text);
+  return isOwnUpload ? [actor.id] : collectValues(terms, 'person').included;
+}
+
+/** "En regla", "expediente completo", "todo vigente" */
+function assertsAllValid(terms) {
+  const isUniversal = terms.some((term) => /\btod[oa]s?\b/.test(term.precedingText));
+  return (
+    hasTerm(terms, 'status:compliant', 'status:complete') ||
+    (isUniversal && hasTerm(terms, 'status:vigente'))
+  );
+}
+
+function negateCondition(condition, terms, { selectsProperties, portfolio }) {
+  const { typeIds, statuses, dateRange, amountRange } = condition;
+  if (dateRange || amountRange) return { ...condition, isNegated: true };
+  if (statuses === null) {
+    if (hasTerm(terms, 'verb:expire')) return { ...condition, hasNoExpiry: true };
+    // A type that no property requires is never `faltante`.
+    const isRequired = typeIds.included.some(
+      (id) => portfolio.documentTypesById.get(id).requiredFor.length > 0,
+    );
+    return selectsProperties && !isRequired
+      ? { ...condition, isNegated: true }
+      : { ...condition, statuses: ['faltante'] };
+  }
+  if (hasTerm(terms, 'status:complete')) return { ...condition, statuses: ['faltante'] };
+  if (statuses.includes('vigente')) return { ...condition, statuses: PROBLEM_STATUSES };
+  if (selectsProperties) return { ...condition, isNegated: true };
+  return { ...condition, statuses: FILED_STATUSES.filter((status) => !statuses.includes(status)) };
+}

@@ -1,0 +1,228 @@
+/** Completes an elliptical question ("¿y en Jalisco?") with the terms of the previous one. */
+import { PLURAL_PRONOUNS, SINGULAR_PRONOUNS } from '../lexicon/word-forms.js';
+import { tagQuestion } from './tag-question.js';
+import {
+  findTerm,
+  hasTerm,
+  hasText,
+  isTerm,
+  omitTerms,
+  REVIEW_HEADS,
+  SCOPE_TAGS,
+  selectTerms,
+  WORKFLOW_NOUNS,
+} from './terms.js';
+import { splitWords } from './words.js';
+
+const SUBJECT_NOUNS = [...WORKFLOW_NOUNS, 'noun:document', 'noun:file'];
+const PREDICATES = ['status', 'stage', 'decision', 'negation'];
+const QUESTION_WORDS = ['ask', 'field', 'extractedField', 'group', 'category'];
+const PLURAL_QUESTION_WORDS = ['cuales', 'cuantos', 'cuantas'];
+const WHOLE_PORTFOLIO_WORDS = ['todo', 'todos', 'todas', 'general', 'portafolio'];
+
+/** `[new, replaced]`: a follow-up with one of the `new` terms drops the previous `replaced` ones. */
+const REPLACEMENTS = [
+  [['property'], [...SCOPE_TAGS, 'previousResult', 'noun:property', 'order']],
+  [['place'], ['place', 'property', 'previousResult']],
+  [['propertyClass'], ['propertyClass', 'property']],
+  [
+    ['person', 'self'],
+    ['person', 'self'],
+  ],
+  [['period'], ['period']],
+  [['comparison'], ['comparison']],
+  [['documentType'], ['documentType', 'keyword', 'extractedField']],
+  [
+    ['documentType', 'noun:document', 'verb:expire', ...PREDICATES],
+    ['field', 'ask:where'],
+  ],
+  [['order'], ['order', 'number', 'ask:count', 'ask:total', 'group']],
+  [QUESTION_WORDS, QUESTION_WORDS],
+];
+
+/**
+ * Returns the complete terms of `question`. `previous` is `{ terms, propertyIds }` of the previous
+ * answer, or null if there is none or it was a refusal.
+ */
+export function resolveFollowUp(questionTerms, { question, previous, portfolio }) {
+  const isMarked =
+    isTerm(omitTerms(questionTerms, 'separator')[0], 'and', 'continuation') ||
+    hasTerm(questionTerms, 'reference');
+  const terms = omitTerms(questionTerms, 'continuation', 'reference');
+  if (!previous) return isMarked && isScopeOnly(terms) ? [] : terms;
+
+  if (omitTerms(terms, 'and', 'separator', 'ask:total', 'command').length === 0) {
+    // "¿Y en todo el portafolio?" lifts the scope, "dame el detalle" repeats the question, and
+    // "gracias" asks nothing.
+    const liftsScope = splitWords(question).some((word) => WHOLE_PORTFOLIO_WORDS.includes(word));
+    if (liftsScope && isMarked) return omitTerms(previous.terms, ...SCOPE_TAGS, 'previousResult');
+    if (!hasTerm(terms, 'ask:total')) return hasTerm(terms, 'command') ? previous.terms : [];
+  }
+
+  const usesPronoun = refersToPreviousProperties(terms, question, previous);
+  const isFollowUp = isMarked || usesPronoun || isElliptical(terms, previous);
+  if (!isFollowUp || isSelfContained(terms)) return terms;
+
+  const narrowsResult = hasTerm(questionTerms, 'reference');
+  if (changesSubject(terms, previous.terms)) {
+    const inheritedTerms = selectInheritedTerms(terms, previous, narrowsResult || usesPronoun);
+    return [...terms, ...inheritedTerms];
+  }
+  return mergeTerms(
+    previous.terms,
+    expandBareNumber(terms, previous.terms, portfolio),
+    narrowsResult,
+  );
+}
+
+function isScopeOnly(terms) {
+  return terms.every((term) => isTerm(term, ...SCOPE_TAGS, 'period', 'number', 'and', 'separator'));
+}
+
+function hasPredicate(terms) {
+  return (
+    hasTerm(terms, ...PREDICATES) ||
+    (hasTerm(terms, 'verb:expire') && !hasTerm(terms, 'ask:when', 'order'))
+  );
+}
+
+/** "¿Qué le falta?" after an answer about one property, or "¿qué les falta?" after several. */
+function refersToPreviousProperties(terms, question, previous) {
+  const hasOwnReferent =
+    hasTerm(terms, ...SCOPE_TAGS, 'noun:property', 'person') ||
+    (hasTerm(terms, 'ask:who') && hasTerm(terms, 'order', 'status', 'negation'));
+  if (hasOwnReferent) return false;
+  const usesAny = (pronouns) => splitWords(question).some((word) => pronouns.includes(word));
+  if (previous.propertyIds.length > 1)
+    return usesAny(PLURAL_PRONOUNS) && hasTerm(previous.terms, ...SCOPE_TAGS);
+  const wasOneProperty = previous.propertyIds.length === 1 || hasTerm(previous.terms, 'property');
+  return wasOneProperty && (usesAny(SINGULAR_PRONOUNS) || namesOneRow(terms));
+}
+
+/** "¿Quién lleva la renovación?", "¿cuándo vence el seguro?" */
+function namesOneRow(terms) {
+  const nounTerm = findTerm(terms, 'noun', 'documentType');
+  return (
+    /^(el|la|del)$/.test(nounTerm?.previousWord) &&
+    hasTerm(terms, 'ask') &&
+    !hasTerm(terms, 'order', 'ask:total', 'ask:count', ...PREDICATES)
+  );
+}
+
+/** "En Jalisco", "¿cuánto suman?", "¿cuáles están vencidas?" */
+function isElliptical(terms, previous) {
+  if (isScopeOnly(terms))
+    return !hasTerm(terms, 'property') || findTerm(terms, 'property').precedingText !== '';
+  if (hasTerm(terms, 'ask:summary', 'ask:urgent', 'property', 'self')) return false;
+  const [firstTerm, secondTerm] = omitTerms(terms, 'separator');
+  const omitsNoun =
+    hasText(firstTerm, 'cual', ...PLURAL_QUESTION_WORDS) &&
+    !(isTerm(secondTerm, 'noun', 'documentType') && !/^son( de)?$/.test(secondTerm.precedingText));
+  if (omitsNoun && previous.propertyIds.length > 1) return true;
+  const continuesReview =
+    hasTerm(previous.terms, ...REVIEW_HEADS) && hasTerm(terms, 'status:faltante', 'status:pending');
+  const hasTopic =
+    hasTerm(terms, ...SCOPE_TAGS, 'noun', 'documentType', 'person', 'keyword', 'period') ||
+    (hasPredicate(terms) && !continuesReview);
+  return (
+    !hasTopic &&
+    hasTerm(terms, ...QUESTION_WORDS, 'order', 'which') &&
+    !/mos$/.test(findTerm(terms, 'ask:progress')?.text)
+  );
+}
+
+function isSelfContained(terms) {
+  // "¿Y qué inmuebles tenemos en Jalisco?"
+  if (hasTerm(terms, 'noun:property') && hasText(findTerm(terms, 'with'), 'tenemos')) return true;
+  const hasTopic = hasTerm(terms, ...SUBJECT_NOUNS, 'documentType');
+  return (
+    hasTerm(terms, 'property', 'place') &&
+    hasTopic &&
+    (hasPredicate(terms) || hasTerm(terms, 'ask', 'which'))
+  );
+}
+
+/** Whether the follow-up keeps only the previous properties, and not the rest of that question. */
+function changesSubject(terms, previousTerms) {
+  if (hasTerm(terms, 'field', 'ask:where', 'ask:summary', 'noun:file')) return true;
+  const wasAboutReview = hasTerm(previousTerms, ...REVIEW_HEADS);
+  const wasAboutWork =
+    wasAboutReview || hasTerm(previousTerms, ...WORKFLOW_NOUNS, 'person', 'stage', 'keyword');
+  if (hasTerm(terms, 'noun:procedure')) return !wasAboutWork || wasAboutReview;
+  const noun = findTerm(terms, ...WORKFLOW_NOUNS);
+  if (noun) return !hasTerm(previousTerms, `noun:${noun.value}`);
+  if (hasTerm(terms, 'noun:document') && wasAboutWork) return true;
+
+  if (!hasPredicate(terms) || hasTerm(terms, 'order', 'ask:when')) return false;
+  if (hasTerm(terms, 'documentType', 'noun:document')) return true;
+  if (wasAboutReview) return false;
+  // "¿Y qué le falta?" is about the whole property, not about the document of the previous answer.
+  const isAboutWholeProperty =
+    hasTerm(terms, 'which', 'with') && hasTerm(previousTerms, 'property', 'order');
+  if (!wasAboutWork) return isAboutWholeProperty;
+  const isAboutExpiry = hasTerm(terms, 'status:vencido', 'status:por_vencer');
+  return hasTerm(terms, 'status:faltante') || (isAboutWholeProperty && isAboutExpiry);
+}
+
+function selectInheritedTerms(terms, previous, usesResult) {
+  if (hasTerm(terms, 'property', 'place')) return [];
+  const isOneProperty = previous.propertyIds.length === 1;
+  // "¿Y quién lleva la renovación?" is about the document of the previous answer.
+  const keepsType =
+    isOneProperty &&
+    hasTerm(terms, 'noun:procedure') &&
+    !hasTerm(terms, 'which', 'ask:count', 'documentType');
+  const typeTerms = keepsType ? selectTerms(previous.terms, 'documentType') : [];
+  const needsResult =
+    usesResult ||
+    hasTerm(previous.terms, 'order') ||
+    hasTerm(terms, 'field', 'ask:where') ||
+    (hasText(findTerm(terms, 'which', 'ask'), ...PLURAL_QUESTION_WORDS) &&
+      hasTerm(terms, 'with', 'negation'));
+  if (hasTerm(previous.terms, 'property') || !needsResult) {
+    return [...typeTerms, ...selectTerms(previous.terms, ...SCOPE_TAGS, 'previousResult')];
+  }
+  const tag = isOneProperty ? 'property' : 'previousResult';
+  return [...typeTerms, { tag, value: previous.propertyIds, text: '', precedingText: '' }];
+}
+
+/** After "en los próximos 15 días", "ahora a 45" means "en los próximos 45 días". */
+function expandBareNumber(terms, previousTerms, portfolio) {
+  const template = findTerm(previousTerms, 'period', 'comparison');
+  if (!template || hasTerm(terms, 'order')) return terms;
+  return terms.flatMap((term) => {
+    if (!isTerm(term, 'number')) return term;
+    const text = template.text.replace(/\b(\d+|una?)\b(?!.*\d)/, term.text);
+    return text.includes(term.text) ? tagQuestion(text, portfolio) : term;
+  });
+}
+
+function mergeTerms(previousTerms, newTerms, narrowsResult) {
+  const terms = newTerms.slice(newTerms.findIndex((term) => !isTerm(term, 'and', 'separator')));
+  const replacedSelectors = listReplacedSelectors(terms, narrowsResult);
+  const keptTerms = omitTerms(previousTerms, ...replacedSelectors, 'separator');
+  // A new question word goes first, so that it applies to the previous noun.
+  const leadingTerms = selectTerms(terms, 'ask:count');
+  const trailingTerms = omitTerms(
+    terms,
+    'ask:count',
+    'with',
+    ...(hasTerm(terms, 'propertyClass', 'documentType') ? ['which'] : []),
+  );
+  return [...leadingTerms, ...keptTerms, ...trailingTerms];
+}
+
+function listReplacedSelectors(terms, narrowsResult) {
+  const affirmedTerms = terms.filter((term) => !term.isNegated);
+  const selectors = REPLACEMENTS.filter(([triggers]) =>
+    hasTerm(affirmedTerms, ...triggers),
+  ).flatMap(([, replaced]) => replaced);
+  if (hasTerm(terms, 'which') && !hasTerm(terms, 'order'))
+    selectors.push('ask:count', 'ask:total', 'ask:amount');
+  if (!hasPredicate(terms) || hasTerm(terms, 'order', 'ask:when')) return selectors;
+  // "¿Y cuáles no?" negates the previous predicate.
+  if (!hasPredicate(omitTerms(terms, 'negation'))) return [...selectors, 'with'];
+  if (narrowsResult)
+    return [...selectors, ...selectTerms(terms, ...PREDICATES).map((term) => term.tag)];
+  return [...selectors, ...PREDICATES, 'period', 'verb:expire', 'order', 'ask:when'];
+}

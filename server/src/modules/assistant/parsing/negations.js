@@ -1,0 +1,105 @@
+import { hasTerm, isTerm, SCOPE_TAGS } from './terms.js';
+
+/** The terms that each negation excludes directly. Any other negation belongs to its clause. */
+const TARGETS_BY_NEGATION = {
+  except: [...SCOPE_TAGS, 'person', 'self', 'stage', 'decision', 'kind', 'documentType'],
+  not: [...SCOPE_TAGS, 'person', 'self', 'stage', 'decision'],
+  without: ['decision'],
+};
+
+const TRANSPARENT_SELECTORS = [
+  'noun:property',
+  'noun:certificate',
+  'verb:own',
+  'verb:request',
+  'which',
+];
+const CONTENT_SELECTORS = ['noun', 'documentType', 'status', 'which', 'ask'];
+
+/** Marks the targets of "menos", "que no sean" and the like as `isNegated`. */
+export function applyNegations(terms) {
+  const pendingTerms = terms.map((term, index) => readExclusion(term, terms[index + 1], terms));
+  const resultTerms = [];
+  while (pendingTerms.length > 0) {
+    const term = pendingTerms.shift();
+    const targetCount = isTerm(term, 'negation') ? countTargets(term, pendingTerms) : 0;
+    if (targetCount > 0) {
+      resultTerms.push(...negateTargets(term, pendingTerms.splice(0, targetCount)));
+    } else if (!isRhetorical(term, resultTerms, pendingTerms)) {
+      resultTerms.push(term);
+    }
+  }
+  return resultTerms;
+}
+
+/** "Menos" excludes in "menos los terrenos", and compares in "paga menos predial". */
+function readExclusion(term, nextTerm, terms) {
+  const precedesArticle = /^(el|la|los|las|lo|en)$/.test(term.nextWord);
+  const isExclusion =
+    (term.text === 'menos' &&
+      (precedesArticle ||
+        isTerm(nextTerm, 'place', 'property', 'person') ||
+        /^tod/.test(term.previousWord))) ||
+    (term.text === 'sin' &&
+      precedesArticle &&
+      isTerm(nextTerm, 'place', 'property', 'person', 'noun:property')) ||
+    (term.text === 'sin' &&
+      /^l[oa]s$/.test(term.nextWord) &&
+      !hasTerm(terms, 'noun:property', 'which', 'ask'));
+  return isExclusion ? { ...term, tag: 'negation', value: 'except' } : term;
+}
+
+/** Returns how many of `followingTerms` the negation covers, through "ni", "y" and commas. */
+function countTargets(negation, followingTerms) {
+  const targetSelectors = TARGETS_BY_NEGATION[negation.value];
+  let targetCount = 0;
+  let isCoordinated = true;
+  for (const [index, term] of followingTerms.entries()) {
+    const lastTarget = followingTerms[targetCount - 1];
+    const isSameKind =
+      !lastTarget ||
+      term.tag === lastTarget.tag ||
+      [term, lastTarget].every((target) => isTerm(target, ...SCOPE_TAGS));
+    if (isTerm(term, ...targetSelectors) && isCoordinated && isSameKind) {
+      targetCount = index + 1;
+      isCoordinated = false;
+    } else if (lastTarget && (isTerm(term, 'and', 'or', 'separator') || term.text === 'ni')) {
+      isCoordinated = true;
+    } else if (
+      !isTerm(term, ...TRANSPARENT_SELECTORS) &&
+      !isExcludedKind(negation, followingTerms[index + 1])
+    ) {
+      break;
+    }
+  }
+  return targetCount;
+}
+
+function isExcludedKind(negation, nextTerm) {
+  return negation.value === 'except' && isTerm(nextTerm, 'kind');
+}
+
+function negateTargets(negation, coveredTerms) {
+  return coveredTerms.flatMap((term) => {
+    if (isTerm(term, ...TARGETS_BY_NEGATION[negation.value])) return { ...term, isNegated: true };
+    return isTerm(term, 'verb') ? term : [];
+  });
+}
+
+/** "¿No hay nada vencido?" and "ya venció, ¿no?" ask the same as they would without "no". */
+function isRhetorical(term, previousTerms, followingTerms) {
+  if (!isTerm(term, 'negation') || !term.text.startsWith('no')) return false;
+  if (term.previousWord === ',' && followingTerms.every((next) => isTerm(next, 'separator')))
+    return true;
+  if (hasTerm(previousTerms, ...CONTENT_SELECTORS)) return false;
+  const hasPredicate = hasTerm(
+    followingTerms,
+    'status',
+    'period',
+    'noun:procedure',
+    'noun:approval',
+    'ask',
+    'which',
+  );
+  return hasPredicate && !hasTerm(followingTerms, 'status:vigente', 'status:compliant');
+}

@@ -1,0 +1,221 @@
+import { createInMemoryAssistant } from '@lindero/dev/evaluations/assistant/in-memory-assistant';
+import { SAMPLE_PORTFOLIO } from '@lindero/dev/evaluations/assistant/sample-portfolio';
+import { normalizeText } from '@lindero/domain/text';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { NO_DATA_TEXT } from '../formatting/format-answer.js';
+import { CONCEPT_PATTERNS } from '../lexicon/concepts.js';
+import { expandPatterns } from '../lexicon/patterns.js';
+
+const askQuestions = createInMemoryAssistant(SAMPLE_PORTFOLIO, '2027-01-08');
+
+/** Returns the answer's chips as sorted keys in one string, or "refused". */
+function getChips(...questions) {
+  const { text, propertyIds } = askQuestions(...questions);
+  return text === NO_DATA_TEXT ? 'refused' : propertyIds.toSorted().join(' ');
+}
+
+const CHIPS_BY_TOPIC = {
+  status: {
+    '¿Qué documentos están vencidos?': 'apodaca fresnos',
+    'q papeles estan x vencer': 'fresnos marques paz',
+    '¿A quién le falta el seguro?': 'huinala paz',
+    'inmuebles en regla': 'marques niza',
+    'permisos de anuncios vigentes': 'fresnos',
+    '¿no hay nada vencido?': 'apodaca fresnos',
+  },
+  spelling: {
+    'polisas bencidas': 'apodaca',
+    'predail de los frsenos': 'fresnos',
+    'licencias porvencer': 'fresnos paz',
+  },
+  'names and places': {
+    'inmuebles en GDL': 'paz',
+    'predial de Apodaca': 'apodaca',
+    'prediales en Apodaca': 'apodaca huinala',
+    'dirección de la torre': 'niza',
+    'expediente de la tienda de Zapopan': 'fresnos',
+    'bodegas y terrenos': 'apodaca huinala marques',
+    '¿qué inmueble tiene la clave catastral 14-120-337?': 'fresnos',
+    'inmuebles en calle Marsella': 'paz',
+  },
+  time: {
+    'qué vence en los próximos veinte días': 'fresnos marques',
+    'qué vence entre 30 y 90 días': 'huinala paz',
+    'qué vence en marzo': 'paz',
+    'qué venció hace más de dos meses': 'apodaca',
+    'qué venció en diciembre': 'fresnos',
+  },
+  amounts: {
+    'prediales de más de cien mil pesos': 'apodaca niza',
+    'pólizas entre 60 y 100 mil': 'apodaca fresnos',
+  },
+  negation: {
+    'inmuebles sin seguro vigente': 'apodaca huinala paz',
+    'inmuebles sin escritura ni seguro': 'paz',
+    'inmuebles que no tienen nada vencido': 'huinala marques niza paz',
+    'oficinas y terrenos sin avalúo': 'marques',
+    'inmuebles que no estén en Jalisco ni en NL': 'marques niza',
+    'vencidos menos los prediales': 'apodaca',
+    'trámites abiertos que no sean de Diego': 'marques paz',
+  },
+  'several conditions': {
+    'inmuebles con predial y seguro vencidos': 'apodaca',
+    'inmuebles con predial o seguro vencido': 'apodaca fresnos',
+    'inmuebles con faltantes y sin trámites': 'huinala',
+    'licencias por vencer sin renovación': 'paz',
+  },
+  superlatives: {
+    '¿dónde pagamos menos predial?': 'marques',
+    'los 2 prediales más caros': 'apodaca niza',
+    '¿qué licencia vence primero?': 'fresnos',
+    '¿qué inmueble tiene más documentos vencidos?': 'apodaca',
+  },
+  procedures: {
+    'trámites atrasados': 'apodaca',
+    '¿qué trae Lupita?': 'marques',
+    'mis pendientes': 'paz',
+    '¿cómo va la subdivisión?': 'marques',
+    '¿qué está esperando a la autoridad?': 'marques',
+  },
+  approvals: {
+    '¿qué me toca autorizar?': 'fresnos',
+    'trámites en aprobación': 'fresnos paz',
+    'mis solicitudes': 'paz',
+  },
+  reviews: {
+    'inmuebles en due diligence': 'marques niza',
+    '¿ya está el levantamiento topográfico del Marqués?': 'marques',
+  },
+  circumstances: {
+    'mañana viene el auditor, ¿qué tenemos vencido en Jalisco?': 'fresnos',
+    'tengo al inspector en Nave Apodaca qué está vencido ahí': 'apodaca',
+    'pásame las pólizas vencidas para la junta del lunes': 'apodaca',
+  },
+};
+
+describe.each(Object.keys(CHIPS_BY_TOPIC))('%s', (topic) => {
+  test.each(Object.entries(CHIPS_BY_TOPIC[topic]))('"%s" selects %s', (question, expectedChips) => {
+    expect(getChips(question)).toBe(expectedChips);
+  });
+});
+
+describe('follow-ups', () => {
+  test.each([
+    ['vencidos en Nuevo León', '¿y en Jalisco?', 'fresnos'],
+    ['prediales vencidos', '¿y por vencer?', 'marques'],
+    ['qué vence en 10 días', 'ahora a 30', 'fresnos marques'],
+    ['inmuebles con faltantes', 'nomás los comerciales', 'paz'],
+    ['predial de La Paz', '¿Qué le falta?', 'paz'],
+    ['el predial más caro', '¿dónde queda?', 'niza'],
+    ['inmuebles con vencidos', 'de esos, ¿cuáles tienen trámites en aprobación?', 'fresnos'],
+    ['vencidos en Jalisco', '¿y en todo el portafolio?', 'apodaca fresnos'],
+  ])('after "%s", "%s" selects %s', (previousQuestion, question, expectedChips) => {
+    expect(getChips(previousQuestion, question)).toBe(expectedChips);
+  });
+
+  test('a complete question inherits no filter', () => {
+    expect(getChips('vencidos en Jalisco', '¿Qué documentos están vencidos?')).toBe(
+      'apodaca fresnos',
+    );
+  });
+
+  test('a fragment after a refusal is refused', () => {
+    expect(getChips('inmuebles con alberca', '¿y en Jalisco?')).toBe('refused');
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['an unknown property', 'predial de Plaza Galerías'],
+    ['a known name with a noun of another type', 'predial de la Bodega Niza'],
+    ['words from the names of two properties', 'expediente de Fresnos Niza'],
+    ['a property in a city that has none', 'qué le falta a la bodega de Toluca'],
+    ['an archived property', 'predial de Fresnillo'],
+    ['an unknown person', 'trámites de Fernando'],
+    ['an unknown filter', 'inmuebles con alberca que tengan el predial vencido'],
+    ['a field that no document has', 'aseguradora de Torre Niza'],
+    ['a value that a property does not have', '¿cuánto costó Torre Niza?'],
+    ['the inside of a property', '¿cuántos locales tiene Plaza Los Fresnos?'],
+    ['a definition', '¿qué es el predial?'],
+    ['an order to change data', 'borra el predial de Niza'],
+    ['an impossible date', 'qué vence el 31 de febrero'],
+    ['a real word that resembles a known one', '¿cómo va el partido?'],
+    ['a greeting', 'hola, buenos días'],
+  ])('refuses %s', (_, question) => {
+    expect(getChips(question)).toBe('refused');
+  });
+});
+
+describe('for any question', () => {
+  const answerableQuestion = fc.constantFrom(
+    ...Object.entries(CHIPS_BY_TOPIC).flatMap(([topic, chips]) =>
+      topic === 'circumstances' ? [] : Object.keys(chips),
+    ),
+  );
+  const phrase = fc.oneof(
+    ...Object.entries(CONCEPT_PATTERNS)
+      .filter(([meaning]) => !/verb:(say|search)/.test(meaning))
+      .map(([, patterns]) => fc.constantFrom(...expandPatterns(patterns))),
+    {
+      weight: 50,
+      arbitrary: fc.constantFrom(
+        'predial',
+        'seguro',
+        'Niza',
+        'inmuebles',
+        'bodegas',
+        'en Jalisco',
+        'Diego',
+        'en 30 días',
+        'más de 2',
+        '3',
+        ',',
+        'y',
+      ),
+    },
+  );
+  const phraseSequence = fc
+    .array(phrase, { minLength: 1, maxLength: 5 })
+    .map((phrases) => phrases.join(' '));
+
+  test('case, accents and courtesy do not change the answer', () => {
+    fc.assert(
+      fc.property(answerableQuestion, (question) => {
+        const variant = `Hola, oye ${normalizeText(question).toUpperCase()} por favor, gracias`;
+        expect(askQuestions(variant).text).toBe(askQuestions(question).text);
+      }),
+    );
+  });
+
+  test('an added unknown word causes a refusal, not the same answer', () => {
+    fc.assert(
+      fc.property(
+        answerableQuestion,
+        fc.constantFrom('azules', 'con helipuerto', 'de Wenceslao'),
+        (question, words) => {
+          expect(getChips(`${question} ${words}`)).toBe('refused');
+        },
+      ),
+    );
+  });
+
+  test('any two sequences of known phrases give well-formed text', () => {
+    fc.assert(
+      fc.property(phraseSequence, phraseSequence, (previousQuestion, question) => {
+        const { text, details } = askQuestions(previousQuestion, question);
+        expect(text).not.toMatch(/undefined|null|NaN|false|[{}@|]| {2}/);
+        expect(details.headline).toContain(details.emphasis ?? '');
+      }),
+      { numRuns: 1000 },
+    );
+  });
+
+  test('arbitrary text yields no chip of an archived property', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme', maxLength: 200 }), (text) => {
+        expect(askQuestions(`prediales ${text}`).propertyIds).not.toContain('fresno');
+      }),
+    );
+  });
+});

@@ -1,0 +1,100 @@
+import { NAME_PARTICLES, STREET_NOUNS } from '../lexicon/places.js';
+import { CONNECTOR_WORDS } from '../lexicon/word-forms.js';
+import { GENERAL_VOCABULARY } from './general-vocabulary.js';
+import { findLongestPhrase } from './phrase-trie.js';
+import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
+import { hasTerm } from './terms.js';
+import { isNumber, splitNameWords } from './words.js';
+
+/** The words after which a word with another meaning is read as a property's name. */
+export const NAME_PREPOSITION = /^(de|del|en|a|al)$/;
+
+const IDENTIFIER_PATTERN =
+  /(?<![\w$,.-])(?:(?=[a-z]*\d)\w+(?:-\w+){2,}|\d{11,}|(?<=(?:c\.?p\.?|postal) )\d{5})(?![\w-])/gi;
+
+/**
+ * Matches the longest run of words that all belong to one property's name, in any order. The term
+ * holds every property that has those words, or only those that have no others.
+ */
+export function findPropertyName(words, startIndex, portfolio) {
+  const firstEntries = getPortfolioVocabulary(portfolio).nameIndex.get(words[startIndex]);
+  if (!firstEntries || /^(y|a|en|al)$/.test(words[startIndex])) return undefined;
+  const { entries, matchedWords, endIndex } = extendMatch(firstEntries, words, startIndex);
+  const exactEntries = entries.filter((entry) => entry.words.length === matchedWords.length);
+  const isDistinctive =
+    exactEntries.length > 0 ||
+    matchedWords.some((word) => (isOrdinal(word) ? matchedWords.length > 1 : !isGeneric(word)));
+  if (!isDistinctive) return undefined;
+  const term = createPropertyTerm(exactEntries.length > 0 ? exactEntries : entries);
+  return { value: [term], endIndex };
+}
+
+/** Matches "calle Obsidiana" or "av. Horacio 2147". */
+export function findStreet(words, startIndex, portfolio) {
+  if (!STREET_NOUNS.includes(words[startIndex])) return undefined;
+  const allEntries = getStreetEntries(portfolio);
+  const { entries, matchedWords, endIndex } = extendMatch(allEntries, words, startIndex);
+  return matchedWords.length > 1 ? { value: [createPropertyTerm(entries)], endIndex } : undefined;
+}
+
+/**
+ * Returns `text` without its cadastral keys and postal codes, and a term for each. The term is
+ * `outOfScope` when no property has that identifier.
+ */
+export function extractIdentifiers(text, { properties }) {
+  const getComparable = (identifier) => identifier?.replace(/\W/g, '').toLowerCase();
+  const terms = (text.match(IDENTIFIER_PATTERN) ?? []).map((identifier) => {
+    const entries = properties
+      .filter(
+        ({ postalCode, cadastralKey }) =>
+          postalCode === identifier || getComparable(cadastralKey) === getComparable(identifier),
+      )
+      .map((property) => ({ property }));
+    const term = entries.length > 0 ? createPropertyTerm(entries) : { tag: 'outOfScope' };
+    return { ...term, text: identifier };
+  });
+  return { text: text.replace(IDENTIFIER_PATTERN, ' '), terms };
+}
+
+const streetEntriesByPortfolio = new WeakMap();
+
+function getStreetEntries(portfolio) {
+  if (!streetEntriesByPortfolio.has(portfolio)) {
+    const entries = portfolio.properties.map((property) => ({
+      property,
+      words: splitNameWords(property.street),
+    }));
+    streetEntriesByPortfolio.set(portfolio, entries);
+  }
+  return streetEntriesByPortfolio.get(portfolio);
+}
+
+function extendMatch(firstEntries, words, startIndex) {
+  let match = {
+    entries: firstEntries,
+    matchedWords: [words[startIndex]],
+    endIndex: startIndex + 1,
+  };
+  for (let index = startIndex + 1; index < words.length; index += 1) {
+    const word = words[index];
+    if (CONNECTOR_WORDS.has(word)) continue;
+    const entries = match.entries.filter((entry) => entry.words.includes(word));
+    if (entries.length === 0 || match.matchedWords.includes(word)) break;
+    match = { entries, matchedWords: [...match.matchedWords, word], endIndex: index + 1 };
+  }
+  return match;
+}
+
+function createPropertyTerm(entries) {
+  return { tag: 'property', value: entries.map((entry) => entry.property.id) };
+}
+
+/** The "2" of "Nave 2", or the "b" of "Local B". */
+function isOrdinal(word) {
+  return isNumber(word) || word.length === 1;
+}
+
+function isGeneric(word) {
+  const terms = findLongestPhrase(GENERAL_VOCABULARY.phrases, [word], 0)?.value ?? [];
+  return NAME_PARTICLES.has(word) || hasTerm(terms, 'propertyNoun');
+}

@@ -1,0 +1,148 @@
+/** Decides which properties the nouns, names and places of a question refer to. */
+import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
+import { NAME_PREPOSITION } from './property-names.js';
+import { hasTerm, isTerm, selectTerms } from './terms.js';
+
+const UNKNOWN_PROPERTY = { tag: 'outOfScope' };
+const NAME_LINK = /^((de|del|en)( (el|la|los|las))?|el|la|los|las)?$/;
+const DEFINITE_ARTICLE = /^(el|la|del|al|nuestr[oa])$/;
+
+/**
+ * Replaces each `propertyNoun` term. With a name ("la tienda de Polanco") or as a definite
+ * description ("el cedis") it becomes a `property`; otherwise it becomes `noun:property` and, if
+ * it narrows the properties, a `propertyClass`. A reference to no property is `outOfScope`.
+ */
+export function resolvePropertyReferences(terms, portfolio) {
+  const resolvedTerms = [];
+  for (let index = 0; index < terms.length; index += 1) {
+    const [term, nextTerm] = terms.slice(index);
+    if (!isTerm(term, 'propertyNoun')) {
+      resolvedTerms.push(resolveNamesake(term, terms, portfolio));
+    } else if (isNamedBy(term, nextTerm, terms)) {
+      resolvedTerms.push(createReference(term, listNamedProperties(term, nextTerm, portfolio)));
+      index += 1;
+    } else if (isDefiniteDescription(term, nextTerm, terms)) {
+      resolvedTerms.push(
+        createReference(term, selectByNoun(portfolio.properties, term, portfolio)),
+      );
+    } else {
+      resolvedTerms.push(...createClassTerms(term, portfolio));
+    }
+  }
+  return resolvedTerms.map((term, index) =>
+    isConflictingName(resolvedTerms[index - 1], term, resolvedTerms) ? UNKNOWN_PROPERTY : term,
+  );
+}
+
+export function isInPlace(property, place) {
+  return place.names.includes(property[place.field]);
+}
+
+function isNamedBy(noun, nextTerm, terms) {
+  if (!nextTerm || !NAME_LINK.test(nextTerm.precedingText)) return false;
+  if (isTerm(nextTerm, 'property')) return true;
+  const canBeName = isTerm(nextTerm, 'place') || nextTerm.namesakeIds !== undefined;
+  return canBeName && refersToOneProperty(noun, terms);
+}
+
+/** False for the singular of "qué bodega", "alguna bodega" and "la bodega más cara". */
+function refersToOneProperty(noun, terms) {
+  const isIndefinite = /^(que|cual|algun|alguna|un|una|cada|ningun|ninguna|otr[oa]|tipo|es)$/.test(
+    noun.previousWord,
+  );
+  return noun.isSingular && !isIndefinite && !hasTerm(terms, 'order');
+}
+
+function isDefiniteDescription(noun, nextTerm, terms) {
+  const isSpecificNoun = noun.value.types.length > 0 || noun.value.prefersName;
+  const hasRelativeClause = isTerm(nextTerm, 'negation') || /^(que|con)$/.test(noun.nextWord);
+  return (
+    isSpecificNoun &&
+    refersToOneProperty(noun, terms) &&
+    DEFINITE_ARTICLE.test(noun.previousWord) &&
+    (noun.value.prefersName || !hasRelativeClause)
+  );
+}
+
+function listNamedProperties(noun, nameTerm, portfolio) {
+  const { types } = noun.value;
+  const namesakes = (nameTerm.namesakeIds ?? (isTerm(nameTerm, 'property') ? nameTerm.value : []))
+    .map((id) => portfolio.propertiesById.get(id))
+    .filter((property) => types.length === 0 || types.includes(property.type));
+  if (namesakes.length > 0 || !isTerm(nameTerm, 'place')) return namesakes;
+  const localProperties = portfolio.properties.filter((property) =>
+    isInPlace(property, nameTerm.value),
+  );
+  return selectByNoun(localProperties, noun, portfolio);
+}
+
+/** Selects the properties that have the noun in their name or, failing that, its type. */
+function selectByNoun(properties, noun, portfolio) {
+  const { types, prefersName, nameWord } = noun.value;
+  const namesakeIds = new Set(
+    listIdsByNameWord(prefersName ? nameWord : noun.text.split(' ')[0], portfolio),
+  );
+  const namesakes = properties.filter((property) => namesakeIds.has(property.id));
+  if (namesakes.length > 0) return namesakes;
+  return properties.filter((property) => types.length === 0 || property.type === types[0]);
+}
+
+function listIdsByNameWord(word, portfolio) {
+  const entries = getPortfolioVocabulary(portfolio).nameIndex.get(word) ?? [];
+  return entries.map((entry) => entry.property.id);
+}
+
+function createReference(noun, properties) {
+  if (properties.length === 0) return UNKNOWN_PROPERTY;
+  return { ...noun, tag: 'property', value: properties.map((property) => property.id) };
+}
+
+function createClassTerms(noun, portfolio) {
+  const { types, prefersName, nameWord } = noun.value;
+  const nounTerm = { ...noun, tag: 'noun', value: 'property' };
+  if (prefersName && listIdsByNameWord(nameWord, portfolio).length > 0) {
+    return [nounTerm, { ...noun, tag: 'propertyClass', value: { nameWord } }];
+  }
+  if (types.length === 0) return [nounTerm];
+  return [nounTerm, { ...noun, tag: 'propertyClass', value: { type: types[0] } }];
+}
+
+/** "Apodaca" alone is the property Nave Apodaca; "en Apodaca" is the municipality. */
+function resolveNamesake(term, terms, { properties }) {
+  if (!term.namesakeIds) return term;
+  const propertyTerm = { ...term, tag: 'property', value: term.namesakeIds };
+  if (isTerm(term, 'person')) {
+    const isAboutWork = hasTerm(
+      terms,
+      'noun:procedure',
+      'noun:request',
+      'verb:own',
+      'verb:request',
+    );
+    return isAboutWork ? term : propertyTerm;
+  }
+  const otherTerms = terms.filter((other) => other.text !== term.text);
+  if (!isTerm(term, 'place')) {
+    const needsName =
+      NAME_PREPOSITION.test(term.previousWord) && !hasTerm(otherTerms, 'property', 'place');
+    return needsName && !isTerm(term, 'documentType', 'noun') ? propertyTerm : term;
+  }
+  const localProperties = properties.filter((property) => isInPlace(property, term.value));
+  if (localProperties.length === 0) return propertyTerm;
+  if (term.previousWord === 'en' || hasTerm(otherTerms, 'propertyNoun', 'place')) return term;
+  const isOnlyProperty = localProperties.every((property) =>
+    term.namesakeIds.includes(property.id),
+  );
+  const isState = term.value.field === 'state' && term.previousWord !== 'a';
+  return isState && !isOnlyProperty ? term : propertyTerm;
+}
+
+/** "Plaza Fresnos Norte" is not Plaza Fresnos and Bodega Norte, but "Niza Roble y Olivos" is a list. */
+function isConflictingName(previousTerm, term, terms) {
+  return (
+    isTerm(previousTerm, 'property') &&
+    isTerm(term, 'property') &&
+    NAME_LINK.test(term.precedingText) &&
+    selectTerms(terms, 'property').length === 2
+  );
+}

@@ -1,0 +1,176 @@
+/**
+ * A question is answered only if the query accounts for each of its terms. Dropping a term would
+ * answer a broader question than the one asked.
+ */
+import { getTitleWords } from './portfolio-vocabulary.js';
+import { isInPlace } from './property-references.js';
+import {
+  DOCUMENT_HEADS,
+  findTerm,
+  hasTerm,
+  hasText,
+  omitTerms,
+  REVIEW_HEADS,
+  selectTerms,
+} from './terms.js';
+
+const DOCUMENT_CUES = [
+  ...DOCUMENT_HEADS,
+  'status',
+  'verb:expire',
+  'verb:upload',
+  'extractedField',
+  'ask:worth',
+];
+const WORKFLOW_CUES = ['stage', 'decision', 'person', 'keyword', 'verb:own', 'verb:request'];
+const PROPERTY_CUES = ['property', 'place', 'previousResult', 'field', 'group'];
+const SUMMARY_CUES = ['ask:progress', 'ask:summary', 'ask:urgent', 'ask:percent'];
+
+/** The terms that a condition on each subject cannot express. */
+const UNUSABLE_SELECTORS = {
+  document: [],
+  procedure: ['verb:upload'],
+  approval: ['stage:borrador', 'stage:concluido', 'stage:cancelado', 'status:late'],
+  review: [
+    'person',
+    'noun:procedure',
+    'noun:approval',
+    'noun:request',
+    'verb:pay',
+    'ask:who',
+    'ask:owner',
+  ],
+};
+
+const REFUSAL_RULES = {
+  isOutOfScope: ({ has }) => has('outOfScope', 'circumstance'),
+
+  // Reviews are not loaded yet, so a word that could name one or its items is checked at execution.
+  hasUnknownWord({ query, has }) {
+    const canNameReview = has(...REVIEW_HEADS, 'noun:item') || (has('property') && !has('ask'));
+    return (
+      has('unknown') &&
+      (!canNameReview || query.conditions.some((condition) => condition.isNegated))
+    );
+  },
+
+  selectsNothing: ({ has }) =>
+    !has(
+      'noun',
+      ...REVIEW_HEADS,
+      ...DOCUMENT_CUES,
+      ...WORKFLOW_CUES,
+      ...PROPERTY_CUES,
+      ...SUMMARY_CUES,
+    ),
+
+  hasUnusableTerm: ({ query, has }) =>
+    query.conditions.some(({ subject }) => has(...UNUSABLE_SELECTORS[subject])),
+
+  // The only use of a bare number is the length of a ranking: "los 3 más caros".
+  hasUnusedNumber({ query, terms }) {
+    const isLimit = ({ value, previousWord }) =>
+      Number.isInteger(value) &&
+      value > 0 &&
+      value === query.order?.limit &&
+      !/^(de|a|en)$/.test(previousWord);
+    return !selectTerms(terms, 'number').every(isLimit);
+  },
+
+  hasUnusedPeriod: ({ query, terms }) =>
+    selectTerms(terms, 'period').length > Math.max(1, query.conditions.length),
+
+  hasUnusedNegation({ query: { subject, conditions }, has }) {
+    const isWorkflowOnly = ['procedure', 'approval'].includes(subject) && conditions.length === 1;
+    if (
+      isWorkflowOnly &&
+      has('negation') &&
+      has('period', 'comparison', 'noun:document', 'status:por_vencer')
+    )
+      return true;
+    return conditions.some(
+      (condition) => condition.subject === subject && (condition.isNegated || condition.countRange),
+    );
+  },
+
+  hasUnusedAlternative({ query: { subject, conditions, requiresAllConditions }, has }) {
+    if (!has('or') || subject === 'property') return false;
+    if (!requiresAllConditions && conditions.some((condition) => condition.subject !== subject))
+      return true;
+    return (
+      conditions.some((condition) => condition.isOverdue) &&
+      has('stage', 'period', 'status:por_vencer')
+    );
+  },
+
+  // "¿Qué es el predial?"
+  asksForDefinition: ({ terms }) =>
+    omitTerms(terms, 'which', 'documentType', 'noun', 'separator').length === 0 &&
+    hasText(findTerm(terms, 'which'), 'que') &&
+    /^(es|son)\b/.test(findTerm(terms, 'documentType', 'noun').precedingText),
+
+  // "¿Dónde queda Monterrey?", "¿quién es Diego?"
+  asksAboutPlaceOrPerson: ({ terms, has }) =>
+    has('ask:where', 'ask:when', 'ask:who') &&
+    omitTerms(terms, 'ask', 'place', 'person', 'separator').length === 0,
+
+  // "¿Cuántos locales tiene Plaza Fresnos?"
+  asksForPartsOfProperty: ({ query, has }) =>
+    query.subject === 'property' &&
+    query.scope.ids.included.length === 1 &&
+    has('propertyClass') &&
+    has('ask:count', 'with'),
+
+  // "¿Cuánto costó la bodega?", "el inmueble más antiguo"
+  asksForValueOfProperty: ({ query, has }) =>
+    query.subject === 'document' && !has(...DOCUMENT_CUES, 'negation:without'),
+
+  // "¿Quién es el encargado de la sucursal?" Only a procedure has an owner.
+  asksForOwnerOfProperty: ({ has }) =>
+    has('ask:owner') &&
+    !has('noun:procedure', 'documentType', 'self', 'order', 'status', ...WORKFLOW_CUES),
+
+  // "¿Con quién tenemos el seguro?"
+  asksForPersonOfDocument: ({ query, has }) =>
+    query.subject === 'document' && has('ask:who') && !has('verb:upload', 'extractedField'),
+
+  asksForFieldOfOtherSubject: ({ query: { subject, order }, has }) =>
+    (has('extractedField') && subject !== 'document') ||
+    (has('field') && (subject !== 'property' || order !== null)),
+
+  comparesExtractedField: ({ has }) =>
+    has('extractedField') && has('order', 'comparison', 'ask:total', 'ask:average'),
+
+  quotesNoTitle({ query, terms, portfolio }) {
+    const keywords = selectTerms(terms, 'keyword').map((term) => term.value);
+    if (keywords.length === 0 || query.conditions.some(({ subject }) => subject === 'review'))
+      return false;
+    const propertyIds = query.scope.ids.included;
+    return !portfolio.procedures.some(
+      (procedure) =>
+        (propertyIds.length === 0 || propertyIds.includes(procedure.propertyId)) &&
+        keywords.every((keyword) => getTitleWords(procedure).includes(keyword)),
+    );
+  },
+
+  // "El predial de Toluca" presumes a property there, and "Torre Niza de Toluca" is another tower.
+  namesPlaceWithoutProperty({ query, terms, portfolio }) {
+    const { ids, places } = query.scope;
+    if (places.included.length === 0) return false;
+    const isLocal = (property) => places.included.some((place) => isInPlace(property, place));
+    if (ids.included.length > 0)
+      return !ids.included.some((id) => isLocal(portfolio.propertiesById.get(id)));
+    const { value: place, previousWord } = findTerm(terms, 'place');
+    const isRegion = place.field === 'state' && previousWord !== 'a';
+    const listsProperties = query.subject === 'property' && !query.propertyField;
+    return !isRegion && !listsProperties && !portfolio.properties.some(isLocal);
+  },
+};
+
+/** Returns the name of the first rule that forbids answering `query`, or undefined. */
+export function findRefusalReason(query, terms, portfolio) {
+  const has = (...selectors) => hasTerm(terms, ...selectors);
+  return Object.keys(REFUSAL_RULES).find((name) =>
+    REFUSAL_RULES[name]({ query, terms, portfolio, has }),
+  );
+}

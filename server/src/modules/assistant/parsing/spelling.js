@@ -1,0 +1,94 @@
+import { distance } from 'fastest-levenshtein';
+
+const MIN_LENGTH_FOR_OMISSION = 4;
+const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_TWO_EDITS = 9;
+const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
+
+/** Lower is more likely. An omitted or swapped letter is the most common typing error. */
+const COSTS = { homophone: 0, omissionOrSwap: 1, oneEdit: 2, truncation: 3, twoEdits: 4 };
+
+const HOMOPHONE_REPLACEMENTS = [
+  [/(?<!c)h/g, ''],
+  [/c(?=[ei])|z|x/g, 's'],
+  [/qu|q|c(?!h)/g, 'k'],
+  [/g(?=[ei])/g, 'j'],
+  [/v/g, 'b'],
+  [/ll|y/g, 'i'],
+  [/n(?=[bpm])/g, 'm'],
+  [/ks/g, 's'],
+  [/(.)\1+/g, '$1'],
+];
+
+/** Returns the form of `word` that `findClosestWord` compares. */
+export function createSpelling(word) {
+  const sound = HOMOPHONE_REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    word,
+  );
+  return { word, sound };
+}
+
+/** Returns the word of `spellings` that `word` misspells, or undefined. The first wins a tie. */
+export function findClosestWord(word, spellings) {
+  const typed = createSpelling(word);
+  let closest = { cost: Infinity };
+  for (const candidate of spellings) {
+    const cost = getCorrectionCost(typed, candidate);
+    if (cost < closest.cost) closest = { cost, word: candidate.word };
+  }
+  return closest.word;
+}
+
+function getCorrectionCost(typed, candidate) {
+  if (typed.sound === candidate.sound) return COSTS.homophone;
+  const { length } = typed.word;
+  if (isAdjacentSwap(typed.word, candidate.word)) return COSTS.omissionOrSwap;
+  // A different first sound usually means a different word: "vuelo" is not "suelo".
+  if (length < MIN_LENGTH_FOR_OMISSION || typed.sound[0] !== candidate.sound[0]) return Infinity;
+
+  const letterEditCount = distance(typed.word, candidate.word);
+  if (letterEditCount === 1 && candidate.word.length > length) return COSTS.omissionOrSwap;
+  if (length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
+  if (letterEditCount === 1 && isKeyboardSlip(typed.word, candidate.word)) return COSTS.oneEdit;
+  return candidate.isNeutral
+    ? Infinity
+    : getDistantCorrectionCost(typed, candidate, letterEditCount);
+}
+
+function getDistantCorrectionCost(typed, candidate, letterEditCount) {
+  if (typed.word.replace(/e?s$/, '') === candidate.word) return COSTS.oneEdit;
+  const editCount = Math.min(letterEditCount, distance(typed.sound, candidate.sound));
+  // "Partido" is not "partida".
+  const differsInGender = typed.word.replace(/[ao]$/, '') === candidate.word.replace(/[ao]$/, '');
+  if (editCount === 1 && !differsInGender && typed.sound.length > MIN_LENGTH_FOR_ONE_EDIT)
+    return COSTS.oneEdit;
+  if (candidate.word.startsWith(typed.word)) return COSTS.truncation;
+  const hasSameStart = candidate.sound.startsWith(typed.sound.slice(0, 3));
+  return editCount === 2 && typed.sound.length >= MIN_LENGTH_FOR_TWO_EDITS && hasSameStart
+    ? COSTS.twoEdits
+    : Infinity;
+}
+
+/** Of two words one edit apart, whether `typed` has an extra letter or a neighboring key. */
+function isKeyboardSlip(typed, candidate) {
+  if (typed.length > candidate.length) return true;
+  const index = findFirstDifference(typed, candidate);
+  return (
+    Math.abs(KEYBOARD_ROWS.indexOf(typed[index]) - KEYBOARD_ROWS.indexOf(candidate[index])) === 1
+  );
+}
+
+function findFirstDifference(first, second) {
+  return [...first].findIndex((letter, index) => letter !== second[index]);
+}
+
+function isAdjacentSwap(first, second) {
+  if (first.length !== second.length || first.length < 3) return false;
+  const index = findFirstDifference(first, second);
+  return (
+    first[index] === second[index + 1] &&
+    first[index + 1] === second[index] &&
+    first.slice(index + 2) === second.slice(index + 2)
+  );
+}

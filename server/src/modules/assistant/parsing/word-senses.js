@@ -1,0 +1,185 @@
+/** Chooses the meaning of the words that have several, from the other terms of the question. */
+import {
+  DOCUMENT_HEADS,
+  hasTerm,
+  isTerm,
+  parseMeaning,
+  REVIEW_HEADS,
+  WORKFLOW_NOUNS,
+} from './terms.js';
+
+const WORKFLOW_HEADS = [...WORKFLOW_NOUNS, 'reviewPurpose', 'keyword'];
+const PEOPLE = ['person', 'self', 'ask:who', 'ask:owner'];
+
+/**
+ * The first rule whose `selectors` and `applies` match a term replaces it with `meaning` (null
+ * removes it) or prefixes it with `addedMeaning`. `has` tests the whole question.
+ */
+const SENSE_RULES = [
+  {
+    // "¿Qué trae vencido el cedis?"
+    selectors: ['verb:own'],
+    applies: ({ has }) => !has(...PEOPLE),
+    meaning: 'with',
+  },
+  {
+    // "¿A quién le falta el seguro?"
+    selectors: ['ask:who'],
+    applies: ({ has }) =>
+      !has(...WORKFLOW_HEADS, 'ask:owner', 'verb:upload', 'stage', 'decision') &&
+      has(
+        ...DOCUMENT_HEADS,
+        'noun:file',
+        'status:faltante',
+        'status:vencido',
+        'status:compliant',
+      ) &&
+      has('status', 'negation', 'order', 'period', 'comparison') &&
+      !(has('verb:own') && has('property')),
+    meaning: 'which noun:property',
+  },
+  {
+    // "¿Qué cantidad se pagó?"
+    selectors: ['ask:count'],
+    applies: ({ term, has }) => term.text === 'cantidad' && has('verb:pay', 'property'),
+    meaning: 'ask:amount',
+  },
+  {
+    // "La auditoría legal": any word can belong to the name of a review or of one of its items.
+    selectors: ['circumstance', 'extractedField'],
+    applies: ({ has }) => has(...REVIEW_HEADS, 'unknown'),
+    meaning: 'unknown',
+  },
+  {
+    // "¿Qué me pidió aprobar Iván?"
+    selectors: ['circumstance'],
+    applies: ({ term, has }) => /^me .*pid/.test(term.text) && has('noun:approval'),
+    meaning: 'self',
+  },
+  {
+    // "¿Qué me mandaron para aprobar?", "¿qué me queda por autorizar?"
+    selectors: ['verb:request', 'noun:approval', 'noun:request', 'status'],
+    applies: ({ term, has }) =>
+      /\bme\b/.test(term.precedingText) && has('noun:approval') && !has('self'),
+    addedMeaning: 'self',
+  },
+  {
+    // "¿Qué se nos viene en los próximos dos meses?"
+    selectors: ['period'],
+    applies: ({ term, has }) =>
+      /\b(viene|vienen|tenemos)\b/.test(term.precedingText) && !has('noun', 'verb', 'status'),
+    addedMeaning: 'verb:expire',
+  },
+  {
+    // "¿Cuál es el número de póliza?"
+    selectors: ['ask:count'],
+    applies: ({ term, nextTerm }) =>
+      /^(numero|cuenta)$/.test(term.text) && !/^\S+s\b|^(lic|clg)/.test(nextTerm?.text),
+    meaning: 'extractedField:referenceNumber',
+  },
+  {
+    // "¿Cuál es la póliza con el mayor valor?" Without a document, it is the appraised value.
+    selectors: ['ask:worth'],
+    applies: ({ has }) => has('documentType', ...WORKFLOW_HEADS),
+    meaning: 'ask:amount',
+  },
+  {
+    // "Pólizas activas"
+    selectors: ['stage:open'],
+    applies: ({ term, has }) =>
+      term.text.startsWith('activ') && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS),
+    meaning: 'status:vigente',
+  },
+  {
+    // "Contratos por terminar"
+    selectors: ['stage:open'],
+    applies: ({ term, has }) =>
+      term.text.startsWith('por ') && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS),
+    meaning: 'status:por_vencer',
+  },
+  {
+    // "Inmuebles activos"
+    selectors: ['stage:open'],
+    applies: ({ term, has }) => term.text.startsWith('activ') && !has(...WORKFLOW_HEADS, 'person'),
+    meaning: 'noun:property',
+  },
+  {
+    // "¿Cuándo terminó el contrato?", "licencias que ya se acabaron"
+    selectors: ['stage:concluido'],
+    applies: ({ term, has }) =>
+      /termin|acab/.test(term.text) && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS, 'person'),
+    meaning: 'status:vencido',
+  },
+  {
+    // "Mis pendientes", "¿qué va atrasado?"
+    selectors: ['status'],
+    applies: ({ term, has }) =>
+      (isTerm(term, 'status:late', 'status:onTime') ||
+        (isTerm(term, 'status:pending') && has(...PEOPLE))) &&
+      !has(...DOCUMENT_HEADS, ...WORKFLOW_HEADS),
+    addedMeaning: 'noun:procedure',
+  },
+  {
+    // "¿Qué mandó Paola a aprobación?" keeps the verb; "el banco pidió el avalúo" does not need it.
+    selectors: ['verb:request'],
+    applies: ({ has }) => !has(...PEOPLE),
+    meaning: null,
+  },
+  {
+    // "¿En qué estado está el trámite?"
+    selectors: ['category:state'],
+    applies: ({ term, has }) =>
+      term.text === 'estado' &&
+      !has('order', 'category:municipality', 'field') &&
+      (has('property') || term.previousWord !== 'que' || has('keyword', 'noun:procedure')),
+    meaning: 'ask:progress',
+  },
+  {
+    // "Los próximos documentos por vencer" is a list, not a superlative.
+    selectors: ['order:next'],
+    applies: ({ term, has }) => /(proxim[oa]s|siguientes)$/.test(term.text) && !has('number'),
+    meaning: 'status:soon',
+  },
+  {
+    // "El último predial de Polanco" is the current one.
+    selectors: ['order:newest'],
+    applies: ({ has }) => has('property') && has('documentType'),
+    meaning: null,
+  },
+  {
+    // "¿Qué urge renovar?"
+    selectors: ['ask:urgent'],
+    applies: ({ term, has }) => has('status', 'period', 'noun:approval') && !/mas/.test(term.text),
+    meaning: null,
+  },
+  {
+    // "Busca los prediales vencidos", "¿qué monto dice el avalúo?"
+    selectors: ['verb:search', 'verb:say'],
+    applies: () => true,
+    meaning: null,
+  },
+  {
+    // "¿Cuánto fue el predial de este año?" asks about the current document.
+    selectors: ['period'],
+    applies: ({ term, has }) =>
+      /^(del ano|este ano)$/.test(term.text) &&
+      has('ask:amount', 'ask:total', 'verb:pay') &&
+      !has('verb:expire', 'status'),
+    meaning: null,
+  },
+];
+
+export function resolveWordSenses(terms) {
+  const has = (...selectors) => hasTerm(terms, ...selectors);
+  return terms.flatMap((term, index) => {
+    const rule = SENSE_RULES.find(
+      ({ selectors, applies }) =>
+        isTerm(term, ...selectors) && applies({ term, nextTerm: terms[index + 1], has }),
+    );
+    if (!rule) return term;
+    const createTerms = (meaning) =>
+      parseMeaning(meaning).map((fields) => ({ ...term, ...fields }));
+    if (rule.addedMeaning) return [...createTerms(rule.addedMeaning), term];
+    return rule.meaning === null ? [] : createTerms(rule.meaning);
+  });
+}
