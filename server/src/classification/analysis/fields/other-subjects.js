@@ -12,10 +12,12 @@ const OTHER_SUBJECTS = [
   /\b(d r o|c se|c s e)\b|registro (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)|(perito|corresponsable|responsable de obra|consultor|valuador)\b.{0,70}\b(registro|reg\b|acreditacion)/,
   /certificado (digital|de sello)|firma electronica|linea de captura|referencia (bancaria|de pago)|descuento|promocion/,
   /(\bley|reglamento|codigo|tarifa|norma|tablas? de valores)\b.{0,70}vigentes?|periodo de gracia|exhibicion|parcialidad/,
-  /extintor|recarga|fianza|garantia|dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
+  /aviso preventivo|extintor|recarga|fianza|garantia|dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
   /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))|sustituye a|renueva a/,
   /poliza|escritura|arrendamiento|uso del? suelo|visto bueno|avaluo|recibo/,
 ];
+const OTHER_SECTION_PATTERN =
+  /^datos del? (?:perito|director|d\.?r\.?o|corresponsable|responsable|valuador)/;
 const SELF_REFERENCE =
   /\b(el|la) presente|este documento|se (expide|extiende|emite|otorga|concede|autoriza|firma)/;
 
@@ -24,6 +26,7 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
   const sentence = getSentenceBefore(layout, span);
   const isCellLabel = label && (label.start < sentence.start || label.start > span.start);
   const line = getLineAt(layout, span.start);
+  if (line.block.length <= MAX_CELL_LINE_COUNT && isInOtherSection(line)) return true;
   const context = [
     line.block.length <= MAX_CELL_LINE_COUNT ? getRowTextBefore(layout, span) : '',
     isCellLabel ? getLineAt(layout, label.start).folded : '',
@@ -42,4 +45,8 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
     getLastEnd([definition.selfNames, SELF_REFERENCE]),
   );
   return Math.max(getLastEnd(OTHER_SUBJECTS), getLastEnd(otherTitles)) > ownEnd;
+}
+
+function isInOtherSection({ above }) {
+  return [above, above?.above].some((line) => line && OTHER_SECTION_PATTERN.test(line.folded));
 }

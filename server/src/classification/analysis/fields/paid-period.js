@@ -1,5 +1,6 @@
+import { getLineAt } from '../layout/build-layout.js';
 import { getFoldedText, quoteSpans } from '../layout/labels.js';
-import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
 import { findPeriodMentions, isInCell, PERIOD_UNIT_PATTERN } from './period-mentions.js';
 import { findFieldValue } from './text-fields.js';
 
@@ -52,7 +53,10 @@ export function findPaidPeriod(layout, { labelledDates, definition }) {
   return {
     ...result,
     candidates: others,
-    problem: isClear ? undefined : 'No queda claro qué periodo se pagó. Indica hasta cuándo cubre',
+    problem:
+      isClear && !hasUnreadRow(layout, years, periods)
+        ? undefined
+        : 'No queda claro qué periodo se pagó. Indica hasta cuándo cubre',
   };
 }
 
@@ -67,6 +71,19 @@ function isPaidYear(layout, year, { best, definition }) {
     hasMatch(getFoldedText(layout, year.label), ANNUAL_PATTERN) ||
     (isLaterYear && Boolean(definition.isAnnualByDefault))
   );
+}
+
+/** In a table with a row for each bimester, OCR can lose a one-digit cell or the column's header. */
+function hasUnreadRow(layout, years, periods) {
+  const hasPeriod = (cell) => cell && periods.some((period) => isOverlapping(period, cell));
+  return years.some((year) => {
+    const { left, right, above, text } = getLineAt(layout, year.start);
+    if (text !== year.text || hasPeriod(left) || hasPeriod(right)) return false;
+    return (
+      /^[1-6][°o0]?$/.test(right?.text) ||
+      (above?.text === text && [above.left, above.right].some(hasPeriod))
+    );
+  });
 }
 
 function isWholeYear(layout, { isAnnualByDefault }) {

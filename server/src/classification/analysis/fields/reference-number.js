@@ -47,7 +47,19 @@ export function findReferenceNumber(layout, { definition, title }) {
 
   const span =
     labelled?.span ?? identifiers.find((identifier) => isInHeader(layout, identifier, title));
-  return span && { value: span.text, source: quoteSpans(layout, labelled?.label, span) };
+  return (
+    span && {
+      value: getSeries(layout, span) + span.text,
+      source: quoteSpans(layout, labelled?.label, span),
+    }
+  );
+}
+
+/** An invoice prints "Serie: A" just before its "Folio". */
+function getSeries(layout, span) {
+  const before = layout.text.slice(Math.max(0, span.start - 30), span.start);
+  const series = /\bserie:?\s([a-z]{1,4})\sfolio:?\s$/i.exec(before)?.[1];
+  return series && series.toLowerCase() !== 'y' ? `${series} ` : '';
 }
 
 function isAdjacent(layout, label, span) {

@@ -136,12 +136,13 @@ function getLabelCells(layout, span, peers) {
   );
 }
 
+/** A line such as "Asunto: solicitud de licencia" has its own value, and heads no column. */
 function findColumnHeader(line, hasPeer) {
   let cell = line;
   for (let rowCount = 0; rowCount < MAX_TABLE_ROW_COUNT; rowCount += 1) {
     const { above } = cell;
     if (!above || getVerticalGap(above, cell) > MAX_LABEL_GAP_IN_HEIGHTS) return undefined;
-    if (!hasPeer(above)) return above;
+    if (!hasPeer(above)) return /:.{8,}[^:]$/.test(above.text) ? undefined : above;
     cell = above;
   }
   return undefined;

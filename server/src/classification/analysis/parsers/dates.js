@@ -10,10 +10,10 @@ const MAX_YEAR = 2130;
 
 export const MONTH_SOURCE = [...MONTH_NAMES, 'setiembre', 'sept', ...MONTH_ABBREVIATIONS].join('|');
 
-const GAP = String.raw`[\s.,/-]{0,3}`;
+const GAP = String.raw`[\s.,/()-]{0,3}`;
 const DAY_WORDS = `primero?|ultimo|${NUMBER_WORDS_SOURCE}`;
 // A notary repeats a number in words: "15 (quince)" or "15 quince".
-const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${DAY_WORDS})(?:°|o|ro|ero)?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
+const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${DAY_WORDS})(?:°|o|ro|ero|\))?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
 const MONTH = `(?<month>${MONTH_SOURCE})`;
 const YEAR_PREFIX = String.raw`(?:del?${GAP})?(?:a[nfi]{0,2}o${GAP})?(?:de${GAP})?`;
 // The lookahead refuses a year whose last word is damaged: "dos mil veint1seis" is not 2000.

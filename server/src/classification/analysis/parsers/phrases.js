@@ -11,7 +11,7 @@ const WORD_GAP = String.raw`[ .,:°#"'()/-]{0,4}`;
  * required space. With no phrases, the result never matches.
  */
 export function compilePhrases(...phrases) {
-  const source = phrases.map((phrase) => phrase.source).join('|') || '(?!)';
+  const source = phrases.map((phrase) => phrase.source).join('|') || '^(?!)';
   if (!patternsBySource.has(source))
     patternsBySource.set(source, new RegExp(source.replaceAll(' ', WORD_GAP), 'g'));
   return patternsBySource.get(source);

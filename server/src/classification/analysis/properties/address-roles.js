@@ -28,7 +28,7 @@ const ADDRESS_RULES = [
   createRule(
     'party',
     70,
-    String.raw`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ubicad[oa]s?)? en|(notaria|correduria|modulo|ventanilla|dependencia).{0,50}(ubicad|sit)[oa] en|comparables?|ofertas?\b|testigo|muestra|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|lugar de (expedicion|pago)|oficinas? (central|matriz)|linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$|vecin[oa] de`,
+    String.raw`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ubicad[oa]s?)? en|(notaria|correduria|modulo|ventanilla|dependencia).{0,50}(ubicad|sit)[oa] en|comparables?|ofertas?\b|testigo|muestra|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|lugar de (expedicion|pago)|oficinas? (central|matriz)|linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$|vecin[oa] de|(fiador|garantia|garantiza).{0,90}(ubicad|sit)[oa] en`,
   ),
   createRule(
     'subject',
@@ -45,6 +45,13 @@ const ADDRESS_RULES = [
     'address',
     40,
     String.raw`domicilio|direccion(?! (de|general|municipal))|\bdom\b|^calle( y (numero|no))?$`,
+  ),
+];
+const EXPLICIT_RULES = [
+  createRule(
+    'subject',
+    12,
+    `(ubicacion|domicilio|direccion) del? (la )?(${PLACE})|(${PLACE})( [a-z]+)? (ubicad|situad|sit)[oa] en|(${PLACE}) (arrendado|valuado|que se valua|objeto)`,
   ),
 ];
 const OWNER_RULES = [
@@ -104,6 +111,11 @@ export function getAddressRole(layout, span, title) {
     CONTACT_PATTERN,
   );
   return isLetterhead || isPartyCell || isContact ? 'party' : 'neutral';
+}
+
+/** Whether the address at `span` has a label that can only mean the document's property. */
+export function hasExplicitLabel(layout, span) {
+  return findLabel(layout, span, { rules: EXPLICIT_RULES, peers: [] }) !== undefined;
 }
 
 /** Returns `{ start, end, role }` for every street address, whether or not it is in the portfolio. */

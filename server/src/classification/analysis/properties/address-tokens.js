@@ -1,5 +1,8 @@
+import { distance } from 'fastest-levenshtein';
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
 import { findMatches } from '../parsers/phrases.js';
+
+const MIN_MISSPELLED_NAME_LENGTH = 7;
 
 const ABBREVIATIONS = {
   avenida: 'av ave avda',
@@ -92,6 +95,13 @@ export function isConnector(token) {
 /** Joins `tokens` without connectors or spaces, so that spacing and "de los" do not matter. */
 export function compactTokens(tokens) {
   return tokens.reduce((text, token) => (isConnector(token) ? text : text + token.text), '');
+}
+
+/** Whether `text` is a long `name` with one wrong letter. A wrong digit makes another name. */
+export function isMisspelling(text, name) {
+  if (name.length < MIN_MISSPELLED_NAME_LENGTH || Math.abs(text.length - name.length) > 1)
+    return false;
+  return distance(text, name) === 1 && text.replace(/\D/g, '') === name.replace(/\D/g, '');
 }
 
 function getTokenText(text, { words, none, digits }) {

@@ -19,13 +19,17 @@ const KEY_RULES = [
 ].map((phrase, rank) => ({ pattern: compilePhrases(phrase), reach: 3, rank }));
 const GENERIC_LABEL_RANK = 2;
 
-/** Removes punctuation, and maps the letters that OCR confuses with digits to those digits. */
+/**
+ * Removes punctuation and the leading zeros that a spreadsheet drops, and maps the letters that OCR
+ * confuses with digits to those digits.
+ */
 export function normalizeKey(key) {
   return key
     .toUpperCase()
     .replace(/[^A-Z\d]/g, '')
     .replaceAll('O', '0')
-    .replace(/[IL]/g, '1');
+    .replace(/[IL]/g, '1')
+    .replace(/^0+/, '');
 }
 
 /**

@@ -1,26 +1,31 @@
-import { STATE_ALIASES } from '@lindero/domain/mexican-states';
+import { findStateName, STATE_ALIASES } from '@lindero/domain/mexican-states';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { foldText } from '../layout/text-folding.js';
-import { compilePhrases, hasMatch } from '../parsers/phrases.js';
-import { compactTokens, tokenizeAddress } from './address-tokens.js';
+import { compilePhrases, findMatches } from '../parsers/phrases.js';
+import { compactTokens, isMisspelling, tokenizeAddress } from './address-tokens.js';
 import { NEIGHBORHOOD_MARKERS } from './street-address.js';
 
-const MAX_ADDRESS_LENGTH = 150;
+const MAX_ADDRESS_LENGTH = 170;
 const MAX_LETTERHEAD_LENGTH = 350;
 const COMMON_NEIGHBORHOOD_PATTERN = /^(?:zona)?centro/;
+const MUNICIPALITY_MARKER_PATTERN = /\b(?:municipio|mpio|alcaldia|demarcacion|delegacion)\b/;
 const LOCAL_REFERENCE_PATTERN =
   /\best[ae] (?:mism[oa] )?(?:ciudad|municipio|municipalidad|localidad|demarcacion|alcaldia)/;
-const AUTHORITY_PATTERN = /(?:municipio|ayuntamiento|alcaldia|gobierno|municipal)[^\n,]{0,50}/g;
+const AUTHORITY_PATTERN =
+  /(?:municipio|ayuntamiento|alcaldia|gobierno|municipal|ciudad de)[^\n,]{0,50}/g;
+const MUNICIPALITY_EPITHET_PATTERN = /^(?:ciudad|heroica|santiago de) |(?<=.{4}) de .*$/gi;
 
 const STATE_SOURCE = Object.entries(STATE_ALIASES)
   .flat(2)
-  .map((name) => (/^[A-Z]{2,3}$/.test(name) ? [...name].join(' ') : name))
-  .filter((name) => !['Col', 'Sin', 'Son', 'Ver', 'México'].includes(name))
-  .map(foldText)
+  .filter((name) => name !== 'México')
+  .map((name) => foldText(/^[A-Z]{2,3}$/.test(name) ? [...name].join(' ') : name))
+  .sort((first, second) => second.length - first.length)
   .join('|');
-const NAMED_LOCALITY_PATTERN = compilePhrases(
-  new RegExp(`[,.] (${STATE_SOURCE})(?= ([.,;]|$))`),
-  /, (sin|son|ver|col)\.?$|\b(municipio|mpio|alcaldia|demarcacion|delegacion)\b/,
+// "Col." is Colima only where the address ends.
+const STATE_PATTERN = compilePhrases(
+  new RegExp(
+    String.raw`(,|estado de) (?<name>${STATE_SOURCE})(?<!col(?=\.\s?\w))(?=\s?([.,;]|$|c p\b))`,
+  ),
 );
 
 /**
@@ -28,35 +33,21 @@ const NAMED_LOCALITY_PATTERN = compilePhrases(
  * postal code or neighborhood, `municipality` for only that, `conflict` or `unknown`.
  */
 export function compareLocality(layout, mention, { property, address }) {
-  const blockEnd = Math.min(
-    getBlockSpan(getLineAt(layout, mention.end - 1)).end,
-    mention.end + MAX_ADDRESS_LENGTH,
-  );
-  const ownText = layout.folded.slice(mention.end, blockEnd);
-  const tailText = compactTokens(mention.tail);
   const postalCode = findPostalCode(layout, mention.tail);
+  const tailText = compactTokens(mention.tail);
   if (postalCode ? postalCode === property.postalCode : tailText.includes(property.postalCode))
     return 'exact';
 
-  const hasNeighborhood =
-    Boolean(address.neighborhood) && tailText.includes(address.neighborhood.slice(-12));
-  const isDistinctive = hasNeighborhood && !COMMON_NEIGHBORHOOD_PATTERN.test(address.neighborhood);
-  const isInAddress = namesMunicipality(tailText, property, isDistinctive);
-  if (isDistinctive && isInAddress) return 'exact';
-
-  const namesOtherPlace =
-    !isInAddress &&
-    hasMatch(ownText, NAMED_LOCALITY_PATTERN) &&
-    !LOCAL_REFERENCE_PATTERN.test(ownText);
-  const namesOtherNeighborhood =
-    Boolean(address.neighborhood) &&
-    !tailText.includes(address.neighborhood.slice(0, 5)) &&
-    !hasNeighborhood &&
-    mention.tail.some(({ text }) => NEIGHBORHOOD_MARKERS.has(text));
-  if (postalCode || namesOtherPlace || namesOtherNeighborhood) return 'conflict';
-  if (!isInAddress && !namesMunicipality(getAuthorityText(layout), property, isDistinctive))
+  const neighborhood = compareNeighborhood(mention.tail, address.neighborhood);
+  const town = compareTown(layout, mention, property, neighborhood === 'same');
+  if (neighborhood === 'same' && town === 'same') return 'exact';
+  if (postalCode || town === 'other' || neighborhood === 'other') return 'conflict';
+  if (
+    town !== 'same' &&
+    !namesMunicipality(getAuthorityTokens(layout), property, neighborhood === 'same')
+  )
     return 'unknown';
-  return isDistinctive ? 'exact' : 'municipality';
+  return neighborhood === 'same' ? 'exact' : 'municipality';
 }
 
 function findPostalCode(layout, tokens) {
@@ -71,14 +62,41 @@ function findPostalCode(layout, tokens) {
   })?.text;
 }
 
-function namesMunicipality(compactText, { municipality, state }, hasNeighborhood) {
+/** Every town has a "Centro", so that neighborhood identifies none. */
+function compareNeighborhood(tokens, neighborhood) {
+  if (!neighborhood) return 'unknown';
+  const text = compactTokens(tokens);
+  if (text.includes(neighborhood.slice(-12)))
+    return COMMON_NEIGHBORHOOD_PATTERN.test(neighborhood) ? 'unknown' : 'same';
+  const isSimilar =
+    text.includes(neighborhood.slice(0, 5)) || text.includes(neighborhood.slice(-5));
+  return !isSimilar && tokens.some((token) => NEIGHBORHOOD_MARKERS.has(token.text))
+    ? 'other'
+    : 'unknown';
+}
+
+function compareTown(layout, mention, property, hasNeighborhood) {
+  const blockEnd = getBlockSpan(getLineAt(layout, mention.end - 1)).end;
+  const text = layout.folded.slice(
+    mention.end,
+    Math.min(blockEnd, mention.end + MAX_ADDRESS_LENGTH),
+  );
+  const state = findMatches(text, STATE_PATTERN).at(-1);
+  if (state && findStateName(state.groups.name) !== property.state) return 'other';
+
+  const tokens = mention.tail.filter(({ end }) => !state || end <= mention.end + state.end);
+  if (namesMunicipality(tokens, property, hasNeighborhood)) return 'same';
+  const namesTown = Boolean(state) || MUNICIPALITY_MARKER_PATTERN.test(text);
+  return namesTown && !LOCAL_REFERENCE_PATTERN.test(text) ? 'other' : 'unknown';
+}
+
+function namesMunicipality(tokens, { municipality, state }, hasNeighborhood) {
   const compactName = (name) => compactTokens(tokenizeAddress(foldText(name)));
   const fullName = compactName(municipality);
-  const shortName = compactName(
-    municipality.replace(/^(?:ciudad|heroica|santiago de) |(?<=.{4}) de .*$/gi, ''),
-  );
-  const text = compactText.replaceAll(`colonia${shortName}`, '');
-  if (shortName !== compactName(state) || hasNeighborhood) return text.includes(shortName);
+  const shortName = compactName(municipality.replace(MUNICIPALITY_EPITHET_PATTERN, ''));
+  const text = compactTokens(tokens).replaceAll(`colonia${shortName}`, '');
+  if (shortName !== compactName(state) || hasNeighborhood)
+    return text.includes(shortName) || tokens.some((token) => isMisspelling(token.text, shortName));
   // "San Juan del Río, Querétaro" names the state, not the city of the same name.
   const stateNames = [state, ...(STATE_ALIASES[state] ?? [])].map(compactName);
   return [
@@ -91,11 +109,11 @@ function namesMunicipality(compactText, { municipality, state }, hasNeighborhood
 }
 
 /** A municipal office omits its own municipality from the addresses that it prints. */
-function getAuthorityText({ folded }) {
+function getAuthorityTokens({ folded }) {
   const letterhead = folded
     .slice(0, MAX_LETTERHEAD_LENGTH)
     .split('\n')
     .filter((block) => !/\d/.test(block));
   const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
-  return compactTokens(tokenizeAddress([...letterhead, ...authorities].join(' ')));
+  return tokenizeAddress([...letterhead, ...authorities].join(' '));
 }

@@ -7,7 +7,7 @@ import {
   quoteSpans,
 } from '../layout/labels.js';
 import { compilePhrases, hasMatch, isOverlapping } from '../parsers/phrases.js';
-import { findAddresses } from './address-roles.js';
+import { findAddresses, hasExplicitLabel } from './address-roles.js';
 import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
 import { matchAddresses } from './match-addresses.js';
 
@@ -140,8 +140,7 @@ function decideByAddress(evidence) {
       problem: 'El domicilio coincide, pero la clave catastral no',
     };
   }
-  if (!hasOtherAddress(evidence, property, role))
-    return { ...match, confidence: CONFIDENCES[role] };
+  if (!hasOtherAddress(evidence, matches[0])) return { ...match, confidence: CONFIDENCES[role] };
   return {
     ...(role === 'subject' && doubtfulMatch),
     problem: 'Menciona más de un domicilio. Confirma el inmueble',
@@ -149,14 +148,17 @@ function decideByAddress(evidence) {
 }
 
 /** Whether an address outside the portfolio has as good a claim as that of `property`. */
-function hasOtherAddress({ layout, addressMatches, addresses }, property, role) {
+function hasOtherAddress({ layout, addressMatches, addresses }, { property, mention, role }) {
   const ownMatches = addressMatches.filter(
     (match) => match.property === property && match.fit !== 'different',
   );
   const others = addresses.filter(
-    (address) => !ownMatches.some(({ mention }) => isOverlapping(mention, address)),
+    (address) => !ownMatches.some((match) => isOverlapping(match.mention, address)),
   );
-  if (role === 'subject') return others.some((address) => address.role === 'subject');
+  if (role === 'subject') {
+    const end = hasExplicitLabel(layout, mention) ? mention.start : Infinity;
+    return others.some((address) => address.role === 'subject' && address.start < end);
+  }
   return others.length > 0 || hasMatch(layout.folded, SUBJECT_LABEL_PATTERN);
 }
 

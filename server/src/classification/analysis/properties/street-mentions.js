@@ -1,6 +1,5 @@
 import { groupRows } from '@lindero/domain/collections';
-import { distance } from 'fastest-levenshtein';
-import { isConnector, isNumber, NO_NUMBER } from './address-tokens.js';
+import { isConnector, isMisspelling, isNumber, NO_NUMBER } from './address-tokens.js';
 import {
   DIRECTIONS,
   DISTINCT_STREET_TYPES,
@@ -12,7 +11,6 @@ import {
 } from './street-address.js';
 
 const MAX_NAME_WORD_COUNT = 7;
-const MIN_FUZZY_NAME_LENGTH = 7;
 const AFFIX_LENGTH = 3;
 const MAX_HEAD_LENGTH = 130;
 const MAX_TAIL_LENGTH = 220;
@@ -36,10 +34,9 @@ const LEADING_NUMBER_PATTERN =
  * its `{ firstIndex, lastIndex, isExact }` occurrences; an inexact one differs by one letter.
  */
 export function findStreetNames(tokens, names) {
-  const fuzzyNames = [...names].filter((name) => name.length >= MIN_FUZZY_NAME_LENGTH);
   // One edit leaves either the first or the last letters of a name intact.
-  const namesByPrefix = groupRows(fuzzyNames, (name) => name.slice(0, AFFIX_LENGTH));
-  const namesBySuffix = groupRows(fuzzyNames, (name) => name.slice(-AFFIX_LENGTH));
+  const namesByPrefix = groupRows(names, (name) => name.slice(0, AFFIX_LENGTH));
+  const namesBySuffix = groupRows(names, (name) => name.slice(-AFFIX_LENGTH));
   const findSimilarNames = (text) =>
     [
       namesByPrefix.get(text.slice(0, AFFIX_LENGTH)),
@@ -102,7 +99,7 @@ export function readMention(foldedText, tokens, { firstIndex, lastIndex }) {
       !prefixWords.some((word) => STREET_TYPES.has(word)),
     continuesName: startIndex === firstIndex && isInsideName(tokens, firstIndex, foldedText),
     streetType: prefixWords.find((word) => DISTINCT_STREET_TYPES.has(word)),
-    number: hasNumber ? tail[numberIndex].text : leading?.number,
+    number: hasNumber ? tail[numberIndex].text : (leading?.number ?? findOfficialNumber(tail)),
     hasNoNumber: tail[numberIndex]?.text === NO_NUMBER,
     suffix: hasNumber ? readSuffix(tail, numberIndex, foldedText) : leading?.suffix,
     nextWord: hasNumber ? tail[numberIndex + 1]?.text : undefined,
@@ -114,9 +111,12 @@ export function readMention(foldedText, tokens, { firstIndex, lastIndex }) {
   };
 }
 
-function isMisspelling(text, name) {
-  if (Math.abs(text.length - name.length) > 1 || distance(text, name) !== 1) return false;
-  return text.replace(/\D/g, '') === name.replace(/\D/g, '');
+/** Finds the number in "con frente a la calle Roble, le corresponde el número oficial 88". */
+function findOfficialNumber(tail) {
+  return tail.find(
+    (token, index) =>
+      isNumber(token) && tail[index - 1]?.text === 'oficial' && tail[index - 2]?.text === 'numero',
+  )?.text;
 }
 
 function isFollowedByNumber(tokens, index) {

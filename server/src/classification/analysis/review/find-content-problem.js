@@ -12,7 +12,7 @@ export function findContentProblem(layout, { headings, type, dates }) {
   const { requiredEvidence } = definition;
   const blockingRule = findBlockingRule(layout, headings, type);
   if (blockingRule) return blockingRule;
-  if (hasSeveralDocuments(layout, definition))
+  if (hasSeveralDocuments(layout, type))
     return { reason: 'El archivo parece traer varios documentos', keepsType: true };
   if (requiredEvidence && !hasMatch(layout.folded, compilePhrases(requiredEvidence.phrase)))
     return { reason: requiredEvidence.reason, keepsType: true };

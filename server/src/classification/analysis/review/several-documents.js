@@ -1,18 +1,30 @@
+import { findReferenceNumber } from '../fields/reference-number.js';
+import { buildLayout } from '../layout/build-layout.js';
 import { findHeadings } from '../layout/headings.js';
 import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
 import { findTitle } from '../types/identify-type.js';
 
 const MIN_TITLE_PROMINENCE = 1.15;
 
-/** Whether a later page opens with the title of another type, and is not an annex of the first. */
-export function hasSeveralDocuments(layout, definition) {
+/** Whether a later page starts another document, as opposed to a continuation or an annex. */
+export function hasSeveralDocuments(layout, type) {
+  const { definition } = type;
   if (definition.hasAnnexes && /\banexos?\b|apendice/.test(layout.folded)) return false;
   const otherTitles = BUILT_IN_DEFINITIONS.filter(({ key }) => key !== definition.key).flatMap(
     ({ titles }) => titles,
   );
   const [, ...laterPages] = new Set(layout.lines.map((line) => line.page));
-  return laterPages.some(
-    (page) =>
-      findTitle(findHeadings(layout, page), otherTitles)?.prominence >= MIN_TITLE_PROMINENCE,
-  );
+  return laterPages.some((page) => {
+    const headings = findHeadings(layout, page);
+    if (findTitle(headings, otherTitles)?.prominence >= MIN_TITLE_PROMINENCE) return true;
+    const title = findTitle(headings, definition.titles);
+    return title?.prominence >= 0.9 * type.title?.prominence && hasOtherNumber(layout, page, type);
+  });
+}
+
+/** A title repeats as a page header with the same number, and on the next receipt with another. */
+function hasOtherNumber(layout, page, type) {
+  const first = findReferenceNumber(layout, type);
+  const second = findReferenceNumber(buildLayout([page]), type);
+  return first !== undefined && second !== undefined && first.value !== second.value;
 }

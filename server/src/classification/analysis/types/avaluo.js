@@ -35,6 +35,9 @@ export default {
     /valor comercial|conclusion/,
     /valor (de mercado|del (inmueble|avaluo|bien))/,
   ],
+  otherAmountLabels: [
+    /valor (fisico|de capitalizacion|por capitalizacion|comparativo).{0,40}redondos|por m2|unitario/,
+  ],
   referenceLabels: [/avaluo|dictamen|reporte|informe/],
   fields: {
     appraiser: /(nombre del )?(perito )?valuadora?( profesional)?/,

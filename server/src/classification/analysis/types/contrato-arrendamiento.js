@@ -37,10 +37,13 @@ export default {
   maxValidityYears: 30,
   selfNames: /contrato|arrendamiento/,
   durationLabels: [/plazo|termino/],
-  issueLabels: [/fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra/],
+  issueLabels: [
+    /fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra|^contrato de arrendamiento.{0,40}(de|con) fecha/,
+  ],
   amountLabels: [
     /renta (base |fija |neta |inicial )?(mensual|por mes)|mensualidad|(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente|(pension|contraprestacion|alquiler) (rentaria|mensual)/,
     /renta\b(?! anual)|alquiler|contraprestacion/,
+    /pagara|se obliga a pagar/,
   ],
   otherAmountLabels: [
     /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual/,

@@ -22,6 +22,7 @@ const MAX_TERM_SCORE = 4.2;
 const MAX_KEYWORD_SCORE = 7.5;
 const MIN_ISSUER_PROMINENCE = 0.75;
 const MAX_ISSUER_BLOCK_LINE_COUNT = 4;
+const MAX_SIGNATURE_LENGTH = 55;
 const GRANT_REACH = 60;
 
 /** What may precede a title and leave it the same document. "Solicitud de" may not. */
@@ -31,7 +32,7 @@ const TITLE_PREFIX_PATTERN = new RegExp(
   ).source,
 );
 const GRANT_PATTERN = compilePhrases(
-  /(?<!\bno\s(se\s)?(le\s)?)\b(otorga|concede|expide|emite|extiende|autoriza|aprueba|refrenda|revalida|renueva|otorgo|expido|emito|extiendo|(procedente|a bien|resuelve) (otorgar|expedir|conceder|emitir|autorizar))[\s:]*((el|la|este|esta|su|mi)\s*)?((presente|siguiente)\s*)?((refrendo|renovacion|revalidacion|constancia) del? (la )?)?[\s:"]*$/,
+  /(?<!\bno\s(se\s)?(le\s)?)\b(otorga|concede|expide|emite|extiende|autoriza|aprueba|refrenda|revalida|renueva|otorgo|expido|emito|extiendo|(procedente|a bien|resuelve) (otorgar|expedir|conceder|emitir|autorizar|aprobar|extender|renovar)(le)?)[\s:]*((el|la|este|esta|su|mi)\s*)?((presente|siguiente)\s*)?((refrendo|renovacion|revalidacion|constancia) del? (la )?)?[\s:"]*$/,
   /\b((el|la) presente|este|esta) $/,
 );
 
@@ -67,9 +68,14 @@ export function identifyType(layout, headings, documentTypes) {
 }
 
 function rankTypes(layout, headings, documentTypes) {
+  // The issuer is in the letterhead or under the signature.
   const letterhead = headings
-    .filter(({ prominence }) => prominence >= MIN_ISSUER_PROMINENCE)
-    .filter(({ line }) => line.block.length <= MAX_ISSUER_BLOCK_LINE_COUNT)
+    .filter(({ line, prominence }) =>
+      prominence >= MIN_ISSUER_PROMINENCE
+        ? line.block.length <= MAX_ISSUER_BLOCK_LINE_COUNT
+        : line.block.every(({ text }) => text.length <= MAX_SIGNATURE_LENGTH) &&
+          !/\d/.test(line.right?.text),
+    )
     .map((heading) => heading.text)
     .join('\n');
   const evidenceByType = documentTypes.map((documentType) => {

@@ -9,7 +9,8 @@ export default {
     /(multiple|paquete) (empresarial|familiar)/,
   ],
   issuerTitles: [/poliza/, /(numero|no|num) de poliza/],
-  issuers: [/seguros\b|aseguradora/],
+  declarations: [/prima (neta|total)/],
+  issuers: [/seguros\b|asegurador|sumas? aseguradas?/],
   terms: [
     /poliza/,
     /sumas? aseguradas?|limite (unico|maximo|de responsabilidad)/,

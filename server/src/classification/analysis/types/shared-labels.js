@@ -3,7 +3,7 @@
 export const TOTAL_LABELS = [
   /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]|(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste|\bsu pago(?! anterior)/,
   /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|gran total|total (neto|general)|(importe|monto|cargo|costo) (total|neto)/,
-  /(?<!sub-?|sub\s|valor\s|superficie\s)total(?! (de )?(descuento|recargo|impuestos tras))|\bneto\b/,
+  /(?<!sub-?|sub\s|valor\s|superficie\s)total(?! (de )?(descuento|recargo|impuestos tras))|\bneto\b|^suma$/,
   /la (cantidad|suma) de|pago (aplicado|exitoso|realizado|aprobado|por|de)|pagad[oa]|\bpago\b|cubrio/,
   /importe|monto/,
 ];
@@ -17,7 +17,7 @@ export const FEE_LABELS = [
 
 export const PAYMENT_DATE_LABELS = [
   /(fecha|dia|\bf\.)( y hora)? (del? )?(la )?(pago|cobro|operacion|transaccion|aplicacion|movimiento|deposito|recaudacion|abono)|pagad[oa]|pagaste|cobrad[oa]|liquidad[oa]|se pago|pago (recibido|aplicado|realizado|efectuado|exitoso|aprobado|registrado|acreditado)/,
-  /certificacion|\bcaja|\bcajer[oa]|\bsuc(ursal|\b)|recibid[oa]|operado/,
+  /certificacion de (pago|caja)|\bcaja|\bcajer[oa]|\bsuc(ursal|\b)|recibid[oa]|operado/,
 ];
 
 export const RECEIPT_NUMBER_LABELS = [
