@@ -17,7 +17,7 @@ const OTHER_AMOUNT_LABELS = [
 export function findLabelledAmount(layout, labels, otherLabels = []) {
   const rules = [
     ...labels.map((label, rank) => ({ pattern: compilePhrases(label), reach: LABEL_REACH, rank })),
-    { pattern: compilePhrases(...OTHER_AMOUNT_LABELS, ...otherLabels), reach: 45 },
+    { pattern: compilePhrases(...otherLabels, ...OTHER_AMOUNT_LABELS), reach: 45 },
   ];
   const amounts = findAmounts(layout.folded).slice(0, MAX_AMOUNT_COUNT);
   const [best] = amounts

@@ -13,46 +13,52 @@ const GENERIC_LABELS = [
   /expediente|\bexp\b|registro|control|referencia|\bref\b|tramite/,
 ];
 const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio))?/;
-const IDENTIFIER_PATTERN =
-  /(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:(?<![A-Za-z])(?!NO|DE|EL|AL)[A-Z]{1,2} (?=\d{4}))?(?:[A-Z][A-Za-z]{0,7}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)){0,5}\d[A-Z\d]*(?:(?:[-/.]|,(?=\d{3}))[A-Z\d]+)*(?![a-z%]| ?m[23²])/g;
+const SERIES = String.raw`(?<![A-Za-z])(?!NO|DE|EL|AL)[A-Z]{1,2} (?=\d{4})`;
+const LETTER_GROUP = String.raw`[A-Z][A-Za-z]{0,9}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)`;
+const DIGIT_GROUPS = String.raw`\d[A-Z\d]*(?:(?:[-/.]|,(?=\d{3}))[A-Z\d]+)*`;
+const IDENTIFIER_PATTERN = new RegExp(
+  String.raw`(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:${SERIES})?(?:${LETTER_GROUP}){0,5}${DIGIT_GROUPS}(?![a-z%]| ?m[23])`,
+  'g',
+);
+// A year, an amount, a page number or a count.
+const NOT_IDENTIFIER_PATTERN = /^20\d\d$|\.\d\d$|^\d\d?\/\d\d?$|^.{1,2}$|.{61}/;
 
 /** Returns `{ value, source }` for the document's own number, or undefined. */
 export function findReferenceNumber(layout, { definition, title }) {
-  const dates = findDates(layout.folded.slice(0, SEARCH_LENGTH));
-  const identifiers = findMatches(layout.text.slice(0, SEARCH_LENGTH), IDENTIFIER_PATTERN).filter(
-    (span) =>
-      span.text.length >= 3 &&
-      !/^20\d\d$|\.\d\d$|^\d\d?\/\d\d?$/.test(span.text) &&
-      !dates.some((date) => date.start <= span.start && isOverlapping(date, span)),
-  );
-  const [ownLabel, ...otherLabels] = definition.referenceLabels;
-  const ownLabels =
-    definition.validity === 'paidPeriod' ? [ownLabel] : [ownLabel, ...definition.titles];
-  const rules = [ownLabels, ...[...otherLabels, ...GENERIC_LABELS].map((label) => [label])].map(
-    (labels, rank) => ({
-      pattern: compilePhrases(
-        ...labels.map(({ source }) => new RegExp(`(${source})${NUMBER_WORD.source} $`)),
-      ),
-      reach: 0,
-      rank,
-    }),
-  );
+  const identifiers = findIdentifiers(layout);
+  const rules = buildRules(definition);
   const [labelled] = identifiers
     .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: identifiers }) }))
     .filter(({ span, label }) => label && isAdjacent(layout, label, span))
     .filter(({ span, label }) => !isAboutOtherSubject(layout, span, { label, definition }))
     .sort((first, second) => first.label.rule.rank - second.label.rule.rank);
-  const spelledOut = findSpelledOutNumber(layout, ownLabel);
-  if (spelledOut && !(labelled?.span.start < spelledOut.end + 10)) return spelledOut;
+  const spelledOut = findSpelledOutNumber(layout, definition.referenceLabels[0]);
+  if (spelledOut && (!labelled || spelledOut.end < labelled.label.start)) return spelledOut;
 
   const span =
     labelled?.span ?? identifiers.find((identifier) => isInHeader(layout, identifier, title));
-  return (
-    span && {
-      value: getSeries(layout, span) + span.text,
-      source: quoteSpans(layout, labelled?.label, span),
-    }
-  );
+  if (!span) return undefined;
+  return {
+    value: getSeries(layout, span) + span.text,
+    source: quoteSpans(layout, labelled?.label, span),
+  };
+}
+
+function findIdentifiers(layout) {
+  const dates = findDates(layout.folded.slice(0, SEARCH_LENGTH));
+  return findMatches(layout.text.slice(0, SEARCH_LENGTH), IDENTIFIER_PATTERN)
+    .filter(({ text }) => !NOT_IDENTIFIER_PATTERN.test(text))
+    .filter((span) => !dates.some((date) => date.start <= span.start && isOverlapping(date, span)));
+}
+
+function buildRules({ referenceLabels: [ownLabel, ...otherLabels], titles, validity }) {
+  // The title of a receipt names what is paid, and a number after it is a period.
+  const ownLabels = validity === 'paidPeriod' ? ownLabel : compilePhrases(ownLabel, ...titles);
+  return [ownLabels, ...otherLabels, ...GENERIC_LABELS].map(({ source }, rank) => ({
+    pattern: compilePhrases(new RegExp(`(${source})${NUMBER_WORD.source} $`)),
+    reach: 0,
+    rank,
+  }));
 }
 
 /** An invoice prints "Serie: A" just before its "Folio". */

@@ -30,11 +30,14 @@ const NAME_KEYS = [
 ];
 const MEASURE_PATTERN =
   /^[ :=]*(?:(?:total )?de |es de )?(?<value>\d[\d,.]* ?(?:m[23²³]?|mts?|metros(?: c[uú]\w+)?|ha|personas))(?!\p{L})/diu;
+const DESCRIPTION_PATTERN = /^ de (?<value>[^,.;\n]{3,80}?)(?= en | que |[,.;\n]|$)/d;
 const CODE_PATTERN =
   /^[ :=.]*(?:n[uú]mero |no\.? ?|de )?(?<value>[A-Z/-]{0,8}\d(?:[\w/.-]*\w)?)/diu;
 
 /** How a value looks in running text, where no colon or cell delimits it. */
 const INLINE_PATTERNS_BY_KEY = {
+  businessActivity: DESCRIPTION_PATTERN,
+  openingHours: DESCRIPTION_PATTERN,
   ...Object.fromEntries(NAME_KEYS.map((key) => [key, NAME_PATTERN])),
   ...Object.fromEntries(
     ['landArea', 'builtArea', 'frontage', 'consumption', 'capacity'].map((key) => [
@@ -143,7 +146,7 @@ function findInlineValue(layout, labelSpan, pattern) {
 }
 
 function hasExpectedForm(value, inlinePattern) {
-  if (!inlinePattern) return /\p{L}/u.test(value);
+  if (!inlinePattern || inlinePattern === DESCRIPTION_PATTERN) return /\p{L}/u.test(value);
   if (inlinePattern === NAME_PATTERN) return NAME_PATTERN.test(value);
   return /^[^$]{0,12}\d/.test(value) && value.length <= MAX_NUMERIC_VALUE_LENGTH;
 }

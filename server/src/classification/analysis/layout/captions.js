@@ -4,8 +4,8 @@ const CAPTION_WORDS =
   `actividad aforo arrendador arrendatario asegurado asunto calle cargo clave cliente
   cobertura colonia concepto contratante contribuyente cuenta datos derechos descripcion desde
   domicilio ejercicio emision estatus expedicion expediente fecha fiador folio forma giro hasta horario
-  importe inicio inmueble inquilino medio modalidad moneda monto nombre numero observaciones periodo
-  plazo poliza predio prima propietario razon resultado rfc solicitante subtotal superficie tipo
+  importe inicio inmueble inquilino medio.de modalidad moneda monto nombre numero observaciones periodo
+  persona  plazo poliza predio prima propietario razon resultado rfc solicitante subtotal superficie tipo
   titular total ubicacion uso usuario valor vence vencimiento vigencia vigente zona`.split(/\s+/);
 const CAPTION_PATTERN = new RegExp(
   String.raw`^(?:\w{1,3}[.)] )?(?:${CAPTION_WORDS.join('|')})a?\b(?:[^\d,]|12 ?h)*$`,

@@ -81,7 +81,7 @@ export function findLabel(layout, span, { rules, peers }) {
 
 /** Returns the match of `rules` that ends last in `span`; of two, the longer, then the first rule. */
 export function findLastLabel(layout, span, rules) {
-  const text = getFoldedText(layout, span).replace(/[ .:$*]{1,12}$/, '');
+  const text = getFoldedText(layout, span).replace(/[ .:$*(]{1,12}$/, '');
   let lastLabel;
   for (const rule of rules) {
     const match = findMatches(text, rule.pattern).at(-1);

@@ -3,7 +3,8 @@ import { LRUCache } from 'lru-cache';
 // Bounded, because organizations add phrases through their own types and keywords.
 const patternsBySource = new LRUCache({ max: 2000 });
 
-const WORD_GAP = String.raw`[ .,:°#"'()/-]{0,4}`;
+// Has no literal space, so a compiled pattern is itself a valid phrase.
+const WORD_GAP = String.raw`[\x20.,:°#"'()/-]{0,4}`;
 
 /**
  * Returns one global RegExp that matches any of `phrases` in folded text (see `foldText`).

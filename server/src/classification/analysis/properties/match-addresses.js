@@ -1,11 +1,13 @@
 import { LRUCache } from 'lru-cache';
+import { isOverlapping } from '../parsers/phrases.js';
 import { getAddressRole } from './address-roles.js';
 import { tokenizeAddress } from './address-tokens.js';
 import { compareLocality } from './locality.js';
 import { parseStreetAddress } from './street-address.js';
-import { findStreetNames, readMention } from './street-mentions.js';
+import { readMention } from './street-mentions.js';
+import { findStreetNames } from './street-names.js';
 
-const MAX_MENTIONS_PER_NAME = 20;
+const MAX_MENTIONS_PER_NAME = 40;
 const MIN_SHORT_NAME_LENGTH = 5;
 const INTERIOR_KINDS = ['unit', 'floor', 'tower'];
 
@@ -14,48 +16,46 @@ const addressesByStreet = new LRUCache({ max: 20_000, memoMethod: describeStreet
 /**
  * Returns `{ property, mention, fit, role }` for each mention of the street of one of `properties`.
  * `fit` is `full` when every part of the address agrees, `partial` when one is missing or unsure,
- * and `different` when the number, the unit or the town is another. Only `different` has no `role`.
+ * and `different` when the number, the unit or the town is another.
  */
 export function matchAddresses(layout, properties, title) {
-  const tokens = tokenizeAddress(layout.folded);
   const entries = properties.map((property) => ({
     property,
     address: addressesByStreet.memo(property.street),
   }));
-  const occurrences = findStreetNames(
-    tokens,
+  const mentionsByName = findMentions(
+    layout,
     new Set(entries.flatMap(({ address }) => address.names)),
+    title,
   );
-  const mentionsByName = new Map(
-    [...occurrences].map(([name, list]) => [
-      name,
-      list
-        .slice(0, MAX_MENTIONS_PER_NAME)
-        .map((occurrence) => ({ ...occurrence, ...readMention(layout.folded, tokens, occurrence) }))
-        .filter(isStreet),
-    ]),
-  );
-  const getRole = (mention) => (mention.role ??= getAddressRole(layout, mention, title));
+  return entries
+    .filter(({ address }) => address.names.some((name) => mentionsByName.has(name)))
+    .flatMap((entry) => {
+      const mentions = entry.address.names.flatMap((name) => mentionsByName.get(name) ?? []);
+      // A shortened name also occurs inside the full one, which comes first.
+      return mentions
+        .filter((mention) => mentions.find((other) => isOverlapping(other, mention)) === mention)
+        .map((mention) => ({
+          property: entry.property,
+          mention,
+          fit: getFit(layout, mention, entry),
+          role: mention.role,
+        }));
+    });
+}
 
-  return entries.flatMap((entry) =>
-    entry.address.names
-      .flatMap((name) => mentionsByName.get(name) ?? [])
-      .filter(
-        (mention, index, mentions) =>
-          !mentions
-            .slice(0, index)
-            .some(
-              (other) =>
-                other.lastIndex >= mention.firstIndex && other.firstIndex <= mention.lastIndex,
-            ),
-      )
-      .map((mention) => ({
-        property: entry.property,
-        mention,
-        fit: getFit(layout, mention, entry),
-        role: getRole(mention),
-      })),
-  );
+function findMentions(layout, names, title) {
+  const tokens = tokenizeAddress(layout.folded);
+  const mentionsByName = new Map();
+  for (const [name, occurrences] of findStreetNames(tokens, names)) {
+    const mentions = occurrences
+      .slice(0, MAX_MENTIONS_PER_NAME)
+      .map((occurrence) => ({ ...occurrence, ...readMention(layout, tokens, occurrence) }))
+      .filter(isStreet)
+      .map((mention) => ({ ...mention, role: getAddressRole(layout, mention, title) }));
+    if (mentions.length > 0) mentionsByName.set(name, mentions);
+  }
+  return mentionsByName;
 }
 
 /** Adds the compact `names` of the street: in full, then as people shorten it ("Av. Hidalgo"). */

@@ -1,5 +1,5 @@
-import { groupRows } from '@lindero/domain/collections';
-import { isConnector, isMisspelling, isNumber, NO_NUMBER } from './address-tokens.js';
+import { getLineAt } from '../layout/build-layout.js';
+import { isConnector, isNumber, NO_NUMBER, tokenizeAddress } from './address-tokens.js';
 import {
   DIRECTIONS,
   DISTINCT_STREET_TYPES,
@@ -10,155 +10,120 @@ import {
   STREET_TYPES,
 } from './street-address.js';
 
-const MAX_NAME_WORD_COUNT = 7;
-const AFFIX_LENGTH = 3;
 const MAX_HEAD_LENGTH = 130;
 const MAX_TAIL_LENGTH = 220;
 const MAX_PART_DISTANCE = 75;
+const MAX_PART_CELL_LENGTH = 6;
 
-// OCR joins a name to its neighbours: "AVDELOSLAMINADORESNO".
-const JOINED_AFFIX_PATTERN =
-  /^(?:calle|avenida|av|blvd|calz|paseo)?(?:del?)?(?:l[ao]s?)?|(?:no|num|numero)$/g;
 // Streets named after Hidalgo or Morelos may add the second surname.
-const NUMBER_FILLERS = new Set(
-  'numero n exterior oficial marcado marcada con el casa finca inmueble predio y costilla pavon'.split(
-    ' ',
-  ),
-);
-const ADDRESS_BOUNDARY_PATTERN = /domicilio|ubicacion|linda|linderos|notificacion|comparable/g;
+const NUMBER_FILLER_PATTERN =
+  /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|y|costilla|pavon)$/;
+const HEAD_BOUNDARY_PATTERN = /\n|;|domicilio|colonia|col\./;
+const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|linderos|notificacion|comparable/;
 const LEADING_NUMBER_PATTERN =
-  /numero (?:oficial |exterior )?(?<number>\d+)(?: (?<suffix>[a-h]|bis))? (?:de|del|en|sobre)(?: la| las| el)?(?: calles)?$/;
+  /numero (?:oficial |exterior )?(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:de|en|sobre|la|las|calles))*$/;
 
 /**
- * Finds each of the compact street `names` in the document's `tokens`. Returns a Map from a name to
- * its `{ firstIndex, lastIndex, isExact }` occurrences; an inexact one differs by one letter.
+ * Reads the address around one occurrence of a street name: its span, the same properties as
+ * `parseStreetAddress`, and the `tail` of tokens that can hold its neighborhood and town.
  */
-export function findStreetNames(tokens, names) {
-  // One edit leaves either the first or the last letters of a name intact.
-  const namesByPrefix = groupRows(names, (name) => name.slice(0, AFFIX_LENGTH));
-  const namesBySuffix = groupRows(names, (name) => name.slice(-AFFIX_LENGTH));
-  const findSimilarNames = (text) =>
-    [
-      namesByPrefix.get(text.slice(0, AFFIX_LENGTH)),
-      namesBySuffix.get(text.slice(-AFFIX_LENGTH)),
-    ].flatMap((candidates) => candidates?.filter((name) => isMisspelling(text, name)) ?? []);
-
-  const occurrences = [];
-  tokens.forEach((firstToken, firstIndex) => {
-    if (isConnector(firstToken)) return;
-    let text = '';
-    tokens.slice(firstIndex, firstIndex + MAX_NAME_WORD_COUNT).forEach((token, offset) => {
-      if (isConnector(token)) return;
-      text += token.text;
-      const lastIndex = firstIndex + offset;
-      if (names.has(text)) occurrences.push({ name: text, firstIndex, lastIndex, isExact: true });
-      else if (isFollowedByNumber(tokens, lastIndex)) {
-        const bareText = text.replace(JOINED_AFFIX_PATTERN, '');
-        const similarNames =
-          offset < 2 &&
-          !STREET_TYPES.has(firstToken.text) &&
-          token.text !== 'numero' &&
-          names.has(bareText)
-            ? [bareText]
-            : new Set(findSimilarNames(text));
-        for (const name of similarNames)
-          occurrences.push({ name, firstIndex, lastIndex, isExact: false });
-      }
-    });
-  });
-  return groupRows(occurrences, ({ name }) => name);
-}
-
-/** Reads the address around one occurrence of a street name. */
-export function readMention(foldedText, tokens, { firstIndex, lastIndex }) {
+export function readMention(layout, tokens, { firstIndex, lastIndex }) {
+  const { folded } = layout;
   let startIndex = firstIndex;
-  while (isStreetPrefix(tokens[startIndex - 1], tokens[startIndex], foldedText)) startIndex -= 1;
-  const prefixWords = tokens.slice(startIndex, firstIndex).map(({ text }) => text);
-  const { head, tail } = getSurroundings(foldedText, tokens, startIndex, lastIndex);
-
-  const numberIndex = tail.findIndex(
-    ({ text }) => !NUMBER_FILLERS.has(text) && !DIRECTIONS.has(text),
-  );
-  const hasNumber = isNumber(tail[numberIndex]);
-  const leadingText = [...head, ...tokens.slice(startIndex, firstIndex)]
-    .map(({ text }) => text)
-    .join(' ');
-  const leading = LEADING_NUMBER_PATTERN.exec(
-    leadingText.replace(
-      / (?:calle|avenida|boulevard|calzada|privada|cerrada|paseo|circuito)\b.*$/,
-      '',
-    ),
-  )?.groups;
+  while (isStreetPrefix(tokens[startIndex - 1], tokens[startIndex], folded)) startIndex -= 1;
+  const prefix = tokens.slice(startIndex, firstIndex);
+  const hasStreetType = prefix.some(({ text }) => STREET_TYPES.has(text));
+  const head = getHead(folded, tokens, startIndex);
+  const tail = getTail(folded, tokens, lastIndex);
   const nearTail = tail.filter(({ start }) => start - tokens[lastIndex].end <= MAX_PART_DISTANCE);
   return {
-    start: tokens.slice(startIndex).find((token) => !isConnector(token)).start,
-    end: (hasNumber ? tail[numberIndex] : tokens[lastIndex]).end,
-    hasStreetType: prefixWords.some((word) => STREET_TYPES.has(word)),
-    isNeighborhood:
-      NEIGHBORHOOD_MARKERS.has(head.at(-1)?.text) &&
-      !prefixWords.some((word) => STREET_TYPES.has(word)),
-    continuesName: startIndex === firstIndex && isInsideName(tokens, firstIndex, foldedText),
-    streetType: prefixWords.find((word) => DISTINCT_STREET_TYPES.has(word)),
-    number: hasNumber ? tail[numberIndex].text : (leading?.number ?? findOfficialNumber(tail)),
-    hasNoNumber: tail[numberIndex]?.text === NO_NUMBER,
-    suffix: hasNumber ? readSuffix(tail, numberIndex, foldedText) : leading?.suffix,
-    nextWord: hasNumber ? tail[numberIndex + 1]?.text : undefined,
-    direction: tail
-      .slice(0, hasNumber ? numberIndex + 2 : 1)
-      .find(({ text }) => DIRECTIONS.has(text))?.text,
-    parts: [...findParts(nearTail, foldedText), ...findParts(head, foldedText).reverse()],
-    tail: tail.slice(hasNumber ? numberIndex + 1 : 0),
+    start: (prefix.find((token) => !isConnector(token)) ?? tokens[firstIndex]).start,
+    end: tokens[lastIndex].end,
+    hasStreetType,
+    isNeighborhood: !hasStreetType && NEIGHBORHOOD_MARKERS.has(tokens[startIndex - 1]?.text),
+    continuesName: !hasStreetType && isInsideName(folded, head, tokens[firstIndex]),
+    streetType: prefix.find(({ text }) => DISTINCT_STREET_TYPES.has(text))?.text,
+    parts: [
+      ...findCellParts(layout, tail),
+      ...findParts(nearTail, folded),
+      ...findParts(head, folded).reverse(),
+    ],
+    tail,
+    ...readHouseNumber(folded, head, tail),
   };
 }
 
-/** Finds the number in "con frente a la calle Roble, le corresponde el número oficial 88". */
-function findOfficialNumber(tail) {
-  return tail.find(
-    (token, index) =>
-      isNumber(token) && tail[index - 1]?.text === 'oficial' && tail[index - 2]?.text === 'numero',
-  )?.text;
+function readHouseNumber(foldedText, head, tail) {
+  const index = tail.findIndex(
+    ({ text }) => !NUMBER_FILLER_PATTERN.test(text) && !DIRECTIONS.has(text),
+  );
+  const findDirection = (count) =>
+    tail.slice(0, count).find(({ text }) => DIRECTIONS.has(text))?.text;
+  if (isNumber(tail[index])) {
+    return {
+      number: tail[index].text,
+      suffix: readSuffix(tail, index, foldedText),
+      nextWord: tail[index + 1]?.text,
+      direction: findDirection(index + 2),
+      end: tail[index].end,
+      tail: tail.slice(index + 1),
+    };
+  }
+  // "El número 88 de la calle Roble", or "frente a la calle Roble, le toca el número oficial 88".
+  const joinTokens = (list) => list.map(({ text }) => text).join(' ');
+  const match =
+    LEADING_NUMBER_PATTERN.exec(
+      joinTokens(head).replace(/(?:lote|manzana|local)(?: [a-z]+){0,5} \d+/g, ''),
+    ) ?? /numero oficial (?<number>\d+)/.exec(joinTokens(tail));
+  return {
+    ...match?.groups,
+    direction: findDirection(1),
+    hasNoNumber: tail[index]?.text === NO_NUMBER,
+  };
 }
 
-function isFollowedByNumber(tokens, index) {
-  const next = tokens[index + 1];
-  return isNumber(next) || ['numero', 'n', 'kilometro', 'lote', NO_NUMBER].includes(next?.text);
+/** Finds a value such as "12" in a cell under the caption "LOTE". */
+function findCellParts(layout, tail) {
+  return [...new Set(tail.map(({ start }) => getLineAt(layout, start)))]
+    .filter(
+      ({ text, above }) => text.length <= MAX_PART_CELL_LENGTH && above && !/\d/.test(above.text),
+    )
+    .flatMap((cell) => {
+      const text = `${cell.above.folded} ${cell.folded}`;
+      return findParts(tokenizeAddress(text), text);
+    });
 }
 
 function isStreetPrefix(token, nextToken, foldedText) {
-  if (
-    !token ||
-    (foldedText.slice(token.end, nextToken.start).includes('\n') && token.text !== 'calle')
-  )
-    return false;
-  const isInitial = /^[a-z]$/.test(token.text);
-  return (
-    isInitial || isConnector(token) || STREET_TYPES.has(token.text) || HONORIFICS.has(token.text)
-  );
+  if (!token) return false;
+  const { text } = token;
+  if (foldedText.slice(token.end, nextToken.start).includes('\n')) return text === 'calle';
+  const isInitial = /^[a-z]$/.test(text);
+  return isInitial || isConnector(token) || STREET_TYPES.has(text) || HONORIFICS.has(text);
 }
 
 /** Whether the name is the end of a longer one, as "Juárez" is in "Calle Margarita Maza de Juárez". */
-function isInsideName(tokens, firstIndex, foldedText) {
-  const words = tokens.slice(Math.max(0, firstIndex - 4), firstIndex);
-  const streetType = words.findLast(({ text }) => STREET_TYPES.has(text) && text !== 'c');
-  return (
-    Boolean(streetType) &&
-    /^\.?[a-z ]+$/.test(foldedText.slice(streetType.end, tokens[firstIndex].start)) &&
-    !words.some(({ text }) => text === 'numero')
-  );
+function isInsideName(foldedText, head, firstToken) {
+  const streetType = head.slice(-4).findLast(({ text }) => STREET_TYPES.has(text) && text !== 'c');
+  const between = streetType ? foldedText.slice(streetType.end, firstToken.start) : '';
+  return /^\.?[a-z ]+$/.test(between) && !between.includes('numero');
 }
 
-/** Returns the tokens before the name in its paragraph, and those after it up to the next address. */
-function getSurroundings(foldedText, tokens, startIndex, lastIndex) {
+/** Returns the tokens before the street in its paragraph, back to the previous address. */
+function getHead(foldedText, tokens, startIndex) {
   const { start } = tokens[startIndex];
+  const text = foldedText.slice(Math.max(0, start - MAX_HEAD_LENGTH), start);
+  const headStart = start - text.split(HEAD_BOUNDARY_PATTERN).at(-1).length;
+  return tokens
+    .slice(Math.max(0, startIndex - MAX_HEAD_LENGTH), startIndex)
+    .filter((token) => token.start >= headStart);
+}
+
+/** Returns the tokens after the street's name, up to the next address. */
+function getTail(foldedText, tokens, lastIndex) {
   const { end } = tokens[lastIndex];
-  const headText = foldedText.slice(Math.max(0, start - MAX_HEAD_LENGTH), start);
-  const headStart = start - headText.split(/\n|;|domicilio|colonia|col\./).at(-1).length;
-  const tailEnd =
-    end + foldedText.slice(end, end + MAX_TAIL_LENGTH).split(ADDRESS_BOUNDARY_PATTERN)[0].length;
-  return {
-    head: tokens
-      .slice(Math.max(0, startIndex - 40), startIndex)
-      .filter((token) => token.start >= headStart),
-    tail: tokens.slice(lastIndex + 1, lastIndex + 70).filter((token) => token.end <= tailEnd),
-  };
+  const [text] = foldedText.slice(end, end + MAX_TAIL_LENGTH).split(TAIL_BOUNDARY_PATTERN);
+  return tokens
+    .slice(lastIndex + 1, lastIndex + MAX_TAIL_LENGTH)
+    .filter((token) => token.end <= end + text.length);
 }
