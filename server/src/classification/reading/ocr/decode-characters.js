@@ -2,6 +2,8 @@ const BLANK_CLASS = 0;
 const LATIN_CHARACTER = /^[!-~\u00a1-\u017f]$/;
 // The model, trained mostly on Chinese, rarely ranks a space first.
 const MIN_SPACE_PROBABILITY = 0.03;
+const MAX_GAP_PROBABILITY = 0.55;
+const MIN_CHARACTER_PROBABILITY = 0.02;
 
 /**
  * Returns a greedy CTC decoder, restricted to Latin characters, for a model whose classes are a
@@ -50,10 +52,12 @@ function findOtherCaseClass(characters, latinClasses, characterClass) {
   );
 }
 
-/** Returns BLANK_CLASS when a blank or a space is more probable than every Latin character. */
+/** Returns BLANK_CLASS when the time step probably holds no Latin character. */
 function findBestClass(step, latinClasses, spaceClass) {
+  // Compared with all characters together: "e", "é" and "E" can each be less probable than a blank.
+  if (step[BLANK_CLASS] + step[spaceClass] > MAX_GAP_PROBABILITY) return BLANK_CLASS;
   let bestClass = BLANK_CLASS;
-  let bestProbability = Math.max(step[BLANK_CLASS], step[spaceClass]);
+  let bestProbability = MIN_CHARACTER_PROBABILITY;
   for (const latinClass of latinClasses) {
     if (step[latinClass] > bestProbability) {
       bestClass = latinClass;

@@ -9,7 +9,10 @@ import { getWeightedMean } from '../statistics.js';
 // The principal axis of a short region, such as a two-digit number, is not its text direction.
 const MIN_ELONGATION_FOR_PAGE_ANGLE = 4;
 const MIN_ELONGATION_FOR_OWN_ANGLE = 6;
-const WIDTH_MARGIN_IN_HEIGHTS = 0.3;
+// The model marks a shrunken core of the text, and PaddleOCR calls its expansion "unclip". A taller
+// box scales the text down for recognition, which then drops narrow characters.
+const HEIGHT_UNCLIP_RATIO = 1.65;
+const WIDTH_UNCLIP_RATIO = 2.9;
 const SEGMENT_WIDTH_IN_HEIGHTS = 4;
 
 /** Returns `{ boxes, pageAngle }`. The angles are ambiguous by a half turn. */
@@ -76,10 +79,9 @@ function fitBox({ points, area }, centroid, angle) {
   const { x: start, width: span } = getBounds(levelPoints);
   const coreWidth = span + 1;
   const coreHeight = area / coreWidth;
-  // The model marks a shrunken core of the text. This is PaddleOCR's "unclip", with a ratio of 2.
-  const margin = area / (coreWidth + coreHeight);
-  const height = coreHeight + 2 * margin;
-  const width = coreWidth + 2 * margin + WIDTH_MARGIN_IN_HEIGHTS * height;
+  const areaPerHalfPerimeter = area / (coreWidth + coreHeight);
+  const height = coreHeight + HEIGHT_UNCLIP_RATIO * areaPerHalfPerimeter;
+  const width = coreWidth + WIDTH_UNCLIP_RATIO * areaPerHalfPerimeter;
   const middle = start + span / 2;
   return {
     center: { x: centroid.x + middle * Math.cos(angle), y: centroid.y + middle * Math.sin(angle) },
