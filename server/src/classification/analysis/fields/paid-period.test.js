@@ -65,6 +65,7 @@ test.each([
 test.each([
   'Ejercicio: 2026\nPeriodo: 1-3',
   'Periodo: 01/2026 a 06/2026',
+  'Año | Bimestre\n2026 | 1\n2026 | 2\n2026 |',
   'Ejercicio: 2026\nBim 1 | Bim 2 | Bim 3 | Bim 4 | Bim 5 | Bim 6\nX | X | | | |',
   'Ejercicio: 2026\nModalidad: pago semestral',
   'Rezago 6° bimestre 2025 | $900.00\nImpuesto predial 2026 | $3,220.00',

@@ -57,6 +57,7 @@ test.each([
   [PROPERTY.street, 'Av. Venustiano Carranza 1420, Col. Olivar, Matehuala'],
   [PROPERTY.street, 'Calle Jesús Carranza 1420, C.P. 78700'],
   [PROPERTY.street, 'Av. Venustiano Carranza 1420'],
+  [PROPERTY.street, 'Av. Venustiano Carranza 1420, Matehuala, Zac.'],
   ['Av. 5 Poniente 1302', 'Av. 5 Oriente 1302, C.P. 78700'],
   ['Calle 60 491', 'Calle 62 No. 491 x 60, C.P. 78700'],
   ['Calle Roble 88, Local 4', 'Calle Roble 88, Local 14, C.P. 78700'],
@@ -126,6 +127,12 @@ test.each([
   'Ubicación: Av. Venustiano Carranza 1422, C.P. 78700\nClave catastral: 24-020-113-008',
 ])('asks for review when the key and the address disagree in "%s"', (body) => {
   expect(analyzeBody(body).reviewReason).toMatch(/clave catastral/);
+});
+
+test('does not match a unit in a cell of its own to the whole building', () => {
+  const body = 'Calle | Exterior | Interior | C.P.\nVenustiano Carranza | 1420 | 12 | 78700';
+
+  expect(analyzeBody(body).propertyId).toBeNull();
 });
 
 test('does not match the key of a unit to its building', () => {

@@ -79,14 +79,17 @@ export const STATUS_RULES = [
     largeStamps: [/(cancelad|anulad)[oa]|sin efectos?/],
   },
   {
-    reason: 'Parece un requerimiento o un acta de visita, no {noun}',
+    reason: 'Parece un aviso o un acta de visita, no {noun}',
     subtitles: [
       /(acta|orden) (circunstanciada|de (visita|inspeccion|verificacion|infraccion)(?!.{0,12}\d))|citatorio|apercibimiento|(oficio|acuerdo|notificacion|pliego) de (prevencion|observaciones|requerimiento)/,
     ],
     headings: [
       /(acta|orden) de (visita|inspeccion|verificacion)|prevencion(?! de| y)|requerimiento|multa\b|boleta de infraccion|recordatorio|(aviso|notificacion) de (vencimiento|renovacion|refrendo)|carta invitacion/,
     ],
-    statements: [/se le (previene|requiere) (para|a fin|a efecto|que)/],
+    statements: [
+      /se le (previene|requiere) (para|a fin|a efecto|que)/,
+      /(recordamos|informamos|notifica(mos)?) que (su|tu)\b.{0,120}(vence|vencio|por vencer|proxim[oa] a vencer)/,
+    ],
   },
   {
     reason: 'Parece un pago de derechos o una factura, no {noun}',

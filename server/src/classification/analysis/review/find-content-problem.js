@@ -1,7 +1,14 @@
-import { compilePhrases, hasMatch } from '../parsers/phrases.js';
+import { isConditional } from '../layout/labels.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { findBlockingRule } from './find-blocking-rule.js';
 import { findPaymentProblem } from './payment-evidence.js';
 import { hasSeveralDocuments } from './several-documents.js';
+
+const SUBJECT_LINE_PATTERN = /^(?:asunto|concepto|(?:tipo de )?tramite|ref)\b/m;
+const DECISION_PATTERN = compilePhrases(
+  /(?<!\bno\s)se (le )?(otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
+  /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go) constar|a bien|procedente|favorable|factible|compatible|permitid[oa]|(autorizad|aprobad)[oa]\b/,
+);
 
 /**
  * Returns `{ reason, keepsType }` when what the paper says forbids filing it as `type`.
@@ -16,6 +23,19 @@ export function findContentProblem(layout, { headings, type, dates }) {
     return { reason: 'El archivo parece traer varios documentos', keepsType: true };
   if (requiredEvidence && !hasMatch(layout.folded, compilePhrases(requiredEvidence.phrase)))
     return { reason: requiredEvidence.reason, keepsType: true };
-  if (definition.validity !== 'paidPeriod') return undefined;
-  return findPaymentProblem(layout, headings, dates.issue);
+  if (definition.validity === 'paidPeriod')
+    return findPaymentProblem(layout, headings, dates.issue);
+  if (isOnlyAboutType(layout, type))
+    return { reason: `Habla del trámite, pero no parece ${definition.noun}`, keepsType: true };
+  return undefined;
+}
+
+/** A request or a reminder has the same subject line as the letter that grants the permit. */
+function isOnlyAboutType(layout, { title }) {
+  if (
+    !title ||
+    !SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`)
+  )
+    return false;
+  return findMatches(layout.folded, DECISION_PATTERN).every((span) => isConditional(layout, span));
 }

@@ -56,6 +56,16 @@ test.each([
     'El arrendador y el arrendatario.',
     /no el contrato/,
   ],
+  [
+    'DESARROLLO ECONÓMICO\nAsunto: Renovación de licencia de funcionamiento',
+    'Acuda a renovarla.',
+    /Habla del trámite/,
+  ],
+  [
+    '# IMPUESTO PREDIAL\nFolio: 4471',
+    '---\n# IMPUESTO PREDIAL\nFolio: 5502\nPAGADO',
+    /varios documentos/,
+  ],
   ['# LICENCIA DE FUNCIONAMIENTO AMBIENTAL', '', /catálogo/],
   [
     '# LICENCIA DE FUNCIONAMIENTO',

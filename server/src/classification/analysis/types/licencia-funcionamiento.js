@@ -23,6 +23,15 @@ export default {
     /lugar visible|a la vista del publico/,
     /bajo (impacto|riesgo)|bebidas alcoholicas/,
   ],
+  lookalikes: [
+    {
+      reason: 'Parece otro permiso, no la licencia de funcionamiento',
+      subjects: [
+        /cofepris|riesgos sanitarios|(funcionamiento|operacion) de (l[ao]s? )?(elevador|caldera|recipiente|anuncio|grua|fuente fija|planta de)/,
+      ],
+      unless: /licencia (municipal )?de funcionamiento(?! de)|\bgiro/,
+    },
+  ],
   validity: 'printed',
   maxValidityYears: 5,
   selfNames: /licencia|permiso|cedula|refrendo|placa|aviso|revalidacion|tarjeton/,
