@@ -1,0 +1,42 @@
+import { buildPortfolio } from '@lindero/domain/portfolio';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { PortfolioContext, useSnapshotQuery } from './api/portfolio.js';
+import { ToastProvider } from './components/ToastProvider.js';
+import { SessionContext } from './lib/services.js';
+import { useToday } from './lib/useToday.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+import { LockGate } from './screens/Lock/LockGate.js';
+import { FirstSyncScreen } from './screens/Portfolio/FirstSyncScreen.js';
+
+const SYNC_INTERVAL_MS = 30_000;
+
+export function SignedInApp({ session }) {
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <LockGate>
+          <ToastProvider>
+            <PortfolioGate />
+          </ToastProvider>
+        </LockGate>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+/** Mounts the navigator once a snapshot exists, so no screen has to handle its absence. */
+function PortfolioGate() {
+  const today = useToday();
+  const { data: snapshot } = useSnapshotQuery({
+    refetchOnMount: 'always',
+    refetchInterval: SYNC_INTERVAL_MS,
+  });
+  const portfolio = useMemo(() => snapshot && buildPortfolio(snapshot, today), [snapshot, today]);
+  if (!portfolio) return <FirstSyncScreen />;
+  return (
+    <PortfolioContext value={portfolio}>
+      <RootNavigator />
+    </PortfolioContext>
+  );
+}

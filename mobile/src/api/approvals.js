@@ -1,0 +1,3 @@
+export function usePendingApprovalCount() {
+  return 0;
+}

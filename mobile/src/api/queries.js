@@ -1,0 +1,49 @@
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../lib/services.js';
+import { SNAPSHOT_QUERY_KEY } from './queryClient.js';
+
+// Almost any write adds activity and can change the alerts.
+export const ACTIVITY_QUERY_KEY = ['activity'];
+export const ALERTS_QUERY_KEY = ['alerts'];
+
+const PAGE_SIZE = 30;
+
+/** A query over a `{ items, nextCursor }` endpoint. Its `data` is the items of all loaded pages. */
+export function usePagedQuery({ queryKey, path, parameters, ...queryOptions }) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      api.get(path, { limit: PAGE_SIZE, ...parameters, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: selectItems,
+    ...queryOptions,
+  });
+}
+
+/**
+ * A write through `sendRequest(api, variables)`. It settles once the portfolio and
+ * `invalidatedKeys` are refetched, so the screen behind a closing form is already current. A
+ * conflict refetches too, because it means that someone else changed the data.
+ */
+export function useApiMutation(sendRequest, { invalidatedKeys = [], ...mutationOptions } = {}) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(api, variables),
+    async onSettled(data, error) {
+      if (!error || error.status === 409) await invalidateAfterWrite(queryClient, invalidatedKeys);
+    },
+    ...mutationOptions,
+  });
+}
+
+export function invalidateAfterWrite(queryClient, invalidatedKeys = []) {
+  const queryKeys = [SNAPSHOT_QUERY_KEY, ACTIVITY_QUERY_KEY, ALERTS_QUERY_KEY, ...invalidatedKeys];
+  return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+function selectItems({ pages }) {
+  return pages.flatMap((page) => page.items);
+}

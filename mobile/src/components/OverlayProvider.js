@@ -1,0 +1,55 @@
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { layoutStyles } from '../styles/layoutStyles.js';
+
+const OverlayContext = createContext(null);
+
+/**
+ * Stacks sheets and dialogs above the navigator. They are ordinary views, not native modals: iOS
+ * cannot present a picker while a modal is closing, and a modal would cover the lock and toasts.
+ */
+export function OverlayProvider({ children }) {
+  const [overlays, setOverlays] = useState([]);
+  const nextKeyRef = useRef(0);
+
+  const openOverlay = useCallback((Component, props) => {
+    Keyboard.dismiss();
+    const key = nextKeyRef.current++;
+    return new Promise((resolve) => {
+      const onClose = (result) => {
+        setOverlays((current) => current.filter((overlay) => overlay.key !== key));
+        resolve(result);
+      };
+      setOverlays((current) => [
+        ...current,
+        { key, element: <Component {...props} onClose={onClose} /> },
+      ]);
+    });
+  }, []);
+
+  return (
+    <OverlayContext value={openOverlay}>
+      <View aria-hidden={overlays.length > 0} collapsable={false} style={layoutStyles.fill}>
+        {children}
+      </View>
+      {overlays.map(({ key, element }, index) => (
+        <View
+          key={key}
+          aria-hidden={index < overlays.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {element}
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}
+
+/**
+ * Returns `openOverlay(Component, props)`. The component receives `props` once, plus `onClose`, and
+ * keeps its own state. The promise resolves to the value that it passes to `onClose`.
+ */
+export function useOpenOverlay() {
+  return useContext(OverlayContext);
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+/**
+ * Files in the app's document directory, which the system never purges. Callers hold relative
+ * paths, because the iOS container path changes between app updates.
+ */
+export const files = {
+  getUri: (path) => resolveFile(path).uri,
+  exists: (path) => resolveFile(path).exists,
+  getSize: (path) => resolveFile(path).size,
+  readText: async (path) => resolveFile(path).text(),
+  writeText: (path, text) => writeAtomically(path, (file) => file.write(text)),
+
+  /** Copies the file at `uri`, such as a picker's result in the cache, to `path`. */
+  copyFrom: (uri, path) => writeAtomically(path, (file) => new File(uri).copy(file)),
+
+  /** Returns the names of the entries of the directory `path`, which need not exist. */
+  async listDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  deleteFile: async (path) => deleteIfPresent(resolveFile(path)),
+  deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
+};
+
+export function resolveFile(path) {
+  return new File(Paths.document, path);
+}
+
+/** Calls `write(temporaryFile)`, then moves the result to `path`, so no partial file is ever there. */
+export async function writeAtomically(path, write) {
+  const temporaryFile = new File(Paths.cache, `${randomUUID()}.tmp`);
+  try {
+    await write(temporaryFile);
+  } catch (error) {
+    deleteIfPresent(temporaryFile);
+    throw error;
+  }
+  const destination = resolveFile(path);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  await temporaryFile.move(destination, { overwrite: true });
+}
+
+function deleteIfPresent(entry) {
+  if (entry.exists) entry.delete();
+}

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Calls `onPress` for Android's back button, in place of whatever was mounted earlier. */
+export function useBackButton(onPress) {
+  const handlePress = useEffectEvent(onPress);
+
+  // Subscribes once, because the latest subscription runs first and must be the top overlay's.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}

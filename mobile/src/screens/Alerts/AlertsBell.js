@@ -1,0 +1,3 @@
+export function AlertsBell() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentApproval() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AskPill() {
+  return null;
+}

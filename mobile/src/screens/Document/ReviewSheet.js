@@ -1,0 +1,3 @@
+export function ReviewSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LockGate({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function useRenewal() {
+  return { openProcedure: null, startRenewal: () => {} };
+}

@@ -1,0 +1,99 @@
+import { STATE_NAMES } from '@lindero/domain/mexican-states';
+import {
+  newPropertySchema,
+  PROPERTY_TYPE_LABELS,
+  PROPERTY_TYPES,
+} from '@lindero/domain/properties';
+import { View } from 'react-native';
+import { useCreateProperty, useEditProperty } from '../../api/properties.js';
+import { EditorSheet } from '../../components/EditorSheet.js';
+import { SelectField } from '../../components/SelectField.js';
+import { useShowToast } from '../../components/ToastProvider.js';
+import { Chip } from '../../components/ui/Chip.js';
+import { Columns } from '../../components/ui/Columns.js';
+import { FieldFrame } from '../../components/ui/FieldFrame.js';
+import { TextField } from '../../components/ui/TextField.js';
+import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
+import { useForm } from '../../lib/useForm.js';
+import { layoutStyles } from '../../styles/layoutStyles.js';
+
+const STATE_OPTIONS = STATE_NAMES.map((name) => ({ value: name, label: name }));
+
+/** Edits `property` or, without one, creates a property. */
+export function PropertyFormSheet({ property, onClose }) {
+  const showToast = useShowToast();
+  const createProperty = useCreateProperty();
+  const editProperty = useEditProperty(property?.id);
+  const form = useForm({
+    initialValues: Object.fromEntries(
+      Object.keys(newPropertySchema.shape).map((field) => [field, property?.[field] ?? '']),
+    ),
+    schema: newPropertySchema,
+    async onSubmit(fields) {
+      await (property ? editProperty : createProperty).mutateAsync(fields);
+      showToast({ text: property ? 'Cambios guardados' : 'Inmueble agregado' });
+      onClose();
+    },
+  });
+
+  return (
+    <EditorSheet
+      title={property ? 'Editar inmueble' : 'Nuevo inmueble'}
+      form={form}
+      submitTitle="Guardar inmueble"
+      onClose={onClose}
+    >
+      <TextField
+        label="Nombre"
+        placeholder="Como lo llama tu equipo"
+        autoCapitalize="words"
+        {...form.getTextFieldProps('name', 'street')}
+      />
+      <PropertyTypeField {...form.getFieldProps('type')} />
+      <TextField
+        label="Calle, número y colonia"
+        autoCapitalize="words"
+        {...form.getTextFieldProps('street', 'municipality')}
+      />
+      <TextField
+        label="Municipio o alcaldía"
+        autoCapitalize="words"
+        {...form.getTextFieldProps('municipality', 'postalCode')}
+      />
+      <Columns>
+        <SelectField label="Estado" options={STATE_OPTIONS} {...form.getFieldProps('state')} />
+        <TextField
+          label="Código postal"
+          inputMode="numeric"
+          maxLength={5}
+          {...form.getTextFieldProps('postalCode', 'cadastralKey')}
+        />
+      </Columns>
+      <TextField
+        label="Clave catastral (opcional)"
+        placeholder="Ayuda a reconocer sus documentos"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.getTextFieldProps('cadastralKey')}
+      />
+    </EditorSheet>
+  );
+}
+
+function PropertyTypeField({ value, error, onChange }) {
+  return (
+    <FieldFrame label="Tipo" error={error}>
+      <View style={layoutStyles.wrappingRow}>
+        {PROPERTY_TYPES.map((type) => (
+          <Chip
+            key={type}
+            text={PROPERTY_TYPE_LABELS[type]}
+            icon={PROPERTY_TYPE_ICONS[type]}
+            isSelected={type === value}
+            onPress={() => onChange(type)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,3 @@
+import { PropertyScreen } from './PropertyScreen.js';
+
+export const PROPERTY_ROUTES = { Property: PropertyScreen };
