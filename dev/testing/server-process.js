@@ -80,11 +80,12 @@ export function startProcess(script, environment) {
 /** Calls `callback({ baseUrl, environment, child, getResidentBytes })` with a server of its own. */
 export async function withProductionServer(callback) {
   const { environment, close } = await createDeployment();
-  const serverProcess = await startServerProcess(environment);
+  let serverProcess;
   try {
+    serverProcess = await startServerProcess(environment);
     return await callback({ ...serverProcess, environment });
   } finally {
-    await serverProcess.stop();
+    await serverProcess?.stop();
     await close();
   }
 }
