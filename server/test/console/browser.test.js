@@ -162,7 +162,7 @@ test('sends only the missing bytes when a directory is dropped again', async () 
     return route.continue();
   });
   await dropDirectory(directory);
-  await page.getByText('Leyendo 2 documentos').waitFor();
+  await page.getByText('Leyendo 5 documentos').waitFor();
 
   expect(uploadCount).toBe(2);
   expect((await admin.get('/documents')).body.items).toHaveLength(5);

@@ -111,6 +111,18 @@ describe('bulk upload', () => {
     expect(listStates(batch)).toEqual(['skipped', 'skipped', 'pending', 'skipped']);
   });
 
+  test('continues an interrupted batch, and lists each file once in its report', async () => {
+    const files = ['1.pdf', '2.pdf'].map((path) => ({ path, bytes: createPdfBytes() }));
+    const { batchId, entries } = await offerFiles(consoleClient, files);
+    await sendEntryFile(consoleClient, entries[0], files[0].bytes);
+
+    await uploadFiles(consoleClient, files);
+
+    const { text } = await consoleClient.get(`/uploads/${batchId}`);
+    expect(text).toContain('Leyendo 2 documentos');
+    expect(text.match(/\d\.pdf/g)).toEqual(['1.pdf', '2.pdf']);
+  });
+
   test('asks again for a file whose document was deleted', async () => {
     const files = [{ path: 'scan.pdf', bytes: createPdfBytes() }];
     await uploadFiles(consoleClient, files);

@@ -9,9 +9,9 @@ import {
 import { receiveUpload } from '../../modules/documents/upload-receiver.js';
 import {
   addEntries,
-  createBatch,
   getBatchReport,
   listLatestBatches,
+  openBatch,
   uploadEntryFile,
 } from '../../modules/imports/bulk-upload-service.js';
 import { listProperties } from '../../modules/properties/service.js';
@@ -86,7 +86,7 @@ export function registerBulkUploadRoutes(server, context) {
   });
 
   server.post('/uploads', { schema: { body: batchSchema } }, async ({ actor, body }) => {
-    const { id } = await createBatch(context, actor, body);
+    const { id } = await openBatch(context, actor, body);
     return { id };
   });
 

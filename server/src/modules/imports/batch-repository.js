@@ -24,6 +24,13 @@ export function fetchBatch(transaction, orgId, batchId) {
     .executeTakeFirstOrThrow(() => createNotFoundError('No encontramos esa carga'));
 }
 
+/** Returns the batches whose columns equal `criteria`. */
+export function fetchMatchingBatches(transaction, orgId, criteria) {
+  return selectBatches(transaction, orgId)
+    .where((builder) => builder.and(criteria))
+    .execute();
+}
+
 export function fetchLatestBatches(transaction, orgId, limit) {
   return selectBatches(transaction, orgId)
     .orderBy('uploadBatches.createdAt', 'desc')
@@ -32,7 +39,15 @@ export function fetchLatestBatches(transaction, orgId, limit) {
 }
 
 export async function insertEntries(transaction, entries) {
-  await transaction.insertInto('uploadEntries').values(entries).execute();
+  if (entries.length > 0) await transaction.insertInto('uploadEntries').values(entries).execute();
+}
+
+export async function deleteEntriesWithoutUpload(transaction, orgId, batchId) {
+  await transaction
+    .deleteFrom('uploadEntries')
+    .where((builder) => builder.and({ orgId, batchId }))
+    .where('state', '<>', 'uploaded')
+    .execute();
 }
 
 export function fetchEntry(transaction, orgId, entryId) {
@@ -54,12 +69,19 @@ export async function updateEntry(transaction, orgId, entryId, values) {
     .execute();
 }
 
-/** Returns the undeleted documents with one of `checksums`, each with the `path` it came from. */
+/** Returns the undeleted documents with one of `checksums`, each with its entry's columns. */
 export function fetchStoredCopies(transaction, orgId, checksums) {
   return transaction
     .selectFrom('documents')
     .leftJoin('uploadEntries', joinEntryToDocument)
-    .select(['documents.sha256', 'documents.propertyId', 'requestedPropertyId', 'fileName', 'path'])
+    .select([
+      'documents.sha256',
+      'documents.propertyId',
+      'requestedPropertyId',
+      'fileName',
+      'path',
+      'batchId',
+    ])
     .where('documents.orgId', '=', orgId)
     .where('documents.sha256', '=', sql`any(${checksums})`)
     .where('deletedAt', 'is', null)

@@ -6,10 +6,12 @@ import { createDocument } from '../documents/upload-service.js';
 import { fetchPropertyAddresses } from '../properties/repository.js';
 import {
   countEntryOutcomes,
+  deleteEntriesWithoutUpload,
   fetchBatch,
   fetchEntry,
   fetchEntryPage,
   fetchLatestBatches,
+  fetchMatchingBatches,
   fetchPendingEntries,
   fetchStoredCopies,
   insertBatch,
@@ -28,16 +30,16 @@ const PERMANENT_ERROR_CODES = [
   'property_archived',
 ];
 
-export function createBatch({ database, clock }, actor, { name, fileCount }) {
-  return database.withOrgTransaction(actor.orgId, (transaction) =>
-    insertBatch(transaction, {
-      orgId: actor.orgId,
-      name,
-      fileCount,
-      createdBy: actor.id,
-      createdAt: clock.now(),
-    }),
-  );
+/** Continues the actor's interrupted batch of that name and size, so that both share a report. */
+export function openBatch({ database, clock }, actor, { name, fileCount }) {
+  const { orgId } = actor;
+  const values = { name, fileCount, createdBy: actor.id };
+  return database.withOrgTransaction(orgId, async (transaction) => {
+    const batch = await findInterruptedBatch(transaction, orgId, values);
+    if (!batch) return insertBatch(transaction, { ...values, orgId, createdAt: clock.now() });
+    await deleteEntriesWithoutUpload(transaction, orgId, batch.id);
+    return batch;
+  });
 }
 
 /**
@@ -69,7 +71,13 @@ export function addEntries({ database }, { orgId }, batchId, files) {
       if (decision.state === 'pending') copiesByChecksum.set(sha256, [...copies, entry]);
       return { ...entry, ...decision };
     });
-    await insertEntries(transaction, entries);
+    const resumedPaths = new Set(
+      storedCopies.filter((copy) => copy.batchId === batchId).map(({ path }) => path),
+    );
+    await insertEntries(
+      transaction,
+      entries.filter(({ state, path }) => state !== 'skipped' || !resumedPaths.has(path)),
+    );
     return entries;
   });
 }
@@ -109,6 +117,14 @@ export function getBatchReport({ database }, { orgId }, batchId, filters) {
   }));
 }
 
+async function findInterruptedBatch(transaction, orgId, criteria) {
+  for (const batch of await fetchMatchingBatches(transaction, orgId, criteria)) {
+    const { outcomeCounts } = await loadOutcomeCounts(transaction, batch);
+    if (outcomeCounts.pending > 0) return batch;
+  }
+  return undefined;
+}
+
 async function createEntryDocument(context, actor, entry, receiveFile) {
   try {
     const document = await createDocument(context, actor, await receiveFile(), {
@@ -127,7 +143,7 @@ async function createEntryDocument(context, actor, entry, receiveFile) {
 
 /** The files that an interrupted browser never offered have no entry, and count as `pending`. */
 async function loadOutcomeCounts(transaction, batch) {
-  const { pending, ...settledCounts } = await countEntryOutcomes(
+  const { pending = 0, ...settledCounts } = await countEntryOutcomes(
     transaction,
     batch.orgId,
     batch.id,
@@ -135,6 +151,6 @@ async function loadOutcomeCounts(transaction, batch) {
   const settledCount = Object.values(settledCounts).reduce((total, count) => total + count, 0);
   return {
     ...batch,
-    outcomeCounts: { ...settledCounts, pending: Math.max(0, batch.fileCount - settledCount) },
+    outcomeCounts: { ...settledCounts, pending: Math.max(pending, batch.fileCount - settledCount) },
   };
 }
