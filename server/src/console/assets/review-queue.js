@@ -3,13 +3,13 @@ import { registerShortcuts } from './shortcuts.js';
 const form = document.getElementById('queue-form');
 const selectAllCheckbox = document.getElementById('select-all');
 const rows = [...form.querySelectorAll('.row')];
-const checkboxes = [...form.querySelectorAll('[name="documentIds"]:enabled')];
+const recommendedCheckboxes = [...form.querySelectorAll('[data-recommended]')];
 
 function renderSelection() {
-  const selectedCount = checkboxes.filter(({ checked }) => checked).length;
-  selectAllCheckbox.disabled = checkboxes.length === 0;
-  selectAllCheckbox.checked = selectedCount > 0 && selectedCount === checkboxes.length;
-  selectAllCheckbox.indeterminate = selectedCount > 0 && selectedCount < checkboxes.length;
+  const selectedCount = form.querySelectorAll('[name="documentIds"]:checked').length;
+  selectAllCheckbox.disabled = recommendedCheckboxes.length === 0;
+  selectAllCheckbox.checked =
+    !selectAllCheckbox.disabled && recommendedCheckboxes.every(({ checked }) => checked);
   document.getElementById('confirm-button').disabled = selectedCount === 0;
   document.getElementById('selected-count').textContent = selectedCount || '';
 }
@@ -24,7 +24,7 @@ function moveFocus(step) {
 
 form.addEventListener('change', ({ target }) => {
   if (target === selectAllCheckbox) {
-    for (const checkbox of checkboxes) checkbox.checked = target.checked;
+    for (const checkbox of recommendedCheckboxes) checkbox.checked = target.checked;
   }
   renderSelection();
 });

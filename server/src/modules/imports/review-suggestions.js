@@ -1,8 +1,12 @@
+import { LEASE_TYPE_KEY } from '@lindero/domain/document-types';
 import { getFilingErrors, needsManualSelection } from '@lindero/domain/documents';
+import { UNIDENTIFIED_SLOT_REASONS } from '../documents/filing-rules.js';
 
 /**
- * Returns the fields that a review of `document` starts with, and `isComplete` when they are enough
- * to file it. `propertiesById` holds the active properties.
+ * Returns the `fields` that a review of `document` starts with. `isComplete` means that they are
+ * enough to file it, and `isRecommended` that the only doubt was one that its path answers: it is
+ * false for an apparent application or unpaid bill, and for a lease, which could replace that of
+ * another unit. `propertiesById` holds the active properties.
  */
 export function buildSuggestion(document, { propertiesById, documentTypesById }) {
   const { label, issuedOn, expiresOn, hasNoExpiry } = document;
@@ -16,8 +20,13 @@ export function buildSuggestion(document, { propertiesById, documentTypesById })
     expiresOn,
     hasNoExpiry,
   };
-  const errors = getFilingErrors(fields, documentTypesById.get(typeId) ?? null);
-  return { fields, isComplete: Object.keys(errors).length === 0 };
+  const documentType = documentTypesById.get(typeId) ?? null;
+  const isComplete = Object.keys(getFilingErrors(fields, documentType)).length === 0;
+  const isRecommended =
+    isComplete &&
+    documentType.key !== LEASE_TYPE_KEY &&
+    Object.values(UNIDENTIFIED_SLOT_REASONS).includes(document.reviewReason);
+  return { fields, isComplete, isRecommended };
 }
 
 /** An id is preselected when the path agrees with it or, without a path hint, the reading is clear. */

@@ -30,3 +30,12 @@ test.each([
 ])('isComplete is %s for %s', (isComplete, description, fields) => {
   expect(buildSuggestion({ ...DOCUMENT, ...fields }, CATALOG)).toMatchObject({ isComplete });
 });
+
+test.each([
+  [true, 'No identificamos el inmueble'],
+  [false, 'Parece un cobro sin pagar, no el comprobante de pago'],
+])('isRecommended is %s for the reason "%s"', (isRecommended, reviewReason) => {
+  const document = { ...DOCUMENT, requestedPropertyId: 'niza', reviewReason };
+
+  expect(buildSuggestion(document, CATALOG)).toMatchObject({ isRecommended });
+});
