@@ -1,6 +1,7 @@
 /** The tasks of task-pool.js. Each runs in a child process. */
 import { readFile } from 'node:fs/promises';
 import { openBitmap } from '../../classification/reading/bitmaps.js';
+import { UnreadableFileError } from '../../classification/reading/limits.js';
 import { withPdf } from '../../classification/reading/pdf/open-pdf.js';
 import { renderPage } from '../../classification/reading/pdf/render-page.js';
 import { RequestError } from '../../errors.js';
@@ -18,9 +19,15 @@ export async function readPropertyFile(bytes) {
   }
 }
 
+/** Resolves to a JPEG, or to null for a damaged or password-protected PDF. */
 export async function renderPdfPage({ filePath, pageNumber }) {
-  const bitmap = await withPdf(await readFile(filePath), (pdf) =>
-    pdf.withPage(pageNumber, (page) => renderPage(page, PAGE_EDGE_PIXELS)),
-  );
-  return openBitmap(bitmap).jpeg().toBuffer();
+  try {
+    const bitmap = await withPdf(await readFile(filePath), (pdf) =>
+      pdf.withPage(pageNumber, (page) => renderPage(page, PAGE_EDGE_PIXELS)),
+    );
+    return await openBitmap(bitmap).jpeg().toBuffer();
+  } catch (error) {
+    if (error instanceof UnreadableFileError) return null;
+    throw error;
+  }
 }

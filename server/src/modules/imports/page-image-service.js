@@ -10,6 +10,7 @@ export async function getPageImage(context, actor, documentId, pageNumber) {
   if (document.mimeType === 'application/pdf') {
     const filePath = storage.getPath(document.storageKey);
     const bytes = await taskPool.runTask('renderPdfPage', { filePath, pageNumber });
+    if (!bytes) throw createNotFoundError('El documento no tiene vista previa');
     return { mimeType: 'image/jpeg', content: Buffer.from(bytes) };
   }
   if (document.hasPreview) {

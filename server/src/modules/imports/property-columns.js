@@ -65,6 +65,7 @@ export const PROPERTY_COLUMNS = {
   },
 };
 
+const MAX_COLUMN_COUNT = 500;
 const CONNECTING_WORDS = new Set(['de', 'del', 'la', 'y', 'o']);
 // Anywhere but right after the street, these headings number the rows.
 const BARE_NUMBER_KEYS = ['Número', 'Núm.', 'No.'].map(getHeadingKey);
@@ -75,7 +76,7 @@ const ALIAS_KEYS = Object.entries(PROPERTY_COLUMNS).map(([field, { aliases }]) =
 
 /** Returns the index in `headings` of each field that one of them names. */
 export function findColumnIndexes(headings) {
-  const keys = headings.map(getHeadingKey);
+  const keys = headings.slice(0, MAX_COLUMN_COUNT).map(getHeadingKey);
   const indexes = {};
   for (const [field, aliasKeys] of ALIAS_KEYS) {
     const aliasKey = aliasKeys.find((key) => keys.includes(key));

@@ -67,9 +67,13 @@ function normalizeWords(text) {
   return normalizeText(text.replace(/[.,]/g, ' ')) || text;
 }
 
-/** A spreadsheet drops the leading zeros of a key that it takes for a number. */
+/**
+ * Returns '' for a note such as "En trámite". Ignores leading zeros, which a spreadsheet drops from
+ * a key that it takes for a number.
+ */
 function normalizeCadastralKey(cadastralKey) {
-  return normalizeText(cadastralKey ?? '')
+  if (!/\d/.test(cadastralKey ?? '')) return '';
+  return normalizeText(cadastralKey)
     .replace(/[^a-z0-9]/g, '')
     .replace(/^0+/, '');
 }

@@ -20,6 +20,8 @@ const TYPE_ALIASES = {
 const TYPE_MESSAGE = `Usa uno de estos: ${Object.values(PROPERTY_TYPE_LABELS).join(', ')}`;
 const EMPTY_VALUE_PATTERN =
   /^([-–—?.]+|n[/.]?[ad]\.?|s\/[cdn]|null|none|nan|no aplica|pendiente|sin (clave|datos?)|#n\/[ad]|#\S+[!?])$/i;
+// Except the zero-width joiner, which is part of some emoji.
+const INVISIBLE_CHARACTER_PATTERN = /(?!\u200D)\p{Cf}/gu;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 // Excel keeps 15 significant digits of a number, and replaces the rest with zeros.
 const MIN_ROUNDED_NUMBER = 1e15;
@@ -48,8 +50,9 @@ export function parsePropertyRow(cells) {
 
 /** Returns '' for a cell that holds no value, such as "N/A". */
 export function readCellText(cell) {
-  const text = String(cell ?? '')
-    .replace(/\p{Cf}/gu, '')
+  if (cell === null || cell === undefined) return '';
+  const text = String(cell)
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/\s+/g, ' ')
     .trim()
     // Both ="06600" and '06600 tell a spreadsheet to keep digits as text.

@@ -9,6 +9,8 @@ import { OVERSIZED_WORKBOOK_MESSAGE } from './limits.js';
 
 const MAX_UNZIPPED_BYTES = 60 * 1024 ** 2;
 const CSV_DELIMITERS = [',', ';', '\t', '|'];
+// Excel writes up to a million empty rows when whole columns have a format.
+const TRAILING_EMPTY_CELLS_PATTERN = /(?<![\s,;|])[\s,;|]+$/;
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
 // `cfb` is the container of both .xls files and password-protected workbooks.
 const UNSUPPORTED_EXTENSIONS = ['cfb', 'ods', 'pdf', 'docx', 'jpg', 'png'];
@@ -55,10 +57,9 @@ function sumUnzippedBytes(bytes) {
 }
 
 function readCsvRows(bytes, scoreHeader) {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252').replace(
-    /\r\n?/g,
-    '\n',
-  );
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+    .replace(TRAILING_EMPTY_CELLS_PATTERN, '')
+    .replace(/\r\n?/g, '\n');
   const scores = CSV_DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
     return Math.max(0, ...data.map(scoreHeader));
