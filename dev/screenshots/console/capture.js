@@ -42,6 +42,10 @@ export async function captureConsoleScreenshots({ browser, outputDirectory }) {
 
 async function captureVariants(page, pathPrefix) {
   await page.waitForLoadState();
+  // Keeps a toast from fading between the variants.
+  await page.locator('html').evaluate((element) => {
+    for (const animation of element.getAnimations({ subtree: true })) animation.pause();
+  });
   for (const width of CHECKED_WIDTHS) {
     await page.setViewportSize({ width, height: 900 });
     const scrollWidth = await page.locator('html').evaluate((element) => element.scrollWidth);
@@ -52,6 +56,9 @@ async function captureVariants(page, pathPrefix) {
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-    await page.screenshot({ path: `${pathPrefix}-${suffix}.png`, fullPage: true });
+    // With `fullPage`, a sticky bar would cover the middle of the picture.
+    const height = await page.locator('html').evaluate((element) => element.scrollHeight);
+    await page.setViewportSize({ ...viewport, height });
+    await page.screenshot({ path: `${pathPrefix}-${suffix}.png` });
   }
 }

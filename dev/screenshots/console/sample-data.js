@@ -1,15 +1,25 @@
 import { readFile } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
-import { formatLongDate } from '@lindero/domain/date-formatting';
-import PDFDocument from 'pdfkit';
+import { createPaperworkPdf } from '../../paperwork/pdf.js';
 import { buildClassifierResult, createFixedClassifier } from '../../stand-ins/fixed-classifier.js';
 
 const HEADER = 'Inmueble;Domicilio;Municipio;Estado;C.P.;Tipo;Clave catastral;Responsable';
 
-export const PROPERTY_CSV = `${HEADER}
-Plaza Los Fresnos;Av. de los Fresnos 1420;Zapopan;Jal.;45130;Comercial;120-045-018-007;Diego
-Torre Niza;Niza 48, Col. Juárez;Cuauhtémoc;CDMX;6600;Oficinas;;Lucía
-Nave Apodaca 2;Blvd. Industrial 310;Apodaca;N.L.;66600;Industrial;;Diego`;
+const PROPERTY_ROWS = [
+  'Plaza Los Fresnos;Av. de los Fresnos 1420;Zapopan;Jal.;45130;Comercial;120-045-018-007;Diego',
+  'Torre Niza;Niza 48, Col. Juárez;Cuauhtémoc;CDMX;06600;Oficinas;;Lucía',
+  'Nave Apodaca 2;Blvd. Industrial 310;Apodaca;N.L.;66600;Industrial;;Diego',
+];
+const PROPERTIES = PROPERTY_ROWS.map((row) => {
+  const [name, street, municipality, state, postalCode] = row.split(';');
+  return { name, street, municipality, state, postalCode };
+});
+const EXTRACTED_FIELDS = {
+  amountMxn: '48316.00',
+  referenceNumber: 'A-0938214',
+  holder: 'Grupo Altamar, S.A. de C.V.',
+};
+
+export const PROPERTY_CSV = [HEADER, ...PROPERTY_ROWS].join('\n');
 
 export const CHANGED_PROPERTY_CSV = `${HEADER}
 Plaza Los Fresnos;Av. de los Fresnos 1420;Zapopan;Jal.;45130;Comercial;;Diego
@@ -21,25 +31,21 @@ Hotel Malecón;Paseo Díaz Ordaz 802;;Jalisco;48300;Hotel;;Lucía`;
 
 const PREDIAL = {
   typeKey: 'predial',
-  title: 'Recibo del impuesto predial',
   issuedOn: '2027-01-06',
   expiresOn: '2027-12-31',
 };
 const POLICY = {
   typeKey: 'poliza_seguro',
-  title: 'Póliza de seguro de daños',
   issuedOn: '2026-02-01',
   expiresOn: '2027-02-01',
 };
 const DEED = {
   typeKey: 'escritura',
-  title: 'Escritura de compraventa',
   issuedOn: '2019-05-14',
   expiresOn: null,
 };
 const LICENSE = {
   typeKey: 'licencia_funcionamiento',
-  title: 'Licencia de funcionamiento',
   issuedOn: '2026-01-28',
   expiresOn: null,
 };
@@ -66,11 +72,11 @@ export async function createSampleUpload() {
     async classifyDocument({ filePath, ...catalog }) {
       const bytes = await readFile(filePath);
       const sample = samples.find((candidate) => candidate.bytes.equals(bytes));
-      return buildClassifierResult({ pageCount: 2, analysis: buildAnalysis(sample, catalog) });
+      return buildClassifierResult({ analysis: buildAnalysis(sample, catalog) });
     },
   };
   const otherFiles = [
-    { path: 'Torre Niza/Predial 2027 (copia).pdf', bytes: samples.at(-1).bytes },
+    { path: 'Torre Niza/Respaldo/Predial.pdf', bytes: samples.at(-1).bytes },
     { path: 'Torre Niza/Planos.dwg', bytes: Buffer.from('AC1032') },
   ];
   return { files: [...samples, ...otherFiles], classifier };
@@ -86,33 +92,12 @@ function buildAnalysis(
     confidence,
     issuedOn,
     expiresOn,
-    extracted: {
-      amountMxn: '48316.00',
-      referenceNumber: 'A-0938214',
-      owner: 'Grupo Altamar, S.A. de C.V.',
-    },
+    extracted: EXTRACTED_FIELDS,
     sources: { issuedOn: '“Fecha de expedición”', expiresOn: '“Vigente hasta”' },
   };
 }
 
-function renderSamplePdf({ path, title, propertyName = 'Ver anexo', issuedOn, expiresOn }) {
-  const pdf = new PDFDocument({ size: 'LETTER', info: { Title: path } });
-  const rows = [
-    ['Folio', 'A-0938214'],
-    ['Propietario', 'Grupo Altamar, S.A. de C.V.'],
-    ['Inmueble', propertyName],
-    ['Fecha de expedición', formatLongDate(issuedOn)],
-    ['Vigente hasta', expiresOn ? formatLongDate(expiresOn) : ''],
-    ['Total', '$48,316.00'],
-  ];
-  pdf.rect(0, 0, pdf.page.width, 110).fill('#7a2340');
-  pdf.font('Helvetica-Bold').fontSize(22).fillColor('white').text(title, 72, 48);
-  pdf
-    .font('Helvetica')
-    .fontSize(12)
-    .fillColor('black')
-    .text('Documento de muestra, sin validez oficial.', 72, 150);
-  pdf.moveDown().table({ data: rows, defaultStyle: { padding: 10, borderColor: '#cccccc' } });
-  pdf.addPage().text('Anexo').end();
-  return buffer(pdf);
+function renderSamplePdf({ path, propertyName, ...fields }) {
+  const property = PROPERTIES.find(({ name }) => name === propertyName || path.startsWith(name));
+  return createPaperworkPdf({ ...fields, ...EXTRACTED_FIELDS, property });
 }

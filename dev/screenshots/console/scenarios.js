@@ -141,6 +141,9 @@ async function captureUsers({ page, admin, captureState }) {
 async function captureFilledPages({ page, captureState }) {
   await page.goto('/console');
   await captureState('home-filled');
+  // The button is visible only in the narrow variant.
+  await page.getByLabel('Menú').dispatchEvent('click');
+  await captureState('home-menu');
   for (const pageName of ['uploads', 'activity', 'export']) {
     await page.goto(`/console/${pageName}`);
     await captureState(`${pageName}-filled`);

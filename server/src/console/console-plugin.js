@@ -62,11 +62,12 @@ async function registerAdminPages(server, { context }) {
 /** The error page reads nothing from the database, so it also renders during an outage. */
 function handlePageError(error, request, reply) {
   if (isScriptRequest(request)) return handleError(error, request, reply);
-  const { statusCode, message } = convertToRequestError(error);
+  const { statusCode, code, message } = convertToRequestError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   const isStaleForm = String(error.code).startsWith('FST_CSRF');
   return renderPage(reply.status(statusCode), 'error', {
     statusCode,
+    code,
     message: isStaleForm ? 'El formulario venció. Ábrelo de nuevo' : message,
   });
 }

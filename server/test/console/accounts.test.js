@@ -8,7 +8,8 @@ import {
   TEST_PASSWORD,
 } from '@lindero/dev/testing/fixtures';
 import { createProcedure, getProcedure } from '@lindero/dev/testing/workflow-fixtures';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { buildServer } from '../../src/build-server.js';
 import { MS_PER_DAY, setUpServer } from '../set-up-server.js';
 import { createConsoleAdmin } from './fixtures.js';
 
@@ -48,6 +49,22 @@ describe('sessions', () => {
 
     expect(policy).toContain("default-src 'self'");
     expect(policy).not.toMatch(/unsafe|upgrade-insecure-requests/);
+  });
+
+  test.each([
+    ['https://lindero.example', true],
+    ['http://localhost:3000', false],
+  ])('with PUBLIC_URL %s, marks cookies as Secure: %s', async (PUBLIC_URL, isSecure) => {
+    const { context } = server;
+    const otherServer = await buildServer({
+      ...context,
+      config: { ...context.config, PUBLIC_URL },
+    });
+    onTestFinished(() => otherServer.close());
+
+    const { cookies } = await otherServer.inject('/console');
+
+    expect(cookies.map(({ secure }) => Boolean(secure))).toEqual([isSecure]);
   });
 
   test('refuses a form without its CSRF token', async () => {

@@ -663,6 +663,9 @@ form[aria-busy='true'] button.button:not([type])::before {
   border-color: var(--accent);
   box-shadow: 0 0 0 1px var(--accent);
 }
+.card.action-bar {
+  border-color: color-mix(in srgb, var(--accent) 25%, transparent);
+}
 .action-bar {
   position: sticky;
   bottom: 16px;
@@ -805,7 +808,12 @@ form[aria-busy='true'] button.button:not([type])::before {
 
 /* Forms */
 
-.field > label:first-child,
+.date-text {
+  float: right;
+  font-size: 0.8125rem;
+  font-weight: 700;
+}
+.field > label[for],
 .field legend {
   display: block;
   margin-bottom: 6px;
@@ -855,6 +863,7 @@ form[aria-busy='true'] button.button:not([type])::before {
 }
 .field .control [aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger-fill);
 }
 ::placeholder {
   color: var(--secondary-text);
@@ -920,7 +929,7 @@ div + .chips {
   min-height: var(--compact-target-size);
   padding: 4px 12px;
   border: 1.5px solid var(--border);
-  border-radius: var(--radius-pill);
+  border-radius: var(--radius-card);
   background: var(--card);
   text-align: left;
 }
@@ -1017,6 +1026,7 @@ button.chip {
   animation-delay: 15s;
 }
 .empty-state {
+  text-wrap: balance;
   display: flex;
   flex-direction: column;
   align-items: center;
@@ -1181,7 +1191,10 @@ button.chip {
   .viewer {
     position: relative;
     top: 0;
-    height: 55dvh;
+    height: min(120vw, 560px);
+  }
+  .review-actions {
+    position: static;
   }
   .filters {
     grid-template-columns: repeat(2, minmax(0, 1fr));
@@ -1216,6 +1229,20 @@ button.chip {
   }
   .card.padded {
     padding: 16px;
+  }
+  .page-title:first-child {
+    flex-basis: auto;
+  }
+  .toast {
+    top: 12px;
+    width: auto;
+  }
+  .toast .note {
+    align-items: center;
+    min-height: 62px;
+  }
+  .tile:last-child:nth-child(odd) {
+    grid-column: span 2;
   }
   .hero {
     padding: 20px;

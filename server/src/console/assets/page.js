@@ -1,5 +1,6 @@
 /** Behaviour that every page has. */
 
+const dateFormat = new Intl.DateTimeFormat('es-MX', { dateStyle: 'medium', timeZone: 'UTC' });
 const menuButton = document.querySelector('.menu-button');
 let hasUnsavedInput = false;
 
@@ -25,6 +26,16 @@ for (const button of document.querySelectorAll('[data-reveal]')) {
     const input = document.getElementById(button.dataset.reveal);
     input.type = toggleAriaState(button, 'aria-pressed') ? 'text' : 'password';
   });
+}
+
+// A date input follows the browser's language, so 02/01 alone could be either of two dates.
+for (const output of document.querySelectorAll('.date-text')) {
+  const input = document.getElementById(output.htmlFor.value);
+  const renderDate = () => {
+    output.value = input.valueAsDate ? dateFormat.format(input.valueAsDate) : '';
+  };
+  input.form.addEventListener('input', renderDate);
+  renderDate();
 }
 
 document.addEventListener('submit', preventRepeatedSubmit);
