@@ -1,4 +1,4 @@
-import { buildSlots, countSlotStatuses } from '@lindero/domain/slots';
+import { countSlotStatuses, createSlotBuilder } from '@lindero/domain/slots';
 
 /**
  * Compares the slots of one type in `portfolio` with those that `changedType` would give. Returns
@@ -6,15 +6,15 @@ import { buildSlots, countSlotStatuses } from '@lindero/domain/slots';
  * when it appears, disappears, changes its status, or starts or stops being required.
  */
 export function computeTypeImpact(portfolio, changedType) {
+  const buildSlots = createSlotBuilder({
+    documentTypes: [changedType],
+    defaultLeadDays: portfolio.organization.defaultLeadDays,
+    today: portfolio.today,
+  });
   const comparisons = portfolio.properties.map((property) => {
     const previousSlots = property.slots.filter(({ typeId }) => typeId === changedType.id);
-    const nextSlots = buildSlots({
-      property,
-      documents: previousSlots.flatMap(({ document }) => document ?? []),
-      documentTypes: [changedType],
-      defaultLeadDays: portfolio.organization.defaultLeadDays,
-      today: portfolio.today,
-    });
+    const documents = previousSlots.flatMap(({ document }) => document ?? []);
+    const nextSlots = buildSlots(property, documents);
     return {
       previousSlots,
       nextSlots,
