@@ -60,5 +60,5 @@ export function sumRowAmounts(rows) {
 /** Earliest first, and rows without a date last. Many rows share few dates, so it sorts the dates. */
 export function sortRowsByDate(rows) {
   const rowsByDate = groupRows(rows, (row) => row.date ?? NO_DATE);
-  return [...rowsByDate.keys()].sort().flatMap((date) => rowsByDate.get(date));
+  return [].concat(...[...rowsByDate.keys()].sort().map((date) => rowsByDate.get(date)));
 }

@@ -168,7 +168,7 @@ function selectReviewItems(review, { keywords, typeIds, areItemsDone, asksForIte
   const listUnmatched = (searchTerms, text) => {
     const words = splitNameWords(text);
     const mentionedTypeIds = listMentionedTypeIds(words, portfolio);
-    const spellings = words.map(createSpelling);
+    const spellings = words.map((word) => createSpelling(word));
     return searchTerms.filter(
       (term) => !mentionedTypeIds.includes(term) && !findClosestWord(term, spellings),
     );

@@ -210,6 +210,7 @@ function listDocumentModifiers(
     dateRange && inflect(describeDates(DATE_FIELD_PHRASES[dateField], dateRange, portfolio.today)),
     prefixList(inflect('subid@ por'), listUserNames(uploaderIds, portfolio)),
     hasNoExpiry && 'sin vencimiento',
+    statuses?.join() === 'vigente' && '(sin contar lo que está por vencer)',
   ];
 }
 

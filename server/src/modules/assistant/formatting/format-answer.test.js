@@ -84,6 +84,21 @@ test.each([
   expect(texts).not.toContain(NO_DATA_TEXT);
 });
 
+test.each([
+  'pólizas vencidas',
+  'trámites atrasados',
+  'dirección de Apodaca',
+  'qué le falta a Apodaca',
+])('keeps to the one property of "%s" in the follow-ups that it suggests', (question) => {
+  const { followUps } = askQuestions(question).details;
+
+  const scopes = followUps.map(
+    (followUp) => askQuestions(question, followUp).query.scope.ids.included,
+  );
+
+  expect(new Set(scopes.map(String))).toEqual(new Set(['apodaca']));
+});
+
 describe('a list longer than MAX_LISTED_ROW_COUNT', () => {
   const properties = Array.from({ length: MAX_LISTED_ROW_COUNT + 7 }, (_, index) => ({
     ...SAMPLE_PORTFOLIO.properties[0],

@@ -12,35 +12,48 @@ export const GENERAL_QUESTIONS = [
 ];
 
 /** Returns questions that continue the answer of `query`, other than the one that it answers. */
-export function suggestFollowUps(query, rows, { propertiesById }) {
-  if (rows.length === 0) return GENERAL_QUESTIONS.slice(query.subject === 'urgency' ? 1 : 0);
-  const { subject, operation, scope, conditions } = query;
-  const hasOnlyStatus = (status) => conditions[0]?.statuses?.join() === status;
-  const isOneProperty = rows.every((row) => row.propertyId === rows[0].propertyId);
+export function suggestFollowUps(query, rows, portfolio) {
+  const propertyIds = new Set(rows.map((row) => row.propertyId));
+  if (propertyIds.size === 1 || query.scope.ids.included.length === 1)
+    return listPropertyFollowUps(query);
+  if (rows.length > 0) return listPortfolioFollowUps(query, rows, portfolio);
+  return GENERAL_QUESTIONS.slice(query.subject === 'urgency' ? 1 : 0);
+}
+
+function listPropertyFollowUps(query) {
+  const { subject } = query;
+  return [
+    !selectsStatus(query, 'faltante') && subject !== 'review' && '¿Qué le falta?',
+    subject !== 'procedure' && '¿Qué trámites tiene abiertos?',
+    subject !== 'overview' && '¿Cómo va su expediente?',
+  ].filter(Boolean);
+}
+
+function listPortfolioFollowUps(query, rows, { propertiesById }) {
+  const { subject, operation, scope, order, extractedField } = query;
   const getState = (row) => propertiesById.get(row.propertyId).state;
   const firstState = getState(rows[0]);
-  const isPlainList =
-    conditions.length > 0 && subject !== 'property' && !query.order && !query.extractedField;
-  const candidates = isOneProperty
-    ? [
-        !hasOnlyStatus('faltante') && subject !== 'review' && '¿Qué le falta?',
-        subject !== 'procedure' && '¿Qué trámites tiene abiertos?',
-        subject !== 'overview' && '¿Cómo va su expediente?',
-      ]
-    : [
-        isPlainList &&
-          operation !== 'amount' &&
-          rows.every((row) => row.amount !== null) &&
-          '¿Cuánto suman?',
-        subject !== 'passage' &&
-          scope.ids.included.length === 0 &&
-          rows.some((row) => getState(row) !== firstState) &&
-          `¿Y en ${firstState}?`,
-        subject === 'procedure'
-          ? '¿Qué documentos están vencidos?'
-          : '¿Qué trámites están atrasados?',
-      ];
-  return candidates.filter(Boolean).slice(0, MAX_FOLLOW_UP_COUNT);
+  const canSum =
+    operation !== 'amount' &&
+    !order &&
+    !extractedField &&
+    rows.every((row) => row.kind === subject && row.amount !== null);
+  const canNarrow =
+    subject !== 'passage' &&
+    scope.ids.included.length === 0 &&
+    rows.some((row) => getState(row) !== firstState);
+  return [
+    selectsStatus(query, 'vigente') && '¿Y por vencer?',
+    canSum && '¿Cuánto suman?',
+    canNarrow && `¿Y en ${firstState}?`,
+    subject === 'procedure' ? '¿Qué documentos están vencidos?' : '¿Qué trámites están atrasados?',
+  ]
+    .filter(Boolean)
+    .slice(0, MAX_FOLLOW_UP_COUNT);
+}
+
+function selectsStatus({ conditions }, status) {
+  return conditions[0]?.statuses?.join() === status;
 }
 
 /** Returns questions for an empty chat. Each has rows in `portfolio`, unless it has no data at all. */

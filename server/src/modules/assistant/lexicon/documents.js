@@ -5,12 +5,12 @@ const SIGN_OFF = '(visto bueno|vistos buenos|vobo|vo bo)';
 
 /** Other names of the default document types, by key. A type's own name always matches too. */
 export const DOCUMENT_TYPE_PATTERNS = {
-  escritura:
-    'escritura[s] [publica[s]], titulo[s] propiedad, testimonio[s] [notarial], escriturad@, escriturar',
+  escritura: `escritura[s] [publica[s]], titulo[s] propiedad, testimonio[s] [notarial],
+    escriturad@, escriturar`,
   predial: `[${RECEIPT}] [impuesto[s]] predial[es]`,
   agua: `[${RECEIPT}|servicio|derechos] agua[s] [potable|y drenaje], siapa, sacmex`,
-  libertad_gravamen: `[${CERTIFICATE}] (libertad[es]|no|inexistencia) (gravamen|gravamenes), clg[s],
-    ${CERTIFICATE} (libertad|gravamen|gravamenes|libre gravamen)`,
+  libertad_gravamen: `[${CERTIFICATE}] (libertad[es]|no|inexistencia) (gravamen|gravamenes),
+    clg[s], ${CERTIFICATE} (libertad|gravamen|gravamenes|libre gravamen)`,
   uso_suelo: `[${CERTIFICATE}|${PERMIT}] uso[s] suelo[s], ${CERTIFICATE} [unico] zonificacion`,
   licencia_funcionamiento: `[${PERMIT}|aviso] funcionamiento, lf,
     ${PERMIT} (giro|operacion|municipal[es]|comercial[es]|apertura|para operar)`,
@@ -19,10 +19,11 @@ export const DOCUMENT_TYPE_PATTERNS = {
   seguridad_estructural: `[${CERTIFICATE}|responsiva|estudio|peritaje] [seguridad] estructural[es],
     dictamen (estabilidad|estructura), seg estructural`,
   poliza_seguro: 'poliza[s] [seguro[s]], seguro[s] [danos], asegurad@, asegurar',
-  contrato_arrendamiento:
-    'contrato[s] [arrendamiento|renta|alquiler|arriendo], arrendamiento[s], renta[s], alquiler, rentad@, arrendad@, rentamos',
+  contrato_arrendamiento: `contrato[s] [arrendamiento|renta|alquiler|arriendo], arrendamiento[s],
+    renta[s], alquiler, rentad@, arrendad@, rentamos`,
   avaluo: 'avaluo[s] [comercial[es]|bancario[s]], valuacion[es], dictamen valuatorio',
-  licencia_construccion: `(${PERMIT}|manifestacion) (construccion|obra|edificacion|para construir), construccion`,
+  licencia_construccion: `(${PERMIT}|manifestacion) (construccion|obra|edificacion|para construir),
+    construccion`,
   alineamiento: `[${CERTIFICATE}] alineamiento[s] [y numero oficial]`,
   cedula_catastral: `(cedula[s]|${CERTIFICATE}) catastral[es], cedula[s]`,
 };
@@ -78,7 +79,7 @@ export const EXTRACTED_FIELD_PATTERNS = {
   result: 'resultado',
   conditions: 'condicionantes',
   engineer: 'dro, responsable tecnico, director responsable [obra]',
-  insurer: 'aseguradora[s], compania seguros',
+  insurer: 'aseguradora[s], compania seguros, con que (compania|empresa)',
   insuredSum: '(suma[s]|monto|valor) asegurad@, (por|en) cuanto esta asegurad@',
   landlord: 'arrendador[a], casero',
   tenant: 'arrendatari@, inquilin@',

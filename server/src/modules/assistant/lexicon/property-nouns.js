@@ -7,18 +7,20 @@ export const PROPERTY_NOUNS = [
   {
     singular: 'inmueble, propiedad, predio, sitio, sede, finca, establecimiento, unidad',
     plural: `inmuebles, propiedades, predios, sitios, sedes, fincas, establecimientos, unidades,
-      ubicaciones, lugares, bienes (raices|inmuebles)`,
+      ubicaciones, lugares, bienes (raices|inmuebles),
+      (inventario|catalogo|padron) (inmuebles|propiedades)`,
     types: [],
   },
   {
-    singular: 'bodega [industrial], nave [industrial], almacen, planta, fabrica',
+    singular: 'bodega [industrial], nave [industrial], almacen, planta, fabrica, maquila[dora]',
     plural: `bodegas [industriales], naves [industriales], almacenes, plantas, fabricas,
-      [uso|giro] industrial[es]`,
+      maquila[dora]s, [uso|giro] industrial[es]`,
     types: ['industrial'],
   },
   {
     singular: 'local [comercial], tienda, comercio, negocio',
-    plural: 'locales [comerciales], tiendas, comercios, negocios, [uso|giro] comercial[es], retail',
+    plural: `locales [comerciales], tiendas, comercios, negocios, [uso|giro] comercial[es], retail,
+      puntos venta`,
     types: ['comercial'],
   },
   {

@@ -16,8 +16,9 @@ const ABBREVIATION_PATTERNS = {
   para: 'pa, pal, pra',
   porque: 'xq, pq, xk, porq',
   tambien: 'tmb, tb, tbn',
+  como: 'cmo',
   cuando: 'cdo, cndo, qndo',
-  cuanto: 'cto, cnto, qnto',
+  cuanto: 'cto, cnto, qnto, cuato, canto',
   cuantos: 'ctos, cntos, ctas, cntas, qntos',
   quien: 'qn, kn',
   donde: 'dnd, dnde, onde',
@@ -76,6 +77,18 @@ export const FULL_WORDS_BY_ABBREVIATION = new Map(
     expandPatterns(patterns).map((abbreviation) => [abbreviation, word]),
   ),
 );
+
+/** Abbreviations that depend on punctuation or on an adjacent number. */
+export const SHORTHANDS = [
+  [/(?<=\d) ?k\b/g, 'mil'],
+  [/(?<=\d)(d| ?d[ia]?s)\b/g, 'dias'],
+  [/\bc\/u\b/g, 'cada uno'],
+  [/\bc\//g, 'con'],
+  [/\bs\/(?!n\b)/g, 'sin'],
+  [/\bp\//g, 'para'],
+  [/(#|\bno\.) ?(?=de\b)/g, 'numero'],
+  [/\+ ?(?=de\b|car|barat)/g, 'mas'],
+];
 
 function numberWords(words, firstValue, step) {
   return splitWordList(words).map((word, index) => [word, firstValue + index * step]);

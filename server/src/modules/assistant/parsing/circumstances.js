@@ -1,5 +1,5 @@
 import { SINGULAR_PRONOUNS } from '../lexicon/word-forms.js';
-import { hasTerm, isTerm, omitTerms, SCOPE_TAGS } from './terms.js';
+import { hasTerm, isTerm, omitTerms, REVIEW_HEADS, SCOPE_TAGS } from './terms.js';
 
 const REQUEST_SELECTORS = ['which', 'command', 'ask', 'field'];
 const TOPIC_SELECTORS = ['status', 'stage', 'noun', 'documentType', 'verb:expire', 'ask', 'field'];
@@ -39,6 +39,11 @@ function splitAtBoundaries(terms) {
 }
 
 function isCircumstance(clause) {
+  // "Mañana hay auditoría" tells of an event.
+  const [firstTerm, ...laterTerms] = omitTerms(clause, 'separator', 'with', 'self');
+  const isEvent = isTerm(firstTerm, 'period') && isTerm(laterTerms[0], ...REVIEW_HEADS, 'unknown');
+  if (isEvent && !hasTerm(laterTerms.slice(1), ...TOPIC_SELECTORS)) return true;
+
   const markerIndex = clause.findIndex((term) => isTerm(term, 'circumstance', 'reason'));
   if (markerIndex === -1) return false;
   return !hasTerm(clause.slice(0, markerIndex), ...REQUEST_SELECTORS, ...TOPIC_SELECTORS);

@@ -32,6 +32,7 @@ const RULES = compileRules([
     `${QUANTITY} (?:o mas|para arriba|en adelante)`,
     ([bound]) => ({ minimum: readQuantity(bound) }),
   ],
+  ['vari[oa]s', () => ({ minimum: 2 })],
   [`(?:entre|de) ${QUANTITY} (?:y|a) ${QUANTITY}`, readInterval],
 ]);
 

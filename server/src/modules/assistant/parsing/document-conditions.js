@@ -38,7 +38,7 @@ export function buildDocumentCondition(
   const condition = {
     subject: 'document',
     typeIds,
-    statuses: readStatuses(terms, typeIds.included.length > 0),
+    statuses: readStatuses(terms),
     uploaderIds: hasTerm(terms, 'verb:upload') ? readUploaderIds(terms, actor) : [],
     ...readDates(terms, portfolio.today),
     ...readComparison(terms),
@@ -79,21 +79,22 @@ export function readDateRange(terms, { isPast, today }) {
     : { from, to };
 }
 
-function readStatuses(terms, hasType) {
+function readStatuses(terms) {
   const statusTerms = selectTerms(terms, 'status');
   const exactTerms = statusTerms.filter((term) => !isTerm(term, ...VAGUE_STATUSES));
   const isOverridden = exactTerms.length > 0 || hasTerm(terms, 'period', 'ask:when');
-  const values = (isOverridden ? exactTerms : statusTerms).map((term) => term.value);
+  const values = (isOverridden ? exactTerms : statusTerms.slice(-1)).map((term) => term.value);
   if (values.includes('faltante') && values.includes('vigente')) return PROBLEM_STATUSES;
-  // Without a type, "vigentes" is the counter of that name, which excludes "por vencer".
-  if (values.includes('vigente') && !hasType && !hasTerm(terms, 'negation', 'period'))
+  // "Vigente" is the status of that name. "En regla" also covers what is "por vencer".
+  if (values.includes('vigente') && !hasTerm(terms, 'negation', 'period', 'order'))
     return ['vigente'];
   if (values.length > 0)
     return [...new Set(values.flatMap((value) => STATUSES_BY_TERM_VALUE[value]))];
   const asksWhatExpires =
     hasTerm(terms, 'verb:expire') && !hasTerm(terms, 'period', 'ask:when', 'order', 'negation');
   const namesExpiryField =
-    hasType && /^(vigencia|vencimiento|caducidad)/.test(findTerm(terms, 'verb:expire')?.text);
+    hasTerm(terms, 'documentType') &&
+    /^(vigencia|vencimiento|caducidad)/.test(findTerm(terms, 'verb:expire')?.text);
   return asksWhatExpires && !namesExpiryField ? ['por_vencer'] : null;
 }
 
@@ -102,9 +103,6 @@ function readDates(terms, today) {
   const isExpired = hasTerm(terms, 'status:vencido', 'status:late');
   const dateRange = readDateRange(terms, { isPast: isExpired || dateField !== 'expiresOn', today });
   if (!dateRange || dateField !== 'expiresOn') return { dateField, dateRange };
-  // "¿Qué está vencido hoy?" asks about the present state, not about one expiry date.
-  const isToday = dateRange.from === today && dateRange.to === today;
-  if (isToday && hasTerm(terms, 'status') && !hasTerm(terms, 'verb:expire')) return { dateField };
   if (hasTerm(terms, 'status:faltante')) return { dateField, dateRange };
   if (!isExpired || dateRange.from >= today) return { dateField, dateRange, statuses: null };
   const to = dateRange.to < today ? dateRange.to : addDays(today, -1);

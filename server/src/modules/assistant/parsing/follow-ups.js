@@ -64,7 +64,11 @@ export function resolveFollowUp(questionTerms, { question, previous, portfolio }
   if (!isFollowUp || isSelfContained(terms)) return terms;
 
   const narrowsResult = hasTerm(questionTerms, 'reference');
-  if (changesSubject(terms, previous.terms)) {
+  const startsNewTopic =
+    usesPronoun &&
+    hasText(findTerm(terms, 'which'), 'que') &&
+    !hasTerm(previous.terms, ...REVIEW_HEADS);
+  if (startsNewTopic || changesSubject(terms, previous.terms)) {
     const inheritedTerms = selectInheritedTerms(terms, previous, narrowsResult || usesPronoun);
     return [...terms, ...inheritedTerms];
   }

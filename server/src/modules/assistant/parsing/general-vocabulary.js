@@ -45,10 +45,9 @@ function buildGeneralVocabulary() {
   const words = collectWords(phrases, new Set([...quantityWords, ...STREET_NOUNS]));
   // Correcting a word to a neutral one would drop a filter, so neutral words lose every tie.
   const spellings = [...words]
-    .map((word) => ({
-      ...createSpelling(word),
-      isNeutral: phrases.children.get(word)?.value?.length === 0,
-    }))
+    .map((word) =>
+      createSpelling(word, { isNeutral: phrases.children.get(word)?.value?.length === 0 }),
+    )
     .sort((first, second) => first.isNeutral - second.isNeutral);
   return { phrases, words, spellings };
 }

@@ -18,7 +18,10 @@ const CONTENT_SELECTORS = ['noun', 'documentType', 'status', 'which', 'ask'];
 
 /** Marks the targets of "menos", "que no sean" and the like as `isNegated`. */
 export function applyNegations(terms) {
-  const pendingTerms = terms.map((term, index) => readExclusion(term, terms[index + 1], terms));
+  const pendingTerms = terms.flatMap((term, index) => [
+    ...listImpliedNegations(term, terms.slice(0, index)),
+    readExclusion(term, terms[index + 1], terms),
+  ]);
   const resultTerms = [];
   while (pendingTerms.length > 0) {
     const term = pendingTerms.shift();
@@ -30,6 +33,19 @@ export function applyNegations(terms) {
     }
   }
   return resultTerms;
+}
+
+/** "Ningún" and "nada" negate by themselves where no "no" or "sin" precedes them in the clause. */
+function listImpliedNegations(term, previousTerms) {
+  const clauseTerms = previousTerms.slice(
+    previousTerms.findLastIndex((previous) => isTerm(previous, 'and')) + 1,
+  );
+  const isImplied =
+    /\b(ningun[oa]?|nada)\b/.test(term.precedingText) &&
+    isTerm(term, 'noun', 'documentType', 'status', 'stage');
+  return isImplied && !hasTerm(clauseTerms, 'negation')
+    ? [{ ...term, tag: 'negation', value: 'without', text: 'sin' }]
+    : [];
 }
 
 /** "Menos" excludes in "menos los terrenos", and compares in "paga menos predial". */
@@ -99,7 +115,6 @@ function isRhetorical(term, previousTerms, followingTerms) {
     'noun:procedure',
     'noun:approval',
     'ask',
-    'which',
   );
   return hasPredicate && !hasTerm(followingTerms, 'status:vigente', 'status:compliant');
 }

@@ -59,7 +59,10 @@ function readSortKey(orderTerm, terms, subject) {
   if (isTerm(orderTerm, ...DATE_ORDERS)) return readDateKey(orderTerm, terms, subject);
   // "Más" and "menos" compare amounts next to a word for money, and otherwise counts.
   const isTopList = hasText(orderTerm, 'top') && !hasTerm(terms, 'noun:property', 'group');
-  return isTopList || hasTerm(terms, ...MONEY_SELECTORS) ? 'amount' : 'count';
+  // A property has one predial, so "el mayor predial" cannot be a count.
+  const nextTerm = terms[terms.indexOf(orderTerm) + 1];
+  const isOneDocument = isTerm(nextTerm, 'documentType') && !/^\w+s\b/.test(nextTerm.text);
+  return isTopList || isOneDocument || hasTerm(terms, ...MONEY_SELECTORS) ? 'amount' : 'count';
 }
 
 function readDateKey(orderTerm, terms, subject) {

@@ -21,6 +21,8 @@ const CHIPS_BY_TOPIC = {
     'q papeles estan x vencer': 'fresnos marques paz',
     '¿A quién le falta el seguro?': 'huinala paz',
     'inmuebles en regla': 'marques niza',
+    'prediales vigentes': 'huinala niza paz',
+    'prediales al corriente': 'huinala marques niza paz',
     'permisos de anuncios vigentes': 'fresnos',
     '¿no hay nada vencido?': 'apodaca fresnos',
   },
@@ -28,9 +30,11 @@ const CHIPS_BY_TOPIC = {
     'polisas bencidas': 'apodaca',
     'predail de los frsenos': 'fresnos',
     'licencias porvencer': 'fresnos paz',
+    'naves c/ predial vencido': 'apodaca',
   },
   'names and places': {
     'inmuebles en GDL': 'paz',
+    'inmuebles en Zapopan, Jal.': 'fresnos',
     'predial de Apodaca': 'apodaca',
     'prediales en Apodaca': 'apodaca huinala',
     'dirección de la torre': 'niza',
@@ -63,7 +67,15 @@ const CHIPS_BY_TOPIC = {
     'inmuebles con predial y seguro vencidos': 'apodaca',
     'inmuebles con predial o seguro vencido': 'apodaca fresnos',
     'inmuebles con faltantes y sin trámites': 'huinala',
+    'cuáles tienen faltantes pero ningún trámite': 'huinala',
     'licencias por vencer sin renovación': 'paz',
+  },
+  'words with several senses': {
+    'lista completa de bodegas': 'apodaca huinala',
+    '¿cuántas bodegas tenemos hoy?': 'apodaca huinala',
+    '¿quién debe predial?': 'apodaca fresnos',
+    '¿cuándo debe salir el trámite del Marqués?': 'marques',
+    '¿qué más le falta a La Paz?': 'paz',
   },
   superlatives: {
     '¿dónde pagamos menos predial?': 'marques',
@@ -88,6 +100,7 @@ const CHIPS_BY_TOPIC = {
     '¿ya está el levantamiento topográfico del Marqués?': 'marques',
   },
   circumstances: {
+    'mañana hay auditoría en la plaza, ¿qué está vencido?': 'fresnos',
     'mañana viene el auditor, ¿qué tenemos vencido en Jalisco?': 'fresnos',
     'tengo al inspector en Nave Apodaca qué está vencido ahí': 'apodaca',
     'pásame las pólizas vencidas para la junta del lunes': 'apodaca',
@@ -141,6 +154,7 @@ describe('refusals', () => {
     ['an order to change data', 'borra el predial de Niza'],
     ['an impossible date', 'qué vence el 31 de febrero'],
     ['a real word that resembles a known one', '¿cómo va el partido?'],
+    ['a word that a title has by chance', '¿cuántas subdivisiones tiene el Marqués?'],
     ['a greeting', 'hola, buenos días'],
   ])('refuses %s', (_, question) => {
     expect(getChips(question)).toBe('refused');

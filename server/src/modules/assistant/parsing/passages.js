@@ -47,7 +47,8 @@ export function parsePassageQuestion(question, correctedTerms, portfolio) {
   const isExplained = filterTerms.every((term) =>
     isTerm(term, ...STRUCTURAL_SELECTORS, ...SCOPE_TAGS, 'documentType', 'ask:count', 'self'),
   );
-  if (!isTextSearch || !isExplained) return null;
+  const namesSource = hasTerm(filterTerms, 'verb:search', 'ask:where', 'noun', 'documentType');
+  if (!isTextSearch || !isExplained || !namesSource) return null;
 
   const topic = topicTerms
     .map((term, index) => (index === 0 ? term.text : `${term.precedingText} ${term.text}`))

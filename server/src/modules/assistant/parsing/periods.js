@@ -42,6 +42,9 @@ const DURATION = `(?:unos |unas )?(?:${COUNT} )?${UNIT}( y medi[oa])?(?: natural
 const COUNTED_DURATION = String.raw`(?=un|\d|par |medio |\w+ y medi)${DURATION}`;
 const NEXT = '(?:proxim[oa]s?|siguientes?)';
 const COMING = '(?:que (?:entra|vienen?|siguen?)|entrante|proxim[oa]s?|siguientes?)';
+const AFTER = `(?:${ABOVE}|despues de|pasando)(?: los)?`;
+const BEFORE = `(?:${BELOW}|antes de)(?: los)?`;
+const HAS_UNIT = '(?<=(?:dias|semanas|mes).*)';
 const FROM_TODAY = '(?:(?:de|desde) (?:aqui|hoy|ahorita|ahora) (?:a|al|en|hasta)|entre hoy y)';
 const MONTH = `(${MONTH_NAMES.map((name) => `${name}|${name.slice(0, 3)}`).join('|')}|sept)`;
 const YEAR = String.raw`((?:19|20)\d\d)`;
@@ -56,7 +59,7 @@ const RELATIVE_RULES = [
   [`${COUNT} ${NEXT} ${UNIT}`, readUpcoming],
   [`${COUNTED_DURATION} ${COMING}`, readUpcoming],
   [
-    `(?:${FROM_TODAY}|dentro de|antes de|(?:un )?(?:plazo|lapso) de) ${COUNTED_DURATION}`,
+    `(?:${FROM_TODAY}|dentro de|antes de|antes de los|a mas tardar en|(?:un )?(?:plazo|lapso) de) ${COUNTED_DURATION}`,
     readUpcoming,
   ],
   [
@@ -73,7 +76,7 @@ const RELATIVE_RULES = [
     (groups, today) => createTensePeriod(0, countDays(groups), today),
   ],
   [
-    `(?:${ABOVE}|despues de)(?: los)?(?: ${NEXT})? ${COUNTED_DURATION}`,
+    `${AFTER}(?: ${NEXT})? ${COUNTED_DURATION}`,
     (groups, today) => createTensePeriod(countDays(groups) + 1, undefined, today),
   ],
   [
@@ -90,7 +93,7 @@ const RELATIVE_RULES = [
       createTensePeriod(countDays([count, unit ?? upperBound[1]]), countDays(upperBound), today),
   ],
   [
-    `(?:${ABOVE}|despues de) ${COUNT}(?: ${UNIT})? (?:y|pero) (?:en )?(?:${BELOW}|antes de) ${COUNT}(?: ${UNIT})?(?<=dias.*|semanas.*|mes.*)`,
+    `${AFTER} ${COUNT}(?: ${UNIT})? (?:y|pero) (?:en )?${BEFORE} ${COUNT}(?: ${UNIT})?${HAS_UNIT}`,
     ([nearCount, nearUnit, farCount, farUnit], today) =>
       createTensePeriod(
         countDays([nearCount, nearUnit ?? farUnit]) + 1,

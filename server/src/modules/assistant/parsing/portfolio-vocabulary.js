@@ -25,8 +25,6 @@ const HONORIFICS = expandPatterns(
 );
 
 const vocabulariesByPortfolio = new WeakMap();
-// A row keeps its identity until it changes, so a rebuilt portfolio splits only the changed names.
-const titleWordsByProcedure = new WeakMap();
 
 export function getPortfolioVocabulary(portfolio) {
   if (!vocabulariesByPortfolio.has(portfolio)) {
@@ -36,10 +34,7 @@ export function getPortfolioVocabulary(portfolio) {
 }
 
 export function getTitleWords(procedure) {
-  if (!titleWordsByProcedure.has(procedure)) {
-    titleWordsByProcedure.set(procedure, splitNameWords(procedure.title));
-  }
-  return titleWordsByProcedure.get(procedure);
+  return splitNameWords(procedure.title);
 }
 
 /** Returns the ids of the document types that `words` name. */
@@ -72,7 +67,9 @@ function buildVocabulary({ properties, archivedProperties, users, documentTypes,
     ...titleWords,
     ...archivedWords,
   ]);
-  const spellings = [...words].filter((word) => !isNumber(word)).map(createSpelling);
+  const spellings = [...words]
+    .filter((word) => !isNumber(word))
+    .map((word) => createSpelling(word));
   return { phrases, nameIndex, titleWords, words, spellings };
 }
 

@@ -6,9 +6,6 @@ import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
 import { hasTerm } from './terms.js';
 import { isNumber, splitNameWords } from './words.js';
 
-/** The words after which a word with another meaning is read as a property's name. */
-export const NAME_PREPOSITION = /^(de|del|en|a|al)$/;
-
 const IDENTIFIER_PATTERN =
   /(?<![\w$,.-])(?:(?=[a-z]*\d)\w+(?:-\w+){2,}|\d{11,}|(?<=(?:c\.?p\.?|postal) )\d{5})(?![\w-])/gi;
 
@@ -21,9 +18,7 @@ export function findPropertyName(words, startIndex, portfolio) {
   if (!firstEntries || /^(y|a|en|al)$/.test(words[startIndex])) return undefined;
   const { entries, matchedWords, endIndex } = extendMatch(firstEntries, words, startIndex);
   const exactEntries = entries.filter((entry) => entry.words.length === matchedWords.length);
-  const isDistinctive =
-    exactEntries.length > 0 ||
-    matchedWords.some((word) => (isOrdinal(word) ? matchedWords.length > 1 : !isGeneric(word)));
+  const isDistinctive = exactEntries.length > 0 || hasDistinctiveWord(matchedWords, entries);
   if (!isDistinctive) return undefined;
   const term = createPropertyTerm(exactEntries.length > 0 ? exactEntries : entries);
   return { value: [term], endIndex };
@@ -32,7 +27,10 @@ export function findPropertyName(words, startIndex, portfolio) {
 /** Matches "calle Obsidiana" or "av. Horacio 2147". */
 export function findStreet(words, startIndex, portfolio) {
   if (!STREET_NOUNS.includes(words[startIndex])) return undefined;
-  const allEntries = getStreetEntries(portfolio);
+  const allEntries = portfolio.properties.map((property) => ({
+    property,
+    words: splitNameWords(property.street),
+  }));
   const { entries, matchedWords, endIndex } = extendMatch(allEntries, words, startIndex);
   return matchedWords.length > 1 ? { value: [createPropertyTerm(entries)], endIndex } : undefined;
 }
@@ -56,19 +54,6 @@ export function extractIdentifiers(text, { properties }) {
   return { text: text.replace(IDENTIFIER_PATTERN, ' '), terms };
 }
 
-const streetEntriesByPortfolio = new WeakMap();
-
-function getStreetEntries(portfolio) {
-  if (!streetEntriesByPortfolio.has(portfolio)) {
-    const entries = portfolio.properties.map((property) => ({
-      property,
-      words: splitNameWords(property.street),
-    }));
-    streetEntriesByPortfolio.set(portfolio, entries);
-  }
-  return streetEntriesByPortfolio.get(portfolio);
-}
-
 function extendMatch(firstEntries, words, startIndex) {
   let match = {
     entries: firstEntries,
@@ -76,7 +61,7 @@ function extendMatch(firstEntries, words, startIndex) {
     endIndex: startIndex + 1,
   };
   for (let index = startIndex + 1; index < words.length; index += 1) {
-    const word = words[index];
+    const word = words[index] === 'uno' ? '1' : words[index];
     if (CONNECTOR_WORDS.has(word)) continue;
     const entries = match.entries.filter((entry) => entry.words.includes(word));
     if (entries.length === 0 || match.matchedWords.includes(word)) break;
@@ -89,12 +74,21 @@ function createPropertyTerm(entries) {
   return { tag: 'property', value: entries.map((entry) => entry.property.id) };
 }
 
+/** False for the "plaza" or the "san" that many names share, true for "Gran Plaza" or "Las Torres". */
+function hasDistinctiveWord(matchedWords, entries) {
+  if (matchedWords.length > 1)
+    return !NAME_PARTICLES.has(matchedWords.at(-1)) && !matchedWords.every(isPropertyNoun);
+  const [word] = matchedWords;
+  if (isOrdinal(word) || NAME_PARTICLES.has(word)) return false;
+  return !isPropertyNoun(word) || entries.every((entry) => entry.words.at(-1) === word);
+}
+
 /** The "2" of "Nave 2", or the "b" of "Local B". */
 function isOrdinal(word) {
   return isNumber(word) || word.length === 1;
 }
 
-function isGeneric(word) {
+function isPropertyNoun(word) {
   const terms = findLongestPhrase(GENERAL_VOCABULARY.phrases, [word], 0)?.value ?? [];
-  return NAME_PARTICLES.has(word) || hasTerm(terms, 'propertyNoun');
+  return hasTerm(terms, 'propertyNoun');
 }

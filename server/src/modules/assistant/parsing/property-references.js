@@ -1,10 +1,10 @@
 /** Decides which properties the nouns, names and places of a question refer to. */
 import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
-import { NAME_PREPOSITION } from './property-names.js';
 import { hasTerm, isTerm, selectTerms } from './terms.js';
 
 const UNKNOWN_PROPERTY = { tag: 'outOfScope' };
 const NAME_LINK = /^((de|del|en)( (el|la|los|las))?|el|la|los|las)?$/;
+const NAME_PREPOSITION = /\b(de|del|en|a|al)( (el|la|los|las))?$/;
 const DEFINITE_ARTICLE = /^(el|la|del|al|nuestr[oa])$/;
 
 /**
@@ -16,7 +16,12 @@ export function resolvePropertyReferences(terms, portfolio) {
   const resolvedTerms = [];
   for (let index = 0; index < terms.length; index += 1) {
     const [term, nextTerm] = terms.slice(index);
-    if (!isTerm(term, 'propertyNoun')) {
+    if (isCityWithState(term, terms.slice(index + 1), portfolio)) {
+      resolvedTerms.push(term);
+      index += isTerm(nextTerm, 'separator') ? 2 : 1;
+    } else if (term.namesakeIds && term.value?.prefersName) {
+      resolvedTerms.push({ ...term, tag: 'property', value: term.namesakeIds });
+    } else if (!isTerm(term, 'propertyNoun')) {
       resolvedTerms.push(resolveNamesake(term, terms, portfolio));
     } else if (isNamedBy(term, nextTerm, terms)) {
       resolvedTerms.push(createReference(term, listNamedProperties(term, nextTerm, portfolio)));
@@ -38,18 +43,31 @@ export function isInPlace(property, place) {
   return place.names.includes(property[place.field]);
 }
 
+/** In "León, Gto." the state only locates the city. */
+function isCityWithState(term, laterTerms, { properties }) {
+  const stateTerm = laterTerms[isTerm(laterTerms[0], 'separator') ? 1 : 0];
+  return (
+    term.value?.field === 'municipality' &&
+    stateTerm?.value?.field === 'state' &&
+    properties.some(
+      (property) => isInPlace(property, term.value) && isInPlace(property, stateTerm.value),
+    )
+  );
+}
+
 function isNamedBy(noun, nextTerm, terms) {
   if (!nextTerm || !NAME_LINK.test(nextTerm.precedingText)) return false;
   if (isTerm(nextTerm, 'property')) return true;
-  const canBeName = isTerm(nextTerm, 'place') || nextTerm.namesakeIds !== undefined;
+  const canBeName = isTerm(nextTerm, 'place', 'person') || nextTerm.namesakeIds !== undefined;
   return canBeName && refersToOneProperty(noun, terms);
 }
 
 /** False for the singular of "qué bodega", "alguna bodega" and "la bodega más cara". */
 function refersToOneProperty(noun, terms) {
-  const isIndefinite = /^(que|cual|algun|alguna|un|una|cada|ningun|ninguna|otr[oa]|tipo|es)$/.test(
-    noun.previousWord,
-  );
+  const isIndefinite =
+    /^(que|cual|algun|alguna|un|una|cada|ningun|ninguna|otr[oa]|tipo|es|sea)$/.test(
+      noun.previousWord,
+    );
   return noun.isSingular && !isIndefinite && !hasTerm(terms, 'order');
 }
 
@@ -124,8 +142,9 @@ function resolveNamesake(term, terms, { properties }) {
   const otherTerms = terms.filter((other) => other.text !== term.text);
   if (!isTerm(term, 'place')) {
     const needsName =
-      NAME_PREPOSITION.test(term.previousWord) && !hasTerm(otherTerms, 'property', 'place');
-    return needsName && !isTerm(term, 'documentType', 'noun') ? propertyTerm : term;
+      (NAME_PREPOSITION.test(term.precedingText) || term.nextWord === undefined) &&
+      !hasTerm(otherTerms, 'property', 'place');
+    return needsName && !isTerm(term, 'documentType', 'noun', 'period') ? propertyTerm : term;
   }
   const localProperties = properties.filter((property) => isInPlace(property, term.value));
   if (localProperties.length === 0) return propertyTerm;

@@ -9,6 +9,7 @@ import {
   findTerm,
   hasTerm,
   hasText,
+  isTerm,
   omitTerms,
   REVIEW_HEADS,
   selectTerms,
@@ -82,12 +83,8 @@ const REFUSAL_RULES = {
 
   hasUnusedNegation({ query: { subject, conditions }, has }) {
     const isWorkflowOnly = ['procedure', 'approval'].includes(subject) && conditions.length === 1;
-    if (
-      isWorkflowOnly &&
-      has('negation') &&
-      has('period', 'comparison', 'noun:document', 'status:por_vencer')
-    )
-      return true;
+    // Of a procedure's own filters, only "atrasado" takes the negation of its clause.
+    if (isWorkflowOnly && has('negation')) return conditions[0].isOverdue === undefined;
     return conditions.some(
       (condition) => condition.subject === subject && (condition.isNegated || condition.countRange),
     );
@@ -114,12 +111,17 @@ const REFUSAL_RULES = {
     has('ask:where', 'ask:when', 'ask:who') &&
     omitTerms(terms, 'ask', 'place', 'person', 'separator').length === 0,
 
+  // "¿Cuántos municipios tiene Jalisco?", "¿cuántos días tiene febrero?"
+  asksGeneralKnowledge: ({ terms, has }) =>
+    has('group', 'ask:when') &&
+    hasText(findTerm(terms, 'with'), 'tiene') &&
+    !has('noun', 'property', 'person', 'documentType', 'status', 'keyword'),
+
   // "¿Cuántos locales tiene Plaza Fresnos?"
   asksForPartsOfProperty: ({ query, has }) =>
     query.subject === 'property' &&
     query.scope.ids.included.length === 1 &&
-    has('propertyClass') &&
-    has('ask:count', 'with'),
+    (has('propertyClass') ? has('ask:count', 'with') : has('ask:count') && !has('noun')),
 
   // "¿Cuánto costó la bodega?", "el inmueble más antiguo"
   asksForValueOfProperty: ({ query, has }) =>
@@ -136,10 +138,41 @@ const REFUSAL_RULES = {
 
   asksForFieldOfOtherSubject: ({ query: { subject, order }, has }) =>
     (has('extractedField') && subject !== 'document') ||
-    (has('field') && (subject !== 'property' || order !== null)),
+    (has('field') && (subject !== 'property' || order !== null)) ||
+    (has('category:type') && has('documentType')),
 
   comparesExtractedField: ({ has }) =>
     has('extractedField') && has('order', 'comparison', 'ask:total', 'ask:average'),
+
+  // "Tipo de cambio" and "¿cuántos extintores hay?" share a word with a title by chance.
+  hasIsolatedKeyword({ terms, has }) {
+    const keyword = findTerm(terms, 'keyword');
+    if (!keyword || has('noun:procedure', 'noun:approval', ...REVIEW_HEADS)) return false;
+    const isAskedFor = isTerm(terms[terms.indexOf(keyword) - 1], 'which', 'ask:count', 'ask:who');
+    return (
+      isAskedFor ||
+      !has(
+        'property',
+        'documentType',
+        'stage',
+        'verb:own',
+        'ask:owner',
+        'ask:progress',
+        'ask:stage',
+        'deadline',
+      )
+    );
+  },
+
+  // "Constancias vencidas" is narrower than every document, but names no type.
+  hasVagueDocumentNoun: ({ query, has }) =>
+    has('noun:certificate') && !has('documentType', 'keyword') && query.subject !== 'review',
+
+  // "¿Está abierta la sucursal?"
+  asksWhetherPropertyIsOpen: ({ terms, has }) =>
+    has('stage') &&
+    omitTerms(terms, 'stage:open', 'stage:concluido', 'property', 'separator').length === 0 &&
+    has('property'),
 
   quotesNoTitle({ query, terms, portfolio }) {
     const keywords = selectTerms(terms, 'keyword').map((term) => term.value);

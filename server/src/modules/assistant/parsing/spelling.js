@@ -6,11 +6,11 @@ const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const KEYBOARD_ROWS = 'qwertyuiop asdfghjkl zxcvbnm';
 
 /** Lower is more likely. An omitted or swapped letter is the most common typing error. */
-const COSTS = { homophone: 0, omissionOrSwap: 1, oneEdit: 2, truncation: 3, twoEdits: 4 };
+const COSTS = { homophone: 0, swap: 1, omission: 2, oneEdit: 3, truncation: 4, twoEdits: 5 };
 
 const HOMOPHONE_REPLACEMENTS = [
   [/(?<!c)h/g, ''],
-  [/c(?=[ei])|z|x/g, 's'],
+  [/c(?=[ei])|z|x\B/g, 's'],
   [/qu|q|c(?!h)/g, 'k'],
   [/g(?=[ei])/g, 'j'],
   [/v/g, 'b'],
@@ -20,13 +20,13 @@ const HOMOPHONE_REPLACEMENTS = [
   [/(.)\1+/g, '$1'],
 ];
 
-/** Returns the form of `word` that `findClosestWord` compares. */
-export function createSpelling(word) {
+/** Returns the form of `word` that `findClosestWord` compares. A neutral word tolerates less. */
+export function createSpelling(word, { isNeutral = false } = {}) {
   const sound = HOMOPHONE_REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     word,
   );
-  return { word, sound };
+  return { word, sound, isNeutral };
 }
 
 /** Returns the word of `spellings` that `word` misspells, or undefined. The first wins a tie. */
@@ -41,14 +41,15 @@ export function findClosestWord(word, spellings) {
 }
 
 function getCorrectionCost(typed, candidate) {
-  if (typed.sound === candidate.sound) return COSTS.homophone;
-  const { length } = typed.word;
-  if (isAdjacentSwap(typed.word, candidate.word)) return COSTS.omissionOrSwap;
   // A different first sound usually means a different word: "vuelo" is not "suelo".
-  if (length < MIN_LENGTH_FOR_OMISSION || typed.sound[0] !== candidate.sound[0]) return Infinity;
+  if (typed.sound[0] !== candidate.sound[0] && typed.word[0] !== candidate.word[0]) return Infinity;
+  if (typed.sound === candidate.sound) return COSTS.homophone;
+  if (isAdjacentSwap(typed.word, candidate.word)) return COSTS.swap;
+  const { length } = typed.word;
+  if (length < MIN_LENGTH_FOR_OMISSION) return Infinity;
 
   const letterEditCount = distance(typed.word, candidate.word);
-  if (letterEditCount === 1 && candidate.word.length > length) return COSTS.omissionOrSwap;
+  if (letterEditCount === 1 && candidate.word.length > length) return COSTS.omission;
   if (length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
   if (letterEditCount === 1 && isKeyboardSlip(typed.word, candidate.word)) return COSTS.oneEdit;
   return candidate.isNeutral
@@ -80,7 +81,9 @@ function isKeyboardSlip(typed, candidate) {
 }
 
 function findFirstDifference(first, second) {
-  return [...first].findIndex((letter, index) => letter !== second[index]);
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index += 1;
+  return index;
 }
 
 function isAdjacentSwap(first, second) {

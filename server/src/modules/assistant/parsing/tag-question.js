@@ -78,7 +78,7 @@ function findMeaning(words, startIndex, portfolio) {
 
 /** "Marco", "Luz" and "Julio" are people if the organization has them, except in "en julio". */
 function yieldsToName(terms, previousWord) {
-  const isMonth = hasTerm(terms, 'period') && previousWord !== 'en';
+  const isMonth = hasTerm(terms, 'period') && !/^(en|el|del|al)$/.test(previousWord);
   return terms.length === 0 || isMonth || hasTerm(terms, 'outOfScope', 'circumstance');
 }
 

@@ -9,6 +9,17 @@ import {
 } from './terms.js';
 
 const WORKFLOW_HEADS = [...WORKFLOW_NOUNS, 'reviewPurpose', 'keyword'];
+const DATED_EVENTS = [
+  'verb:expire',
+  'verb:issue',
+  'verb:upload',
+  'verb:request',
+  'verb:pay',
+  'decision',
+  'deadline',
+  'status:renewable',
+];
+const INFINITIVE = /[aei]r(se)?$/;
 const PEOPLE = ['person', 'self', 'ask:who', 'ask:owner'];
 
 /**
@@ -17,9 +28,42 @@ const PEOPLE = ['person', 'self', 'ask:who', 'ask:owner'];
  */
 const SENSE_RULES = [
   {
+    // "¿Quién debe predial?" is about a debt, and "debe salir" is not.
+    selectors: ['status:vencido'],
+    applies: ({ term, has }) =>
+      /^debe(n|mos)?$/.test(term.text) && (!has('documentType') || INFINITIVE.test(term.nextWord)),
+    meaning: null,
+  },
+  {
+    // "¿Cuántos inmuebles tenemos hoy?" asks about the present, not about a date.
+    selectors: ['period'],
+    applies: ({ term, has }) => term.text.endsWith('hoy') && !has(...DATED_EVENTS),
+    meaning: null,
+  },
+  {
+    // "¿Qué más le falta?"
+    selectors: ['order:most'],
+    applies: ({ term, previousTerm }) =>
+      term.previousWord === 'algo' ||
+      (term.previousWord === 'que' && /^(,|y|)$/.test(previousTerm?.previousWord ?? '')),
+    meaning: null,
+  },
+  {
+    // "Listo, ahora los vencidos"
+    selectors: ['stage:concluido'],
+    applies: ({ term }) => term.text === 'listo' && term.previousWord === undefined,
+    meaning: null,
+  },
+  {
+    // "¿Qué queda por palomear en el checklist?"
+    selectors: ['noun:approval'],
+    applies: ({ term, has }) => INFINITIVE.test(term.text) && has(...REVIEW_HEADS),
+    meaning: 'status:pending',
+  },
+  {
     // "¿Qué trae vencido el cedis?"
     selectors: ['verb:own'],
-    applies: ({ has }) => !has(...PEOPLE),
+    applies: ({ term, has }) => !has(...PEOPLE) && !term.precedingText.includes('alguien'),
     meaning: 'with',
   },
   {
@@ -60,7 +104,9 @@ const SENSE_RULES = [
     // "¿Qué me mandaron para aprobar?", "¿qué me queda por autorizar?"
     selectors: ['verb:request', 'noun:approval', 'noun:request', 'status'],
     applies: ({ term, has }) =>
-      /\bme\b/.test(term.precedingText) && has('noun:approval') && !has('self'),
+      (/\bme\b/.test(term.precedingText) || term.nextWord === 'me') &&
+      has('noun:approval', 'noun:request') &&
+      !has('self', 'decision'),
     addedMeaning: 'self',
   },
   {
@@ -87,7 +133,7 @@ const SENSE_RULES = [
     // "Pólizas activas"
     selectors: ['stage:open'],
     applies: ({ term, has }) =>
-      term.text.startsWith('activ') && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS),
+      /^(activ|viv)/.test(term.text) && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS),
     meaning: 'status:vigente',
   },
   {
@@ -174,7 +220,8 @@ export function resolveWordSenses(terms) {
   return terms.flatMap((term, index) => {
     const rule = SENSE_RULES.find(
       ({ selectors, applies }) =>
-        isTerm(term, ...selectors) && applies({ term, nextTerm: terms[index + 1], has }),
+        isTerm(term, ...selectors) &&
+        applies({ term, previousTerm: terms[index - 1], nextTerm: terms[index + 1], has }),
     );
     if (!rule) return term;
     const createTerms = (meaning) =>

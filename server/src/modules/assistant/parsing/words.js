@@ -1,13 +1,17 @@
 import { normalizeText } from '@lindero/domain/text';
+import { LRUCache } from 'lru-cache';
 import {
   CONNECTOR_WORDS,
   FULL_WORDS_BY_ABBREVIATION,
   MULTIPLIERS_BY_WORD,
   NUMBERS_BY_WORD,
+  SHORTHANDS,
 } from '../lexicon/word-forms.js';
 
 /** The word that stands for any punctuation between clauses. */
 export const SEPARATOR = ',';
+
+const MAX_CACHED_NAME_COUNT = 50_000;
 
 const DATE = String.raw`\d{1,2}/\d{1,2}/\d{2,4}`;
 const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
@@ -17,19 +21,27 @@ const WORD_PATTERN = new RegExp(String.raw`${DATE}|${NUMBER}|\p{L}+|[$%<>]|(${PU
 
 /** Returns the words of `text` without case or accents, and with abbreviations written out. */
 export function splitWords(text) {
-  const normalizedText = normalizeText(text)
-    .replace(/(?<=\d) ?k\b/g, ' mil')
-    .replace(/(?<=\d)d\b/g, ' dias');
+  const normalizedText = SHORTHANDS.reduce(
+    (result, [pattern, word]) => result.replace(pattern, ` ${word} `),
+    normalizeText(text),
+  );
   return Array.from(normalizedText.matchAll(WORD_PATTERN), ([word, punctuation]) =>
     punctuation ? SEPARATOR : (FULL_WORDS_BY_ABBREVIATION.get(word) ?? word.replaceAll(',', '')),
   );
 }
 
-/** Returns the words by which a question can mention `name`. */
+// Each change to a portfolio rebuilds its vocabulary, and almost every name is then the same.
+const wordsByName = new LRUCache({
+  max: MAX_CACHED_NAME_COUNT,
+  memoMethod: (name) =>
+    combineNumbers(splitWords(name)).filter(
+      (word) => word !== SEPARATOR && !CONNECTOR_WORDS.has(word),
+    ),
+});
+
+/** Returns the words by which a question can mention `name`. Callers must not mutate them. */
 export function splitNameWords(name) {
-  return combineNumbers(splitWords(name)).filter(
-    (word) => word !== SEPARATOR && !CONNECTOR_WORDS.has(word),
-  );
+  return wordsByName.memo(name);
 }
 
 export function isNumber(word) {
