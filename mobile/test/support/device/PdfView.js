@@ -1,3 +1,6 @@
-export function PdfView() {
-  return null;
+import { View } from 'react-native';
+
+/** Draws nothing. A test reads its props, and fires `load`, `pageChange` or `error` on it. */
+export function PdfView(props) {
+  return <View testID="pdf-view" {...props} />;
 }

@@ -1,0 +1,62 @@
+import { formatDate } from '@lindero/domain/date-formatting';
+import { View } from 'react-native';
+import { DateField } from '../../../components/DateField.js';
+import { Checkbox } from '../../../components/ui/Checkbox.js';
+import { Columns } from '../../../components/ui/Columns.js';
+import { SourceHint } from './SourceHint.js';
+import { Suggestions } from './Suggestions.js';
+
+/** `documentType` is undefined until the user has chosen one. */
+export function DateFields({ document, documentType, form }) {
+  const { issuedOn, hasNoExpiry } = form.values;
+  const canExpire = documentType?.expires ?? true;
+  const needsExpiry = canExpire && !hasNoExpiry;
+  const expiresOn = needsExpiry ? form.values.expiresOn : null;
+  const unusedDates = document.candidates.dates
+    .filter(({ date }) => date !== issuedOn && date !== expiresOn)
+    .map(({ date }) => ({ value: date, label: formatDate(date) }));
+
+  return (
+    <View>
+      <Columns>
+        <DateField
+          label="Expedición"
+          isClearable
+          footer={<SourceHint source={findDateSource(document, 'issuedOn', issuedOn)} />}
+          {...form.getFieldProps('issuedOn')}
+        />
+        {canExpire && (
+          <DateField
+            label="Vencimiento"
+            isClearable
+            disabled={hasNoExpiry}
+            placeholder={hasNoExpiry ? 'No vence' : undefined}
+            footer={<SourceHint source={findDateSource(document, 'expiresOn', expiresOn)} />}
+            {...form.getFieldProps('expiresOn')}
+            value={expiresOn}
+          />
+        )}
+      </Columns>
+      <Suggestions
+        title="Expedido el"
+        options={unusedDates}
+        accessibilitySuffix=" como expedición"
+        onChoose={(date) => form.setFieldValue('issuedOn', date)}
+      />
+      {needsExpiry && (
+        <Suggestions
+          title="Vence el"
+          options={unusedDates}
+          accessibilitySuffix=" como vencimiento"
+          onChoose={(date) => form.setFieldValue('expiresOn', date)}
+        />
+      )}
+      {canExpire && <Checkbox label="Sin vencimiento" {...form.getFieldProps('hasNoExpiry')} />}
+    </View>
+  );
+}
+
+function findDateSource(document, fieldName, date) {
+  const fieldSource = date === document[fieldName] ? document.sources[fieldName] : undefined;
+  return fieldSource ?? document.candidates.dates.find((other) => other.date === date)?.source;
+}

@@ -1,0 +1,73 @@
+import { getDocumentTypeIcon } from '@lindero/domain/document-type-icons';
+import { formatCity } from '@lindero/domain/properties';
+import { useMemo } from 'react';
+import { usePortfolio } from '../../../api/portfolio.js';
+import { SelectField } from '../../../components/SelectField.js';
+import { PROPERTY_TYPE_ICONS } from '../../../constants/icons.js';
+import { sortPropertiesByName } from '../../../lib/propertySearch.js';
+import { SourceHint } from './SourceHint.js';
+import { Suggestions } from './Suggestions.js';
+
+export function SlotFields({ document, form }) {
+  const { properties, documentTypes } = usePortfolio();
+  const { sources, candidates } = document;
+  const propertyOptions = useMemo(
+    () =>
+      sortPropertiesByName(properties).map((property) => ({
+        value: property.id,
+        label: property.name,
+        description: formatCity(property),
+        icon: PROPERTY_TYPE_ICONS[property.type],
+      })),
+    [properties],
+  );
+  const typeOptions = documentTypes.map(({ id, name, key }) => ({
+    value: id,
+    label: name,
+    icon: getDocumentTypeIcon(key),
+  }));
+
+  return (
+    <>
+      <SuggestingField
+        label="Inmueble"
+        options={propertyOptions}
+        readId={document.propertyId}
+        source={sources.propertyId}
+        candidateIds={[document.requestedPropertyId, ...candidates.propertyIds]}
+        {...form.getFieldProps('propertyId')}
+      />
+      <SuggestingField
+        label="Tipo de documento"
+        options={typeOptions}
+        readId={document.typeId}
+        source={sources.typeId}
+        candidateIds={[document.requestedTypeId, ...candidates.typeIds]}
+        {...form.getFieldProps('typeId')}
+      />
+    </>
+  );
+}
+
+/** `source` explains `readId`, the value that the document came with. */
+function SuggestingField({ readId, source, candidateIds, ...selectProps }) {
+  const { options, value, onChange } = selectProps;
+  const suggestions = [...new Set([readId, ...candidateIds])]
+    .filter((id) => id !== null && id !== value)
+    .flatMap((id) => options.find((option) => option.value === id) ?? []);
+  return (
+    <SelectField
+      {...selectProps}
+      footer={
+        <>
+          {value === readId && <SourceHint source={source} />}
+          <Suggestions
+            title={value === null ? 'Puede ser' : 'O bien'}
+            options={suggestions}
+            onChoose={onChange}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { getDocumentFileName } from '@lindero/domain/file-names';
+import { useMutation } from '@tanstack/react-query';
+import { usePortfolio } from '../../api/portfolio.js';
+import { useIsOnline } from '../../lib/connectivity.js';
+import { useSession } from '../../lib/services.js';
+import { useShareDownload } from '../../lib/useShareDownload.js';
+
+/** Returns a mutation that shares the original or, offline, the JPEG that is stored in its place. */
+export function useShareDocument(document) {
+  const { device, downloadStore, sessionDirectory, signal } = useSession();
+  const { documentTypesById, propertiesById } = usePortfolio();
+  const isOnline = useIsOnline();
+  const shareDownload = useShareDownload();
+
+  const getFileName = (mimeType) =>
+    getDocumentFileName({
+      document: { ...document, mimeType },
+      documentType: documentTypesById.get(document.typeId),
+      property: propertiesById.get(document.propertyId),
+    });
+
+  async function shareStoredFile({ path, mimeType }) {
+    // The receiving app reads the copy after the share sheet closes, so the next share deletes it.
+    const shareDirectory = `${sessionDirectory}/share`;
+    await device.files.deleteDirectory(shareDirectory);
+    const filePath = `${shareDirectory}/${getFileName(mimeType)}`;
+    await device.files.copyFrom(device.files.getUri(path), filePath);
+    await device.shareFile({ filePath, mimeType });
+  }
+
+  function shareOriginal() {
+    const { id, mimeType } = document;
+    const path = `/documents/${id}/file`;
+    return shareDownload({ path, fileName: getFileName(mimeType), mimeType, signal });
+  }
+
+  return useMutation({
+    async mutationFn() {
+      const file = await downloadStore.loadFile(document);
+      await (file.isOriginal || !isOnline ? shareStoredFile(file) : shareOriginal());
+    },
+  });
+}
