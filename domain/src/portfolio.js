@@ -1,18 +1,13 @@
 import { groupRows, indexById } from './collections.js';
-import { buildSlots, countSlotStatuses } from './slots.js';
+import { countSlotStatuses, createSlotBuilder } from './slots.js';
 
 /** Returns `properties`, each with its `slots` and `statusCounts` on `today`. */
 export function attachSlots({ properties, documents, documentTypes, defaultLeadDays, today }) {
   const filedDocuments = documents.filter((document) => document.state === 'filed');
   const documentsByPropertyId = groupRows(filedDocuments, (document) => document.propertyId);
+  const buildSlots = createSlotBuilder({ documentTypes, defaultLeadDays, today });
   return properties.map((property) => {
-    const slots = buildSlots({
-      property,
-      documents: documentsByPropertyId.get(property.id) ?? [],
-      documentTypes,
-      defaultLeadDays,
-      today,
-    });
+    const slots = buildSlots(property, documentsByPropertyId.get(property.id) ?? []);
     return { ...property, slots, statusCounts: countSlotStatuses(slots) };
   });
 }

@@ -1,4 +1,5 @@
-import { countDaysBetween } from './calendar-dates.js';
+import { addDays } from './calendar-dates.js';
+import { groupRows } from './collections.js';
 import { getLeadDays } from './document-types.js';
 
 export const SLOT_STATUS_LABELS = {
@@ -16,11 +17,7 @@ export const SLOT_STATUSES = Object.keys(SLOT_STATUS_LABELS);
  * ignored when the type's `expires` is false.
  */
 export function getSlotStatus({ document, expires = true, leadDays, today }) {
-  if (document === null) return 'faltante';
-  if (!expires || document.expiresOn === null) return 'vigente';
-  if (document.expiresOn < today) return 'vencido';
-  const remainingDays = countDaysBetween(today, document.expiresOn);
-  return remainingDays <= Math.max(...leadDays) ? 'por_vencer' : 'vigente';
+  return createStatusRule({ expires, leadDays, today })(document);
 }
 
 export function isTypeRequired(property, documentType) {
@@ -29,42 +26,45 @@ export function isTypeRequired(property, documentType) {
 }
 
 /**
- * Returns the expediente of `property`, in the order of `documentTypes`. `documents` are the
- * property's filed documents that are not deleted.
+ * Returns `buildSlots(property, documents)`, which gives a property's expediente from its filed
+ * documents, in the order of `documentTypes`.
  *
  * A slot is `{ kind, propertyId, typeId, document, status, reason }`, and `kind` is one of:
  * - `required`: counts in the counters; only an unlabelled document fills it.
  * - `not_applicable`: marked "No aplica" for `reason`; `document` and `status` are null.
  * - `other`: a filed document that fills no required slot.
  */
-export function buildSlots({ property, documents, documentTypes, defaultLeadDays, today }) {
-  return documentTypes.flatMap((documentType) => {
-    const { id: typeId, expires } = documentType;
-    const leadDays = getLeadDays(documentType, defaultLeadDays);
-    const createSlot = (kind, document) => ({
-      kind,
-      propertyId: property.id,
-      typeId,
-      document,
-      status: getSlotStatus({ document, expires, leadDays, today }),
-      reason: null,
-    });
+export function createSlotBuilder({ documentTypes, defaultLeadDays, today }) {
+  const statusRules = documentTypes.map((documentType) =>
+    createStatusRule({
+      expires: documentType.expires,
+      leadDays: getLeadDays(documentType, defaultLeadDays),
+      today,
+    }),
+  );
 
-    const isRequired = isTypeRequired(property, documentType);
-    const slots = documents
-      .filter((document) => document.typeId === typeId)
-      .map((document) =>
-        createSlot(isRequired && document.label === null ? 'required' : 'other', document),
-      );
-    if (isRequired && !slots.some((slot) => slot.kind === 'required')) {
-      slots.push(createSlot('required', null));
-    }
-    const override = findSlotOverride(property, documentType);
-    if (override?.isRequired === false) {
-      slots.push({ ...createSlot('not_applicable', null), status: null, reason: override.reason });
-    }
+  return function buildSlots(property, documents) {
+    const documentsByTypeId = groupRows(documents, (document) => document.typeId);
+    const slots = [];
+    const addSlot = (kind, typeId, document, status, reason = null) =>
+      slots.push({ kind, propertyId: property.id, typeId, document, status, reason });
+
+    documentTypes.forEach((documentType, index) => {
+      const typeId = documentType.id;
+      const getStatus = statusRules[index];
+      let isMissing = isTypeRequired(property, documentType);
+      documentsByTypeId.get(typeId)?.forEach((document) => {
+        const fillsSlot = isMissing && document.label === null;
+        if (fillsSlot) isMissing = false;
+        addSlot(fillsSlot ? 'required' : 'other', typeId, document, getStatus(document));
+      });
+      if (isMissing) addSlot('required', typeId, null, getStatus(null));
+      const override = findSlotOverride(property, documentType);
+      if (override?.isRequired === false)
+        addSlot('not_applicable', typeId, null, null, override.reason);
+    });
     return slots;
-  });
+  };
 }
 
 /** Counts the required slots by status. */
@@ -90,6 +90,17 @@ export function compareUrgency(first, second) {
     second.por_vencer - first.por_vencer ||
     second.faltante - first.faltante
   );
+}
+
+/** Does the date arithmetic once, so that a status costs two string comparisons. */
+function createStatusRule({ expires, leadDays, today }) {
+  const lastWarnedDate = addDays(today, Math.max(...leadDays));
+  return function getStatus(document) {
+    if (document === null) return 'faltante';
+    if (!expires || document.expiresOn === null) return 'vigente';
+    if (document.expiresOn < today) return 'vencido';
+    return document.expiresOn <= lastWarnedDate ? 'por_vencer' : 'vigente';
+  };
 }
 
 function findSlotOverride(property, documentType) {
