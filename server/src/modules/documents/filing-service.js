@@ -121,14 +121,15 @@ export async function assertDocumentIsWritable(transaction, document) {
 }
 
 function mergeConfirmation(document, input) {
-  const { propertyId, typeId, label, issuedOn, expiresOn, isHistory } = document;
+  const { propertyId, typeId, label, issuedOn, expiresOn } = document;
   const slot = needsManualSelection(document)
     ? { propertyId: null, typeId: null }
     : { propertyId, typeId };
-  const fields = { ...slot, label, issuedOn, expiresOn, isHistory, ...input };
+  const fields = { ...slot, label, issuedOn, expiresOn, ...input };
   const hasNoExpiry = input.hasNoExpiry ?? (document.hasNoExpiry && !input.expiresOn);
   return {
     ...fields,
+    isHistory: input.isHistory ?? (document.isHistory && isSameSeries(document, fields)),
     hasNoExpiry,
     expiresOn: hasNoExpiry ? null : fields.expiresOn,
     extracted: { ...document.extracted, ...input.extracted },

@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { createMailer } from './mailer.js';
+
+const MESSAGE = { to: 'mariana@example.com', subject: 'Tu enlace', text: 'Escribe 48201937' };
+
+async function startSmtpServer(options) {
+  const deliveries = [];
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, callback) {
+      deliveries.push({
+        sender: envelope.mailFrom.address,
+        recipient: envelope.rcptTo[0].address,
+        source: await text(stream),
+      });
+      callback();
+    },
+    ...options,
+  });
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => smtpServer.close());
+  const smtpUrl = `smtp://127.0.0.1:${smtpServer.server.address().port}`;
+  return { deliveries, mailer: createMailer({ smtpUrl, from: 'Lindero <avisos@example.com>' }) };
+}
+
+test('delivers a message from the configured sender', async () => {
+  const { mailer, deliveries } = await startSmtpServer();
+
+  await mailer.sendMail(MESSAGE);
+
+  expect(deliveries).toEqual([
+    {
+      sender: 'avisos@example.com',
+      recipient: MESSAGE.to,
+      source: expect.stringContaining(MESSAGE.text),
+    },
+  ]);
+});
+
+test('rejects when the server refuses the recipient', async () => {
+  const { mailer } = await startSmtpServer({
+    onRcptTo: (address, session, callback) => callback(new Error('No such mailbox')),
+  });
+
+  await expect(mailer.sendMail(MESSAGE)).rejects.toThrow('No such mailbox');
+});
