@@ -1,1 +1,3 @@
-export const UPLOAD_ROUTES = {};
+import { UploadsScreen } from './UploadsScreen.js';
+
+export const UPLOAD_ROUTES = { Uploads: UploadsScreen };

@@ -1,0 +1,18 @@
+import { formatOversizeMessage, MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
+import { ApiError } from '../../api/errors.js';
+
+/** Returns why the server would refuse a file of `sizeBytes`, or null. */
+export function findSizeProblem(sizeBytes) {
+  if (sizeBytes === 0) return 'El archivo está vacío';
+  return sizeBytes > MAX_UPLOAD_BYTES ? formatOversizeMessage(sizeBytes) : null;
+}
+
+/** Copies a picker's result at `uri` to `path`, because the system can purge the picker's cache. */
+export async function copyFromCache(files, uri, path) {
+  try {
+    await files.copyFrom(uri, path);
+  } catch (cause) {
+    const message = 'No pudimos guardar el archivo. Revisa que tu teléfono tenga espacio';
+    throw Object.assign(new ApiError({ code: 'copy_failed', message }), { cause });
+  }
+}
