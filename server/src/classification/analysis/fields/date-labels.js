@@ -7,7 +7,7 @@ import { isAboutOtherSubject } from './other-subjects.js';
 const MAX_STANDALONE_BLOCK_LENGTH = 70;
 
 export const VALIDITY_PHRASE =
-  /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|(surt[a-z]+|conserva|produce) (sus )?efectos|en vigor|\bvale\b/;
+  /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|(surt[a-z]+|conserva|produce) (sus )?efectos|en vigor|\bvale\b|\b(rigen?|regira)\b/;
 
 const createRule = (role, reach, phrase, isWeak = false) => ({
   role,
@@ -62,7 +62,7 @@ const DATE_RULES = [
   createRule(
     'issue',
     70,
-    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|dad)[oa]\b|emitimos|quedo registrad[oa]/,
+    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|dad)[oa]\b|emitimos|se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)|quedo registrad[oa]/,
   ),
   createRule(
     'issue',

@@ -1,6 +1,7 @@
 import { buildCalendarDate, getDaysInMonth } from '@lindero/domain/calendar-dates';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { findLabel, getFoldedText, getSentenceAfter, getSentenceBefore } from '../layout/labels.js';
+import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
 import { findNumberedPeriods, findPeriods } from '../parsers/periods.js';
 import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
 
@@ -40,7 +41,10 @@ const PERIOD_RULES = [
     /(?<!(cuenta|clave)\s)predial|impuesto|servicios?|consumo|agua|suministro|cuota|concepto|descripcion|facturacion/,
   ),
 ];
-const YEAR_PATTERN = /(?<![\d/$,#-]|\d\.|no\.? ?)20\d\d(?![\d/]|[.,]\d|-\w)/g;
+const YEAR_PATTERN = new RegExp(
+  String.raw`(?<![\d/$,#-]|\d\.|\bno\.? ?)20\d\d(?![\d/]|[.,]\d|-\w)|(?<=(?:ano|ejercicio|fiscal) (?:de )?)(?=dos mil)${NUMBER_WORDS_SOURCE}`,
+  'g',
+);
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN = /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence)\b/;
 const UNPAID_PATTERN = /pendiente|por pagar|no pagado|por vencer|\bvence\b|adeud/;
@@ -64,7 +68,7 @@ export function findPeriodMentions(layout, labelledDates) {
 
   const years = addLabels(layout, yearSpans.filter(isOutside([...named, ...numbered])))
     .filter(({ label }) => label)
-    .map((span) => ({ ...span, year: Number(span.text), lastMonth: 12 }));
+    .map((span) => ({ ...span, year: parseNumber(span.text), lastMonth: 12 }));
   const periods = addLabels(layout, [...named, ...numbered])
     .filter(
       (period) =>

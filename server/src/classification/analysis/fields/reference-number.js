@@ -6,16 +6,17 @@ import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.j
 import { isAboutOtherSubject } from './other-subjects.js';
 
 const SEARCH_LENGTH = 6000;
+const HEADER_ROW_COUNT = 5;
 const GENERIC_LABELS = [
   /folio( unico| de (control|tramite|registro))?/,
-  /oficio/,
+  /oficio|resolucion|identificador/,
   /^(no|num|numero|n°|registro)/,
   /expediente|\bexp\b|registro|control|referencia|\bref\b|tramite/,
 ];
 const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio))?/;
 const SERIES = String.raw`(?<![A-Za-z])(?!NO|DE|EL|AL)[A-Z]{1,2} (?=\d{4})`;
 const LETTER_GROUP = String.raw`[A-Z][A-Za-z]{0,9}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)`;
-const DIGIT_GROUPS = String.raw`\d[A-Z\d]*(?:(?:[-/.]|,(?=\d{3}))[A-Z\d]+)*`;
+const DIGIT_GROUPS = String.raw`\d[A-Z\d]*(?:(?:[-/]|\.(?=\d)|,(?=\d{3}))[A-Z\d]+)*`;
 const IDENTIFIER_PATTERN = new RegExp(
   String.raw`(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:${SERIES})?(?:${LETTER_GROUP}){0,5}${DIGIT_GROUPS}(?![a-z%]| ?m[23])`,
   'g',
@@ -70,6 +71,7 @@ function getSeries(layout, span) {
 
 function isAdjacent(layout, label, span) {
   const line = getLineAt(layout, span.start);
+  if (/^calle|^domicilio/.test(getLineAt(layout, label.start).left?.folded)) return false;
   return span.start === line.start || (label.end <= span.start && span.start - label.end < 5);
 }
 
@@ -88,10 +90,15 @@ function findSpelledOutNumber(layout, label) {
   );
 }
 
-/** An unlabelled code that ends its line, level with the title, above it or just under it. */
+/** An unlabelled code near the top of the first page, alone on its line or after the title. */
 function isInHeader(layout, span, title) {
   const line = getLineAt(layout, span.start);
-  if (!title || line.page !== title.line.page || span.end !== line.end) return false;
-  const isAlone = span.start === line.start || line === title.line;
-  return isAlone && /[-/]/.test(span.text) && line.y < title.line.y + 3 * title.line.height;
+  const { page, y, height } = title?.line ?? layout.lines[0];
+  const isAlone = span.end === line.end && (span.start === line.start || line === title?.line);
+  return (
+    isAlone &&
+    /[-/]/.test(span.text) &&
+    line.page === page &&
+    line.y < y + HEADER_ROW_COUNT * height
+  );
 }

@@ -14,13 +14,13 @@ const MAX_START_DATE_DISTANCE = 45;
 
 const DURATION_LABELS = [
   VALIDITY_PHRASE,
-  /(otorga|concede|expide|autoriza|celebra|renueva|extiende|arrienda)\b.{0,60}\bpor|\b(vence|caduca|expira|dura)(ra)?\b|vencimiento/,
+  /(otorg[ao]|conced[eo]|expid[eo]|emit[eo]|autoriza|aprueba|celebra|pacta|renueva|refrenda|extiend[eo]|arrienda)\b.{0,70}\b(por|durante)|\b(vence|caduca|expira|dura)(ra)?\b|vencimiento/,
 ];
 const DEADLINE_BEFORE_PATTERN = compilePhrases(
   /(dentro de|\bprorrog|renov|revalid|devol|reembols|desocup|subsan|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
 );
 const DEADLINE_AFTER_PATTERN = compilePhrases(
-  /^ (naturales |calendario )?(antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad)|adicional|mas\b|para (?!amb|las partes|(el|la) (arrenda|inquil)))/,
+  /^ (naturales |calendario )?(antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad)|adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil)))/,
 );
 const START_PATTERN = compilePhrases(
   /^.{0,70}?(a partir|desde|siguientes? a|posteriores a|despues de|inici[a-z]+|com(ien|en)z[a-z]+|emp(ie|e)z[a-z]+|^ (naturales )?de (?=su|la fecha))/,

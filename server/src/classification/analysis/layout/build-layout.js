@@ -72,7 +72,15 @@ function isWrappedLine(upper, lower) {
   const heightRatio = Math.max(upper.height, lower.height) / Math.min(upper.height, lower.height);
   const isUnfinished = UNFINISHED_LINE_PATTERN.test(upper.folded) || /^\p{Ll}{2}/u.test(lower.text);
   if (heightRatio > 1.5 || getVerticalGap(upper, lower) > (isUnfinished ? 1.3 : 0.9)) return false;
-  if (isUnfinished && upper.text.length > 10) return true;
+  const hasOwnValue =
+    lower.right &&
+    upper.right &&
+    lower.right !== upper.right &&
+    (isCaption(lower) ||
+      (upper.text.length < MIN_WRAPPED_LINE_LENGTH &&
+        /^\p{Lu}\p{Ll}/u.test(lower.text) &&
+        !lower.left));
+  if (isUnfinished && upper.text.length > 10 && !hasOwnValue) return true;
 
   const isStampAfterSentence = /\p{Ll}{4}\.$/u.test(upper.text) && !/\p{Ll}/u.test(lower.text);
   if (isStampAfterSentence || startsField(lower)) return false;

@@ -3,7 +3,7 @@ const MAX_CAPTION_LENGTH = 42;
 const CAPTION_WORDS =
   `actividad aforo arrendador arrendatario asegurado asunto calle cargo clave cliente
   cobertura colonia concepto contratante contribuyente cuenta datos derechos descripcion desde
-  domicilio ejercicio emision estatus expedicion expediente fecha fiador folio forma giro hasta horario
+  direccion.del domicilio ejercicio emision estatus expedicion expediente fecha fiador folio forma giro hasta horario
   importe inicio inmueble inquilino medio.de modalidad moneda monto nombre numero observaciones periodo
   persona  plazo poliza predio prima propietario razon resultado rfc solicitante subtotal superficie tipo
   titular total ubicacion uso usuario valor vence vencimiento vigencia vigente zona`.split(/\s+/);

@@ -26,7 +26,7 @@ const LONG_KEY_WORDS = KEY_WORDS.filter((word) => word.length >= MIN_FUZZY_WORD_
 /** Undoes the substitutions that OCR makes in numbers and in the words that the rules depend on. */
 export function repairOcrText(text) {
   return text
-    .replace(/0(?=ct)|(?<=ag)0(?![1-9]\b)|(?<=n)0(?=v)/gi, 'O')
+    .replace(/0(?=ct)|\b0(?=[a-z]{4,}\b)|(?<=\b\d[dtr])0\b|(?<=ag)0(?![1-9]\b)|(?<=n)0(?=v)/gi, 'O')
     .replace(
       /(?<![a-z])(?:\$ ?)?[\dOolI](?:[\dOolI]|[.,] ?(?=[\dOo]{2})|[/-])*(?![a-z])/gi,
       repairDigits,
@@ -49,7 +49,7 @@ export function repairOcrText(text) {
 function repairDigits(run) {
   const isOrdinal = /^\do$/.test(run);
   if (isOrdinal || !/\d/.test(run) || /^[IiLl]+[/-]?\d{1,2}$/.test(run)) return run;
-  return run.replace(/o/gi, '0').replace(/(?<=[\d$])[lI]|[lI](?=[.,]?\d)/g, '1');
+  return run.replace(/o/gi, '0').replace(/(?<=[\d$])[lI]|(?<=\d)i(?=\d)|[lI](?=[.,]?\d)/g, '1');
 }
 
 function repairWord(word) {

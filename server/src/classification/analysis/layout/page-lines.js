@@ -29,9 +29,22 @@ export function buildPageLines(page) {
     return { ...run, text, folded: foldText(text), size, page };
   };
   const rows = groupIntoRows(runs.filter((run) => !isWatermark(run))).map(joinAdjacentRuns);
-  const lines = joinDateCells(rows).flat().map(describeLine);
+  const lineRows = joinDateCells(rows).map((row) => row.map(describeLine));
+  const lines = lineRows.flat();
   for (const line of lines) Object.assign(line, findNeighbors(line, lines));
+  lineRows.slice(1).forEach((row, index) => alignColumns(lineRows[index], row));
   return [...lines, ...runs.filter(isWatermark).map(describeLine)];
+}
+
+/** A right-aligned value can lie nearer to the next left-aligned header than to its own. */
+function alignColumns(upperRow, row) {
+  const isInColumn = (cell, index) =>
+    cell.x < (upperRow[index + 1]?.x ?? Infinity) && getRight(cell) > upperRow[index].x;
+  if (row.length < 2 || row.length !== upperRow.length || !row.every(isInColumn)) return;
+  row.forEach((cell, index) => {
+    cell.above = upperRow[index];
+    upperRow[index].below = cell;
+  });
 }
 
 function getCharacterWidth(run) {

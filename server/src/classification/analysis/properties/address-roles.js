@@ -1,6 +1,6 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { getVerticalGap } from '../layout/geometry.js';
-import { findLabel, findLastLabel, getSentenceBefore } from '../layout/labels.js';
+import { findLabel, findLastLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 
 const MAX_SECTION_ROW_COUNT = 7;
@@ -33,9 +33,13 @@ const ADDRESS_RULES = [
   createRule(
     'subject',
     110,
-    String.raw`ubicacion|\bubic\b|localizacion|(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b|se (ubica|localiza|encuentra en)|(domicilio|dom\b|direccion) (del? (la )?(${PLACE})|asegurad|autorizad|comercial|arrendad)|(donde|que) opera|lugar del? (los trabajos|servicio|la obra)|(${PLACE}|propiedad) (asegurad|arrendad|amparad|valuad|objeto|que se)[a-z]*`,
+    String.raw`ubicacion|\bubic\b|localizacion|situacion del|(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b|se (ubica|localiza|encuentra en)|(domicilio|dom\b|direccion) (del? (la )?(${PLACE})|asegurad|autorizad|comercial|arrendad)|(donde|que) opera|lugar del? (los trabajos|servicio|la obra)|(${PLACE}|propiedad|espacio|area) (asegurad|arrendad|rentad|amparad|valuad|objeto|que se)[a-z]*`,
   ),
-  createRule('subject', 40, `(?<!responsable\\sde\\s)(${PLACE})`),
+  createRule(
+    'subject',
+    40,
+    String.raw`\b(el|la|del|al|un|una|este|esta|su)\s(${PLACE})\b|marcad[oa] con el numero.{0,40}|^(\w{1,4}[.)] )?(${PLACE})( [a-z]+ad[oa])?$`,
+  ),
   createRule(
     'owned',
     60,
@@ -71,7 +75,7 @@ const SECTION_RULES = [
   createRule(
     'subject',
     25,
-    String.raw`^(\w{1,4}[.)] )?((datos|informacion|identificacion|descripcion|ficha)( generales)? del? (la )?)?(${PLACE})|ubicacion|domicilio del? (la )?(${PLACE})`,
+    String.raw`^(\w{1,4}[.)] )?((datos|informacion|identificacion|descripcion|ficha)( generales)? del? (la )?)?(${PLACE})\b( (o )?[a-z]+)?$|ubicacion|domicilio del? (la )?(${PLACE})`,
   ),
 ];
 const PARTY_CELL_PATTERN = compilePhrases(
@@ -81,12 +85,13 @@ const CONTACT_PATTERN = compilePhrases(
   /^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente\b|www|@)/,
 );
 const ADDRESS_PATTERN = compilePhrases(
-  /\b(calle|avenida|av|ave|blvd|boulevard|bulevar|calzada|calz|carretera|carr|camino|privada|priv|cerrada|cda|circuito|cto|paseo|prolongacion|prol|andador|callejon|periferico|libramiento)\b\.?\s(?!y\s|de su|publica)[a-z\d.\s]{2,45}?[\s,]+(#\s?|n°\s?|no\.?)?(\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero)/,
+  /\b(calle|avenida|av|ave|blvd|boulevard|bulevar|calzada|calz|carretera|carr|camino|privada|priv|cerrada|cda|circuito|cto|paseo|prolongacion|prol|andador|callejon|periferico|libramiento|via)\b\.?\s(?!y\s|de su|publica)[a-z\d.\s]{2,45}?[\s,]+(#\s?|n°\s?|no\.?)?(\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero)/,
 );
 
 /**
  * Returns whose address starts at `span`: `subject` for the property that the document is about,
- * `party` for an owner, an office or a neighbour, and `neutral` when nothing says.
+ * `party` for an owner, an office or a neighbour, `neutral` when its label or sentence does not
+ * say, and `bare` when it has neither, as on an envelope.
  */
 export function getAddressRole(layout, span, title) {
   const line = getLineAt(layout, span.start);
@@ -96,7 +101,7 @@ export function getAddressRole(layout, span, title) {
   if (role === 'owned')
     return (
       findLastLabel(layout, getSentenceBefore(layout, label), OWNER_RULES)?.rule.role ??
-      (line.block.length > 2 ? 'party' : 'neutral')
+      (getLineAt(layout, label.start).block[0].start === label.start ? 'neutral' : 'party')
     );
 
   const sectionRole = findSectionRole(layout, label ? getLineAt(layout, label.start) : line);
@@ -110,7 +115,11 @@ export function getAddressRole(layout, span, title) {
     layout.folded.slice(span.end, getBlockSpan(line).end + 60),
     CONTACT_PATTERN,
   );
-  return isLetterhead || isPartyCell || isContact ? 'party' : 'neutral';
+  if (isLetterhead || isPartyCell || isContact) return 'party';
+  const isInSentence = /\b(?:en|de|del)\s*(?:la\s*|el\s*)?$/.test(
+    getFoldedText(layout, getSentenceBefore(layout, span)),
+  );
+  return isInSentence || left ? 'neutral' : 'bare';
 }
 
 /** Whether the address at `span` has a label that can only mean the document's property. */

@@ -13,6 +13,7 @@ const LOCAL_REFERENCE_PATTERN =
   /\best[ae] (?:mism[oa] )?(?:ciudad|municipio|municipalidad|localidad|demarcacion|alcaldia)/;
 const AUTHORITY_PATTERN =
   /(?:municipio|ayuntamiento|alcaldia|gobierno|municipal|ciudad de)[^\n,]{0,50}/g;
+const DATELINE_PATTERN = /(?:^|\ben )[a-z .,]{3,60}(?=, (?:a|el) (?:los|\d\d? de) )/gm;
 const MUNICIPALITY_EPITHET_PATTERN = /^(?:ciudad|heroica|santiago de) |(?<=.{4}) de .*$/gi;
 
 const STATE_SOURCE = Object.entries(STATE_ALIASES)
@@ -40,14 +41,12 @@ export function compareLocality(layout, mention, { property, address }) {
 
   const neighborhood = compareNeighborhood(mention.tail, address.neighborhood);
   const town = compareTown(layout, mention, property, neighborhood === 'same');
-  if (neighborhood === 'same' && town === 'same') return 'exact';
+  if (neighborhood === 'same' && (town === 'same' || (town === 'unknown' && !postalCode)))
+    return 'exact';
   if (postalCode || town === 'other' || neighborhood === 'other') return 'conflict';
-  if (
-    town !== 'same' &&
-    !namesMunicipality(getAuthorityTokens(layout), property, neighborhood === 'same')
-  )
-    return 'unknown';
-  return neighborhood === 'same' ? 'exact' : 'municipality';
+  return town === 'same' || namesMunicipality(getAuthorityTokens(layout), property)
+    ? 'municipality'
+    : 'unknown';
 }
 
 function findPostalCode(layout, tokens) {
@@ -108,12 +107,14 @@ function namesMunicipality(tokens, { municipality, state }, hasNeighborhood) {
   ].some((phrase) => text.includes(phrase));
 }
 
-/** A municipal office omits its own municipality from the addresses that it prints. */
+/** An address with no town is in the town of the letterhead or the dateline. */
 function getAuthorityTokens({ folded }) {
   const letterhead = folded
     .slice(0, MAX_LETTERHEAD_LENGTH)
     .split('\n')
     .filter((block) => !/\d/.test(block));
   const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
-  return tokenizeAddress([...letterhead, ...authorities].join(' '));
+  return tokenizeAddress(
+    [...letterhead, ...authorities, ...(folded.match(DATELINE_PATTERN) ?? [])].join(' '),
+  );
 }

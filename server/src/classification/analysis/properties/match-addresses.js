@@ -8,7 +8,7 @@ import { readMention } from './street-mentions.js';
 import { findStreetNames } from './street-names.js';
 
 const MAX_MENTIONS_PER_NAME = 40;
-const MIN_SHORT_NAME_LENGTH = 5;
+const MIN_SHORT_NAME_LENGTH = 4;
 const INTERIOR_KINDS = ['unit', 'floor', 'tower'];
 
 const addressesByStreet = new LRUCache({ max: 20_000, memoMethod: describeStreet });

@@ -12,10 +12,20 @@ import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral
 import { matchAddresses } from './match-addresses.js';
 
 const MAX_CANDIDATE_COUNT = 4;
-const CONFIDENCES = { keyAndAddress: 0.99, key: 0.95, subject: 0.9, neutral: 0.8, doubtful: 0.6 };
+const CONFIDENCES = {
+  keyAndAddress: 0.99,
+  key: 0.95,
+  subject: 0.9,
+  neutral: 0.8,
+  bare: 0.8,
+  doubtful: 0.6,
+};
+const ADDRESS_PRIORITIES = ['subject', 'neutral', 'bare'].flatMap((role) =>
+  ['full', 'partial'].map((fit) => ({ role, fit })),
+);
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
 const SUBJECT_LABEL_PATTERN = compilePhrases(
-  /(^|\n)(ubicacion|localizacion)|(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
+  /(^|\n)(ubicacion|localizacion|(predio|inmueble):)|\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d|(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
   /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
 );
 const NEIGHBOR_PATTERN =
@@ -88,7 +98,8 @@ function decideByKey({ keyMatches, addressMatches, addresses }) {
   const source = `Coincide la clave catastral ${property.cadastralKey}`;
   const isContradicted =
     !mention &&
-    (findMatch(property, 'different') || addresses.some(({ role }) => role === 'subject'));
+    (findMatch(property, 'different') ||
+      addresses.some((address) => isOtherAddress(address, property)));
   if (isContradicted)
     return {
       property,
@@ -106,18 +117,17 @@ function decideByKey({ keyMatches, addressMatches, addresses }) {
   };
 }
 
+function isOtherAddress({ role, text }, { street }) {
+  return role === 'subject' && !street.match(/\d+/g)?.includes(/\d+$/.exec(text)?.[0]);
+}
+
 function decideByAddress(evidence) {
   const { layout, codes, addressMatches } = evidence;
-  const findMatches = (fit, role) =>
-    addressMatches.filter((match) => match.fit === fit && match.role === role);
-  const matches = [
-    findMatches('full', 'subject'),
-    findMatches('partial', 'subject').filter(
-      ({ mention }) => mention.number || mention.hasNoNumber,
+  const matches = ADDRESS_PRIORITIES.map(({ fit, role }) =>
+    addressMatches.filter(
+      (match) => match.fit === fit && match.role === role && isSpecific(match.mention),
     ),
-    findMatches('full', 'neutral'),
-    findMatches('partial', 'neutral'),
-  ].find((list) => list.length > 0);
+  ).find((list) => list.length > 0);
   if (!matches) return {};
   if (new Set(matches.map(({ property }) => property)).size > 1)
     return { problem: SEVERAL_PROPERTIES_REASON };
@@ -147,19 +157,26 @@ function decideByAddress(evidence) {
   };
 }
 
-/** Whether an address outside the portfolio has as good a claim as that of `property`. */
+/** A street name alone, as on a site sketch, points to no property. */
+function isSpecific({ number, hasNoNumber, parts }) {
+  return number !== undefined || hasNoNumber || parts.length > 0;
+}
+
+/** Whether another address has as good a claim as that of `property`. */
 function hasOtherAddress({ layout, addressMatches, addresses }, { property, mention, role }) {
   const ownMatches = addressMatches.filter(
     (match) => match.property === property && match.fit !== 'different',
   );
-  const others = addresses.filter(
+  // The pattern for any address needs a street type, which a portfolio match does not.
+  const portfolioAddresses = addressMatches.map((match) => match.mention).filter(isSpecific);
+  const others = [...addresses, ...new Set(portfolioAddresses)].filter(
     (address) => !ownMatches.some((match) => isOverlapping(match.mention, address)),
   );
-  if (role === 'subject') {
-    const end = hasExplicitLabel(layout, mention) ? mention.start : Infinity;
-    return others.some((address) => address.role === 'subject' && address.start < end);
-  }
-  return others.length > 0 || hasMatch(layout.folded, SUBJECT_LABEL_PATTERN);
+  const hasOther = (...roles) => others.some((address) => roles.includes(address.role));
+  if (role !== 'subject')
+    return hasOther('subject', 'neutral', role) || hasMatch(layout.folded, SUBJECT_LABEL_PATTERN);
+  if (!hasExplicitLabel(layout, mention)) return hasOther('subject');
+  return others.some((address) => address.role === 'subject' && address.start < mention.start);
 }
 
 function listCandidates({ property }, { keyMatches, addressMatches }) {

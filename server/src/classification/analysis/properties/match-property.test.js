@@ -135,6 +135,20 @@ test('does not match a unit in a cell of its own to the whole building', () => {
   expect(analyzeBody(body).propertyId).toBeNull();
 });
 
+test('prefers a labelled address to the one in the letterhead', () => {
+  const properties = ['3', '9'].map((id) => ({
+    ...PROPERTY,
+    id,
+    street: `Calle Roble 88, Local ${id}`,
+  }));
+  const text = `Inmuebles del Altiplano
+    Calle Roble 88, local 9, Matehuala
+    # CONTRATO DE ARRENDAMIENTO
+    Objeto | Local 3 de Calle Roble 88, Matehuala`;
+
+  expect(analyzeText(text, { properties }).propertyId).toBe('3');
+});
+
 test('does not match the key of a unit to its building', () => {
   expect(analyzeBody('Clave catastral: 24-020-113-008-014').propertyId).toBeNull();
 });

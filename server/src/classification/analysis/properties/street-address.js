@@ -13,7 +13,7 @@ export const DISTINCT_STREET_TYPES = new Set(
 );
 export const STREET_TYPES = new Set([
   ...DISTINCT_STREET_TYPES,
-  ...'calle c avenida boulevard calzada camino carretera circuito paseo'.split(' '),
+  ...'calle c avenida boulevard calzada camino carretera circuito paseo via'.split(' '),
 ]);
 export const HONORIFICS = new Set(
   'general licenciado doctor ingeniero profesor presidente don'.split(' '),
@@ -38,6 +38,7 @@ const PART_FILLERS = new Set([
   'comercial',
   'industrial',
   'privativa',
+  'catastral',
   'letra',
   'marcado',
   'marcada',
@@ -57,7 +58,10 @@ const PART_KINDS_BY_MARKER = new Map([
     nivel: 'floor',
     torre: 'tower',
     edificio: 'tower',
+    p: 'floor',
     lote: 'lot',
+    tablaje: 'lot',
+    parcela: 'lot',
     l: 'lot',
     m: 'block',
     manzana: 'block',
@@ -103,7 +107,10 @@ export function parseStreetAddress(street) {
 export function findParts(tokens, foldedText) {
   return tokens.flatMap((marker, markerIndex) => {
     const kind = PART_KINDS_BY_MARKER.get(marker.text);
-    if (!kind || (marker.text.length === 1 && foldedText[marker.end] !== '-')) return [];
+    // One letter is a marker only in "M-3" or right after the house number; "120 m2" is an area.
+    const isInitial =
+      foldedText[marker.end] === '-' || (marker.text !== 'm' && isNumber(tokens[markerIndex - 1]));
+    if (!kind || (marker.text.length === 1 && !isInitial)) return [];
     let index = markerIndex + 1;
     while (
       PART_FILLERS.has(tokens[index]?.text) ||
@@ -114,7 +121,12 @@ export function findParts(tokens, foldedText) {
     const isCode = isNumber(token)
       ? token.text.length <= 4 || kind === 'kilometer'
       : /^[a-v]$|^p[bh]$/.test(token?.text);
-    if (!isCode || /^c\.? ?p\b/.test(foldedText.slice(token.start, token.start + 5))) return [];
+    if (
+      !isCode ||
+      (marker.text === 'p' && /^\.[i1]\./.test(foldedText.slice(marker.end))) ||
+      /^c\.? ?p\b/.test(foldedText.slice(token.start, token.start + 5))
+    )
+      return [];
     if (tokens[index + 1]?.text === 'punto' && isNumber(tokens[index + 2]))
       return {
         kind,

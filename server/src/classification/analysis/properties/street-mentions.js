@@ -32,7 +32,9 @@ export function readMention(layout, tokens, { firstIndex, lastIndex }) {
   let startIndex = firstIndex;
   while (isStreetPrefix(tokens[startIndex - 1], tokens[startIndex], folded)) startIndex -= 1;
   const prefix = tokens.slice(startIndex, firstIndex);
-  const hasStreetType = prefix.some(({ text }) => STREET_TYPES.has(text));
+  const line = getLineAt(layout, tokens[firstIndex].start);
+  const isUnderCaption = line.start === tokens[firstIndex].start && line.above?.folded === 'calle';
+  const hasStreetType = isUnderCaption || prefix.some(({ text }) => STREET_TYPES.has(text));
   const head = getHead(folded, tokens, startIndex);
   const tail = getTail(folded, tokens, lastIndex);
   const nearTail = tail.filter(({ start }) => start - tokens[lastIndex].end <= MAX_PART_DISTANCE);
@@ -74,7 +76,7 @@ function readHouseNumber(foldedText, head, tail) {
   const match =
     LEADING_NUMBER_PATTERN.exec(
       joinTokens(head).replace(/(?:lote|manzana|local)(?: [a-z]+){0,5} \d+/g, ''),
-    ) ?? /numero oficial (?<number>\d+)/.exec(joinTokens(tail));
+    ) ?? /numero (?:oficial |asignado |actual |nuevo ){1,2}(?<number>\d+)/.exec(joinTokens(tail));
   return {
     ...match?.groups,
     direction: findDirection(1),

@@ -7,12 +7,12 @@ const MIN_BILL_HEADING_PROMINENCE = 0.9;
 
 /** Only a completed payment prints these. */
 const PAID_PATTERN = compilePhrases(
-  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|quedo cubierto|gracias por (su|tu) pago/,
+  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|\boperado|recibido \$|(importe|total) cubierto|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|qued[oa] cubierto|gracias por (su|tu) pago/,
   /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)|(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)|pago en una sola exhibicion|\bpue\b/,
 );
 /** A receipt prints these, and so do some bills. */
 const RECEIPT_PATTERN = compilePhrases(
-  /recibo (oficial|de (pago|caja|ingresos?))|comprobante de (pago|caja)|(forma|medio|metodo) de pago|cajer[oa]\b/,
+  /recibo (oficial|de (pago|caja|ingresos?))|comprobante de (pago|caja)|(forma|medio|metodo) de pago|cajer[oa]\b|\bsu pago[\s:$]+\d|\bticket|autorizacion bancaria|\befectivo[\s:$]+\d/,
 );
 const BILL_PATTERN = compilePhrases(
   /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura|adeudo total|total (del )?adeudo|\bppd\b/,

@@ -7,7 +7,9 @@ export default {
     /(constancia|certificado|licencia|dictamen|certificacion|cedula|permiso)( oficial)? de alineamiento(?! y compatibilidad)|alineamiento (vial|oficial|y (asignacion de )?(numero|no|num) oficial)/,
     /(constancia|certificado|asignacion|certificacion|designacion|licencia|cedula|oficio) de (nomenclatura|(numero|no|num|numeracion) oficial)|numero oficial y alineamiento/,
   ],
-  declarations: [/se (le )?(asigna|ratifica|otorga) (el |como )?numero oficial/],
+  declarations: [
+    /(asigna|ratifica|otorga|corresponde|asigno|asignado) (el |como )?(siguiente )?(numero oficial|alineamiento)/,
+  ],
   issuers: [/desarrollo urbano|obras publicas|nomenclatura|planeacion|ordenamiento/],
   terms: [
     /alineamiento/,

@@ -5,7 +5,10 @@ export default {
   noun: 'el avalúo',
   titles: [
     /avaluo(?! catastral)/,
-    /(dictamen|informe|reporte|resumen|certificado|estudio)( ejecutivo| tecnico| pericial)? (valuatorio|de (valuacion|avaluo|valor(?! catastral)))|valuacion (inmobiliaria|comercial|de inmueble)/,
+    /(dictamen|informe|reporte|resumen|certificado|estudio|peritaje|estimacion(?= pericial))( ejecutivo| tecnico| pericial)? (valuatorio|de (valuacion|avaluo|valor(?! catastral)))|valuacion (inmobiliaria|comercial|de inmueble)/,
+  ],
+  declarations: [
+    /valor (comercial|de mercado)( del? (inmueble|bien|predio))? (es|asciende|se estima)/,
   ],
   issuers: [/valuador|valuacion|avaluos|correduria|corredor publico/],
   terms: [

@@ -7,6 +7,9 @@ export default {
     /(cedula|constancia|certificado|certificacion|ficha|informe)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
+  declarations: [
+    /(inscrit|registrad|empadronad)[oa] en (el|este|nuestro) (padron catastral|catastro)/,
+  ],
   issuers: [/catastro|instituto[a-z\s]{0,30}catastral/],
   terms: [
     /valor catastral/,

@@ -7,14 +7,14 @@ import { DEFAULT_DEFINITION, getDefinition } from './catalog.js';
 const WEIGHTS = {
   title: 5,
   ownTitle: 7,
-  grant: 4,
-  declaration: 2.5,
+  grant: 5,
+  declaration: 4,
   issuer: 2,
   term: 0.7,
   keyword: 2.5,
 };
 const MIN_CANDIDATE_SCORE = 2.5;
-const MIN_SUGGESTION_SCORE = 4.5;
+const MIN_SUGGESTION_SCORE = 4;
 const MIN_FILING_SCORE = 6.5;
 const MIN_FILING_MARGIN = 2.5;
 const MAX_CANDIDATE_COUNT = 3;

@@ -6,6 +6,9 @@ export default {
   titles: [
     /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion)/,
   ],
+  declarations: [
+    /(?<!\bno\s)se (le )?autoriza (a |para |la )?(construir|construccion|edificar|ampliacion|ejecutar la obra)/,
+  ],
   issuers: [/obras publicas|desarrollo urbano|control (urbano|de la edificacion)|permisos de obra/],
   terms: [
     /obra nueva|ampliacion|remodelacion|demolicion/,

@@ -10,8 +10,11 @@ export default {
     /(aviso|declaracion) (de|para el) (funcionamiento|apertura) de (un )?establecimiento|(aviso|permiso) de (establecimiento mercantil|impacto (vecinal|zonal))/,
     /(refrendo|revalidacion)( anual)? de (la )?(licencia(?! (de|para)\b)|giro)/,
   ],
+  declarations: [
+    /(?<!\bno\s)se (le )?autoriza (a |para |el |la )?(funcionamiento|funcionar|operar|operacion|apertura)/,
+  ],
   issuers: [
-    /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos|establecimientos mercantiles|\bsare\b|normatividad/,
+    /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos|establecimientos mercantiles|\bsare\b|normatividad|fiscalizacion|inspeccion y vigilancia|gobernacion/,
   ],
   terms: [
     /\bgiro/,

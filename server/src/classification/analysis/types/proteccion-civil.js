@@ -9,13 +9,16 @@ export default {
     /(visto bueno|dictamen|constancia|certificado)[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de seguridad(?! estructural)/,
   ],
   issuerTitles: [
-    /visto bueno|vo bo\b|anuencia|opinion (tecnica|favorable)/,
-    /(dictamen|constancia|certificado)( tecnico)? (favorable|aprobatori|de (seguridad(?! estructural)|(bajo )?riesgo|viabilidad|cumplimiento|factibilidad|verificacion|inspeccion|aprobacion|liberacion|no riesgo))/,
+    /visto bueno|vo bo\b|anuencia|conformidad|opinion (tecnica|favorable)/,
+    /(dictamen|constancia|certificado)( tecnico)? (favorable|aprobatori|de (seguridad(?! estructural)|(bajo )?riesgo|viabilidad|cumplimiento|factibilidad|verificacion|inspeccion|aprobacion|liberacion|no riesgo|medidas|prevencion|revision|operatividad))/,
+  ],
+  declarations: [
+    /(?<!\bno\s)(cumple|cumplio|cuenta|reune|satisface|acredito)( con)? (las|los) (medidas|condiciones|requisitos|disposiciones|lineamientos|normas)[a-z\s]{0,30}(seguridad(?! estructural| y estab)|prevenci|preventiv|proteccion civil|contra incendio)(?![^\n]{0,40}estructur)/,
   ],
   issuers: [/proteccion civil|gestion (integral )?de riesgos|bomberos/],
   terms: [
     /proteccion civil/,
-    /extintor/,
+    /extintor|incendios/,
     /evacuacion|salidas? de emergencia/,
     /simulacro/,
     /brigada/,

@@ -7,7 +7,9 @@ export default {
     /(constancia|dictamen|certificado|(carta )?responsiva|peritaje|evaluacion|revision|informe|visto bueno|carta)( tecnic[oa]| pericial)?( (de|en|sobre)( la)? (seguridad|estabilidad|integridad|condiciones|revision|evaluacion)( y (seguridad|estabilidad))?)? estructural/,
     /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,
   ],
-  declarations: [/estructuralmente (segur|estable|apt)/],
+  declarations: [
+    /estructuralmente (segur|estable|apt)|estructura (es|se encuentra) (segura|estable)|condiciones de (seguridad estructural|(seguridad y )?estabilidad)/,
+  ],
   issuers: [/ingenier|estructur|responsable de obra/],
   terms: [
     /estructural/,

@@ -1,7 +1,7 @@
 /** Phrases that several types use. */
 
 export const TOTAL_LABELS = [
-  /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]|(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste|\bsu pago(?! anterior)/,
+  /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]|(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
   /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|gran total|total (neto|general)|(importe|monto|cargo|costo) (total|neto)/,
   /(?<!sub-?|sub\s|valor\s|superficie\s)total(?! (de )?(descuento|recargo|impuestos tras))|\bneto\b|^suma$/,
   /la (cantidad|suma) de|pago (aplicado|exitoso|realizado|aprobado|por|de)|pagad[oa]|\bpago\b|cubrio/,

@@ -9,6 +9,9 @@ export default {
     /dictamen de (trazo )?usos y destinos|(constancia|dictamen|licencia|informe)( municipal| estatal)? de (alineamiento y )?compatibilidad urban/,
     /^uso del? suelo$/,
   ],
+  declarations: [
+    /\buso del? suelo\b[^.\n]{0,70}\b(es|resulta|se considera|como) (procedente|factible|compatible|permitido)/,
+  ],
   issuers: [
     /desarrollo urbano|ordenamiento|planeacion|control urbano|desarrollo territorial|seduvi/,
   ],
