@@ -9,7 +9,7 @@ create table legal_statutes (
   published_on date not null,
   official_url text,
   article_count integer not null,
-  -- A new value at each import tells running servers to rebuild their search index.
+  -- A new value at each import tells running servers to reload their search index.
   revision uuid not null,
   imported_at timestamptz(3) not null
 );
@@ -26,7 +26,16 @@ create table legal_sources (
   position integer not null,
   headings text[] not null,
   text text not null,
+  -- The Supreme Court invalidated part of the text, which the publisher still prints.
+  has_voided_text boolean not null default false,
   chunk_embedding real[] not null,
   is_replaced boolean not null default false
 );
 create index on legal_sources (statute_slug, position) where not is_replaced;
+
+-- At most one row: the serialized search index of the sources in force.
+create table legal_search_indexes (
+  release_hash text primary key,
+  content bytea not null
+);
+alter table legal_search_indexes alter content set storage external;

@@ -7,6 +7,8 @@ import { DATA_DIRECTORY, readDataFile } from './data-files.js';
 
 export const FINGERPRINTS_FILE = 'annotation-fingerprints.json';
 const FINGERPRINT_LENGTH = 12;
+// Publishers differ in how they mark a misprint or a repealed fraction.
+const PUBLISHER_MARK_PATTERN = /\((?:sic|derogad[oa])\b[^)]*\)|\b(?:se deroga|derogad[oa])\b/g;
 
 /**
  * Returns a Map from `getAnnotationKey` to `{ statuteSlug, article, summary, questions,
@@ -38,6 +40,9 @@ export function findSummary(annotations, source) {
 
 /** Hashes only letters and numbers, so that the PDF and the text of one edition agree. */
 export function computeFingerprint(articleText) {
-  const content = normalizeText(articleText).match(/[a-z]+|\d+(?:\.\d+)?/g) ?? [];
+  const content =
+    normalizeText(articleText)
+      .replace(PUBLISHER_MARK_PATTERN, '')
+      .match(/[a-z]+|\d+(?:\.\d+)?/g) ?? [];
   return createHash('sha256').update(content.join('')).digest('hex').slice(0, FINGERPRINT_LENGTH);
 }

@@ -6,13 +6,14 @@ import { formatList } from '@lindero/domain/text';
 const TOPIC_HEADING_PATTERN = /\. De(l| la| los| las) (.{3,70})$/i;
 const GENERIC_HEADING_PATTERN = /disposiciones|general|objeto|especies|derechos y obligaciones/i;
 
-/** `result` comes from `searchArticles`, and `headings` are those of the first citation. */
-export function composeAnswer({ citations, headings, result }) {
-  const notice = getNotice(citations, result);
+/** `result` comes from `searchArticles`, and `sources` are those of the `citations`. */
+export function composeAnswer({ citations, sources, result }) {
   if (citations.length === 0) {
+    const notice = explainMissingAnswer(result);
     return { text: NO_SOURCE_MESSAGE, citations, details: { topic: null, notice } };
   }
-  const topic = findTopic(headings);
+  const topic = findTopic(sources[0].headings);
+  const notice = describeLimits(sources, result);
   const paragraphs = [
     topic ? `Esto dice la ley sobre ${topic}:` : 'Esto dice la ley:',
     ...citations.map(formatCitation),
@@ -41,20 +42,36 @@ function findTopic(headings) {
   return `${determiner === 'l' ? 'el' : determiner.trim()} ${subject}`.toLowerCase();
 }
 
-function getNotice(citations, result) {
+function explainMissingAnswer(result) {
   if (result === null) return 'El repositorio legal aún no tiene leyes cargadas.';
-  if (result.missingStates.length > 0) {
-    return `El repositorio no incluye las leyes de ${formatList(result.missingStates)}.`;
-  }
-  if (citations.length > 0) {
-    const isStateLaw = citations.some(({ jurisdiction }) => jurisdiction !== FEDERAL_JURISDICTION);
-    return !result.isScoped && (isStateLaw || result.isStateMatter)
-      ? 'Cada estado tiene sus propias reglas. Indica el del inmueble para ver las que le aplican.'
-      : null;
-  }
   if (result.needsOtherInstrument)
     return 'Ese tema lo regula una norma que no está en el repositorio.';
+  if (result.missingStates.length > 0) return describeMissingStates(result);
   return result.isLookup
     ? 'Revisa el número del artículo y el nombre de la ley. Los artículos derogados no se incluyen.'
     : null;
+}
+
+function describeLimits(sources, result) {
+  const variesByState = sources.some(
+    (source) => source.isStateMatter || source.jurisdiction !== FEDERAL_JURISDICTION,
+  );
+  const sentences = [
+    result.missingStates.length > 0 && describeMissingStates(result),
+    variesByState &&
+      !result.isScoped &&
+      !result.isLookup &&
+      'Cada estado tiene sus propias reglas. Indica el del inmueble para ver las que le aplican.',
+    ...sources
+      .filter((source) => source.hasVoidedText)
+      .map(
+        ({ article }) =>
+          `La Suprema Corte invalidó parte del artículo ${article}: aparece en mayúsculas o entre corchetes.`,
+      ),
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
+}
+
+function describeMissingStates({ missingStates }) {
+  return `El repositorio no incluye las leyes de ${formatList(missingStates)}.`;
 }

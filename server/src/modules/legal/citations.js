@@ -1,9 +1,8 @@
 import { findSummary } from './annotations.js';
-import { computeSimilarity } from './search/embedding.js';
+import { areNearIdentical } from './search/embedding.js';
 import { splitPassages } from './search/passages.js';
 
 const MAX_CITATION_COUNT = 3;
-const NEAR_IDENTICAL_SIMILARITY = 0.6;
 
 /** Returns the first of the ranked `sources`, without those that repeat another code's wording. */
 export function selectDistinctSources(sources) {
@@ -35,6 +34,6 @@ export function buildCitation(source, annotations) {
 function isSameRule(first, second) {
   return (
     first.statuteSlug !== second.statuteSlug &&
-    computeSimilarity(first.chunkEmbedding, second.chunkEmbedding) >= NEAR_IDENTICAL_SIMILARITY
+    areNearIdentical(first.chunkEmbedding, second.chunkEmbedding)
   );
 }

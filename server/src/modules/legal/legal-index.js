@@ -3,27 +3,19 @@ import { readAnnotations } from './annotations.js';
 import { fetchCorpusRevision } from './repository.js';
 
 const WORKER_URL = new URL('search/search-worker.js', import.meta.url);
+// With the default limits, V8 lets garbage grow to several times the size of the index.
+const HEAP_LIMITS = { maxYoungGenerationSizeMb: 16, maxOldGenerationSizeMb: 1024 };
 
 /**
- * The search index of the imported statutes. It lives in a thread of its own, so that building it
- * never blocks the API. Each import gets a new thread, which frees the memory of the previous index.
+ * The search index of the imported statutes. It lives in a thread of its own, so that loading,
+ * rebuilding or searching it never blocks the API.
  */
 export function createLegalIndex({ config, database, logger }) {
   let pool;
-  let indexedRevision;
   let annotations;
 
-  async function runTask(name, revision, input) {
-    pool ??= new Tinypool({
-      filename: WORKER_URL.href,
-      minThreads: 1,
-      maxThreads: 1,
-      resourceLimits: { maxYoungGenerationSizeMb: 16 },
-      workerData: { databaseUrl: config.DATABASE_URL, logLevel: logger.level },
-    });
-    const isStale = revision !== (indexedRevision ?? revision);
-    indexedRevision = revision;
-    if (isStale) await pool.recycleWorkers();
+  function runTask(name, input) {
+    pool ??= createPool(config, logger);
     return pool.run(input, { name });
   }
 
@@ -31,13 +23,13 @@ export function createLegalIndex({ config, database, logger }) {
     /** See `createSearchEngine`. Resolves to null when nothing is imported. */
     async searchArticles(question) {
       const revision = await fetchCorpusRevision(database.directory);
-      return revision ? runTask('searchArticles', revision, question) : null;
+      return revision ? runTask('searchArticles', { revision, question }) : null;
     },
 
-    /** Builds the index of the latest import, so that no question has to wait for it. */
+    /** Loads the index of the latest import ahead of the next question. */
     async refreshIndex() {
       const revision = await fetchCorpusRevision(database.directory);
-      if (revision) await runTask('loadIndex', revision);
+      if (revision) await runTask('loadIndex', { revision });
     },
 
     async getAnnotations() {
@@ -47,4 +39,17 @@ export function createLegalIndex({ config, database, logger }) {
 
     close: async () => pool?.destroy(),
   };
+}
+
+function createPool(config, logger) {
+  const pool = new Tinypool({
+    filename: WORKER_URL.href,
+    minThreads: 1,
+    maxThreads: 1,
+    resourceLimits: HEAP_LIMITS,
+    workerData: { databaseUrl: config.DATABASE_URL, logLevel: logger.level },
+  });
+  // Without a listener, a thread that fails between tasks terminates the process.
+  pool.on('error', (error) => logger.error({ err: error }, 'Legal search thread failed'));
+  return pool;
 }

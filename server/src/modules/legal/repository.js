@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 
 /** Returns a string that changes at each import, and is empty when nothing is imported. */
@@ -27,10 +28,14 @@ export function fetchStatutes(directory) {
 }
 
 export function fetchCurrentSources(directory, statuteSlug) {
-  return selectCurrentSources(directory, statuteSlug)
-    .select(['id', 'statuteSlug', 'jurisdiction', 'article', 'headings', 'text'])
-    .orderBy('position')
-    .execute();
+  return (
+    selectCurrentSources(directory, statuteSlug)
+      .select(['id', 'statuteSlug', 'article', 'headings', 'text'])
+      // JSON is parsed several times faster than an array literal.
+      .select(sql`to_json(chunk_embedding)`.as('chunkEmbedding'))
+      .orderBy('position')
+      .execute()
+  );
 }
 
 export function fetchSources(directory, sourceIds) {
@@ -57,6 +62,19 @@ export function findSourceLink(directory, statuteSlug, filter) {
     .select(['id', 'article', 'position'])
     .where((builder) => builder.and(filter))
     .executeTakeFirst();
+}
+
+export function findSearchIndex(directory, releaseHash) {
+  return directory
+    .selectFrom('legalSearchIndexes')
+    .select('content')
+    .where('releaseHash', '=', releaseHash)
+    .executeTakeFirst();
+}
+
+export async function replaceSearchIndex(transaction, searchIndex) {
+  await transaction.deleteFrom('legalSearchIndexes').execute();
+  await transaction.insertInto('legalSearchIndexes').values(searchIndex).execute();
 }
 
 function selectCurrentSources(queryCreator, statuteSlug) {

@@ -28,6 +28,7 @@ export const sourceSchema = z.object({
   article: z.string(),
   headings: z.array(z.string()),
   text: z.string().describe('One paragraph a line'),
+  hasVoidedText: z.boolean().describe('The Supreme Court invalidated part of the text'),
   summary: summarySchema,
   previous: articleLinkSchema,
   next: articleLinkSchema,

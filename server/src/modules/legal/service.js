@@ -13,7 +13,7 @@ export async function answerLegalQuestion(context, actor, question) {
   const annotations = await legalIndex.getAnnotations();
   const answer = composeAnswer({
     citations: sources.map((source) => buildCitation(source, annotations)),
-    headings: sources[0]?.headings,
+    sources,
     result,
   });
   return recordExchange(context, actor, { channel: 'legal', question: question.text, answer });
@@ -48,10 +48,7 @@ export async function listStatutes({ database }) {
 async function fetchMatchedSources({ directory }, matches) {
   const sourceIds = matches.map((match) => match.sourceId);
   const sourcesById = indexById(await fetchSources(directory, sourceIds));
-  return matches.map(({ sourceId, passageIndex }) => ({
-    ...sourcesById.get(sourceId),
-    passageIndex,
-  }));
+  return matches.map((match) => ({ ...sourcesById.get(match.sourceId), ...match }));
 }
 
 async function findAdjacentSources(directory, statuteSlug, position) {

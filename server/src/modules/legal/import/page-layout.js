@@ -49,8 +49,8 @@ export function unwrapLines(lines) {
 }
 
 function startsParagraph(line, previousLine) {
-  if (LIST_ITEM_PATTERN.test(line)) return /(?:[.:;,]| [yoe])\d*$/.test(previousLine);
-  return /[.:\]]\d*$/.test(previousLine) && /^[\p{Lu}[]/u.test(line);
+  if (LIST_ITEM_PATTERN.test(line)) return /(?:[.:;,]|(?:^| )[yoe])$/.test(previousLine);
+  return /[.:\]]$/.test(previousLine) && /^[\p{Lu}[]/u.test(line);
 }
 
 function maskNumbers(line) {

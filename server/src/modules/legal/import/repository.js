@@ -18,7 +18,14 @@ export async function upsertStatute(transaction, statute) {
 
 /** Inserts `sources`. One with a stored `id` keeps its text and takes the new edition's fields. */
 export async function upsertSources(transaction, sources) {
-  const editionColumns = ['title', 'jurisdiction', 'publishedOn', 'position', 'headings'];
+  const editionColumns = [
+    'title',
+    'jurisdiction',
+    'publishedOn',
+    'position',
+    'headings',
+    'hasVoidedText',
+  ];
   const changes = Object.fromEntries(
     [...editionColumns, 'chunkEmbedding'].map((column) => [column, sql.ref(`excluded.${column}`)]),
   );

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { groupRows } from '@lindero/domain/collections';
 import { fetchCurrentSources } from '../repository.js';
 import { computeEmbedding } from '../search/embedding.js';
+import { rebuildArticleIndex } from '../search/stored-index.js';
 import { findLastAmendmentDate } from './edition-date.js';
 import { lockStatutes, markSourcesReplaced, upsertSources, upsertStatute } from './repository.js';
 import { parseStatute } from './statute-parser.js';
@@ -21,7 +22,7 @@ export async function importStatutes(context, entries) {
       failures.push({ slug: entry.slug, reason: error.message });
     }
   }
-  await saveStatutes(context, statutes);
+  if (statutes.length > 0) await saveStatutes(context, statutes);
   return { statutes, failures };
 }
 
@@ -51,6 +52,7 @@ export function saveStatutes({ database, clock }, statutes) {
       });
       await replaceSources(transaction, { ...edition, statuteSlug: slug }, articles);
     }
+    await rebuildArticleIndex(transaction);
   });
 }
 

@@ -1,36 +1,72 @@
 import MiniSearch from 'minisearch';
 
-const SEARCH_OPTIONS = { combineWith: 'AND', bm25: { k: 1.2, b: 0.6, d: 0 } };
+/** The id of every document without terms. Its score is always 0. */
+export const EMPTY_DOCUMENT_ID = 0;
 
-/** A BM25 index whose documents are arrays of terms, numbered from 0 in the order added. */
-export function createBm25Index() {
+const BM25_PARAMETERS = { k: 1.2, b: 0.7, d: 0 };
+
+/** Collects documents, which are arrays of terms, into a BM25 index. */
+export function createBm25Builder(parameters) {
+  const terms = new Set();
   const miniSearch = new MiniSearch({
-    fields: ['terms'],
+    fields: ['text'],
     tokenize: (text) => text.split(' '),
     processTerm: (term) => term,
-    searchOptions: SEARCH_OPTIONS,
+    searchOptions: { bm25: { ...BM25_PARAMETERS, ...parameters } },
   });
 
-  /** Returns each document's score for its best wording of `concept`. */
-  function scoreConcept({ wordings }) {
-    const scores = new Float32Array(miniSearch.documentCount);
-    for (const { terms, weight } of wordings) {
-      for (const { id, score, queryTerms } of miniSearch.search(terms.join(' '))) {
-        // MiniSearch multiplies the BM25 sum by the number of matched terms.
-        const bm25Sum = score / queryTerms.length;
-        scores[id] = Math.max(scores[id], (weight * bm25Sum) / terms.length ** 0.5);
-      }
-    }
-    return scores;
+  function computePostings(term) {
+    const results = miniSearch.search(term);
+    return {
+      ids: new Uint32Array(results.map((result) => result.id)),
+      scores: new Float32Array(results.map((result) => result.score)),
+    };
   }
 
   return {
-    scoreConcept,
     /** Returns the id of the new document. */
-    addDocument(terms) {
-      const id = miniSearch.documentCount;
-      miniSearch.add({ id, terms: terms.join(' ') });
+    addDocument(documentTerms) {
+      if (documentTerms.length === 0) return EMPTY_DOCUMENT_ID;
+      const id = miniSearch.documentCount + 1;
+      miniSearch.add({ id, text: documentTerms.join(' ') });
+      for (const term of documentTerms) terms.add(term);
       return id;
     },
+
+    /** Scores every term once, because a search in MiniSearch allocates objects for each match. */
+    buildIndex: () => ({
+      idCount: miniSearch.documentCount + 1,
+      postingsByTerm: new Map(Array.from(terms, (term) => [term, computePostings(term)])),
+    }),
   };
+}
+
+/** Returns BM25 scores as `totals[documentId]` and `byConcept[conceptIndex][documentId]`. */
+export function scoreConcepts(index, concepts) {
+  const totals = new Float32Array(index.idCount);
+  const byConcept = concepts.map((concept) => scoreConcept(index, concept));
+  for (const scores of byConcept) {
+    for (let id = 0; id < totals.length; id += 1) totals[id] += scores[id];
+  }
+  return { totals, byConcept };
+}
+
+/** A document counts only its best wording of the concept, so synonyms do not add up. */
+function scoreConcept(index, { wordings }) {
+  const bestScores = new Float32Array(index.idCount);
+  const sums = new Float32Array(index.idCount);
+  const matchCounts = new Uint8Array(index.idCount);
+  for (const { terms, weight } of wordings) {
+    if (!terms.every((term) => index.postingsByTerm.has(term))) continue;
+    sums.fill(0);
+    matchCounts.fill(0);
+    for (const { ids, scores } of terms.map((term) => index.postingsByTerm.get(term))) {
+      ids.forEach((id, position) => {
+        sums[id] += (weight * scores[position]) / Math.sqrt(terms.length);
+        matchCounts[id] += 1;
+        if (matchCounts[id] === terms.length) bestScores[id] = Math.max(bestScores[id], sums[id]);
+      });
+    }
+  }
+  return bestScores;
 }

@@ -1,14 +1,14 @@
 import { createPhraseMatcher } from './phrase-matcher.js';
 import { extractTerms } from './terms.js';
 
-const STATUTE_TERM_WEIGHT = 0.9;
-const SYNONYM_WEIGHT = 0.7;
+const STATUTE_TERM_WEIGHT = 0.75;
+const SYNONYM_WEIGHT = 0.6;
 
 /**
  * Returns a function from a question's terms to its concepts. A concept is one distinct term with
- * the wordings that count as a match for it: `{ term, wordings: [{ terms, weight }] }`.
+ * the wordings that count as a match for it: `{ term, weight, wordings: [{ terms, weight }] }`.
  */
-export function createConceptBuilder(glossary) {
+export function createConceptBuilder(glossary, { correctSpelling, getTermWeight }) {
   const findExpressions = createPhraseMatcher(
     glossary.flatMap(({ terms: expressions, statuteTerms }) => {
       const value = [
@@ -19,7 +19,8 @@ export function createConceptBuilder(glossary) {
     }),
   );
 
-  return function buildConcepts(terms) {
+  return function buildConcepts(questionTerms) {
+    const terms = questionTerms.map(correctSpelling);
     const wordingsByTerm = new Map(terms.map((term) => [term, [{ terms: [term], weight: 1 }]]));
     for (const { start, end, values } of findExpressions(terms)) {
       // Each term of an expression matches its wordings, so they share the weight.
@@ -28,7 +29,11 @@ export function createConceptBuilder(glossary) {
         .map((wording) => ({ ...wording, weight: wording.weight / Math.sqrt(end - start) }));
       for (const term of terms.slice(start, end)) wordingsByTerm.get(term).push(...wordings);
     }
-    return Array.from(wordingsByTerm, ([term, wordings]) => ({ term, wordings }));
+    return Array.from(wordingsByTerm, ([term, wordings]) => ({
+      term,
+      weight: getTermWeight(term),
+      wordings,
+    }));
   };
 }
 

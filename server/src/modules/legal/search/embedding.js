@@ -7,6 +7,7 @@ import { extractTerms, getTermPairs } from './terms.js';
 
 const DIMENSION_COUNT = 128;
 const DECIMAL_COUNT = 3;
+const NEAR_IDENTICAL_SIMILARITY = 0.6;
 
 export function computeEmbedding(text) {
   const terms = extractTerms(text);
@@ -19,6 +20,10 @@ export function computeEmbedding(text) {
   return vector.map((value) => Number((value / norm).toFixed(DECIMAL_COUNT)));
 }
 
-export function computeSimilarity(firstEmbedding, secondEmbedding) {
-  return firstEmbedding.reduce((sum, value, index) => sum + value * secondEmbedding[index], 0);
+export function areNearIdentical(firstEmbedding, secondEmbedding) {
+  let similarity = 0;
+  for (let index = 0; index < DIMENSION_COUNT; index += 1) {
+    similarity += firstEmbedding[index] * secondEmbedding[index];
+  }
+  return similarity >= NEAR_IDENTICAL_SIMILARITY;
 }

@@ -13,6 +13,7 @@ const ARTICLE_REFERENCE_PATTERN = new RegExp(
     // After a space, a vowel or "y" is a suffix only where it cannot be a word.
     String.raw`((?:[ -]*${LATIN_SUFFIX}\b(?:[ -]+(?:\d{1,2}|[ivx]+)\b)?|-?[a-z]\b|-\d\b| [b-df-np-tv-xz]\b| [aeouy](?= del? | cod| ley|[?,.]|$))*)`,
 );
+const INSTRUMENT_PATTERN = /\b(?:ley|codigo|reglamento)\b/;
 const NATIONAL_LAW_PATTERN = /\b(?:ley|codigo) (?:federal|general|nacional) (?:del?|para|sobre) /;
 
 /** `statutes` are the imported ones, with their `aliases`. */
@@ -48,9 +49,11 @@ export function createQuestionParser({ statutes, localities, otherInstruments })
     const statuteMatches = findStatutes(terms);
     return {
       states,
-      terms,
+      // In a lookup, the statute's name must not choose the passage.
+      terms: reference ? removeMatches(terms, statuteMatches) : terms,
       article: reference && buildArticleLabel(reference[1], reference[2]),
       namedStatutes: getMatchedValues(statuteMatches),
+      namesInstrument: statuteMatches.length > 0 || INSTRUMENT_PATTERN.test(normalizedText),
       needsOtherInstrument:
         findOtherInstruments(terms).length > 0 ||
         (statuteMatches.length === 0 && NATIONAL_LAW_PATTERN.test(normalizedText)),

@@ -1,46 +1,82 @@
-import { FEDERAL_JURISDICTION } from '@lindero/domain/legal';
+import { readAnnotations } from '../annotations.js';
 import { readDataFile } from '../data-files.js';
-import { buildArticleIndex } from './article-index.js';
+import { extractAnnotationSentences } from './article-index.js';
 import { createConceptBuilder } from './concepts.js';
 import { createQuestionParser } from './question-parser.js';
-import { rankArticles } from './ranking.js';
+import { rankMatches } from './ranking.js';
+import { findRelevantArticles } from './relevance.js';
+import { getScope, isInScope, resolveNamedStatutes } from './routing.js';
+import { extractTerms } from './terms.js';
+import { createVocabulary } from './vocabulary.js';
 
-const MAX_MATCH_COUNT = 12;
+// Enough to leave three after the near-identical articles of several codes are dropped.
+const MAX_MATCH_COUNT = 20;
+const MAX_LOOKUP_COUNT = 3;
 
 /**
- * Indexes `statutes` and returns `searchArticles({ text, jurisdiction })`. Its result is
- * `{ matches: [{ sourceId, passageIndex }], states, missingStates, isLookup, needsOtherInstrument }`,
- * where `states` are those asked about and `missingStates` those of them with no imported statute.
+ * Returns `searchArticles({ text, jurisdiction })` for `index`. Its result has `matches`
+ * (`{ sourceId, passageIndex, isStateMatter }`, best first) and the facts that explain them.
  */
-export async function createSearchEngine({ statutes: storedStatutes, fetchSources, annotations }) {
-  const catalog = await readDataFile('catalog.json');
-  const statutes = storedStatutes.map((statute) => ({
-    aliases: [],
-    ...catalog.find((entry) => entry.slug === statute.slug),
-    ...statute,
-  }));
-  const index = await buildArticleIndex({ statutes, fetchSources, annotations });
-  const buildConcepts = createConceptBuilder(await readDataFile('glossary.json'));
+export async function createSearchEngine(index) {
+  const { statutes } = index;
+  const annotations = await readAnnotations();
+  const glossary = await readDataFile('glossary.json');
+  const vocabulary = createVocabulary({
+    knownTerms: [
+      ...index.passages.postingsByTerm.keys(),
+      ...index.sectionHeadings.postingsByTerm.keys(),
+      ...glossary.flatMap((entry) => entry.terms.flatMap(extractTerms)),
+    ],
+    annotationTerms: Array.from(annotations.values(), (annotation) =>
+      extractAnnotationSentences(annotation).flat(),
+    ),
+  });
+  const buildConcepts = createConceptBuilder(glossary, vocabulary);
   const parseQuestion = createQuestionParser({
     statutes,
     localities: await readDataFile('localities.json'),
     otherInstruments: await readDataFile('other-instruments.json'),
   });
 
+  function findMatches(question, scope) {
+    if (question.needsOtherInstrument) return [];
+    const concepts = buildConcepts(question.terms);
+    if (question.article) return lookUpArticle(index, { question, scope, concepts });
+    const { namedStatutes } = question;
+    return rankMatches(findRelevantArticles(index, concepts), { scope, namedStatutes });
+  }
+
   return function searchArticles({ text, jurisdiction }) {
     const question = parseQuestion(text);
-    const states = question.states.length > 0 ? question.states : [jurisdiction].filter(Boolean);
-    const articles = index.articles.filter(
-      ({ statute }) =>
-        states.length === 0 || [FEDERAL_JURISDICTION, ...states].includes(statute.jurisdiction),
-    );
-    const matches = rankArticles(index, articles, { concepts: buildConcepts(question.terms) });
+    const scope = getScope({
+      namedStates: question.states,
+      selectedJurisdiction: jurisdiction,
+      statutes,
+    });
     return {
-      matches: matches
-        .slice(0, MAX_MATCH_COUNT)
-        .map(({ article, passageIndex }) => ({ sourceId: article.sourceId, passageIndex })),
-      isScoped: states.length > 0,
-      missingStates: [],
+      matches: findMatches(question, scope).slice(0, MAX_MATCH_COUNT).map(serializeMatch),
+      isScoped: scope.jurisdictions !== null,
+      missingStates: scope.missingStates,
+      isLookup: question.article !== null,
+      needsOtherInstrument: question.needsOtherInstrument,
     };
   };
+}
+
+/** The rest of the question chooses the passage, and the statute if several have that article. */
+function lookUpArticle(index, { question, scope, concepts }) {
+  const namedStatutes = resolveNamedStatutes(question, scope);
+  const articles = index.articles.filter(
+    ({ label, statute }) =>
+      label === question.article &&
+      (question.namesInstrument ? namedStatutes.includes(statute) : isInScope(statute, scope)),
+  );
+  const matches = findRelevantArticles(index, concepts, articles);
+  return matches.length > MAX_LOOKUP_COUNT
+    ? rankMatches(matches, { scope, namedStatutes })
+    : matches;
+}
+
+function serializeMatch({ article, passageIndex }) {
+  return { sourceId: article.sourceId, passageIndex, isStateMatter: article.statute.isStateMatter };
 }

@@ -2,31 +2,25 @@
 import Tinypool from 'tinypool';
 import { createDatabase } from '../../../adapters/database.js';
 import { createLogger } from '../../../adapters/logger.js';
-import { readAnnotations } from '../annotations.js';
-import { fetchCurrentSources, fetchStatutes } from '../repository.js';
 import { createSearchEngine } from './search-engine.js';
+import { loadArticleIndex } from './stored-index.js';
 
 let searchEngine;
+let loadedRevision;
 
-export async function loadIndex() {
-  searchEngine ??= await readSearchEngine();
-}
-
-export async function searchArticles(question) {
-  await loadIndex();
-  return searchEngine(question);
-}
-
-async function readSearchEngine() {
+export async function loadIndex({ revision }) {
+  if (revision === loadedRevision) return;
   const { databaseUrl, logLevel } = Tinypool.workerData;
   const database = await createDatabase(databaseUrl, createLogger(logLevel));
   try {
-    return await createSearchEngine({
-      statutes: await fetchStatutes(database.directory),
-      fetchSources: (slug) => fetchCurrentSources(database.directory, slug),
-      annotations: await readAnnotations(),
-    });
+    searchEngine = await createSearchEngine(await loadArticleIndex(database.directory));
+    loadedRevision = revision;
   } finally {
     await database.close();
   }
+}
+
+export async function searchArticles({ revision, question }) {
+  await loadIndex({ revision });
+  return searchEngine(question);
 }

@@ -22,6 +22,15 @@ const STOP_WORDS = new Set(
   [FUNCTION_WORDS, AUXILIARY_VERBS, CONVERSATIONAL_WORDS].flatMap((words) => words.split(/\s+/)),
 );
 
+// Snowball does not undo the stem change of "devuelve" or "pide".
+const IRREGULAR_STEMS = new Map(
+  `adqui:adqu aprueb:aprob arriend:arrend cierr:cerr construy:constru cuest:cost demuel:demol
+  destruy:destru devuelv:devolv devuelt:devolv elig:eleg empiez:empez incluy:inclu muer:mor muri:mor
+  nieg:neg pid:ped pierd:perd renuev:renov resuelv:resolv subarriend:subarrend`
+    .split(/\s+/)
+    .map((pair) => pair.split(':')),
+);
+
 const stemmer = snowball.newStemmer('spanish');
 const stemCache = new LRUCache({ max: 50_000, memoMethod: stemWord });
 
@@ -37,9 +46,10 @@ export function extractTerms(text) {
     .map((word) => stemCache.memo(word));
 }
 
-/** Snowball needs the accents of "-ción" and of the future tense, which people often omit. */
 function stemWord(word) {
-  return stemmer.stem(word.replace(/cion$/, 'ción')).replace(/(?<=.{4})[ei]r$/, '');
+  // Snowball needs the accents of "-ción" and of the future tense, which people often omit.
+  const stem = stemmer.stem(word.replace(/cion$/, 'ción')).replace(/(?<=.{4})[ei]r$/, '');
+  return IRREGULAR_STEMS.get(stem) ?? stem;
 }
 
 export function getTermPairs(terms) {
