@@ -1,20 +1,27 @@
 import { quoteSpans } from '../layout/labels.js';
 
-const ISSUE_ROLES_BY_PRIORITY = ['preferred', 'issue', 'dateline', 'registration', 'standalone'];
+const ISSUE_ROLES_BY_PRIORITY = [
+  'preferred',
+  'issue',
+  'dateline',
+  'registration',
+  'standalone',
+  'unlabelled',
+];
 
 /**
  * Returns `{ date, source, isCertain }` for the date of issue, signature or payment, or undefined.
- * It is not certain when another date has an equal claim.
+ * It is not certain when it is only the one date left, or another has an equal claim.
  */
 export function findIssueDate(layout, labelledDates) {
   for (const role of ISSUE_ROLES_BY_PRIORITY) {
     const dates = labelledDates.filter((date) => date.role === role);
-    if (dates.length === 0) continue;
+    if (dates.length === 0 || (role === 'unlabelled' && dates.length > 1)) continue;
     const [first] = dates;
     return {
       ...first,
       source: quoteSpans(layout, role === 'dateline' ? undefined : first.label, first),
-      isCertain: dates.every(({ date }) => date === first.date),
+      isCertain: role !== 'unlabelled' && dates.every(({ date }) => date === first.date),
     };
   }
   return undefined;

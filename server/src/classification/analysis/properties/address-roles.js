@@ -108,9 +108,11 @@ export function getAddressRole(layout, span, title) {
   if (sectionRole || label) return sectionRole ?? 'neutral';
   const isLetterhead = title && line.page === title.line.page && line.y < title.line.y;
   const [{ left, above }] = line.block;
-  const isPartyCell = [left ?? above?.left, left ? undefined : above].some(
-    (cell) => cell && hasMatch(cell.folded, PARTY_CELL_PATTERN),
-  );
+  const isPartyCell = [
+    line.block.length <= 2 && line.block[0],
+    left ?? above?.left,
+    !left && above,
+  ].some((cell) => cell && hasMatch(cell.folded, PARTY_CELL_PATTERN));
   const isContact = hasMatch(
     layout.folded.slice(span.end, getBlockSpan(line).end + 60),
     CONTACT_PATTERN,
@@ -119,7 +121,8 @@ export function getAddressRole(layout, span, title) {
   const isInSentence = /\b(?:en|de|del)\s*(?:la\s*|el\s*)?$/.test(
     getFoldedText(layout, getSentenceBefore(layout, span)),
   );
-  return isInSentence || left ? 'neutral' : 'bare';
+  const isSubtitle = Boolean(title) && above?.block === title.line.block;
+  return isInSentence || isSubtitle || left ? 'neutral' : 'bare';
 }
 
 /** Whether the address at `span` has a label that can only mean the document's property. */

@@ -15,8 +15,8 @@ const addressesByStreet = new LRUCache({ max: 20_000, memoMethod: describeStreet
 
 /**
  * Returns `{ property, mention, fit, role }` for each mention of the street of one of `properties`.
- * `fit` is `full` when every part of the address agrees, `partial` when one is missing or unsure,
- * and `different` when the number, the unit or the town is another.
+ * `fit` is `full` when every part of the address agrees, `probable` when only the town is unsure,
+ * `partial` when another part is missing, and `different` when the number, the unit or the town is another.
  */
 export function matchAddresses(layout, properties, title) {
   const entries = properties.map((property) => ({
@@ -87,15 +87,15 @@ function getFit(layout, mention, entry) {
   const locality = compareLocality(layout, mention, entry);
   if (locality === 'conflict') return 'different';
   const isOtherName = mention.continuesName && mention.name !== address.names[0];
-  if (isOtherName || (mention.streetType && !address.streetType)) return 'partial';
+  if (isOtherName || (mention.streetType && !address.streetType) || fits.includes('partial'))
+    return 'partial';
   const isSameStreet =
-    mention.isExact &&
-    mention.name === address.names[0] &&
     !mention.continuesName &&
     mention.direction === address.direction &&
     mention.streetType === address.streetType;
-  const isSamePlace = locality === 'exact' || (locality === 'municipality' && isSameStreet);
-  return isSamePlace && !fits.includes('partial') ? 'full' : 'partial';
+  return locality === 'exact' || (locality === 'municipality' && isSameStreet)
+    ? 'full'
+    : 'probable';
 }
 
 function compareNumbers(mention, address) {

@@ -6,7 +6,7 @@ import {
   getSentenceBefore,
   quoteSpans,
 } from '../layout/labels.js';
-import { compilePhrases, hasMatch, isOverlapping } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
 import { findAddresses, hasExplicitLabel } from './address-roles.js';
 import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
 import { matchAddresses } from './match-addresses.js';
@@ -17,11 +17,12 @@ const CONFIDENCES = {
   key: 0.95,
   subject: 0.9,
   neutral: 0.8,
-  bare: 0.8,
+
   doubtful: 0.6,
 };
+const MATCHING_FITS = ['full', 'probable', 'partial'];
 const ADDRESS_PRIORITIES = ['subject', 'neutral', 'bare'].flatMap((role) =>
-  ['full', 'partial'].map((fit) => ({ role, fit })),
+  MATCHING_FITS.map((fit) => ({ role, fit })),
 );
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
 const SUBJECT_LABEL_PATTERN = compilePhrases(
@@ -85,7 +86,7 @@ function decideByKey({ keyMatches, addressMatches, addresses }) {
   if (matches.length !== 1) return { problem: SEVERAL_PROPERTIES_REASON };
 
   const [{ property, code }] = matches;
-  const mention = (findMatch(property, 'full') ?? findMatch(property, 'partial'))?.mention;
+  const mention = MATCHING_FITS.map((fit) => findMatch(property, fit)).find(Boolean)?.mention;
   const rival = subjects.find(
     (match) =>
       match.fit === 'full' &&
@@ -150,11 +151,19 @@ function decideByAddress(evidence) {
       problem: 'El domicilio coincide, pero la clave catastral no',
     };
   }
-  if (!hasOtherAddress(evidence, matches[0])) return { ...match, confidence: CONFIDENCES[role] };
-  return {
-    ...(role === 'subject' && doubtfulMatch),
-    problem: 'Menciona más de un domicilio. Confirma el inmueble',
-  };
+  if (hasOtherAddress(evidence, matches[0]))
+    return {
+      ...(role === 'subject' && doubtfulMatch),
+      problem: 'Menciona más de un domicilio. Confirma el inmueble',
+    };
+  if (fit === 'probable')
+    return { ...doubtfulMatch, problem: 'El domicilio está incompleto. Confirma el inmueble' };
+  if (role === 'bare')
+    return {
+      ...doubtfulMatch,
+      problem: 'El domicilio puede ser el del destinatario. Confirma el inmueble',
+    };
+  return { ...match, confidence: CONFIDENCES[role] };
 }
 
 /** A street name alone, as on a site sketch, points to no property. */
@@ -174,17 +183,27 @@ function hasOtherAddress({ layout, addressMatches, addresses }, { property, ment
   );
   const hasOther = (...roles) => others.some((address) => roles.includes(address.role));
   if (role !== 'subject')
-    return hasOther('subject', 'neutral', role) || hasMatch(layout.folded, SUBJECT_LABEL_PATTERN);
+    return hasOther('subject', 'neutral', role) || describesOtherPlace(layout, mention);
   if (!hasExplicitLabel(layout, mention)) return hasOther('subject');
   return others.some((address) => address.role === 'subject' && address.start < mention.start);
 }
 
+/** A rural lot has no street, so only its label shows that the document is about it. */
+function describesOtherPlace(layout, mention) {
+  const { block } = getLineAt(layout, mention.start);
+  return findMatches(layout.folded, SUBJECT_LABEL_PATTERN).some(
+    ({ end }) => getLineAt(layout, end - 1).block !== block,
+  );
+}
+
 function listCandidates({ property }, { keyMatches, addressMatches }) {
-  const getRank = ({ fit, role }) =>
-    ['full', 'partial', 'different'].indexOf(fit) + (role === 'party' ? 2.5 : 0);
-  const rankedMatches = addressMatches
-    .filter((match) => getRank(match) < 3)
-    .sort((first, second) => getRank(first) - getRank(second));
+  const rankedMatches = [
+    ...ADDRESS_PRIORITIES,
+    { role: 'subject', fit: 'different' },
+    { role: 'party', fit: 'full' },
+  ].flatMap(({ role, fit }) =>
+    addressMatches.filter((match) => match.role === role && match.fit === fit),
+  );
   const candidates = [
     property,
     ...[...keyMatches, ...rankedMatches].map((match) => match.property),
