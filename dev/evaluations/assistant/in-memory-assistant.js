@@ -98,5 +98,13 @@ function buildData(fixture, today) {
     dueOn: null,
     ...summarizeReviewItems(items),
   }));
-  return { portfolio, actor: portfolio.usersById.get('admin'), approvals, reviews };
+  // The fixture's documents have no text, so a full-text query matches none.
+  const matchingDocumentIds = new Set();
+  return {
+    portfolio,
+    actor: portfolio.usersById.get('admin'),
+    approvals,
+    reviews,
+    matchingDocumentIds,
+  };
 }

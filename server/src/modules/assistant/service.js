@@ -2,6 +2,7 @@ import { groupRows } from '@lindero/domain/collections';
 import { fetchPendingApprovals, fetchResolvedApprovals } from '../approvals/repository.js';
 import { listMessages, recordExchange } from '../chat/service.js';
 import { fetchDocumentTexts, selectMatchingDocumentIds } from '../documents/text-repository.js';
+import { splitSearchWords } from '../documents/text-search.js';
 import { fetchReviewItems, fetchReviewSummaries } from '../reviews/repository.js';
 import { executeQuery } from './execution/execute-query.js';
 import { formatAnswer, MAX_LISTED_ROW_COUNT, NO_DATA_ANSWER } from './formatting/format-answer.js';
@@ -51,7 +52,7 @@ function runQuery({ database }, query, { portfolio, actor }) {
       data.approvals = await loadApprovals(transaction, orgId, findCondition('approval'));
     if (findCondition('review')) data.reviews = await loadReviews(transaction, orgId);
     if (isTextSearch)
-      data.matchingDocumentIds = await searchDocuments(transaction, orgId, query.searchWords);
+      data.matchingDocumentIds = await searchDocuments(transaction, orgId, query.topic);
 
     const result = executeQuery(query, data);
     if (!result) return null;
@@ -82,7 +83,8 @@ async function loadReviews(transaction, orgId) {
   return reviews.map((review) => ({ ...review, items: itemsByReviewId.get(review.id) ?? [] }));
 }
 
-async function searchDocuments(transaction, orgId, searchWords) {
+async function searchDocuments(transaction, orgId, topic) {
+  const searchWords = splitSearchWords(topic);
   const rows = await selectMatchingDocumentIds(transaction, orgId, searchWords).execute();
   return new Set(rows.map((row) => row.documentId));
 }

@@ -32,7 +32,7 @@ export function executeQuery(query, data) {
   const properties = selectProperties(query.scope, portfolio);
   const matchingRows = (ROW_SOURCES[subject] ?? selectSubjectRows)(query, properties, data);
   const rows = extractedField
-    ? matchingRows.filter((row) => row.record.document?.extracted[extractedField])
+    ? matchingRows.filter(({ record }) => (record.document?.extracted ?? record)[extractedField])
     : matchingRows;
   if (rows.length === 0 && dependsOnStoredText(query)) return null;
 

@@ -13,7 +13,7 @@ import {
   joinPhrases,
   RENEWAL_NOUN,
   SUBJECT_NOUNS,
-} from './nouns.js';
+} from './grammar.js';
 
 const MAX_NAMED_PROPERTY_COUNT = 4;
 

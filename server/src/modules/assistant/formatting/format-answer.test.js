@@ -11,6 +11,7 @@ test.each(
   Object.entries({
     '¿Qué licencias vencen en los próximos 60 días en Jalisco?':
       'Hay 2 licencias de funcionamiento que vencen de hoy al 9 de marzo en Jalisco.',
+    'qué le falta a La Paz para que esté completo': 'Hay 2 documentos faltantes en Local La Paz.',
     'vencidos en Querétaro': 'No hay documentos vencidos en Querétaro.',
     'cuánto suman los prediales vencidos': 'Los 2 prediales vencidos suman $178,000.50.',
     'cuándo venció el seguro de Apodaca':
@@ -54,6 +55,14 @@ test('names the pending items of a review', () => {
   expect(headline).toContain(
     '25% de avance. Pendiente: Levantamiento topográfico, Poderes del vendedor y Factibilidad de servicios',
   );
+});
+
+test('gives the folio of a procedure', () => {
+  const procedures = [{ ...SAMPLE_PORTFOLIO.procedures[0], referenceNumber: 'ZAP-118' }];
+
+  const { emphasis } = createAssistant({ procedures })('folio del trámite de Fresnos').details;
+
+  expect(emphasis).toBe('ZAP-118');
 });
 
 test('gives an extracted field with the document that it comes from', () => {

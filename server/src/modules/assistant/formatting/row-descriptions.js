@@ -13,9 +13,9 @@ import {
 } from '@lindero/domain/procedures';
 import { formatCity, PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
 import { capitalizeText, formatList } from '@lindero/domain/text';
-import { findSnippet } from '../../documents/text-search.js';
+import { findSnippet, splitSearchWords } from '../../documents/text-search.js';
 import { getLocalDate, listProcedureTypeIds } from '../execution/rows.js';
-import { joinPhrases } from './nouns.js';
+import { joinPhrases } from './grammar.js';
 
 const MAX_EVIDENCE_COUNT = 8;
 
@@ -120,7 +120,7 @@ function describeRequestedValue(
   const { subject, operation, order, extractedField, conditions } = query;
   if (!document) return null;
   if (subject === 'passage')
-    return `«${findSnippet(textsByDocumentId.get(document.id) ?? '', query.searchWords)}»`;
+    return `«${findSnippet(textsByDocumentId.get(document.id) ?? '', splitSearchWords(query.topic))}»`;
   const isAboutAmount =
     ['amount', 'average'].includes(operation) ||
     order?.key === 'amount' ||
@@ -164,13 +164,19 @@ function describeAssignment(procedure, { usersById }) {
 }
 
 function describeProcedure({ record: procedure }, property, { query, portfolio }) {
-  const { title, stage, dueOn, costMxn, ownerId } = procedure;
+  const { title, stage, dueOn, costMxn, ownerId, referenceNumber } = procedure;
   const { today } = portfolio;
   const deadline =
     isProcedureOpen(procedure) && `${formatExpiryDistance(dueOn, today)} (${formatDate(dueOn)})`;
   const progress = isProcedureOverdue(procedure, today)
     ? formatDelay(dueOn, today)
     : describeStage(procedure);
+  const facts = [
+    describeAssignment(procedure, portfolio),
+    deadline,
+    formatMxn(costMxn),
+    referenceNumber && `folio ${referenceNumber}`,
+  ];
   const requestedValues = {
     amount: formatMxn(costMxn),
     who: portfolio.usersById.get(ownerId).displayName,
@@ -180,7 +186,7 @@ function describeProcedure({ record: procedure }, property, { query, portfolio }
     title,
     subtitle: `${property.name} · ${requestedValues[query.order?.key ?? query.operation] ?? progress}`,
     summary: `${title}, ${progress}`,
-    line: `${title} (${property.name}): ${joinPhrases([describeAssignment(procedure, portfolio), deadline, formatMxn(costMxn)], '; ')}`,
+    line: `${title} (${property.name}): ${joinPhrases(facts, '; ')}`,
   };
 }
 

@@ -9,7 +9,7 @@ import { formatMxn } from '@lindero/domain/money';
 import { isProcedureOpen } from '@lindero/domain/procedures';
 import { formatList } from '@lindero/domain/text';
 import { getLocalDate } from '../execution/rows.js';
-import { formatSentence, getDocumentNoun, inflectPhrase } from './nouns.js';
+import { createHeadline, getDocumentNoun, inflectPhrase } from './grammar.js';
 import {
   describeStage,
   formatDayDistance,
@@ -35,12 +35,6 @@ const HEADLINE_BUILDERS = {
 export function formatSingleRowHeadline(row, query, portfolio) {
   const property = portfolio.propertiesById.get(row.propertyId);
   return HEADLINE_BUILDERS[row.kind]?.(row, { property, query, portfolio });
-}
-
-export function createHeadline(opening, emphasis, closing = '') {
-  const headline = formatSentence(opening, `${emphasis}${closing}`);
-  // A sentence that starts with the emphasis capitalizes it.
-  return { headline, emphasis: opening ? emphasis : headline.slice(0, emphasis.length) };
 }
 
 function describePropertyField(row, { property, query: { propertyField } }) {
@@ -98,6 +92,8 @@ function describeProcedure({ record: procedure }, { property, query, portfolio }
   const { title, ownerId, costMxn, dueOn } = procedure;
   const subject = `el trámite «${title}» de ${property.name}`;
   const ownerName = portfolio.usersById.get(ownerId).displayName;
+  if (query.extractedField)
+    return createHeadline(`${subject} tiene el folio`, procedure.referenceNumber);
   if (query.operation === 'who') return createHeadline(`${subject} está a cargo de`, ownerName);
   if (query.operation === 'amount')
     return createHeadline(`${subject} tiene un costo de`, formatMxn(costMxn));

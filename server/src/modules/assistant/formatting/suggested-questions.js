@@ -1,6 +1,6 @@
 import { isProcedureOpen, isProcedureOverdue } from '@lindero/domain/procedures';
 import { hasRole } from '@lindero/domain/roles';
-import { getDocumentNoun, inflectPhrase } from './nouns.js';
+import { getDocumentNoun, inflectPhrase } from './grammar.js';
 
 const MAX_FOLLOW_UP_COUNT = 3;
 const MAX_EXAMPLE_COUNT = 6;

@@ -1,6 +1,6 @@
 import { conjugateVerbs, splitWordList } from './patterns.js';
 
-const FUNCTION_WORDS = `
+export const FUNCTION_WORDS = splitWordList(`
   el la los las lo de del al a en por para un una uno unos unas se me te nos le les su sus tu tus
   usted nuestro nuestra nuestros nuestras nosotros este esta estos estas esto eso aquel aquellos
   aquellas aquello algun alguno alguna algunos algunas algo alguien ningun ninguno ninguna nada
@@ -9,18 +9,18 @@ const FUNCTION_WORDS = `
   otra otros otras ambos ambas asi pues entonces aqui aca ahorita orita apenas incluso bien exacto
   exacta actual actuales respectivo respectivos correspondiente correspondientes siempre vez ahi
   alli alla tal cosa cosas junto juntos juntas distintos diferentes puro puros puras encima
-  presente aproximado aproximada`;
+  presente aproximado aproximada`);
 
-const COURTESY_WORDS = `
+export const COURTESY_WORDS = splitWordList(`
   hola holi ola hey ey oye oie oyes oiga oigan buenas buenos buen saludos saludo gracias grax
   thanks favor favorcito porfa porfavor porfis porfas porfi xfa xfavor xfis pf pfv xf fa fis plis
   pls plz please disculpa disculpe perdon molestia amable ok okey vale bueno perfecto excelente
   orale andale ah eh uy ay ups mmm ps pos wey guey we compa amigo amiga bro carnal mano asistente
   lindero estimado rapido rapidito rapida duda pregunta preguntita verdad cierto neta onda jaja
   jeje acaso casualidad curiosidad aprox aver ojo chance tantito paro chido chin caray hijole
-  pinche pinches quiza quizas`;
+  pinche pinches quiza quizas`);
 
-const IRREGULAR_VERB_FORMS = `
+const IRREGULAR_VERB_FORMS = splitWordList(`
   es son era eran fue fueron sea sean ser sera seran seria serian serias sido siendo somos estan
   estamos estaba estaban estara estaran esten estemos estar estuvo hay ha han he has hemos haya
   hayan hayamos habia habra haber hubo va van vamos vaya vayan ir sigue siguen seguimos siga sigan
@@ -33,7 +33,7 @@ const IRREGULAR_VERB_FORMS = `
   requieren requiera requieran requiero solicito agradezco agradeceria agradecere sirvase salir
   saldra saldria venir seguir siguiendo traer poner encontrar poder dan den muestran estando yendo
   dio da caen caiga caigan equivale equivalen mantiene mantienen conserva conservan esperan muchos
-  muchas debera deberan deberia deberian`;
+  muchas debera deberan deberia deberian`);
 
 const REGULAR_VERBS = `
   abarcar acercar acumular administrar alcanzar andar aparecer aplicar apoyar aproximar arrastrar
@@ -47,14 +47,14 @@ const REGULAR_VERBS = `
   relacionar reportar resultar revisar rolar sacar soltar suceder tratar ubicar verificar
   visualizar`;
 
-const GENERIC_NOUNS = `
+const GENERIC_NOUNS = splitWordList(`
   lista listado listita relacion reporte informe detalle detalles desglose tabla dato datos info
   informacion nombre nombres portafolio cartera empresa organizacion sistema app plataforma
   momento general tema caso tipo concepto zona region rumbo lado parte materia cuestion rollo
   transcurso lapso rango horizonte grado respuesta lados partes disponible disponibles localizados
   situados obligatorio obligatorios obligatoria obligatorias requerido requeridos requerida
   requeridas copia pdf escaneo digital digitalizado digitalizada anual anuales mensual mensuales
-  global conjunto derechos`;
+  global conjunto derechos`);
 
 const NEUTRAL_PHRASES = `
   buen[os] dia[s], buena[s] (tarde[s]|noche[s]), (muchas|1000) gracias, de antemano, quedo atent@,
@@ -74,7 +74,10 @@ const NEUTRAL_PHRASES = `
 
 /** Words that select nothing, so that an answer without them is not a broader answer. */
 export const NEUTRAL_PATTERNS = [
-  ...[FUNCTION_WORDS, COURTESY_WORDS, IRREGULAR_VERB_FORMS, GENERIC_NOUNS].flatMap(splitWordList),
+  ...FUNCTION_WORDS,
+  ...COURTESY_WORDS,
+  ...IRREGULAR_VERB_FORMS,
+  ...GENERIC_NOUNS,
   conjugateVerbs(REGULAR_VERBS),
   `(actual|exacta|aproximada|real|especifica|concreta|amable|atenta|rapida|urgente|total|simultanea|
     anual|mensual|final|basica|precisa)mente`,

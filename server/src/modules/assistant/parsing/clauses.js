@@ -1,5 +1,13 @@
 /** Groups the terms of a question into clauses, each of which becomes one condition. */
-import { DOCUMENT_HEADS, REVIEW_HEADS, hasTerm, isTerm, SCOPE_TAGS, selectTerms } from './terms.js';
+import {
+  DOCUMENT_HEADS,
+  hasTerm,
+  hasText,
+  isTerm,
+  REVIEW_HEADS,
+  SCOPE_TAGS,
+  selectTerms,
+} from './terms.js';
 
 const PREDICATES = ['status', 'period', 'comparison', 'verb:expire'];
 
@@ -104,38 +112,49 @@ function isDocumentClause(terms, { workflowSubject, precedesCue }) {
   );
 }
 
-/** Shares an omitted type or predicate: "seguro o uso de suelo vencido", "predial vencido o faltante". */
+/** Gives each clause the negation, type and predicate that it shares with its neighbors. */
 function completeDocumentClauses(clauses) {
   return clauses.map((clause, index) => {
-    const { terms } = clause;
-    const earlierClauses = clauses.slice(0, index).reverse();
-    const laterClauses = clauses.slice(index + 1);
-    const borrowTerms = (sources, selectors) =>
-      sources
-        .map((source) => selectTerms(source.terms, ...selectors))
-        .find((found) => found.length > 0) ?? [];
-    const isElliptical = (other) => !hasTerm(other.terms, 'with', 'negation', 'which');
-
-    const sharedTerms = [];
-    if (!hasTerm(terms, ...DOCUMENT_HEADS)) {
-      sharedTerms.push(
-        ...borrowTerms([...earlierClauses, ...laterClauses.filter(isElliptical)], ['documentType']),
-      );
-    }
-    const continuesList = isElliptical(clause) || terms[0].text === 'ni';
-    if (!hasTerm(terms, ...PREDICATES)) {
-      const listClauses = laterClauses.filter(
-        (other) => isElliptical(other) || other.terms[0].text === 'ni',
-      );
-      sharedTerms.push(
-        ...borrowTerms([...listClauses, ...(continuesList ? earlierClauses : [])], PREDICATES),
-      );
-    }
-    const sharesNegation =
-      continuesList &&
-      !hasTerm(terms, 'negation') &&
-      (clause.conjunction === 'or' || !hasTerm(terms, ...PREDICATES));
-    const negations = sharesNegation ? borrowTerms(earlierClauses, ['negation']) : [];
-    return { ...clause, subject: 'document', terms: [...negations, ...terms, ...sharedTerms] };
+    const neighbors = {
+      earlier: clauses.slice(0, index).reverse(),
+      later: clauses.slice(index + 1).filter(continuesList),
+    };
+    const terms = [
+      ...findSharedNegation(clause, neighbors),
+      ...clause.terms,
+      ...findSharedType(clause, neighbors),
+      ...findSharedPredicate(clause, neighbors),
+    ];
+    return { ...clause, subject: 'document', terms };
   });
+}
+
+/** True for a clause with no verb or preposition of its own: "…o seguro", "…ni seguro". */
+function continuesList({ terms }) {
+  return hasText(terms[0], 'ni') || !hasTerm(terms, 'with', 'negation', 'which');
+}
+
+/** "Sin escritura o seguro" */
+function findSharedNegation(clause, { earlier }) {
+  if (!continuesList(clause) || hasTerm(clause.terms, 'negation')) return [];
+  const isCovered = clause.conjunction === 'or' || !hasTerm(clause.terms, ...PREDICATES);
+  return isCovered ? findNearestTerms(earlier, ['negation']) : [];
+}
+
+/** "Predial vencido o faltante" */
+function findSharedType(clause, { earlier, later }) {
+  return hasTerm(clause.terms, ...DOCUMENT_HEADS)
+    ? []
+    : findNearestTerms([...earlier, ...later], ['documentType']);
+}
+
+/** "Seguro o uso de suelo vencido" */
+function findSharedPredicate(clause, { earlier, later }) {
+  if (hasTerm(clause.terms, ...PREDICATES)) return [];
+  return findNearestTerms(continuesList(clause) ? [...later, ...earlier] : later, PREDICATES);
+}
+
+function findNearestTerms(clauses, selectors) {
+  const source = clauses.find((clause) => hasTerm(clause.terms, ...selectors));
+  return source ? selectTerms(source.terms, ...selectors) : [];
 }

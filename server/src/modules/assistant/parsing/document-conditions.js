@@ -21,7 +21,13 @@ const STATUSES_BY_TERM_VALUE = {
 };
 
 /** Statuses that a more exact status or a period in the same clause overrides. */
-const VAGUE_STATUSES = ['status:soon', 'status:problem', 'status:pending', 'status:renewable'];
+const VAGUE_STATUSES = [
+  'status:soon',
+  'status:problem',
+  'status:pending',
+  'status:renewable',
+  'status:complete',
+];
 
 /**
  * Returns the condition on slots that the `terms` of one clause express. With `selectsProperties`,

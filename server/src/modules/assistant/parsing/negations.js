@@ -1,4 +1,4 @@
-import { hasTerm, isTerm, SCOPE_TAGS } from './terms.js';
+import { hasTerm, hasText, isTerm, SCOPE_TAGS } from './terms.js';
 
 /** The terms that each negation excludes directly. Any other negation belongs to its clause. */
 const TARGETS_BY_NEGATION = {
@@ -20,7 +20,9 @@ const CONTENT_SELECTORS = ['noun', 'documentType', 'status', 'which', 'ask'];
 export function applyNegations(terms) {
   const pendingTerms = terms.flatMap((term, index) => [
     ...listImpliedNegations(term, terms.slice(0, index)),
-    readExclusion(term, terms[index + 1], terms),
+    isExclusion(term, terms[index + 1], terms)
+      ? { ...term, tag: 'negation', value: 'except' }
+      : term,
   ]);
   const resultTerms = [];
   while (pendingTerms.length > 0) {
@@ -49,20 +51,16 @@ function listImpliedNegations(term, previousTerms) {
 }
 
 /** "Menos" excludes in "menos los terrenos", and compares in "paga menos predial". */
-function readExclusion(term, nextTerm, terms) {
+function isExclusion(term, nextTerm, terms) {
   const precedesArticle = /^(el|la|los|las|lo|en)$/.test(term.nextWord);
-  const isExclusion =
-    (term.text === 'menos' &&
-      (precedesArticle ||
-        isTerm(nextTerm, 'place', 'property', 'person') ||
-        /^tod/.test(term.previousWord))) ||
-    (term.text === 'sin' &&
-      precedesArticle &&
-      isTerm(nextTerm, 'place', 'property', 'person', 'noun:property')) ||
-    (term.text === 'sin' &&
-      /^l[oa]s$/.test(term.nextWord) &&
-      !hasTerm(terms, 'noun:property', 'which', 'ask'));
-  return isExclusion ? { ...term, tag: 'negation', value: 'except' } : term;
+  const precedesName = isTerm(nextTerm, 'place', 'property', 'person');
+  if (hasText(term, 'menos'))
+    return precedesArticle || precedesName || /^tod/.test(term.previousWord);
+  if (!hasText(term, 'sin') || !precedesArticle) return false;
+  // "Vencidos sin los prediales" excludes them; "inmuebles sin las escrituras" lack them.
+  const excludesType =
+    /^l[oa]s$/.test(term.nextWord) && !hasTerm(terms, 'noun:property', 'which', 'ask');
+  return precedesName || isTerm(nextTerm, 'noun:property') || excludesType;
 }
 
 /** Returns how many of `followingTerms` the negation covers, through "ni", "y" and commas. */

@@ -1,98 +1,119 @@
+import { normalizeText } from '@lindero/domain/text';
+import { COURTESY_WORDS, FUNCTION_WORDS } from '../lexicon/neutral-words.js';
 import { readScope } from './build-query.js';
 import { resolvePropertyReferences } from './property-references.js';
 import { tagQuestion } from './tag-question.js';
-import { collectValues, hasTerm, isTerm, SCOPE_TAGS, selectTerms } from './terms.js';
-import { splitSearchWords } from '../../documents/text-search.js';
+import {
+  collectValues,
+  hasTerm,
+  hasText,
+  isTerm,
+  omitTerms,
+  SCOPE_TAGS,
+  selectTerms,
+} from './terms.js';
 
-const QUOTED_TEXT = /["“«]([^"”»]+)["”»]/;
-const STRUCTURAL_SELECTORS = [
+const QUOTATION = /["“«]([^"”»]+)["”»]/;
+const TOPIC_MARKERS = ['topic', 'verb:say', 'verb:search'];
+const FILTER_SELECTORS = [...SCOPE_TAGS, 'documentType'];
+const SOURCE_NOUNS = ['noun:document', 'noun:file', 'noun:property'];
+const QUESTION_SELECTORS = [
   'which',
   'command',
+  'ask:where',
+  'ask:count',
   'separator',
   'and',
   'or',
   'with',
-  'topic',
-  'verb:say',
-  'verb:search',
-  'noun:document',
-  'noun:file',
-  'noun:property',
-  'ask:where',
+  'self',
 ];
 
 /**
- * Returns the full-text query of a question about what documents say, or null for any other:
- * "¿qué dice el contrato de Polanco sobre subarrendar?", "documentos que mencionan servidumbre".
+ * Returns `{ query, terms }` for a question about what documents say, or null for any other:
+ * "¿qué dice el contrato de Niza sobre subarrendar?", "documentos que mencionan servidumbre".
  */
-export function parsePassageQuestion(question, correctedTerms, portfolio) {
-  if (!hasTerm(correctedTerms, 'verb:say', 'verb:search')) return null;
-  const [quotation, quotedText] = QUOTED_TEXT.exec(question) ?? [];
-  const { sourceTerms, topicTerms } = quotation
-    ? {
-        sourceTerms: tagQuestion(question.replace(quotation, ' '), portfolio),
-        topicTerms: [{ tag: 'unknown', text: quotedText }],
-      }
-    : splitSourceAndTopic(
-        correctedTerms,
-        tagQuestion(question, portfolio, { correctsSpelling: false }),
-      );
-
-  const isTextSearch =
-    hasTerm(topicTerms, 'unknown', 'outOfScope', 'circumstance') ||
-    (hasTerm(correctedTerms, 'verb:say') &&
-      topicTerms.length > 0 &&
-      !hasTerm(sourceTerms, 'ask:amount', 'ask:when', 'verb:expire', 'extractedField'));
-  const filterTerms = resolvePropertyReferences(sourceTerms, portfolio);
-  const isExplained = filterTerms.every((term) =>
-    isTerm(term, ...STRUCTURAL_SELECTORS, ...SCOPE_TAGS, 'documentType', 'ask:count', 'self'),
+export function parsePassageQuestion(question, terms, portfolio) {
+  if (!hasTerm(terms, 'verb:say', 'verb:search')) return null;
+  const { topic, sourceTerms } =
+    splitAtQuotation(question, portfolio) ?? splitAtMarker(question, terms);
+  const resolvedTerms = resolvePropertyReferences(sourceTerms, portfolio);
+  const unusedTerms = omitTerms(
+    resolvedTerms,
+    ...TOPIC_MARKERS,
+    ...FILTER_SELECTORS,
+    ...SOURCE_NOUNS,
+    ...QUESTION_SELECTORS,
   );
-  const namesSource = hasTerm(filterTerms, 'verb:search', 'ask:where', 'noun', 'documentType');
-  if (!isTextSearch || !isExplained || !namesSource) return null;
+  const namesSource = hasTerm(
+    resolvedTerms,
+    'verb:search',
+    'ask:where',
+    'documentType',
+    ...SOURCE_NOUNS,
+  );
+  if (!topic || unusedTerms.length > 0 || !namesSource) return null;
 
-  const topic = topicTerms
-    .map((term, index) => (index === 0 ? term.text : `${term.precedingText} ${term.text}`))
-    .join(' ');
   const query = {
     subject: 'passage',
-    scope: readScope(filterTerms),
-    typeIds: collectValues(filterTerms, 'documentType'),
-    searchWords: splitSearchWords(topic),
+    scope: readScope(resolvedTerms),
+    typeIds: collectValues(resolvedTerms, 'documentType'),
+    topic,
     conditions: [],
     operation: 'list',
     order: null,
     groupBy: null,
   };
-  return { query, terms: selectTerms(filterTerms, ...SCOPE_TAGS, 'documentType') };
+  return { query, terms: selectTerms(resolvedTerms, ...FILTER_SELECTORS) };
 }
 
-/** The topic keeps its typed spelling, because its words are not expected in the vocabulary. */
-function splitSourceAndTopic(correctedTerms, typedTerms) {
-  const corrected = splitAtTopic(correctedTerms);
-  return { sourceTerms: corrected.sourceTerms, topicTerms: splitAtTopic(typedTerms).topicTerms };
+function splitAtQuotation(question, portfolio) {
+  const match = QUOTATION.exec(question);
+  return (
+    match && {
+      topic: match[1],
+      sourceTerms: tagQuestion(question.replace(QUOTATION, ' '), portfolio),
+    }
+  );
 }
 
 /** The topic runs from "sobre" or the verb to the end, or to a trailing "en el contrato de…". */
-function splitAtTopic(terms) {
-  const startIndex =
-    terms.findLastIndex((term) => isTerm(term, 'topic', 'verb:say', 'verb:search')) + 1;
-  const sourceOffset = terms
-    .slice(startIndex)
-    .findIndex(
-      (term) =>
-        /\ben\b/.test(term.precedingText) &&
-        isTerm(term, 'noun', 'documentType', 'propertyNoun', ...SCOPE_TAGS),
-    );
-  const endIndex = sourceOffset === -1 ? terms.length : startIndex + sourceOffset;
-  const topicTerms = terms
-    .slice(startIndex, endIndex)
-    .filter((term) => !isTerm(term, ...STRUCTURAL_SELECTORS));
-  // In "¿qué dice la póliza de Polanco?", what follows the verb is the source and there is no topic.
-  const startsWithSource =
-    /^dicen?$/.test(terms[startIndex - 1]?.text) &&
-    /\b(el|la|los|las)$/.test(topicTerms[0]?.precedingText);
+function splitAtMarker(question, terms) {
+  const markerIndex = terms.findLastIndex((term) => isTerm(term, ...TOPIC_MARKERS));
+  const sourceIndex = terms.findIndex(
+    (term, index) =>
+      index > markerIndex &&
+      /\ben\b/.test(term.precedingText) &&
+      isTerm(term, 'noun', 'propertyNoun', ...FILTER_SELECTORS),
+  );
+  const endIndex = sourceIndex === -1 ? terms.length : sourceIndex;
+  const marker = terms[markerIndex];
+  const hasTopic = introducesTopic(marker, terms.slice(markerIndex + 1, endIndex));
   return {
-    sourceTerms: [...terms.slice(0, startIndex), ...terms.slice(endIndex)],
-    topicTerms: startIndex === 0 || startsWithSource ? [] : topicTerms,
+    topic: hasTopic ? readTypedTopic(question, marker, { endsAtSource: sourceIndex !== -1 }) : '',
+    sourceTerms: [...terms.slice(0, markerIndex + 1), ...terms.slice(endIndex)],
   };
+}
+
+/** False for "¿qué dice la póliza?" and for "busca los prediales vencidos". */
+function introducesTopic(marker, followingTerms) {
+  if (isTerm(marker, 'verb:search'))
+    return hasTerm(followingTerms, 'unknown', 'outOfScope', 'circumstance');
+  return !(hasText(marker, 'dice', 'dicen') && /^(el|la|los|las)$/.test(marker.nextWord));
+}
+
+/** The topic keeps its typed spelling, because its words are not expected in the vocabulary. */
+function readTypedTopic(question, marker, { endsAtSource }) {
+  const typedWords = question.normalize().match(/[\p{L}\p{N}]+/gu);
+  const words = typedWords.map(normalizeText);
+  const startIndex = words.lastIndexOf(marker.text.split(' ').at(-1)) + 1;
+  if (startIndex === 0) return '';
+  const topicWords = typedWords.slice(
+    startIndex,
+    endsAtSource ? words.indexOf('en', startIndex) : undefined,
+  );
+  const isContent = (word) => ![...FUNCTION_WORDS, ...COURTESY_WORDS].includes(normalizeText(word));
+  return topicWords
+    .slice(topicWords.findIndex(isContent), topicWords.findLastIndex(isContent) + 1)
+    .join(' ');
 }

@@ -100,6 +100,17 @@ const REFUSAL_RULES = {
     );
   },
 
+  // "Documentos vencidos y trámites atrasados" is two questions, not a filter on one subject.
+  listsSeveralSubjects: ({ query: { subject, conditions }, has }) =>
+    subject !== 'property' &&
+    conditions.some((condition) => condition.subject !== subject) &&
+    has('and') &&
+    !has('with', 'negation', 'noun:property'),
+
+  // A query has one condition on procedures: "con trámites abiertos y sin trámites atrasados".
+  hasSeveralProcedureClauses: ({ terms, has }) =>
+    has('negation') && selectTerms(terms, 'noun:procedure').length > 1,
+
   // "¿Qué es el predial?"
   asksForDefinition: ({ terms }) =>
     omitTerms(terms, 'which', 'documentType', 'noun', 'separator').length === 0 &&
@@ -137,7 +148,9 @@ const REFUSAL_RULES = {
     query.subject === 'document' && has('ask:who') && !has('verb:upload', 'extractedField'),
 
   asksForFieldOfOtherSubject: ({ query: { subject, order }, has }) =>
-    (has('extractedField') && subject !== 'document') ||
+    (has('extractedField') &&
+      subject !== 'document' &&
+      !(subject === 'procedure' && has('extractedField:referenceNumber'))) ||
     (has('field') && (subject !== 'property' || order !== null)) ||
     (has('category:type') && has('documentType')),
 

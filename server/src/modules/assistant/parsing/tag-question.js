@@ -1,3 +1,4 @@
+import { FUNCTION_WORDS } from '../lexicon/neutral-words.js';
 import { findComparison } from './comparisons.js';
 import { GENERAL_VOCABULARY } from './general-vocabulary.js';
 import { findPeriod } from './periods.js';
@@ -16,12 +17,10 @@ const JOINABLE_PREFIX = /^(por|que|del|de|en|sin|los|las|el|la|le|me|no|ya)/;
  * vocabularies yields an `unknown` term. Each term also has its `text`, its `previousWord` and
  * `nextWord`, and `precedingText`: the neutral words since the previous term.
  */
-export function tagQuestion(question, portfolio, { correctsSpelling = true } = {}) {
+export function tagQuestion(question, portfolio) {
   const { text, terms: identifierTerms } = extractIdentifiers(question, portfolio);
   const vocabulary = getPortfolioVocabulary(portfolio);
-  const words = combineNumbers(
-    splitWords(text).flatMap((word) => (correctsSpelling ? correctWord(word, vocabulary) : word)),
-  );
+  const words = combineNumbers(splitWords(text).flatMap((word) => correctWord(word, vocabulary)));
 
   const terms = [];
   let startIndex = 0;
@@ -70,14 +69,17 @@ function findMeaning(words, startIndex, portfolio) {
     hasTerm(meaning, 'property', 'place', 'person', 'documentType'),
   );
   const terms =
-    nameTerms && yieldsToName(meanings[0], words[startIndex - 1]) ? nameTerms : meanings[0];
+    nameTerms && yieldsToName(meanings[0], words[startIndex], words[startIndex - 1])
+      ? nameTerms
+      : meanings[0];
   // If the same words also name a property, their context decides later which meaning applies.
   const namesakeIds = findTerm(meanings.flat(), 'property')?.value;
   return { value: terms.map((term) => ({ ...term, namesakeIds })), endIndex };
 }
 
 /** "Marco", "Luz" and "Julio" are people if the organization has them, except in "en julio". */
-function yieldsToName(terms, previousWord) {
+function yieldsToName(terms, word, previousWord) {
+  if (FUNCTION_WORDS.includes(word)) return false;
   const isMonth = hasTerm(terms, 'period') && !/^(en|el|del|al)$/.test(previousWord);
   return terms.length === 0 || isMonth || hasTerm(terms, 'outOfScope', 'circumstance');
 }

@@ -1,4 +1,4 @@
-/** A noun is `{ singular, plural, isFeminine }`. */
+/** Spanish agreement and sentences. A noun is `{ singular, plural, isFeminine }`. */
 import { capitalizeText, formatCount } from '@lindero/domain/text';
 
 const createMasculineNoun = (singular, plural) => ({ singular, plural, isFeminine: false });
@@ -77,4 +77,11 @@ export function joinPhrases(phrases, separator = ' ') {
 
 export function formatSentence(...phrases) {
   return `${capitalizeText(joinPhrases(phrases)).replace(/\.$/, '')}.`;
+}
+
+/** Returns `{ headline, emphasis }`. `closing` starts with its own space or punctuation. */
+export function createHeadline(opening, emphasis, closing = '') {
+  const headline = formatSentence(opening, `${emphasis}${closing}`);
+  // A sentence that starts with the emphasis capitalizes it.
+  return { headline, emphasis: opening ? emphasis : headline.slice(0, emphasis.length) };
 }
