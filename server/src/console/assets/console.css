@@ -970,6 +970,7 @@ button.chip {
   font-size: 0.78125rem;
 }
 .drop-zone {
+  text-wrap: balance;
   display: flex;
   flex-direction: column;
   align-items: center;

@@ -132,6 +132,14 @@ describe('refuses a file', () => {
     await expect(parseRows(Buffer.from(`${HEADER}\n"${ROW}\n${ROW}`))).rejects.toThrow('La fila 2');
   });
 
+  test('with a stray value in the last cell of a sheet', async () => {
+    const bytes = zipSync({
+      'xl/worksheets/sheet1.xml': Buffer.from('<c r="XFD1048576"><v>1</v></c>'),
+    });
+
+    await expect(parseRows(bytes)).rejects.toThrow('demasiadas celdas');
+  });
+
   test('that unzips to more than 60 MB', async () => {
     const bytes = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(61 * 1024 ** 2) }, { level: 0 });
 

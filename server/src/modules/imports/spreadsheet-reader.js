@@ -1,6 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
@@ -8,6 +8,8 @@ import { createValidationError } from '../../errors.js';
 import { OVERSIZED_WORKBOOK_MESSAGE } from './limits.js';
 
 const MAX_UNZIPPED_BYTES = 60 * 1024 ** 2;
+const MAX_CELL_COUNT = 10_000_000;
+const FILLED_CELL_PATTERN = /<c r="([A-Z]+)(\d+)"[^<>/]*>/g;
 const CSV_DELIMITERS = [',', ';', '\t', '|'];
 // Excel writes up to a million empty rows when whole columns have a format.
 const TRAILING_EMPTY_CELLS_PATTERN = /(?<![\s,;|])[\s,;|]+$/;
@@ -34,7 +36,7 @@ export async function readSheets(bytes, scoreHeader) {
 
 async function readWorkbookSheets(bytes) {
   try {
-    if (sumUnzippedBytes(bytes) <= MAX_UNZIPPED_BYTES) {
+    if (sumUnzippedBytes(bytes) <= MAX_UNZIPPED_BYTES && countCells(bytes) <= MAX_CELL_COUNT) {
       const sheets = await readWorkbook(bytes);
       return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
     }
@@ -54,6 +56,27 @@ function sumUnzippedBytes(bytes) {
     },
   });
   return totalBytes;
+}
+
+/** The reader fills every gap, so one stray value in XFD1048576 makes 17 billion cells. */
+function countCells(bytes) {
+  const sheets = unzipSync(bytes, { filter: ({ name }) => name.startsWith('xl/worksheets/') });
+  return Object.values(sheets).reduce((total, sheet) => total + countSheetCells(sheet), 0);
+}
+
+function countSheetCells(sheetBytes) {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters, rowNumber] of strFromU8(sheetBytes).matchAll(FILLED_CELL_PATTERN)) {
+    rowCount = Math.max(rowCount, Number(rowNumber));
+    columnCount = Math.max(columnCount, parseColumnNumber(letters));
+  }
+  return rowCount * columnCount;
+}
+
+/** "A" is 1, and "AA" is 27. */
+function parseColumnNumber(letters) {
+  return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
 function readCsvRows(bytes, scoreHeader) {
