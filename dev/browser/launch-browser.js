@@ -20,10 +20,11 @@ export function launchBrowser() {
 }
 
 function findExecutablePath() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidatePaths = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = configuredPath
+    ? [configuredPath]
+    : directories.flatMap((directory) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
       );
   const executablePath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
