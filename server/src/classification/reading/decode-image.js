@@ -30,7 +30,8 @@ async function decodeJpegOrPng(bytes) {
 
 /** sharp reads the header of a HEIC image, but its prebuilt binaries have no HEVC decoder. */
 async function decodeHeic(bytes) {
-  const size = await sharp(bytes, { limitInputPixels: false }).metadata();
+  // Only the header is read, and sharp's decoding limits must not refuse a photo of many tiles.
+  const size = await sharp(bytes, { limitInputPixels: false, unlimited: true }).metadata();
   assertPixelCount(size, MAX_HEIC_PIXEL_COUNT);
   // WebAssembly memory never shrinks, so the decoder runs in a thread that ends with the image.
   const pool = new Tinypool({

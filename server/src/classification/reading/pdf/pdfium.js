@@ -27,5 +27,5 @@ export function readOutputValues(heapName, count, writeValues) {
   pdfium[heapName].fill(0, startIndex, startIndex + count);
   writeValues(outputPointers);
   // The heap view is read again because a call that grows the memory replaces it.
-  return outputPointers.slice(0, count).map((pointer) => pdfium[heapName][pointer / VALUE_BYTES]);
+  return pdfium[heapName].slice(startIndex, startIndex + count);
 }

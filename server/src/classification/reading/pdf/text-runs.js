@@ -12,10 +12,10 @@ const QUARTER_TURN_COUNTS = [0, 1, 2, 3];
  * them are upright. Returns `{ width, height, rotationDegrees, lines }`.
  */
 export function buildTextRuns(characters, size) {
-  const glyphs = markSpaces(characters);
+  const glyphs = attachSpaces(characters);
   const directions = QUARTER_TURN_COUNTS.map((quarterTurnCount) => ({
     frame: createUprightFrame(size, quarterTurnCount * QUARTER_TURN),
-    glyphs: glyphs.filter((glyph) => countQuarterTurns(glyph.angle) === quarterTurnCount),
+    glyphs: glyphs.filter((glyph) => glyph.turnCount === quarterTurnCount),
   })).toSorted((first, second) => second.glyphs.length - first.glyphs.length);
 
   const { convertPoint, ...page } = directions[0].frame;
@@ -30,15 +30,17 @@ export function buildTextRuns(characters, size) {
   return { ...page, lines: sortLines(lines) };
 }
 
-/** Replaces whitespace, whose position PDFium does not always know, with `hasLeadingSpace`. */
-function markSpaces(characters) {
-  const isSpace = (character) => /\s/.test(character.text);
-  return characters
-    .map((character, index) => ({
-      ...character,
-      hasLeadingSpace: index > 0 && isSpace(characters[index - 1]),
-    }))
-    .filter((character) => !isSpace(character));
+/** Moves each space, whose position PDFium does not always know, into the next glyph's `text`. */
+function attachSpaces(characters) {
+  const glyphs = [];
+  let prefix = '';
+  for (const { text, corners, angle } of characters) {
+    const isSpace = text.trim() === '';
+    if (!isSpace)
+      glyphs.push({ text: prefix + text, corners, angle, turnCount: countQuarterTurns(angle) });
+    prefix = isSpace ? ' ' : '';
+  }
+  return glyphs;
 }
 
 function splitRuns({ glyphs, frame }) {
@@ -66,7 +68,7 @@ function isSealFragment(run) {
 
 function joinGlyphs(run) {
   return run
-    .map((glyph) => (glyph.hasLeadingSpace ? ` ${glyph.text}` : glyph.text))
+    .map((glyph) => glyph.text)
     .join('')
     .trimStart()
     .toWellFormed()
