@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { createWriteStream, statSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -47,6 +47,16 @@ export function createStorage(storageDirectory) {
     async openReadStream(key) {
       const fileHandle = await open(getPath(key));
       return fileHandle.createReadStream();
+    },
+
+    /** Yields `{ key, modifiedAt }` for every file. */
+    async *listFiles() {
+      await mkdir(storageDirectory, { recursive: true, mode: 0o750 });
+      for (const key of await readdir(storageDirectory, { recursive: true })) {
+        // A running server can rename or delete the file meanwhile.
+        const stats = statSync(getPath(key), { throwIfNoEntry: false });
+        if (stats?.isFile()) yield { key, modifiedAt: stats.mtime };
+      }
     },
 
     deleteFile: (key) => rm(getPath(key), { force: true }),

@@ -77,6 +77,14 @@ export function fetchVersions(transaction, orgId, { propertyId, typeId }) {
     .execute();
 }
 
+export function fetchStoredFileRecords(transaction, orgId) {
+  return transaction
+    .selectFrom('documents')
+    .select(['storageKey', 'sha256'])
+    .where('orgId', '=', orgId)
+    .execute();
+}
+
 export function insertDocument(transaction, values) {
   return transaction
     .insertInto('documents')
