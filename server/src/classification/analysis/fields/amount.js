@@ -1,6 +1,6 @@
 import { findLabel, quoteSpans } from '../layout/labels.js';
 import { findAmounts } from '../parsers/amounts.js';
-import { compilePhrases } from '../parsers/phrases.js';
+import { compilePhrases, hasMatch } from '../parsers/phrases.js';
 
 const MAX_AMOUNT_COUNT = 400;
 const LABEL_REACH = 110;
@@ -12,9 +12,10 @@ const OTHER_AMOUNT_LABELS = [
 
 /**
  * Returns `{ value, source }` for the amount with the best of `labels`, or undefined.
- * `labels` are in order of preference; `otherLabels` mark amounts that are not the one sought.
+ * `labels` are in order of preference; `otherLabels` before an amount and `otherSuffixes` after it
+ * mark it as not the one sought.
  */
-export function findLabelledAmount(layout, labels, otherLabels = []) {
+export function findLabelledAmount(layout, labels, { otherLabels = [], otherSuffixes = [] } = {}) {
   const rules = [
     ...labels.map((label, rank) => ({ pattern: compilePhrases(label), reach: LABEL_REACH, rank })),
     { pattern: compilePhrases(...otherLabels, ...OTHER_AMOUNT_LABELS), reach: 45 },
@@ -25,6 +26,10 @@ export function findLabelledAmount(layout, labels, otherLabels = []) {
       ({ amount, start }) =>
         amount !== '0.00' &&
         !/(?:^|\s)-s?$/.test(layout.folded.slice(Math.max(0, start - 3), start)),
+    )
+    .filter(
+      ({ end }) =>
+        !hasMatch(layout.folded.slice(end, end + LABEL_REACH), compilePhrases(...otherSuffixes)),
     )
     .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: amounts }) }))
     .filter(({ label }) => label?.rule.rank !== undefined)

@@ -30,7 +30,7 @@ const DATE_RULES = [
   createRule(
     'other',
     40,
-    /(fecha de (la )?)?(solicitud|ingreso\b|recepcion|visita|inspeccion|verificacion|levantamiento|inscripcion|inscrit[oa]|antecedente)( [a-z]+ad[oa])?( (con|de|en) fecha)?/,
+    /(fecha de (la )?)?(solicitud|ingreso\b|recepcion|visita|inspeccion|verificacion|revision|recorrido|prelacion|solicitad[oa]|levantamiento|inscripcion|inscrit[oa]|antecedente)( [a-z]+ad[oa])?( (con|de|en) fecha)?/,
   ),
   createRule(
     'other',
@@ -45,7 +45,7 @@ const DATE_RULES = [
   createRule(
     'expiry',
     42,
-    /deja(ra)? de (surtir|tener|ser|estar) [a-z]+|(pierde|perdera) (su )?(vigencia|validez)|\b(venc(e|era|iendo)|caduca(ra)?|expira(ra)?|fenece(ra)?|conclu(ye|ira|yendo|ir)|termina(ra|ndo|r)?|finaliza(ra|ndo)?)(\b|(?=el))|^(termino|fin|venc|vto)\b$/,
+    /deja(ra)? de (surtir|tener|ser|estar) [a-z]+|\bcesa(n|ra|ran)?\b|(pierde|perdera) (su )?(vigencia|validez)|\b(venc(e|era|iendo)|caduca(ra)?|expira(ra)?|fenece(ra)?|conclu(ye|ira|yendo|ir)|termina(ra|ndo|r)?|finaliza(ra|ndo)?)(\b|(?=el))|^(termino|fin|venc|vto)\b$/,
   ),
   createRule('until', 34, /((valid[oa]|vigente|vigencia) )?(hasta|\bal( dia)?$)|^a$/),
   createRule(
@@ -62,7 +62,7 @@ const DATE_RULES = [
   createRule(
     'issue',
     70,
-    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|dad)[oa]\b|emitimos|se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)|quedo registrad[oa]/,
+    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|suscrit|extendid|dad)[oa]\b|emitimos|se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)|quedo registrad[oa]/,
   ),
   createRule(
     'issue',
@@ -73,12 +73,12 @@ const DATE_RULES = [
   createRule(
     'dateline',
     4,
-    /(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$|, (siendo )?el( dia)?$/,
+    /(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$|(?<!(conclu|termin|venc|fenec|caduc|expir|inici|hasta).{0,40}), (siendo )?el( dia)?$|^[a-z\s.,]{3,60},$/,
     true,
   ),
 ];
 const RANGE_CONNECTOR_PATTERN = compilePhrases(
-  /^ ((a las )?\d\d(:\d\d)? (h[a-z]*)? )?(y )?(al?|hasta|-)( (el|dia|las|\d\d(:\d\d)?|h[a-z]*|del?))* $/,
+  /^ ((a las )?\d\d(:\d\d)? (h[a-z]*)? )?(y )?(al?|hasta|-)( (el|dia|mediodia|las|\d\d(:\d\d)?|h[a-z]*|del?))* $/,
 );
 const YEARLESS_START_PATTERN = compilePhrases(
   new RegExp(

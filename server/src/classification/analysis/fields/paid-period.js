@@ -19,8 +19,12 @@ const PERIOD_CAPTION_PATTERN = compilePhrases(
  * Returns `{ date, source, span, candidates }` for the last day of the period that a receipt pays,
  * with a `problem` when the receipt can be read in more than one way.
  */
-export function findPaidPeriod(layout, { labelledDates, definition }) {
-  const { ranges, periods, years } = findPeriodMentions(layout, labelledDates);
+export function findPaidPeriod(layout, { labelledDates, issueDate, definition }) {
+  const { ranges, periods, years } = findPeriodMentions(layout, {
+    labelledDates,
+    issueDate,
+    definition,
+  });
   const isLabelled = ({ role }) => role === 'period';
   // An annual tax names single months and ranges of days for its discounts and deadlines.
   const isPlausible = (period) =>

@@ -46,7 +46,8 @@ const YEAR_PATTERN = new RegExp(
   'g',
 );
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
-const ADVICE_PATTERN = /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence)\b/;
+const ADVICE_PATTERN =
+  /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
 const UNPAID_PATTERN = /pendiente|por pagar|no pagado|por vencer|\bvence\b|adeud/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
@@ -56,14 +57,16 @@ const INDEX_CELL_PATTERN =
  * `years`. Each has the `date` of its last day and the `role` of its label: `period`, `year`,
  * `concept` or undefined. Those of other payments, of laws and of advice are left out.
  */
-export function findPeriodMentions(layout, labelledDates) {
+export function findPeriodMentions(layout, { labelledDates, issueDate, definition }) {
   const isOutside = (spans) => (span) => !spans.some((other) => isOverlapping(other, span));
   const undatedText = maskSpans(layout.folded, labelledDates);
   const named = [...findPeriods(undatedText), ...findIndexCells(layout)].slice(
     0,
     MAX_MENTION_COUNT,
   );
-  const numbered = findUnitlessPeriods(undatedText).filter(isOutside(named));
+  const numbered = findUnitlessPeriods(undatedText, { issueDate, definition }).filter(
+    isOutside(named),
+  );
   const yearSpans = findMatches(undatedText, YEAR_PATTERN).slice(0, MAX_MENTION_COUNT);
 
   const years = addLabels(layout, yearSpans.filter(isOutside([...named, ...numbered])))
@@ -160,22 +163,31 @@ function findIndexCells(layout) {
   });
 }
 
-/** "6/2026" is a bimester or a month, by the words on the receipt. */
-function findUnitlessPeriods(foldedText) {
+/**
+ * "06/2026" is a bimester or a month, by the words on the receipt. Without them it is ambiguous,
+ * except that a tax counts bimesters as "6/2026" and that water is not paid months in advance.
+ */
+function findUnitlessPeriods(foldedText, { issueDate, definition }) {
   const namesMonths = /\bmes(?:es)?\b|mensual/.test(foldedText);
   const namesBimesters = /\bbim/.test(foldedText);
+  const namesOtherUnit = /(?:se|tri)mestr/.test(foldedText);
+  const getMonthCount = ({ start, end, year, index }) => {
+    if (index > 6) return 1;
+    if (namesOtherUnit) return undefined;
+    if (namesMonths !== namesBimesters) return namesMonths ? 1 : 2;
+    if (definition.isAnnualByDefault)
+      return /\b[1-6]\b/.test(foldedText.slice(start, end)) ? 2 : undefined;
+    return buildCalendarDate({ year, month: 2 * index - 1, day: 1 }) > issueDate?.date &&
+      !/anual/.test(foldedText)
+      ? 1
+      : undefined;
+  };
   return findNumberedPeriods(foldedText)
     .slice(0, MAX_MENTION_COUNT)
     .map((period) => {
-      const isMonth = period.index > 6 || (namesMonths && !namesBimesters);
-      const isAmbiguous =
-        period.index <= 6 && (namesMonths === namesBimesters || /(?:se|tri)mestr/.test(foldedText));
-      return {
-        ...period,
-        lastMonth: period.index * (isMonth ? 1 : 2),
-        isUnitless: true,
-        isAmbiguous,
-      };
+      const monthCount = getMonthCount(period);
+      const lastMonth = period.index * (monthCount ?? (definition.isAnnualByDefault ? 2 : 1));
+      return { ...period, lastMonth, isUnitless: true, isAmbiguous: monthCount === undefined };
     });
 }
 

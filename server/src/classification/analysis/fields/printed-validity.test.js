@@ -36,6 +36,8 @@ test.each([
   ['Vigencia | Ejercicio fiscal 2026', '2026-12-31'],
   ['Vigencia: 90 (noventa) días naturales', '2026-06-13'],
   ['Vigencia | UN AÑO', '2027-03-15'],
+  ['Niveles | Tiempo concedido\n3 | Dieciocho meses', '2027-09-15'],
+  ['Sus efectos cesan el 30 de junio de 2026.', '2026-06-30'],
   ['Su vigencia es anual, contada a partir de la fecha de expedición.', '2027-03-15'],
   [
     'Tendrá una vigencia improrrogable de dos años contados a partir del día siguiente al de su expedición.',
@@ -68,6 +70,7 @@ test.each([
   'Vigencia: 60 días hábiles',
   'Vigencia: un año a partir de su notificación',
   'Vigencia: 2026-2027',
+  'Vigencia: 2 (tres) años',
   'Vigencia: 3? de ??? de 2026',
 ])('invents no day for "%s"', (body) => {
   expect(analyzeLicense(body).expiresOn).toBeNull();

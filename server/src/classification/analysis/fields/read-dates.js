@@ -64,7 +64,9 @@ function listCandidates(dates) {
 function findImplausibleDates(layout, { issue, validity, definition, today }) {
   if (issue?.date > addDays(today, 1)) return 'La fecha de expedición es futura. Revísala';
   if (!validity.date) return undefined;
-  if (getLineAt(layout, validity.span.end - 1).confidence < MIN_DATE_LINE_CONFIDENCE)
+  const { confidence, text } = getLineAt(layout, validity.span.end - 1);
+  // The ordinal sign of "6°" alone lowers the confidence of its cell.
+  if (confidence < MIN_DATE_LINE_CONFIDENCE && text.length > 2)
     return 'La fecha no se lee con claridad. Revísala';
 
   const isReceipt = definition.validity === 'paidPeriod';

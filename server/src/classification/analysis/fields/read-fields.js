@@ -7,7 +7,10 @@ import { findLabelledText, findPartyName, findPhraseText, getValueText } from '.
 export function readFields(layout, type, dates) {
   const { definition } = type;
   const fields = {
-    amountMxn: findLabelledAmount(layout, definition.amountLabels, definition.otherAmountLabels),
+    amountMxn: findLabelledAmount(layout, definition.amountLabels, {
+      otherLabels: definition.otherAmountLabels,
+      otherSuffixes: definition.otherAmountSuffixes,
+    }),
     referenceNumber: findReferenceNumber(layout, type),
     ...getDateFields(layout, definition, dates),
   };

@@ -14,10 +14,11 @@ const MAX_START_DATE_DISTANCE = 45;
 
 const DURATION_LABELS = [
   VALIDITY_PHRASE,
-  /(otorg[ao]|conced[eo]|expid[eo]|emit[eo]|autoriza|aprueba|celebra|pacta|renueva|refrenda|extiend[eo]|arrienda)\b.{0,70}\b(por|durante)|\b(vence|caduca|expira|dura)(ra)?\b|vencimiento/,
+  /(otorg([ao]|uese)|conced([eo]|ase)|expid[eo]|emit[eo]|autoriza|aprueba|celebra|pacta|renueva|refrenda|extiend[eo]|arrienda)\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)|\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
+  /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)|^(tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
 ];
 const DEADLINE_BEFORE_PATTERN = compilePhrases(
-  /(dentro de|\bprorrog|renov|revalid|devol|reembols|desocup|subsan|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
+  /(dentro de|\bprorrog|(renov|revalid)(?!arse (a los|al c|despues))|devol|reembols|desocup|subsan|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
 );
 const DEADLINE_AFTER_PATTERN = compilePhrases(
   /^ (naturales |calendario )?(antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad)|adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil)))/,
@@ -50,7 +51,7 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
 
     const source = quoteSpans(layout, label, duration);
     if (!duration.isExact)
-      return { source, problem: 'La vigencia está en días hábiles. Indica cuándo vence' };
+      return { source, problem: 'La vigencia no da un día exacto. Indica cuándo vence' };
     const startDate = findStartDate(layout, duration, { labelledDates, issueDate });
     if (!startDate) return { source, problem: 'No sabemos desde cuándo corre la vigencia' };
     const problem =

@@ -1,4 +1,4 @@
-import { compilePhrases, findMatches } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { getBlockSpan, isMidPhrase } from './build-layout.js';
 import { getBottom, getVerticalGap } from './geometry.js';
 
@@ -41,7 +41,7 @@ export function matchHeadings(headings, pattern, prefixPattern = /^$/) {
       const ownText = heading.line.folded.slice(heading.start - heading.line.start);
       const match = findMatches(heading.text, pattern)[0] ?? findMatches(ownText, pattern)[0];
       if (!match || match.start >= ownText.length) return [];
-      if (!prefixPattern.test(heading.text.slice(0, match.start))) return [];
+      if (!hasMatch(heading.text.slice(0, match.start), prefixPattern)) return [];
       return {
         ...heading,
         end: Math.min(heading.start + match.end, getBlockSpan(heading.line).end),

@@ -6,6 +6,7 @@ import { cleanText, foldText } from './text-folding.js';
 const MAX_LINE_COUNT = 1000;
 const MAX_LINE_LENGTH = 500;
 const MAX_WORD_GAP_IN_HEIGHTS = 0.55;
+const MIN_HIGHLIGHT_SIZE = 1.25;
 const NOISE_PATTERN = /^[^\p{L}\d]*$|[\w+/=]{45,}(?<=[\d+/=].{0,44})/u;
 
 /**
@@ -36,11 +37,12 @@ export function buildPageLines(page) {
   return [...lines, ...runs.filter(isWatermark).map(describeLine)];
 }
 
-/** A right-aligned value can lie nearer to the next left-aligned header than to its own. */
+/** A right-aligned or centred value may not lie under its left-aligned header. */
 function alignColumns(upperRow, row) {
   const isInColumn = (cell, index) =>
     cell.x < (upperRow[index + 1]?.x ?? Infinity) && getRight(cell) > upperRow[index].x;
-  if (row.length < 2 || row.length !== upperRow.length || !row.every(isInColumn)) return;
+  const isTabular = row.length > 1 || row[0]?.size >= MIN_HIGHLIGHT_SIZE;
+  if (!isTabular || row.length !== upperRow.length || !row.every(isInColumn)) return;
   row.forEach((cell, index) => {
     cell.above = upperRow[index];
     upperRow[index].below = cell;

@@ -4,6 +4,8 @@ import { findLabel, findLastLabel, getFoldedText, getSentenceBefore } from '../l
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 
 const MAX_SECTION_ROW_COUNT = 7;
+const MAX_FIELD_LINE_COUNT = 3;
+const LETTERHEAD_LINE_COUNT = 3;
 const MAX_ADDRESS_COUNT = 60;
 
 const PARTY =
@@ -78,8 +80,15 @@ const SECTION_RULES = [
     String.raw`^(\w{1,4}[.)] )?((datos|informacion|identificacion|descripcion|ficha)( generales)? del? (la )?)?(${PLACE})\b( (o )?[a-z]+)?$|ubicacion|domicilio del? (la )?(${PLACE})`,
   ),
 ];
-const PARTY_CELL_PATTERN = compilePhrases(
-  new RegExp(String.raw`^(\w{1,4}[.)] )?((el|la) )?(${PARTY})`),
+const PARTY_CAPTION_PATTERN = compilePhrases(
+  new RegExp(String.raw`^(\w{1,4}[.)] )?((el|la) )?(${PARTY}|solicita\b|para$)`),
+);
+const PLACE_CAPTION_PATTERN = compilePhrases(
+  new RegExp(String.raw`^(\w{1,4}[.)] )?(${PLACE}|sitio|objeto|propiedad)\b`),
+);
+const IN_SENTENCE_PATTERN = /\b(?:en|de|del)\s?(?:la\s?|el\s?)?$/;
+const LETTER_PATTERN = compilePhrases(
+  /\boficio\b|\basunto\b|atentamente|resuelve|considerando|\ble (informo|comunico)|en (atencion|respuesta) a|que suscribe/,
 );
 const CONTACT_PATTERN = compilePhrases(
   /^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente\b|www|@)/,
@@ -91,7 +100,7 @@ const ADDRESS_PATTERN = compilePhrases(
 /**
  * Returns whose address starts at `span`: `subject` for the property that the document is about,
  * `party` for an owner, an office or a neighbour, `neutral` when its label or sentence does not
- * say, and `bare` when it has neither, as on an envelope.
+ * say, and `addressee` when it stands alone in a letter.
  */
 export function getAddressRole(layout, span, title) {
   const line = getLineAt(layout, span.start);
@@ -105,24 +114,42 @@ export function getAddressRole(layout, span, title) {
     );
 
   const sectionRole = findSectionRole(layout, label ? getLineAt(layout, label.start) : line);
-  if (sectionRole || label) return sectionRole ?? 'neutral';
-  const isLetterhead = title && line.page === title.line.page && line.y < title.line.y;
-  const [{ left, above }] = line.block;
-  const isPartyCell = [
-    line.block.length <= 2 && line.block[0],
-    left ?? above?.left,
-    !left && above,
-  ].some((cell) => cell && hasMatch(cell.folded, PARTY_CELL_PATTERN));
+  if (label) return sectionRole ?? 'neutral';
+  return findCaptionRole(layout, span) ?? sectionRole ?? getUnlabelledRole(layout, span, title);
+}
+
+/** Reads the caption of a field whose value starts with a name: "Negocio: La Espiga, Roble 88". */
+function findCaptionRole(layout, span) {
+  const { block } = getLineAt(layout, span.start);
+  if (block.length > MAX_FIELD_LINE_COUNT) return undefined;
+  const [{ start, left, above }] = block;
+  const inlineCaption = /^[^:]{1,30}(?=:)|^[^·]{1,30}(?=·)/.exec(
+    layout.folded.slice(start, span.start),
+  )?.[0];
+  const caption = inlineCaption ?? (left ?? above?.left ?? above)?.folded ?? '';
+  if (hasMatch(caption, PARTY_CAPTION_PATTERN)) return 'party';
+  return (inlineCaption || left) && hasMatch(caption, PLACE_CAPTION_PATTERN)
+    ? 'subject'
+    : undefined;
+}
+
+function getUnlabelledRole(layout, span, title) {
+  const line = getLineAt(layout, span.start);
+  const isAboveTitle =
+    title?.prominence >= 1 && line.page === title.line.page && line.y < title.line.y;
+  const isInSentence = IN_SENTENCE_PATTERN.test(
+    getFoldedText(layout, getSentenceBefore(layout, span)),
+  );
+  const isLetterhead =
+    isAboveTitle ||
+    (!isInSentence && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line) && !title);
   const isContact = hasMatch(
     layout.folded.slice(span.end, getBlockSpan(line).end + 60),
     CONTACT_PATTERN,
   );
-  if (isLetterhead || isPartyCell || isContact) return 'party';
-  const isInSentence = /\b(?:en|de|del)\s*(?:la\s*|el\s*)?$/.test(
-    getFoldedText(layout, getSentenceBefore(layout, span)),
-  );
-  const isSubtitle = Boolean(title) && above?.block === title.line.block;
-  return isInSentence || isSubtitle || left ? 'neutral' : 'bare';
+  if (isLetterhead || isContact) return 'party';
+  const isAlone = !isInSentence && span.start - line.start < 3;
+  return !isAlone || !hasMatch(layout.folded, LETTER_PATTERN) ? 'neutral' : 'addressee';
 }
 
 /** Whether the address at `span` has a label that can only mean the document's property. */

@@ -49,7 +49,18 @@ const ABBREVIATIONS = {
   febrero: 'feb',
   septiembre: 'sep sept',
   noviembre: 'nov',
-  1: 'primero primera',
+  periferico: 'perif',
+  seccion: 'secc',
+  1: 'primer primero primera',
+  2: 'segundo segunda',
+  3: 'tercer tercero tercera',
+  4: 'cuarto cuarta',
+  5: 'quinto quinta',
+  6: 'sexto sexta',
+  7: 'septimo septima',
+  8: 'octavo octava',
+  9: 'noveno novena',
+  10: 'decimo decima',
 };
 
 const WORDS_BY_ABBREVIATION = new Map(
@@ -58,8 +69,10 @@ const WORDS_BY_ABBREVIATION = new Map(
   ),
 );
 const CONNECTORS = new Set(['de', 'del', 'la', 'las', 'los', 'el', 'a', 'al', 'y']);
+// The "a" of "6a. Norte" is an ordinal's, and that of "Local 6A" is not.
+const ORDINAL_SUFFIX = String.raw`(?:o|[rdtmv][oa]|er)\b|a(?=\.? ?(?:norte|nte|sur|oriente|ote|poniente|pte|sec|calle|av|priv|cerr|etapa))`;
 const TOKEN_PATTERN = new RegExp(
-  String.raw`(?<words>(?!un\b)${NUMBER_WORDS_SOURCE})(?![a-z])|(?<none>s ?/ ?n\b|s\.n\b|sn\b|sin numero)|[a-z]+|#|(?<digits>\d,\d{3}(?!\d)|\d+(?:[.+]\d{1,3}(?!\d))?)(?:(?:o|ro|ra|do|da|er|to|ta)\b)?`,
+  String.raw`(?<words>(?!un\b)${NUMBER_WORDS_SOURCE})(?![a-z])|(?<none>s ?/ ?n\b|s\.n\b|sn\b|sin numero)|[a-z]+|#|(?<digits>\d,\d{3}(?!\d)|\d+(?:[.+]\d{1,3}(?!\d))?)(?:${ORDINAL_SUFFIX})?`,
   'g',
 );
 

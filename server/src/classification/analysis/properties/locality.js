@@ -8,6 +8,7 @@ import { NEIGHBORHOOD_MARKERS } from './street-address.js';
 const MAX_ADDRESS_LENGTH = 170;
 const MAX_LETTERHEAD_LENGTH = 350;
 const COMMON_NEIGHBORHOOD_PATTERN = /^(?:zona)?centro/;
+const GENERIC_WORD_PATTERN = /^(?:centro|ciudad|parque|sant[oa]|nuev[oa])$/;
 const MUNICIPALITY_MARKER_PATTERN = /\b(?:municipio|mpio|alcaldia|demarcacion|delegacion)\b/;
 const LOCAL_REFERENCE_PATTERN =
   /\best[ae] (?:mism[oa] )?(?:ciudad|municipio|municipalidad|localidad|demarcacion|alcaldia)/;
@@ -44,9 +45,9 @@ export function compareLocality(layout, mention, { property, address }) {
   if (neighborhood === 'same' && (town === 'same' || (town === 'unknown' && !postalCode)))
     return 'exact';
   if (postalCode || town === 'other' || neighborhood === 'other') return 'conflict';
-  return town === 'same' || namesMunicipality(getAuthorityTokens(layout), property)
-    ? 'municipality'
-    : 'unknown';
+  const isInTown =
+    town === 'same' || neighborhood === 'shortened' || isIssuedInTown(layout, property);
+  return isInTown ? 'municipality' : 'unknown';
 }
 
 function findPostalCode(layout, tokens) {
@@ -67,6 +68,14 @@ function compareNeighborhood(tokens, neighborhood) {
   const text = compactTokens(tokens);
   if (text.includes(neighborhood.slice(-12)))
     return COMMON_NEIGHBORHOOD_PATTERN.test(neighborhood) ? 'unknown' : 'same';
+  const [firstWord] = tokens
+    .filter((token) => !NEIGHBORHOOD_MARKERS.has(token.text))
+    .map((token) => token.text);
+  const isShortened =
+    firstWord?.length >= 5 &&
+    neighborhood.startsWith(firstWord) &&
+    !GENERIC_WORD_PATTERN.test(firstWord);
+  if (isShortened) return 'shortened';
   const isSimilar =
     text.includes(neighborhood.slice(0, 5)) || text.includes(neighborhood.slice(-5));
   return !isSimilar && tokens.some((token) => NEIGHBORHOOD_MARKERS.has(token.text))
@@ -75,7 +84,10 @@ function compareNeighborhood(tokens, neighborhood) {
 }
 
 function compareTown(layout, mention, property, hasNeighborhood) {
-  const blockEnd = getBlockSpan(getLineAt(layout, mention.end - 1)).end;
+  const blockEnd = Math.min(
+    getBlockSpan(getLineAt(layout, mention.end - 1)).end,
+    (mention.tail.at(-1) ?? mention).end + 1,
+  );
   const text = layout.folded.slice(
     mention.end,
     Math.min(blockEnd, mention.end + MAX_ADDRESS_LENGTH),
@@ -85,16 +97,17 @@ function compareTown(layout, mention, property, hasNeighborhood) {
 
   const tokens = mention.tail.filter(({ end }) => !state || end <= mention.end + state.end);
   if (namesMunicipality(tokens, property, hasNeighborhood)) return 'same';
-  const namesTown = Boolean(state) || MUNICIPALITY_MARKER_PATTERN.test(text);
+  const namesTown = (Boolean(state) && !hasNeighborhood) || MUNICIPALITY_MARKER_PATTERN.test(text);
   return namesTown && !LOCAL_REFERENCE_PATTERN.test(text) ? 'other' : 'unknown';
 }
 
-function namesMunicipality(tokens, { municipality, state }, hasNeighborhood) {
+/** With `isTownExpected`, a name that the municipality shares with its state counts as the town. */
+function namesMunicipality(tokens, { municipality, state }, isTownExpected) {
   const compactName = (name) => compactTokens(tokenizeAddress(foldText(name)));
   const fullName = compactName(municipality);
   const shortName = compactName(municipality.replace(MUNICIPALITY_EPITHET_PATTERN, ''));
   const text = compactTokens(tokens).replaceAll(`colonia${shortName}`, '');
-  if (shortName !== compactName(state) || hasNeighborhood)
+  if (shortName !== compactName(state) || isTownExpected)
     return text.includes(shortName) || tokens.some((token) => isMisspelling(token.text, shortName));
   // "San Juan del Río, Querétaro" names the state, not the city of the same name.
   const stateNames = [state, ...(STATE_ALIASES[state] ?? [])].map(compactName);
@@ -108,13 +121,16 @@ function namesMunicipality(tokens, { municipality, state }, hasNeighborhood) {
 }
 
 /** An address with no town is in the town of the letterhead or the dateline. */
-function getAuthorityTokens({ folded }) {
+function isIssuedInTown({ folded }, property) {
   const letterhead = folded
     .slice(0, MAX_LETTERHEAD_LENGTH)
     .split('\n')
     .filter((block) => !/\d/.test(block));
   const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
-  return tokenizeAddress(
-    [...letterhead, ...authorities, ...(folded.match(DATELINE_PATTERN) ?? [])].join(' '),
+  const text = [...letterhead, ...authorities, ...(folded.match(DATELINE_PATTERN) ?? [])].join(
+    '\n',
   );
+  // In "JMAS Chihuahua" the name is the city's; after another town or "Estado de", the state's.
+  const namesOnlyTown = !/,|municipio|ayuntamiento|estado|estatal|gobierno|secretaria/.test(text);
+  return namesMunicipality(tokenizeAddress(text), property, namesOnlyTown);
 }

@@ -12,6 +12,7 @@ import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral
 import { matchAddresses } from './match-addresses.js';
 
 const MAX_CANDIDATE_COUNT = 4;
+const MAX_ADDRESS_TAIL_LENGTH = 45;
 const CONFIDENCES = {
   keyAndAddress: 0.99,
   key: 0.95,
@@ -21,7 +22,7 @@ const CONFIDENCES = {
   doubtful: 0.6,
 };
 const MATCHING_FITS = ['full', 'probable', 'partial'];
-const ADDRESS_PRIORITIES = ['subject', 'neutral', 'bare'].flatMap((role) =>
+const ADDRESS_PRIORITIES = ['subject', 'neutral', 'addressee'].flatMap((role) =>
   MATCHING_FITS.map((fit) => ({ role, fit })),
 );
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
@@ -158,7 +159,7 @@ function decideByAddress(evidence) {
     };
   if (fit === 'probable')
     return { ...doubtfulMatch, problem: 'El domicilio está incompleto. Confirma el inmueble' };
-  if (role === 'bare')
+  if (role === 'addressee')
     return {
       ...doubtfulMatch,
       problem: 'El domicilio puede ser el del destinatario. Confirma el inmueble',
@@ -190,9 +191,9 @@ function hasOtherAddress({ layout, addressMatches, addresses }, { property, ment
 
 /** A rural lot has no street, so only its label shows that the document is about it. */
 function describesOtherPlace(layout, mention) {
-  const { block } = getLineAt(layout, mention.start);
+  const sentence = getSentenceBefore(layout, mention);
   return findMatches(layout.folded, SUBJECT_LABEL_PATTERN).some(
-    ({ end }) => getLineAt(layout, end - 1).block !== block,
+    (span) => span.end < sentence.start || span.start > mention.end + MAX_ADDRESS_TAIL_LENGTH,
   );
 }
 

@@ -56,7 +56,6 @@ test.each([
   [PROPERTY.street, 'Av. Venustiano Carranza 1420, Rioverde, S.L.P.'],
   [PROPERTY.street, 'Av. Venustiano Carranza 1420, Col. Olivar, Matehuala'],
   [PROPERTY.street, 'Calle Jesús Carranza 1420, C.P. 78700'],
-  [PROPERTY.street, 'Av. Venustiano Carranza 1420'],
   [PROPERTY.street, 'Av. Venustiano Carranza 1420, Matehuala, Zac.'],
   ['Av. 5 Poniente 1302', 'Av. 5 Oriente 1302, C.P. 78700'],
   ['Calle 60 491', 'Calle 62 No. 491 x 60, C.P. 78700'],
@@ -147,6 +146,15 @@ test('prefers a labelled address to the one in the letterhead', () => {
     Objeto | Local 3 de Calle Roble 88, Matehuala`;
 
   expect(analyzeText(text, { properties }).propertyId).toBe('3');
+});
+
+test('suggests, but does not file, an address whose town is not printed', () => {
+  const analysis = analyzeBody('Ubicación: Av. Venustiano Carranza 1420');
+
+  expect(analysis).toMatchObject({
+    propertyId: PROPERTY.id,
+    reviewReason: expect.stringMatching(/incompleto/),
+  });
 });
 
 test('does not match the key of a unit to its building', () => {

@@ -21,6 +21,7 @@ export const HONORIFICS = new Set(
 export const DIRECTIONS = new Set(['norte', 'sur', 'oriente', 'poniente']);
 export const NEIGHBORHOOD_MARKERS = new Set(['colonia', 'fraccionamiento', 'barrio']);
 
+const DISTRICT_PATTERN = /^(?:parque|residencial|zona|ciudad|unidad|ejido|pueblo|centro)$/;
 const NUMBER_MARKERS = new Set(['numero', 'n', 'exterior']);
 const STREET_END_WORDS = new Set([
   ...NEIGHBORHOOD_MARKERS,
@@ -89,7 +90,9 @@ export function parseStreetAddress(street) {
   const trailingTokens = numberIndex < 0 ? [] : main.slice(numberIndex + 1);
   const nameWords = getNameWords(nameTokens);
   const endsInDirection = nameWords.length > 1 && DIRECTIONS.has(nameWords.at(-1));
-  const neighborhood = sections.find((section) => NEIGHBORHOOD_MARKERS.has(section[0].text));
+  const neighborhood =
+    sections.find((section) => NEIGHBORHOOD_MARKERS.has(section[0].text))?.slice(1) ??
+    sections.find((section) => section !== main && DISTRICT_PATTERN.test(section[0].text));
   return {
     direction: endsInDirection
       ? nameWords.pop()
@@ -99,7 +102,7 @@ export function parseStreetAddress(street) {
     number: main[numberIndex]?.text,
     suffix: numberIndex < 0 ? undefined : readSuffix(main, numberIndex, folded),
     parts,
-    neighborhood: neighborhood && compactTokens(neighborhood.slice(1)),
+    neighborhood: neighborhood && compactTokens(neighborhood),
   };
 }
 
@@ -111,6 +114,18 @@ export function findParts(tokens, foldedText) {
     const isInitial =
       foldedText[marker.end] === '-' || (marker.text !== 'm' && isNumber(tokens[markerIndex - 1]));
     if (!kind || (marker.text.length === 1 && !isInitial)) return [];
+    const previous = tokens[markerIndex - 1];
+    const isOrdinalFloor =
+      kind === 'floor' &&
+      isNumber(previous) &&
+      /\D/.test(
+        foldedText
+          .slice(previous.start, previous.end + 1)
+          .trim()
+          .replace(',', ''),
+      );
+    if (isOrdinalFloor && !isNumber(tokens[markerIndex + 1]))
+      return { kind, value: previous.text, start: previous.start, end: marker.end };
     let index = markerIndex + 1;
     while (
       PART_FILLERS.has(tokens[index]?.text) ||

@@ -76,7 +76,10 @@ function readHouseNumber(foldedText, head, tail) {
   const match =
     LEADING_NUMBER_PATTERN.exec(
       joinTokens(head).replace(/(?:lote|manzana|local)(?: [a-z]+){0,5} \d+/g, ''),
-    ) ?? /numero (?:oficial |asignado |actual |nuevo ){1,2}(?<number>\d+)/.exec(joinTokens(tail));
+    ) ??
+    /(?:numero (?:oficial |asignado |actual |nuevo ){1,2}|(?:asigna|corresponde) el numero )(?<number>\d+)/.exec(
+      joinTokens(tail),
+    );
   return {
     ...match?.groups,
     direction: findDirection(1),
@@ -100,7 +103,9 @@ function isStreetPrefix(token, nextToken, foldedText) {
   if (!token) return false;
   const { text } = token;
   if (foldedText.slice(token.end, nextToken.start).includes('\n')) return text === 'calle';
-  const isInitial = /^[a-z]$/.test(text);
+  if (/[,"]/.test(foldedText.slice(token.end, nextToken.start))) return false;
+  const isInitial =
+    /^[a-z]$/.test(text) && !STREET_TYPES.has(nextToken.text) && !isConnector(nextToken);
   return isInitial || isConnector(token) || STREET_TYPES.has(text) || HONORIFICS.has(text);
 }
 

@@ -7,7 +7,7 @@ import { hasSeveralDocuments } from './several-documents.js';
 const SUBJECT_LINE_PATTERN = /^(?:asunto|concepto|(?:tipo de )?tramite|ref)\b/m;
 const DECISION_PATTERN = compilePhrases(
   /(?<!\bno\s)se (le )?(otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
-  /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go) constar|a bien|procedente|favorable|factible|compatible|permitid[oa]|(autorizad|aprobad)[oa]\b/,
+  /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go|cemos) constar|otorguese|concedase|expidase|a bien|procedente|favorable|factible|compatible|permitid[oa]|(autorizad|aprobad)[oa]\b/,
 );
 
 /**
@@ -30,12 +30,10 @@ export function findContentProblem(layout, { headings, type, dates }) {
   return undefined;
 }
 
-/** A request or a reminder has the same subject line as the letter that grants the permit. */
-function isOnlyAboutType(layout, { title }) {
-  if (
-    !title ||
-    !SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`)
-  )
-    return false;
+/** A request or a reminder has the subject line and the vocabulary of the paper that it is about. */
+function isOnlyAboutType(layout, { documentType, title, nameSpan }) {
+  const isSubjectLine =
+    title && SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`);
+  if (!documentType || (nameSpan && !isSubjectLine)) return false;
   return findMatches(layout.folded, DECISION_PATTERN).every((span) => isConditional(layout, span));
 }

@@ -7,7 +7,7 @@ const MIN_BILL_HEADING_PROMINENCE = 0.9;
 
 /** Only a completed payment prints these. */
 const PAID_PATTERN = compilePhrases(
-  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|\boperado|recibido \$|(importe|total) cubierto|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|qued[oa] cubierto|gracias por (su|tu) pago/,
+  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|\boperado|recibido \$|(importe|total) cubierto|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|abonaste|recibimos (su|tu|el) pago|qued[oa] cubierto|gracias por (su|tu) pago/,
   /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)|(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)|pago en una sola exhibicion|\bpue\b/,
 );
 /** A receipt prints these, and so do some bills. */
@@ -16,6 +16,9 @@ const RECEIPT_PATTERN = compilePhrases(
 );
 const BILL_PATTERN = compilePhrases(
   /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura|adeudo total|total (del )?adeudo|\bppd\b/,
+);
+const DEBT_PATTERN = compilePhrases(
+  /venc|adeud|saldo|pendiente|referencia|pague|realice|acuda|oportuno/,
 );
 const BILL_HEADING_PATTERN = compilePhrases(
   /estado de (cuenta|adeudo)|(aviso|notificacion|consulta|determinacion|liquidacion) de (adeudo|cobro|corte|suspension|pago)|(orden|formato( universal| multiple)?|ficha|propuesta|referencia) (de|para) pago|pre liquidacion|pase (a|de) caja/,
@@ -44,9 +47,13 @@ export function findPaymentProblem(layout, headings, issueDate) {
   if (isDisclaimed || (hasBillHeading && !hasPaymentDate))
     return { reason: 'Parece un cobro sin pagar, no el comprobante de pago', keepsType: isPaid };
   const isBill = hasMatch(layout.folded, BILL_PATTERN);
-  if (isPaid || (!isBill && hasEvidence(layout, RECEIPT_PATTERN))) return undefined;
+  const receiptPattern = hasMatch(layout.folded, DEBT_PATTERN)
+    ? RECEIPT_PATTERN
+    : compilePhrases(RECEIPT_PATTERN, /\bpago\b/);
+  if (isPaid || (!isBill && hasEvidence(layout, receiptPattern))) return undefined;
   // OCR can miss a stamp, whereas a digital bill has none.
-  const keepsType = !isBill || layout.lines[0].page.source === 'ocr';
+  const keepsType =
+    !isBill || (layout.lines[0].page.source === 'ocr' && !/vencido|inmediato/.test(layout.folded));
   return { reason: 'No encontramos el sello ni la constancia de pago', keepsType };
 }
 

@@ -2,7 +2,7 @@ import { findReferenceNumber } from '../fields/reference-number.js';
 import { buildLayout } from '../layout/build-layout.js';
 import { findHeadings } from '../layout/headings.js';
 import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
-import { findTitle } from '../types/identify-type.js';
+import { findTitle } from '../types/type-evidence.js';
 
 const MIN_TITLE_PROMINENCE = 1.15;
 

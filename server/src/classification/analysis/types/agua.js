@@ -3,12 +3,13 @@ import { PAYMENT_DATE_LABELS, RECEIPT_NUMBER_LABELS, TOTAL_LABELS } from './shar
 export default {
   key: 'agua',
   noun: 'el recibo del agua',
+  topic: /\baguas?\b/,
   titles: [
     /(recibo|boleta|comprobante|pago)( oficial| anual)?( de pago)?( del?| por)?( los)?( servicios?| consumo| derechos)?( de)? agua/,
     /(derechos por (el )?)?(suministro|servicios?|consumo) de agua|agua (potable|y (drenaje|alcantarillado|saneamiento))/,
   ],
   issuerTitles: [
-    /(recibo|comprobante|boleta|ticket|factura)( oficial| de (pago|caja))?|aviso recibo/,
+    /(recibo|comprobante|boleta|ticket|factura\b)( oficial| de (pago|caja))?|aviso recibo/,
   ],
   declarations: [
     /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos/,

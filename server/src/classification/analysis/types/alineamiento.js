@@ -3,6 +3,7 @@ import { FEE_LABELS } from './shared-labels.js';
 export default {
   key: 'alineamiento',
   noun: 'la constancia',
+  topic: /alineamiento|numero oficial|nomenclatura/,
   titles: [
     /(constancia|certificado|licencia|dictamen|certificacion|cedula|permiso)( oficial)? de alineamiento(?! y compatibilidad)|alineamiento (vial|oficial|y (asignacion de )?(numero|no|num) oficial)/,
     /(constancia|certificado|asignacion|certificacion|designacion|licencia|cedula|oficio) de (nomenclatura|(numero|no|num|numeracion) oficial)|numero oficial y alineamiento/,

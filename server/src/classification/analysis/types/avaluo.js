@@ -3,6 +3,7 @@ import { BUILT_AREA_LABEL, LAND_AREA_LABEL } from './shared-labels.js';
 export default {
   key: 'avaluo',
   noun: 'el avalúo',
+  topic: /avaluo|\bvaluacion|valuatori/,
   titles: [
     /avaluo(?! catastral)/,
     /(dictamen|informe|reporte|resumen|certificado|estudio|peritaje|estimacion(?= pericial))( ejecutivo| tecnico| pericial)? (valuatorio|de (valuacion|avaluo|valor(?! catastral)))|valuacion (inmobiliaria|comercial|de inmueble)/,

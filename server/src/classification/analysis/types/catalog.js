@@ -21,6 +21,7 @@ const CONNECTORS = ['de', 'del', 'la', 'el', 'los', 'las', 'y', 'para'];
 export const DEFAULT_DEFINITION = {
   key: null,
   noun: 'el documento',
+  topic: /^(?!)/,
   titles: [],
   issuerTitles: [],
   declarations: [],

@@ -3,11 +3,13 @@ import { BUILT_AREA_LABEL, LAND_AREA_LABEL, OWNER_LABEL } from './shared-labels.
 export default {
   key: 'cedula_catastral',
   noun: 'la cédula',
+  topic: /catastro|(padron|datos|registro) catastral/,
   titles: [
     /(cedula|constancia|certificado|certificacion|ficha|informe)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
   declarations: [
+    /padron( catastral| municipal)? (aparece|figura|obra|se encuentra|consta|esta)/,
     /(inscrit|registrad|empadronad)[oa] en (el|este|nuestro) (padron catastral|catastro)/,
   ],
   issuers: [/catastro|instituto[a-z\s]{0,30}catastral/],

@@ -1,8 +1,10 @@
 export default {
   key: 'contrato_arrendamiento',
   noun: 'el contrato',
+  topic: /arrendamiento|alquiler/,
   titles: [
     /(contrato|caratula|convenio)( privado| mercantil| civil)?( del contrato)? de (arrendamiento|renta|alquiler)/,
+    /^(arrendamiento|alquiler) (de (casa|local|oficina|bodega|nave|departamento|inmueble|terreno|vivienda)|comercial|industrial|habitacional)/,
   ],
   declarations: [/\b(da|dan|otorga|concede|entrega) en (arrendamiento|renta)|uso y goce temporal/],
   issuers: [],
@@ -41,13 +43,14 @@ export default {
     /fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra|^contrato de arrendamiento.{0,40}(de|con) fecha/,
   ],
   amountLabels: [
-    /renta (base |fija |neta |inicial )?(mensual|por mes)|mensualidad|(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente|(pension|contraprestacion|alquiler) (rentaria|mensual)/,
+    /renta (base |fija |neta |inicial )?(mensual|por mes|al mes)|mensualidad|(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente|(pension|contraprestacion|alquiler) (rentaria|mensual)/,
     /renta\b(?! anual)|alquiler|contraprestacion/,
     /pagara|se obliga a pagar/,
   ],
   otherAmountLabels: [
-    /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual/,
+    /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual|(con|incluido el|incluye) i v a|i v a incluido/,
   ],
+  otherAmountSuffixes: [/^(\s\([^)]*\))? (anual|al ano|por (m2|metro|dia))/],
   referenceLabels: [/contrato/],
   fields: {
     landlord: /((la|el|parte) )?arrendadora?(?=:|$)|como arrendadora?/,

@@ -6,6 +6,7 @@ const TRANSFER_ACT =
 export default {
   key: 'escritura',
   noun: 'la escritura',
+  topic: /escritura|testimonio|protocolo/,
   titles: [
     /escritura (publica|numero|num\b|no\b|n°|de (compra|donac|adjud|propied)|\d)/,
     /(primer|segundo|tercer|ulterior) testimonio|testimonio (de (la )?escritura|notarial|del instrumento)/,

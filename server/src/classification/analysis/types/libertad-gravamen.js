@@ -3,12 +3,13 @@ import { FEE_LABELS, OWNER_LABEL, REGISTRY_FOLIO_LABEL } from './shared-labels.j
 export default {
   key: 'libertad_gravamen',
   noun: 'el certificado',
+  topic: /gravamen/,
   titles: [
     /(certificado|certificacion|constancia)( registral)? (de|sobre) (libertad|(in)?existencia (o|de grav|y)|(no )?gravamen)/,
     /(libertad|(in)?existencia)( o (in)?existencia)? (de|o|y\/o) gravamen/,
   ],
   declarations: [
-    /(certifica|certifico|hace constar)\b[^]{0,900}?(libre de (todo )?gravamen|(reporta|registra|presenta|aparecen?|encontr[a-z]+)[a-z\s]{0,25}gravamen)/,
+    /(certifica|certifico|hace constar)\b[^]{0,900}?(libre de (todo )?gravamen|(reporta|registra|presenta|aparecen?|encontr[a-z]+)[a-z,\s]{0,40}gravamen)/,
   ],
   issuers: [/registro publico|registral/],
   terms: [
@@ -18,7 +19,7 @@ export default {
     /hipoteca|embargo/,
     /anotacion|avisos? preventivo/,
     /limitacion(es)? de dominio/,
-    /asientos|busqueda|prelacion/,
+    /asientos|indices|inscri(to|pcion)|busqueda|prelacion/,
   ],
   validity: 'printed',
   maxValidityYears: 1,

@@ -3,6 +3,7 @@ import { BUILT_AREA_LABEL, ENGINEER_LABEL, FEE_LABELS } from './shared-labels.js
 export default {
   key: 'licencia_construccion',
   noun: 'la licencia',
+  topic: /construccion|edificacion|\bobra\b/,
   titles: [
     /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion)/,
   ],

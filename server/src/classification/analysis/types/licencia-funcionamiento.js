@@ -3,6 +3,7 @@ import { FEE_LABELS } from './shared-labels.js';
 export default {
   key: 'licencia_funcionamiento',
   noun: 'la licencia',
+  topic: /funcionamiento|empadronamiento|\bgiros?\b/,
   titles: [
     /(licencia|cedula|permiso|autorizacion|tarjeton|constancia|certificado|patente)( municipal| unica| anual| comercial| ordinaria| definitiva| provisional)* (de|para( el| la)?) (funcionamiento|operacion|apertura|giros?\b)/,
     /(placa|cedula|licencia|constancia|tarjeton|tarjeta|certificado)( municipal)? de empadronamiento/,

@@ -3,13 +3,14 @@ import { TOTAL_LABELS } from './shared-labels.js';
 export default {
   key: 'poliza_seguro',
   noun: 'la póliza',
+  topic: /poliza|\bseguro\b/,
   titles: [
-    /caratula de (la )?poliza|poliza (de seguro|de danos|de incendio|de responsabilidad|multiple|paquete|empresarial|integral)|certificado (individual )?de seguro/,
+    /caratula de (la )?poliza|poliza (de seguro|de danos|de incendio|de responsabilidad|multiple|paquete|empresarial|integral)|certificado (individual )?de (seguro|cobertura)/,
     /seguro (de |contra |para )?(danos|incendio|responsabilidad civil|casa|hogar|inmueble|edificio|multiple|empresa|paquete|integral|todo riesgo|negocio|pyme|patrimonial)/,
     /(multiple|paquete) (empresarial|familiar)/,
   ],
   issuerTitles: [/poliza/, /(numero|no|num) de poliza/],
-  declarations: [/prima (neta|total)/],
+  declarations: [/prima (neta|total)|tiene contratad[oa] (la|una|el|un) (poliza|seguro)/],
   issuers: [/seguros\b|asegurador|sumas? aseguradas?/],
   terms: [
     /poliza/,

@@ -11,24 +11,27 @@ const TAX_NAME =
 export default {
   key: 'predial',
   noun: 'el recibo del predial',
+  topic: /(?<!(cuenta|clave|cta\.?)\s?)predial/,
   titles: [
     TAX_NAME,
+    /^predial/,
     /(recibo|boleta|comprobante|pago|cobro)( oficial| anual)?( de pago)?( del?)?( impuesto| imp)? predial/,
     /(?<!(cuenta|clave|cta\.?|padron)\s?)predial (urbano|rustico|corriente|anual|ejercicio|20\d\d)|declaracion de valor catastral y pago/,
   ],
-  issuerTitles: [/predial/],
   declarations: [
     TAX_NAME,
     /(?<!(cuenta|clave|cta\.?)\s?)predial (urbano|rustico|corriente|anual|20\d\d)/,
   ],
-  issuers: [/tesoreria|finanzas|hacienda|recaudacion|de ingresos|administracion tributaria/],
+  issuers: [
+    /tesoreria|finanzas|hacienda|recaudacion|ingresos|municipio de|mpio|administracion tributaria/,
+  ],
   terms: [
     /contribuyente|causante/,
     /bimestre|\bbim\b|semestre|anualidad|pago anual/,
     /base gravable|valor (catastral|fiscal)/,
     /recargos|rezago/,
     /descuento|bonificacion|pronto pago|subsidio/,
-    /total pagado|importe (pagado|cobrado|recibido)|(fecha|forma|medio) de pago/,
+    /pagado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)|(fecha|forma|medio) de pago/,
     /\bcaja|\bcajer[oa]|linea de captura/,
   ],
   lookalikes: [

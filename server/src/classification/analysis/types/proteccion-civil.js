@@ -3,6 +3,7 @@ import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
 export default {
   key: 'proteccion_civil',
   noun: 'el visto bueno',
+  topic: /proteccion civil|programa interno/,
   titles: [
     /(visto bueno|vo bo|dictamen|constancia|certificado|opinion|anuencia|autorizacion|resolutivo|carta|cedula)[a-z\s]{0,50}(de|en) proteccion civil/,
     /(registro|aprobacion|autorizacion|validacion|revalidacion|acreditacion|dictamen) del? (programa interno|plan de contingencia)|programa interno de proteccion civil/,

@@ -3,6 +3,7 @@ import { ENGINEER_LABEL, FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
 export default {
   key: 'seguridad_estructural',
   noun: 'el dictamen estructural',
+  topic: /estructural/,
   titles: [
     /(constancia|dictamen|certificado|(carta )?responsiva|peritaje|evaluacion|revision|informe|visto bueno|carta)( tecnic[oa]| pericial)?( (de|en|sobre)( la)? (seguridad|estabilidad|integridad|condiciones|revision|evaluacion)( y (seguridad|estabilidad))?)? estructural/,
     /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,

@@ -1,7 +1,7 @@
 /** Phrases that several types use. */
 
 export const TOTAL_LABELS = [
-  /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]|(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
+  /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]|(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste|abonaste|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
   /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|gran total|total (neto|general)|(importe|monto|cargo|costo) (total|neto)/,
   /(?<!sub-?|sub\s|valor\s|superficie\s)total(?! (de )?(descuento|recargo|impuestos tras))|\bneto\b|^suma$/,
   /la (cantidad|suma) de|pago (aplicado|exitoso|realizado|aprobado|por|de)|pagad[oa]|\bpago\b|cubrio/,
@@ -11,7 +11,7 @@ export const TOTAL_LABELS = [
 export const FEE_LABELS = [
   /total de derechos|derechos (pagados|cubiertos|causados|enterados)|(pago|importe|monto|costo) (total )?de (los )?derechos/,
   ...TOTAL_LABELS.slice(0, 3),
-  /derechos|costo(?! (total )?(estimado|aproximado|de (la )?(obra|repar|constr)))|cuota|tarifa|arancel|cubrio|\bpago\b|pag(ad[oa]|aron)|entero/,
+  /derechos|costo(?! (total )?(estimado|aproximado|de (la )?(obra|repar|constr)))|cuota|tarifa|arancel|cubrio|\bpago\b|pag(ad[oa]|aron)|entero|cubiert[oa]/,
   /importe/,
 ];
 
@@ -21,9 +21,9 @@ export const PAYMENT_DATE_LABELS = [
 ];
 
 export const RECEIPT_NUMBER_LABELS = [
-  /(folio|numero|no|num) del? (recibo|pago|comprobante|boleta)|recibo( oficial| de (pago|caja|ingresos?))?|serie (y )?folio|comprobante( de (caja|pago))?|boleta/,
+  /(folio|numero|no|num) del? (recibo|pago|comprobante|boleta)|recibo( oficial| de (pago|caja|ingresos?))?|serie (y )?(folio|numero)|comprobante( de (caja|pago))?|boleta/,
   /folio( de (operacion|control|transaccion)| interno)?|factura/,
-  /operacion|transaccion|ticket|movimiento/,
+  /operacion|transaccion|ticket|movimiento|confirmacion/,
   /referencia/,
 ];
 

@@ -3,6 +3,7 @@ import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
 export default {
   key: 'uso_suelo',
   noun: 'el uso de suelo',
+  topic: /usos? del? suelo|zonificacion/,
   titles: [
     /(licencia|dictamen|constancia|certificado|certificacion|permiso|cedula|factibilidad|autorizacion|informe|carta)( unic[oa]| estatal| municipal| informativa| tecnico)?( de (factibilidad|compatibilidad|congruencia|acreditacion|zonificacion))? (de|para el|y) usos? (especifico )?del? suelo/,
     /(certificado|constancia|cedula|dictamen|licencia)( unic[oa]| informativa| municipal)? de zonificacion/,
