@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { listDeciders } from './approvals.js';
 import { addDays, countDaysBetween, getLocalTime } from './calendar-dates.js';
 import { groupRows } from './collections.js';
+import { formatList } from './text.js';
 
 export const ALERT_KIND_LABELS = {
   expiry: 'Vencimientos',
@@ -22,6 +23,12 @@ export const pushTokenSchema = z.object({
   platform: z.enum(['ios', 'android'], 'El sistema del teléfono no es compatible'),
   token: z.string(INVALID_PUSH_TOKEN_MESSAGE).regex(/^[\w:-]{1,1024}$/, INVALID_PUSH_TOKEN_MESSAGE),
 });
+
+/** "60, 30 y 7 días antes" */
+export function formatLeadDays(leadDays) {
+  const unit = Math.max(...leadDays) === 1 ? 'día' : 'días';
+  return `${formatList(leadDays.map(String))} ${unit} antes`;
+}
 
 /** Returns the date of the latest daily run that is due at the instant `now`. */
 export function getLatestRunDate(now) {

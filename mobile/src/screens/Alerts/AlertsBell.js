@@ -1,3 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useUnreadAlertCount } from '../../api/alerts.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+
 export function AlertsBell() {
-  return null;
+  const navigation = useNavigation();
+  const unreadCount = useUnreadAlertCount();
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={unreadCount > 0 ? `Alertas, ${unreadCount} sin leer` : 'Alertas'}
+      count={unreadCount}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
 }

@@ -1,1 +1,4 @@
-export const ALERT_ROUTES = {};
+import { AlertGroupScreen } from './AlertGroupScreen.js';
+import { AlertsScreen } from './AlertsScreen.js';
+
+export const ALERT_ROUTES = { Alerts: AlertsScreen, AlertGroup: AlertGroupScreen };

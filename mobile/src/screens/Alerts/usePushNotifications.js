@@ -1,1 +1,32 @@
-export function usePushNotifications() {}
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useMarkTargetRead } from '../../api/alerts.js';
+import { invalidateAfterWrite } from '../../api/queries.js';
+import { useSession } from '../../lib/services.js';
+import { openAlertTarget } from './openAlertTarget.js';
+import { usePushTokenSync } from './usePushTokenSync.js';
+
+/** Handles push for the whole session. It never asks for the permission. */
+export function usePushNotifications() {
+  const navigation = useNavigation();
+  const { device, user, queryClient } = useSession();
+  const markTargetRead = useMarkTargetRead();
+  usePushTokenSync();
+
+  const openTappedPush = useEffectEvent(({ userId, targetType, targetId }) => {
+    // The notification centre can still hold pushes for this phone's previous user.
+    if (userId !== user.id) return;
+    openAlertTarget(navigation, { type: targetType, id: targetId });
+    if (targetId) markTargetRead.mutate(targetId);
+  });
+
+  useEffect(() => device.notifications.subscribeToTaps((data) => openTappedPush(data)), [device]);
+
+  useEffect(
+    () =>
+      device.notifications.subscribeToDeliveries(() =>
+        invalidateAfterWrite(queryClient, [['approvals'], ['procedures']]),
+      ),
+    [device, queryClient],
+  );
+}

@@ -1,0 +1,81 @@
+import { listDeciders, newApprovalSchema } from '@lindero/domain/approvals';
+import { formatMxn } from '@lindero/domain/money';
+import { useRequestApproval } from '../../api/approvals.js';
+import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
+import { AmountField } from '../../components/AmountField.js';
+import { EditorSheet } from '../../components/EditorSheet.js';
+import { useShowToast } from '../../components/ToastProvider.js';
+import { LabeledValue } from '../../components/ui/LabeledValue.js';
+import { useForm } from '../../lib/useForm.js';
+import { ChoiceField } from '../Procedures/ChoiceField.js';
+import { NoteField } from '../Procedures/NoteField.js';
+import { NoDeciderNotice } from './NoDeciderNotice.js';
+
+const TARGET_STAGE_OPTIONS = [
+  { value: 'en_proceso', label: 'Sigue en proceso' },
+  { value: 'concluido', label: 'Queda concluido' },
+];
+const APPROVER_ROLE_OPTIONS = [
+  { value: 'approver', label: 'Cualquier aprobador' },
+  { value: 'admin', label: 'Un administrador' },
+];
+
+/** `subject` is `{ type, id, title, amountMxn? }`. */
+export function RequestApprovalSheet({ subject, onClose }) {
+  const user = useCurrentUser();
+  const { users } = usePortfolio();
+  const showToast = useShowToast();
+  const requestApproval = useRequestApproval();
+  const isProcedure = subject.type === 'procedure';
+  const form = useForm({
+    initialValues: {
+      subjectType: subject.type,
+      subjectId: subject.id,
+      approverRole: 'approver',
+      requestNote: '',
+      ...(isProcedure && { amountMxn: formatMxn(subject.amountMxn), targetStage: 'en_proceso' }),
+    },
+    schema: newApprovalSchema,
+    async onSubmit(fields) {
+      await requestApproval.mutateAsync(fields);
+      showToast({ text: 'Solicitud enviada' });
+      onClose();
+    },
+  });
+  const { approverRole } = form.values;
+  const deciders = listDeciders(users, { requestedBy: user.id, approverRole, state: 'pending' });
+  return (
+    <EditorSheet
+      title="Solicitar aprobación"
+      subtitle={subject.title}
+      form={form}
+      submitTitle="Enviar solicitud"
+      onClose={onClose}
+    >
+      {isProcedure && (
+        <>
+          <AmountField label="Importe por aprobar (MXN)" {...form.getTextFieldProps('amountMxn')} />
+          <ChoiceField
+            label="Si se aprueba, el trámite"
+            options={TARGET_STAGE_OPTIONS}
+            {...form.getFieldProps('targetStage')}
+          />
+        </>
+      )}
+      {subject.type === 'expense' && (
+        <LabeledValue label="Importe por aprobar (MXN)" value={formatMxn(subject.amountMxn)} />
+      )}
+      <ChoiceField
+        label="Quién debe resolverla"
+        options={APPROVER_ROLE_OPTIONS}
+        {...form.getFieldProps('approverRole')}
+      />
+      {deciders.length === 0 && <NoDeciderNotice approverRole={approverRole} />}
+      <NoteField
+        label="Nota (opcional)"
+        placeholder="Lo que debe saber quien la resuelva"
+        {...form.getFieldProps('requestNote')}
+      />
+    </EditorSheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { newProcedureSchema } from '@lindero/domain/procedures';
+import { formatCity } from '@lindero/domain/properties';
+import { useMemo } from 'react';
+import { usePortfolio } from '../../api/portfolio.js';
+import { useCreateProcedure } from '../../api/procedures.js';
+import { EditorSheet } from '../../components/EditorSheet.js';
+import { SelectField } from '../../components/SelectField.js';
+import { useShowToast } from '../../components/ToastProvider.js';
+import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
+import { sortPropertiesByName } from '../../lib/propertySearch.js';
+import { useForm } from '../../lib/useForm.js';
+import { buildFormValues, ProcedureFields } from './ProcedureFields.js';
+
+/** Closes with the created procedure. A `propertyId` in `initialFields` cannot be changed. */
+export function NewProcedureSheet({ initialFields, onClose }) {
+  const { propertyId = '', documentIds = [], kind } = initialFields;
+  const property = usePortfolio().propertiesById.get(propertyId);
+  const showToast = useShowToast();
+  const createProcedure = useCreateProcedure();
+  const form = useForm({
+    initialValues: { ...buildFormValues(initialFields), propertyId, documentIds },
+    schema: newProcedureSchema,
+    async onSubmit(fields) {
+      const procedure = await createProcedure.mutateAsync(fields);
+      showToast({ text: 'Trámite creado' });
+      onClose(procedure);
+    },
+  });
+  return (
+    <EditorSheet
+      title={kind === 'renovacion' ? 'Nueva renovación' : 'Nuevo trámite'}
+      subtitle={property?.name}
+      form={form}
+      submitTitle="Crear trámite"
+      onClose={onClose}
+    >
+      {!property && <PropertyField {...form.getFieldProps('propertyId')} />}
+      <ProcedureFields form={form} />
+    </EditorSheet>
+  );
+}
+
+function PropertyField(fieldProps) {
+  const { properties } = usePortfolio();
+  const options = useMemo(
+    () =>
+      sortPropertiesByName(properties).map((property) => ({
+        value: property.id,
+        label: property.name,
+        description: formatCity(property),
+        icon: PROPERTY_TYPE_ICONS[property.type],
+      })),
+    [properties],
+  );
+  return <SelectField label="Inmueble" options={options} {...fieldProps} />;
+}

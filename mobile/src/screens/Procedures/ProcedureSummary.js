@@ -1,0 +1,54 @@
+import { formatDate } from '@lindero/domain/date-formatting';
+import { formatMxn } from '@lindero/domain/money';
+import { hasDifferentApprovedAmount } from '@lindero/domain/procedures';
+import { StyleSheet, View } from 'react-native';
+import { usePortfolio } from '../../api/portfolio.js';
+import { Card } from '../../components/ui/Card.js';
+import { Divider } from '../../components/ui/Divider.js';
+import { LabeledValue } from '../../components/ui/LabeledValue.js';
+import { SPACING } from '../../constants/layout.js';
+import { formatShortName } from './personNames.js';
+
+export function ProcedureSummary({ procedure }) {
+  const owner = usePortfolio().usersById.get(procedure.ownerId);
+  const { dueOn, costMxn, approvedAmountMxn, authority, referenceNumber } = procedure;
+  return (
+    <Card>
+      <View style={styles.values}>
+        <LabeledValue
+          label="Responsable"
+          value={formatShortName(owner.displayName)}
+          style={styles.value}
+        />
+        <LabeledValue label="Fecha límite" value={formatDate(dueOn)} style={styles.value} />
+        <LabeledValue label="Costo (MXN)" value={formatMxn(costMxn)} style={styles.value} />
+        {hasDifferentApprovedAmount(procedure) && (
+          <LabeledValue
+            label="Importe aprobado"
+            value={formatMxn(approvedAmountMxn)}
+            color="warning"
+            style={styles.value}
+          />
+        )}
+      </View>
+      {(authority !== null || referenceNumber !== null) && (
+        <>
+          <Divider />
+          <View style={styles.values}>
+            {authority !== null && (
+              <LabeledValue label="Autoridad" value={authority} style={styles.value} />
+            )}
+            {referenceNumber !== null && (
+              <LabeledValue label="Folio" value={referenceNumber} style={styles.value} />
+            )}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  value: { flexGrow: 1, flexShrink: 1 },
+});
