@@ -2,6 +2,10 @@ import { formatDate } from './date-formatting.js';
 import { formatDocumentTitle } from './documents.js';
 import { FILE_EXTENSIONS_BY_MIME_TYPE } from './uploads.js';
 
+export const WORKBOOK_MIME_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export const ZIP_MIME_TYPE = 'application/zip';
+
 // Three parts and an extension fit in the 255 bytes that file systems allow for a name.
 const MAX_PART_BYTES = 80;
 const FALLBACK_NAME = 'Sin nombre';

@@ -1,8 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { renderInThread } from './render-pool.js';
 
-export const WORKBOOK_MIME_TYPE =
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+export { WORKBOOK_MIME_TYPE } from '@lindero/domain/file-names';
 
 const RENDERER_URL = new URL('workbook-renderer.js', import.meta.url);
 const DEFAULT_COLUMN_WIDTH = 16;

@@ -1,0 +1,14 @@
+import { AppText } from '../../components/ui/AppText.js';
+import { partitionText } from './partitionText.js';
+
+/** `text` with the first occurrence of `emphasis`, which can be null, in bold. */
+export function EmphasizedText({ text, emphasis }) {
+  const { before, match, after } = partitionText(text, emphasis);
+  return (
+    <AppText selectable>
+      {before}
+      <AppText variant="bodyStrong">{match}</AppText>
+      {after}
+    </AppText>
+  );
+}

@@ -1,0 +1,28 @@
+import { reviewChangesSchema } from '@lindero/domain/reviews';
+import { useEditReview } from '../../api/reviews.js';
+import { EditorSheet } from '../../components/EditorSheet.js';
+import { useForm } from '../../lib/useForm.js';
+import { ReviewFields } from './ReviewFields.js';
+
+export function EditReviewSheet({ review, onClose }) {
+  const editReview = useEditReview(review.id);
+  const form = useForm({
+    initialValues: { name: review.name, dueOn: review.dueOn },
+    schema: reviewChangesSchema,
+    async onSubmit(fields) {
+      await editReview.mutateAsync(fields);
+      onClose();
+    },
+  });
+  return (
+    <EditorSheet
+      title="Editar revisión"
+      subtitle={review.propertyName}
+      form={form}
+      submitTitle="Guardar cambios"
+      onClose={onClose}
+    >
+      <ReviewFields form={form} />
+    </EditorSheet>
+  );
+}
