@@ -9,6 +9,7 @@ import {
 } from '../api/queryClient.js';
 import { createDownloadStore } from './downloads/downloadStore.js';
 import { createSnapshotStore } from './snapshotStore.js';
+import { createCaptureDraftStore } from './uploads/captureDraftStore.js';
 import { createUploadQueue } from './uploads/uploadQueue.js';
 
 const SESSIONS_DIRECTORY = 'session';
@@ -16,8 +17,9 @@ const SESSIONS_DIRECTORY = 'session';
 /**
  * Restores and returns everything that belongs to one signed-in user. Files under
  * `sessionDirectory` are erased at sign-out, and `signal` aborts when the session closes.
+ * `isRestored` is false when the user has just signed in.
  */
-export async function openSession({ device, api, token, user }) {
+export async function openSession({ device, api, token, user, isRestored }) {
   const controller = new AbortController();
   const { signal } = controller;
   const sessionDirectory = `${SESSIONS_DIRECTORY}/${user.id}`;
@@ -26,8 +28,10 @@ export async function openSession({ device, api, token, user }) {
   return {
     ...dependencies,
     token,
+    isRestored,
     snapshotStore: await createSnapshotStore(dependencies),
     uploadQueue: await createUploadQueue(dependencies),
+    captureDraftStore: await createCaptureDraftStore(dependencies),
     downloadStore: await createDownloadStore(dependencies),
     close: () => controller.abort(),
   };

@@ -13,11 +13,11 @@ export function createSessionStore({ device, apiUrl }) {
   const { storage, secureStore } = device;
   const store = createStore(() => ({ session: null, hasSessionExpired: false }));
 
-  async function activateSession({ token, user }) {
+  async function activateSession({ token, user }, { isRestored }) {
     const onUnauthorized = () => endSession(token, { hasSessionExpired: true });
     const api = createApiClient({ device, apiUrl, token, onUnauthorized });
     store.setState({
-      session: await openSession({ device, api, token, user }),
+      session: await openSession({ device, api, token, user, isRestored }),
       hasSessionExpired: false,
     });
   }
@@ -52,7 +52,8 @@ export function createSessionStore({ device, apiUrl }) {
         await storage.setItem(INSTALL_MARKER_KEY, 'true');
       }
       const credentials = JSON.parse(await secureStore.getItem(CREDENTIALS_KEY));
-      await (credentials ? activateSession(credentials) : eraseSessionData(device));
+      if (credentials) await activateSession(credentials, { isRestored: true });
+      else await eraseSessionData(device);
       revokePreviousToken();
     },
 
@@ -60,7 +61,7 @@ export function createSessionStore({ device, apiUrl }) {
     async startSession(credentials) {
       await eraseSessionData(device);
       await secureStore.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
-      await activateSession(credentials);
+      await activateSession(credentials, { isRestored: false });
       revokePreviousToken();
     },
 

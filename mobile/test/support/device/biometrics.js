@@ -1,3 +1,7 @@
 export function createBiometricsStandIn() {
-  return {};
+  return {
+    isAvailable: jest.fn(async () => false),
+    authenticate: jest.fn(async () => true),
+    setWindowSecure: jest.fn(),
+  };
 }

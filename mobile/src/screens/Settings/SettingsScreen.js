@@ -1,0 +1,86 @@
+import { ROLE_LABELS } from '@lindero/domain/roles';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenScrollView } from '../../components/ScreenScrollView.js';
+import { StackHeader } from '../../components/StackHeader.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Avatar } from '../../components/ui/Avatar.js';
+import { Card } from '../../components/ui/Card.js';
+import { RowGroup } from '../../components/ui/RowGroup.js';
+import { SectionHeader } from '../../components/ui/SectionHeader.js';
+import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
+import { SwitchRow } from '../../components/ui/SwitchRow.js';
+import { usePreference } from '../../lib/services.js';
+import { layoutStyles } from '../../styles/layoutStyles.js';
+import { AlertSettings } from '../Alerts/AlertSettings.js';
+import { DownloadSettings } from '../Document/DownloadSettings.js';
+import { useBiometricLock } from '../Lock/useBiometricLock.js';
+import { SignOutButton } from './SignOutButton.js';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'Automático' },
+  { value: 'light', label: 'Claro' },
+  { value: 'dark', label: 'Oscuro' },
+];
+
+export function SettingsScreen() {
+  const [theme, setTheme] = usePreference('theme');
+  return (
+    <Screen>
+      <StackHeader title="Ajustes" />
+      <ScreenScrollView>
+        <ProfileCard />
+        <SectionHeader title="Tema" />
+        <SegmentedControl options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+        <AlertSettings />
+        <LockSettings />
+        <DownloadSettings />
+        <SignOutButton />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+function ProfileCard() {
+  const user = useCurrentUser();
+  const { organization } = usePortfolio();
+  return (
+    <Card style={styles.profile}>
+      <Avatar displayName={user.displayName} size="large" />
+      <View style={layoutStyles.fill}>
+        <AppText variant="title">{user.displayName}</AppText>
+        <AppText variant="secondary">{user.email}</AppText>
+        <AppText
+          variant="secondaryStrong"
+          color="accent"
+        >{`${ROLE_LABELS[user.role]} · ${organization.name}`}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+function LockSettings() {
+  const { isAvailable, isEnabled = false, setIsEnabled } = useBiometricLock();
+  return (
+    <>
+      <SectionHeader title="Seguridad" />
+      <RowGroup>
+        <SwitchRow
+          icon="finger-print"
+          title="Bloqueo con rostro o huella"
+          subtitle={
+            isAvailable
+              ? 'Se pide al abrir Lindero'
+              : 'Actívalo primero en los ajustes del teléfono'
+          }
+          value={isEnabled}
+          disabled={!isAvailable && !isEnabled}
+          onChange={setIsEnabled}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ profile: { flexDirection: 'row', alignItems: 'center' } });
