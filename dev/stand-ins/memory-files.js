@@ -26,6 +26,8 @@ export function createFileStandIns({ fetch, createUri }) {
     exists: (path) => urisByPath.has(path),
     getSize: (path) => (urisByPath.has(path) ? readBlob(path).size : 0),
     readText: async (path) => readBlob(path).text(),
+    readBytes: async (path) => new Uint8Array(await readBlob(path).arrayBuffer()),
+    writeBytes: (path, bytes) => files.copyFrom(registerBlob(new Blob([bytes])), path),
     writeText: (path, text) => files.copyFrom(registerBlob(new Blob([text])), path),
     async copyFrom(uri, path) {
       if (!blobsByUri.has(uri)) throw new Error(`No file at URI "${uri}"`);

@@ -3,9 +3,10 @@ import { hashPassword } from '@lindero/server/modules/auth/secrets';
 import { createSession } from '@lindero/server/modules/auth/session-service';
 import { createOrganization } from '@lindero/server/modules/organizations/service';
 import { createUser } from '@lindero/server/modules/users/service';
+import { populateOrganization } from '../benchmarks/large-organization.js';
 import { TEST_PASSWORD } from './fixtures.js';
 
-/** Gives a test in another process what the vendor commands and a mailbox give a person. */
+/** Gives a test in another process the accounts, bulk data and mail that the API does not. */
 export async function registerTestRoutes(server, context) {
   const passwordHash = await hashPassword(TEST_PASSWORD);
 
@@ -21,6 +22,11 @@ export async function registerTestRoutes(server, context) {
   server.post('/test/accounts', { schema: { hide: true } }, async ({ body }) => {
     const user = await createAccount(body);
     return { user, token: await createSession(context, user, 'phone') };
+  });
+
+  server.post('/test/large-portfolio', { schema: { hide: true } }, async ({ body }, reply) => {
+    await populateOrganization({ ...body, databaseUrl: context.config.DATABASE_URL });
+    return reply.status(204).send();
   });
 
   server.get('/test/mail', { schema: { hide: true } }, async ({ query }) =>

@@ -6,7 +6,7 @@ import {
   parseResponse,
 } from './errors.js';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const TRANSFER_IDLE_TIMEOUT_MS = 60_000;
 
 /** The app's only HTTP client. Every method rejects with an ApiError. */

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 export const datePicker = Platform.OS === 'android' ? { openDialog } : { Calendar };
 
 /** Resolves to `{ date }`, with a null date when cleared, or to undefined when dismissed. */
-function openDialog({ initialDate, canClear }) {
+export function openDialog({ initialDate, canClear }) {
   return new Promise((resolve) => {
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -18,7 +18,7 @@ function openDialog({ initialDate, canClear }) {
   });
 }
 
-function Calendar({ date, scheme, accentColor, onChange }) {
+export function Calendar({ date, scheme, accentColor, onChange }) {
   return (
     <DateTimePicker
       mode="date"

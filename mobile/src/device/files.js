@@ -10,6 +10,8 @@ export const files = {
   exists: (path) => resolveFile(path).exists,
   getSize: (path) => resolveFile(path).size,
   readText: async (path) => resolveFile(path).text(),
+  readBytes: async (path) => resolveFile(path).bytes(),
+  writeBytes: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
   writeText: (path, text) => writeAtomically(path, (file) => file.write(text)),
 
   /** Copies the file at `uri`, such as a picker's result in the cache, to `path`. */

@@ -1,0 +1,21 @@
+import { files } from './files.js';
+
+afterEach(() => files.deleteDirectory('session'));
+
+test('writing creates the missing directories', async () => {
+  await files.writeText('session/user/snapshot.json', '{}');
+
+  expect(await files.listDirectory('session/user')).toEqual(['snapshot.json']);
+});
+
+test('writing replaces an existing file', async () => {
+  await files.writeText('session/snapshot.json', 'first');
+
+  await files.writeText('session/snapshot.json', 'second');
+
+  expect(await files.readText('session/snapshot.json')).toBe('second');
+});
+
+test('a directory that does not exist is listed as empty', async () => {
+  expect(await files.listDirectory('session')).toEqual([]);
+});
