@@ -13,26 +13,35 @@ const OTHER_AMOUNT_LABELS = [
 /**
  * Returns `{ value, source }` for the amount with the best of `labels`, or undefined.
  * `labels` are in order of preference; `otherLabels` before an amount and `otherSuffixes` after it
- * mark it as not the one sought.
+ * mark it as not the one sought. With `isRequired`, the only unlabelled amount is accepted.
  */
-export function findLabelledAmount(layout, labels, { otherLabels = [], otherSuffixes = [] } = {}) {
+export function findLabelledAmount(
+  layout,
+  labels,
+  { otherLabels = [], otherSuffixes = [], isRequired = false } = {},
+) {
   const rules = [
     ...labels.map((label, rank) => ({ pattern: compilePhrases(label), reach: LABEL_REACH, rank })),
     { pattern: compilePhrases(...otherLabels, ...OTHER_AMOUNT_LABELS), reach: 45 },
   ];
   const amounts = findAmounts(layout.folded).slice(0, MAX_AMOUNT_COUNT);
-  const [best] = amounts
-    .filter(
-      ({ amount, start }) =>
-        amount !== '0.00' &&
-        !/(?:^|\s)-s?$/.test(layout.folded.slice(Math.max(0, start - 3), start)),
-    )
+  const candidates = amounts
+    .filter((span) => span.amount !== '0.00' && !isNegative(layout, span))
     .filter(
       ({ end }) =>
         !hasMatch(layout.folded.slice(end, end + LABEL_REACH), compilePhrases(...otherSuffixes)),
     )
-    .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: amounts }) }))
+    .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: amounts }) }));
+  const [labelled] = candidates
     .filter(({ label }) => label?.rule.rank !== undefined)
     .sort((first, second) => first.label.rule.rank - second.label.rule.rank);
+  const unlabelled = candidates.filter(({ label }) => !label);
+  const hasSingleAmount = new Set(unlabelled.map(({ span }) => span.amount)).size === 1;
+  const best = labelled ?? (isRequired && hasSingleAmount ? unlabelled[0] : undefined);
   return best && { value: best.span.amount, source: quoteSpans(layout, best.label, best.span) };
+}
+
+/** OCR can read the "$" of "-$463.92" as "S". */
+function isNegative(layout, { start }) {
+  return /(?:^|\s)-s?$/.test(layout.folded.slice(Math.max(0, start - 3), start));
 }

@@ -7,7 +7,7 @@ import { isAboutOtherSubject } from './other-subjects.js';
 const MAX_STANDALONE_BLOCK_LENGTH = 70;
 
 export const VALIDITY_PHRASE =
-  /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|(surt[a-z]+|conserva|produce) (sus )?efectos|en vigor|\bvale\b|\b(rigen?|regira)\b/;
+  /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|(surt[a-z]+|conserva(ra)?|produce) (sus? )?(efectos|valor)|buen[oa] (por|hasta)|en vigor|\bvale\b|\b(rigen?|regira)\b/;
 
 const createRule = (role, reach, phrase, isWeak = false) => ({
   role,
@@ -40,7 +40,7 @@ const DATE_RULES = [
   createRule(
     'expiry',
     30,
-    /(fecha (de )?)?(vencimiento|caducidad|expiracion|terminacion|conclusion|finalizacion)|fecha (de )?(termino|fin(al)?\b)|(fin|termino) del? (la )?(vigencia|contrato|cobertura|plazo|arrendamiento)|limite de (vigencia|validez)/,
+    /(fecha (de )?)?(vencimiento|caducidad|expiracion|terminacion|conclusion|finalizacion)|fecha (de )?(termino|fin(al)?\b)|(fin|termino) del? (la )?(vigencia|contrato|cobertura|plazo|arrendamiento)|limite de (vigencia|validez)|(concluir|terminar)(se)? a mas tardar el/,
   ),
   createRule(
     'expiry',
@@ -53,6 +53,11 @@ const DATE_RULES = [
     34,
     /(fecha de )?inicio( del? (la )?(vigencia|contrato|cobertura))?|fecha inicial|a partir|desde|\b(inicia|comienza|comenza|empieza|empeza)|entra(ra)? en vigor|^del?$/,
   ),
+  createRule(
+    'unlabelled',
+    12,
+    /proxim[oa] (renovacion|revalidacion|refrendo|revision)|(renovar|revalidar|refrendar)(se)? (antes del?|a mas tardar( el)?)/,
+  ),
   createRule('validity', 22, /vigen(cia|te)|validez|\bvig\b/),
   createRule(
     'issue',
@@ -62,7 +67,7 @@ const DATE_RULES = [
   createRule(
     'issue',
     70,
-    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|suscrit|extendid|dad)[oa]\b|emitimos|se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)|quedo registrad[oa]/,
+    /\b(expedid|emitid|elaborad|generad|otorgad|firmad|suscrit|extendid|dad)[oa]\b|emitimos|(ha(ce|go) constar|certific[ao])(?= el$)|se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)|quedo registrad[oa]/,
   ),
   createRule(
     'issue',
@@ -78,7 +83,7 @@ const DATE_RULES = [
   ),
 ];
 const RANGE_CONNECTOR_PATTERN = compilePhrases(
-  /^ ((a las )?\d\d(:\d\d)? (h[a-z]*)? )?(y )?(al?|hasta|-)( (el|dia|mediodia|las|\d\d(:\d\d)?|h[a-z]*|del?))* $/,
+  /^ ((a las )?\d\d(:\d\d)? (h[a-z]*)? )?(y )?(al?|hasta|-|\/)( (el|dia|mediodia|las|\d\d(:\d\d)?|h[a-z]*|del?))* $/,
 );
 const YEARLESS_START_PATTERN = compilePhrases(
   new RegExp(

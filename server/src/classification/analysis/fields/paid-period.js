@@ -20,7 +20,7 @@ const PERIOD_CAPTION_PATTERN = compilePhrases(
  * with a `problem` when the receipt can be read in more than one way.
  */
 export function findPaidPeriod(layout, { labelledDates, issueDate, definition }) {
-  const { ranges, periods, years } = findPeriodMentions(layout, {
+  const { ranges, periods, years, hasUndatedPeriod } = findPeriodMentions(layout, {
     labelledDates,
     issueDate,
     definition,
@@ -43,7 +43,7 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
     rival !== undefined && rival.date.slice(0, 7) > best.date.slice(0, 7);
   const isClear =
     best === year
-      ? isWholeYear(layout, definition)
+      ? !hasUndatedPeriod && isWholeYear(layout, definition)
       : !best.isAmbiguous &&
         (best === labelledRange || !isOutlasted(otherPeriod)) &&
         !years.some(

@@ -1,4 +1,8 @@
-import { buildCalendarDate, getDaysInMonth } from '@lindero/domain/calendar-dates';
+import {
+  buildCalendarDate,
+  getDaysInMonth,
+  splitCalendarDate,
+} from '@lindero/domain/calendar-dates';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { findLabel, getFoldedText, getSentenceAfter, getSentenceBefore } from '../layout/labels.js';
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
@@ -32,7 +36,7 @@ const PERIOD_RULES = [
   createRule(
     'period',
     30,
-    /periodos?|\bper\b|ampara|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|\bmes(es)?\b|(bi|se|tri)mestres?|\bbim\b|vigencia|ciclo|correspondientes? al?|^hasta$|^al$/,
+    /periodos?|\bper\b|ampara|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|\bmes(es)?\b|(bi|se|tri)mestres?|\bbim\b|vigencia|ciclo|lecturas|correspondientes? al?|^hasta$|^al$/,
   ),
   createRule('year', 12, /ejercicio( fiscal)?|\bano( fiscal)?\b|anualidad|anual( anticipado)?/),
   createRule(
@@ -45,6 +49,7 @@ const YEAR_PATTERN = new RegExp(
   String.raw`(?<![\d/$,#-]|\d\.|\bno\.? ?)20\d\d(?![\d/]|[.,]\d|-\w)|(?<=(?:ano|ejercicio|fiscal) (?:de )?)(?=dos mil)${NUMBER_WORDS_SOURCE}`,
   'g',
 );
+const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en curso|actual))/;
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
@@ -77,11 +82,15 @@ export function findPeriodMentions(layout, { labelledDates, issueDate, definitio
       (period) =>
         period.role === 'period' || (!period.isUnitless && (period.year || !period.isSingleMonth)),
     )
-    .map((period) => ({ ...period, year: period.year ?? findYearOf(layout, period, years) }));
+    .map((period) => ({
+      ...period,
+      year: period.year ?? findYearOf(layout, period, { years, issueDate }),
+    }));
   return {
     ranges: findDateRanges(layout, labelledDates),
     periods: periods.filter(({ year }) => year).map(addLastDay),
     years: years.map(addLastDay),
+    hasUndatedPeriod: periods.some(({ year }) => !year),
   };
 }
 
@@ -169,7 +178,7 @@ function findIndexCells(layout) {
  */
 function findUnitlessPeriods(foldedText, { issueDate, definition }) {
   const namesMonths = /\bmes(?:es)?\b|mensual/.test(foldedText);
-  const namesBimesters = /\bbim/.test(foldedText);
+  const namesBimesters = /\bbim|20\d\d-b\d/.test(foldedText);
   const namesOtherUnit = /(?:se|tri)mestr/.test(foldedText);
   const getMonthCount = ({ start, end, year, index }) => {
     if (index > 6) return 1;
@@ -214,7 +223,12 @@ function findDateRanges(layout, labelledDates) {
 }
 
 /** A period without a year takes the one in its row, or the only one that the receipt names. */
-function findYearOf(layout, period, years) {
+function findYearOf(layout, period, { years, issueDate }) {
+  if (
+    issueDate &&
+    CURRENT_YEAR_PATTERN.test(getFoldedText(layout, getSentenceAfter(layout, period)))
+  )
+    return splitCalendarDate(issueDate.date).year;
   const line = getLineAt(layout, period.start);
   const rowYear = [line, line.left, line.right, line.left?.left]
     .map((cell) => cell && years.find((year) => isOverlapping(year, cell)))

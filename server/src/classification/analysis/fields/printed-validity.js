@@ -8,6 +8,7 @@ import { findValidityDurations } from './validity-durations.js';
 
 // An office counts "one year" to the anniversary, the day before or the day after.
 const MAX_ROUNDING_DAYS = 2;
+const MIN_VALIDITY_DAYS = 28;
 const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
 
 const TERM_PATTERN = compilePhrases(
@@ -45,7 +46,8 @@ export function findPrintedValidity(layout, { labelledDates, issueDate, definiti
   const candidates = [...endDates, ...durations, ...years].filter(({ date }) => date);
 
   const [best] = [endDates, durations, years].flat();
-  if (!best) return indefinite ? { hasNoExpiry: true, source: indefinite.source } : {};
+  if (!best && indefinite) return { hasNoExpiry: true, source: indefinite.source };
+  if (!best) return suggestEndDate(layout, { labelledDates, issueDate });
   if (best.problem) return { ...best, candidates };
   // A printed range outranks a duration, which often starts later than the date of issue.
   const rivals = endDates.length > 0 && hasStart(labelledDates) ? endDates : candidates;
@@ -57,6 +59,23 @@ export function findPrintedValidity(layout, { labelledDates, issueDate, definiti
     ...best,
     candidates,
     problem: hasConflict || indefinite?.isLabelled ? CONFLICT_REASON : undefined,
+  };
+}
+
+/** The only later date that is not a deadline or another paper's is offered, never filed. */
+function suggestEndDate(layout, { labelledDates, issueDate }) {
+  const [span, ...others] = labelledDates.filter(
+    ({ date, role }) =>
+      ['until', 'standalone', 'unlabelled', 'dateline'].includes(role) &&
+      issueDate &&
+      countDaysBetween(issueDate.date, date) >= MIN_VALIDITY_DAYS,
+  );
+  if (!span || others.length > 0) return {};
+  return {
+    date: span.date,
+    span,
+    source: quoteSpans(layout, span),
+    problem: 'Confirma la fecha de vencimiento',
   };
 }
 

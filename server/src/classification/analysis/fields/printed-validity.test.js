@@ -60,7 +60,6 @@ test.each([
   'Deberá instalar el letrero a más tardar el 30 de junio de 2026.',
   'Conforme a la Ley de Ingresos vigente para el ejercicio fiscal 2026.',
   'El reglamento vigente concede quince días para inconformarse.',
-  'Tiene hasta el 30 de junio de 2026 para pintar la fachada.',
 ])('takes no expiry from "%s"', (body) => {
   expect(analyzeLicense(body)).toMatchObject({ expiresOn: null, hasNoExpiry: false });
 });
@@ -122,6 +121,13 @@ test.each([
     issuedOn: '2026-02-20',
     expiresOn: expected,
     reviewReason: null,
+  });
+});
+
+test('only suggests a later date that has no label of validity', () => {
+  expect(analyzeLicense('Próxima revalidación: 14/03/2027')).toMatchObject({
+    expiresOn: '2027-03-14',
+    reviewReason: 'Confirma la fecha de vencimiento',
   });
 });
 

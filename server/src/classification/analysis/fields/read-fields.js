@@ -10,6 +10,7 @@ export function readFields(layout, type, dates) {
     amountMxn: findLabelledAmount(layout, definition.amountLabels, {
       otherLabels: definition.otherAmountLabels,
       otherSuffixes: definition.otherAmountSuffixes,
+      isRequired: definition.alwaysHasAmount,
     }),
     referenceNumber: findReferenceNumber(layout, type),
     ...getDateFields(layout, definition, dates),
@@ -29,7 +30,7 @@ export function readFields(layout, type, dates) {
 
 function getDateFields(layout, definition, { start, validity }) {
   if (definition.validity === 'printed')
-    return { startsOn: start && { value: start.date, source: start.source } };
+    return { startsOn: start && validity.date && { value: start.date, source: start.source } };
   if (!validity.date) return {};
   const { date, span, source } = validity;
   const fiscalYear = date.slice(0, 4);

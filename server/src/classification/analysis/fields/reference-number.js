@@ -6,6 +6,7 @@ import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.j
 import { isAboutOtherSubject } from './other-subjects.js';
 
 const SEARCH_LENGTH = 6000;
+const MIN_TITLE_SIZE = 1.2;
 const HEADER_ROW_COUNT = 5;
 const GENERIC_LABELS = [
   /folio( unico| de (control|tramite|registro))?/,
@@ -22,7 +23,7 @@ const IDENTIFIER_PATTERN = new RegExp(
   'g',
 );
 // A year, an amount, a page number or a count.
-const NOT_IDENTIFIER_PATTERN = /^20\d\d$|\.\d\d$|^\d\d?\/\d\d?$|^.{1,2}$|.{61}/;
+const NOT_IDENTIFIER_PATTERN = /^20\d\d(?:-20\d\d)?$|\.\d\d$|^\d\/\d\d?$|^.{1,2}$|.{61}/;
 
 /** Returns `{ value, source }` for the document's own number, or undefined. */
 export function findReferenceNumber(layout, { definition, title }) {
@@ -78,7 +79,9 @@ function isAdjacent(layout, label, span) {
 /** Finds "escritura número doce mil cuarenta". */
 function findSpelledOutNumber(layout, label) {
   const pattern = compilePhrases(
-    new RegExp(`(?:${label.source}) numero (?<words>${NUMBER_WORDS_SOURCE})`),
+    new RegExp(
+      `(?:${label.source}) (?:numero |(?=[a-z\\s]{0,30}\\bmil\\b))(?<words>${NUMBER_WORDS_SOURCE})`,
+    ),
   );
   const [span] = findMatches(layout.folded.slice(0, SEARCH_LENGTH), pattern);
   return (
@@ -94,10 +97,12 @@ function findSpelledOutNumber(layout, label) {
 function isInHeader(layout, span, title) {
   const line = getLineAt(layout, span.start);
   const { page, y, height } = title?.line ?? layout.lines[0];
-  const isAlone = span.end === line.end && (span.start === line.start || line === title?.line);
+  const isAlone =
+    span.end === line.end &&
+    (span.start === line.start || line === title?.line || line.size >= MIN_TITLE_SIZE);
   return (
     isAlone &&
-    /[-/]/.test(span.text) &&
+    (/[-/]/.test(span.text) || span.start > line.start) &&
     line.page === page &&
     line.y < y + HEADER_ROW_COUNT * height
   );

@@ -1,6 +1,6 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isCaption } from '../layout/captions.js';
-import { getVerticalGap } from '../layout/geometry.js';
+import { getRight, getVerticalGap } from '../layout/geometry.js';
 import { getSentenceAfter, quoteSpans } from '../layout/labels.js';
 import { compilePhrases, findMatches } from '../parsers/phrases.js';
 
@@ -32,7 +32,7 @@ const MEASURE_PATTERN =
   /^[ :=]*(?:(?:total )?de |es de )?(?<value>\d[\d,.]* ?(?:m[23²³]?|mts?|metros(?: c[uú]\w+)?|ha|personas))(?!\p{L})/diu;
 const DESCRIPTION_PATTERN = /^ de (?<value>[^,.;\n]{3,80}?)(?= en | que |[,.;\n]|$)/d;
 const CODE_PATTERN =
-  /^[ :=.]*(?:n[uú]mero |no\.? ?|de )?(?<value>[A-Z/-]{0,8}\d(?:[\w/.-]*\w)?)/diu;
+  /^[ :=.]*(?:n[uú]mero |no\.? ?|de )?(?<value>(?:[A-Z][A-Z/-]{0,7})?\d(?:[\w/.-]*\w)?)/diu;
 
 /** How a value looks in running text, where no colon or cell delimits it. */
 const INLINE_PATTERNS_BY_KEY = {
@@ -67,7 +67,8 @@ export function findLabelledText(layout, key, label) {
       const span =
         findFieldValue(layout, labelSpan) ?? findInlineValue(layout, labelSpan, inlinePattern);
       const value = span && getValueText(layout, span);
-      if (value && hasExpectedForm(value, inlinePattern))
+      const isCharge = key === 'consumption' && /\.\d\d$/.test(value);
+      if (value && !isCharge && hasExpectedForm(value, inlinePattern))
         return { value, source: quoteSpans(layout, labelSpan) };
     }
   }
@@ -79,7 +80,8 @@ export function findPartyName(layout, role) {
   for (const span of findMatches(layout.folded, compilePhrases(role))) {
     const before = layout.text.slice(Math.max(0, span.start - MAX_NAME_REACH), span.start);
     const value = NAME_BEFORE_ROLE_PATTERN.exec(before)?.groups.value;
-    if (value) return { value, source: quoteSpans(layout, span) };
+    // The name may be the town that ends the party's address.
+    if (value && !/domicili/i.test(before)) return { value, source: quoteSpans(layout, span) };
   }
   return undefined;
 }
@@ -124,7 +126,8 @@ function findValueCell(label) {
   const isBelowClose =
     isValue(label.below) && getVerticalGap(label, label.below) < MAX_VALUE_GAP_IN_HEIGHTS;
   const below = isBelowClose ? label.below : undefined;
-  if (!right || !below || label.text.endsWith(':')) return right ?? below;
+  if (!right || !below || label.text.endsWith(':') || getRight(below) > right.x)
+    return right ?? below;
   return getStyleDifference(label, below) > getStyleDifference(label, right) ? below : right;
 }
 

@@ -97,7 +97,8 @@ export function findLastLabel(layout, span, rules) {
 export function quoteSpans(layout, ...spans) {
   const [first, second = first] = spans.filter(Boolean);
   const getWords = (start, end) =>
-    layout.text.slice(start, end) + /^\p{L}*/u.exec(layout.text.slice(end, end + 20))[0];
+    layout.text.slice(start, end) +
+    /^(?:\p{L}+|[\d,]*\d)?/u.exec(layout.text.slice(end, end + 20))[0];
   const isContiguous =
     first.start <= second.start && /^[^\n]{0,25}$/.test(layout.text.slice(first.end, second.start));
   const text = (

@@ -1,18 +1,19 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { isCaption } from '../layout/captions.js';
 import { getVerticalGap } from '../layout/geometry.js';
 import { findLabel, findLastLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 
 const MAX_SECTION_ROW_COUNT = 7;
-const MAX_FIELD_LINE_COUNT = 3;
+const MAX_FIELD_PREFIX_LENGTH = 75;
 const LETTERHEAD_LINE_COUNT = 3;
 const MAX_ADDRESS_COUNT = 60;
 
 const PARTY =
-  /propietari[oa]|contribuyente|solicitante|contratante|asegurad[oa]|titular|arrendador|arrendatari[oa]|inquilin[oa]|fiador|comprador|vendedor|notari[oa]|correduria|perito|valuador|empresa|cliente|receptor|emisor|interesad[oa]|promovente|representante|agente|beneficiari[oa]|acreedor|director|responsable/
+  /propietari[oa]|contribuyente|solicitante|contratante|asegurad[oa]|titular|arrendador|arrendatari[oa]|inquilin[oa]|fiador|comprador|vendedor|notari[oa]|correduria|perito|valuador|empresa|cliente|receptor|emisor|interesad[oa]|promovente|representante|agente|beneficiari[oa]|acreedor|director|responsable|adquirente|enajenante|destinatari[oa]|remitente/
     .source;
 const PLACE =
-  /inmueble|predio|establecimiento|negocio|negociacion|finca|riesgo|obra|toma|servicio|suministro|local\b|lote\b|terreno|edificio|edificacion|vivienda|\bcasa\b|\bbien\b|activo\b|instalaciones|unidad economica|bodega|\bnave\b|departamento/
+  /inmueble|predio|establecimiento|negocio|negociacion|finca|riesgo|obra|toma|servicio|suministro|local\b|lote\b|terreno|edificio|edificacion|vivienda|\bcasa\b|\bbien\b|activo\b|instalaciones|unidad economica|bodega|\bnave\b|departamento|almacen|planta|plaza|hotel|restaurante|tienda|solar|fraccion\b/
     .source;
 
 const createRule = (role, reach, source) => ({
@@ -25,7 +26,7 @@ const ADDRESS_RULES = [
   createRule(
     'party',
     110,
-    String.raw`(domicilio|dom\b|direccion) (fiscal|social|particular|convencional|legal|postal|de (cobro|notif|correspondencia|envio|entrega|facturacion)|para (oir|recibir|notif|efectos|corresp)|del? (la )?(${PARTY}))(.{0,50}(ubicad|sit|situad)[oa] en)?|notificacion(es)?(.{0,40}ubicad[oa] en)?|(senala|designa).{0,60}domicilio(.{0,50}ubicad[oa] en)?`,
+    String.raw`(domicilio|dom\b|direccion) (fiscal|social|particular|convencional|legal|postal|de (cobro|notif|correspondencia|envio|entrega|facturacion)|para (oir|recibir|notif|efectos|corresp)|del? (la )?(${PARTY}|causante|sociedad|persona|duen[oa]))(.{0,50}(ubicad|sit|situad)[oa] en)?|notificacion(es)?(.{0,40}ubicad[oa] en)?|(senala|designa).{0,60}domicilio(.{0,50}ubicad[oa] en)?`,
   ),
   createRule(
     'party',
@@ -45,7 +46,7 @@ const ADDRESS_RULES = [
   createRule(
     'owned',
     60,
-    String.raw`(con|su|tiene) domicilio( (ubicado|sito|el ubicado))?( en)?( el (inmueble|local)| la (casa|finca))?`,
+    String.raw`(domiciliad|radicad|avecindad)[oa] en|(reside|vive|despacha|atiende) en|(con|su|tiene|cuyo) domicilio( (ubicado|sito|el ubicado))?( en)?( el (inmueble|local)| la (casa|finca))?`,
   ),
   createRule(
     'address',
@@ -121,34 +122,42 @@ export function getAddressRole(layout, span, title) {
 /** Reads the caption of a field whose value starts with a name: "Negocio: La Espiga, Roble 88". */
 function findCaptionRole(layout, span) {
   const { block } = getLineAt(layout, span.start);
-  if (block.length > MAX_FIELD_LINE_COUNT) return undefined;
-  const [{ start, left, above }] = block;
+  if (span.start - block[0].start > MAX_FIELD_PREFIX_LENGTH) return undefined;
+  const [{ start, left }] = block;
+  const above = isInSentence(layout, span) ? undefined : block[0].above;
   const inlineCaption = /^[^:]{1,30}(?=:)|^[^·]{1,30}(?=·)/.exec(
     layout.folded.slice(start, span.start),
   )?.[0];
   const caption = inlineCaption ?? (left ?? above?.left ?? above)?.folded ?? '';
-  if (hasMatch(caption, PARTY_CAPTION_PATTERN)) return 'party';
+  // An address can also follow a party's name, which is under the caption.
+  const outerCaption =
+    !inlineCaption && !left && above && !isCaption(above) ? above.above?.folded : undefined;
+  if ([caption, outerCaption ?? ''].some((text) => hasMatch(text, PARTY_CAPTION_PATTERN)))
+    return 'party';
   return (inlineCaption || left) && hasMatch(caption, PLACE_CAPTION_PATTERN)
     ? 'subject'
     : undefined;
+}
+
+function isInSentence(layout, span) {
+  return IN_SENTENCE_PATTERN.test(getFoldedText(layout, getSentenceBefore(layout, span)));
 }
 
 function getUnlabelledRole(layout, span, title) {
   const line = getLineAt(layout, span.start);
   const isAboveTitle =
     title?.prominence >= 1 && line.page === title.line.page && line.y < title.line.y;
-  const isInSentence = IN_SENTENCE_PATTERN.test(
-    getFoldedText(layout, getSentenceBefore(layout, span)),
-  );
   const isLetterhead =
     isAboveTitle ||
-    (!isInSentence && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line) && !title);
+    (!isInSentence(layout, span) &&
+      layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line) &&
+      !title);
   const isContact = hasMatch(
     layout.folded.slice(span.end, getBlockSpan(line).end + 60),
     CONTACT_PATTERN,
   );
   if (isLetterhead || isContact) return 'party';
-  const isAlone = !isInSentence && span.start - line.start < 3;
+  const isAlone = !isInSentence(layout, span) && span.start - line.start < 3;
   return !isAlone || !hasMatch(layout.folded, LETTER_PATTERN) ? 'neutral' : 'addressee';
 }
 

@@ -32,7 +32,13 @@ const SUBJECT_LABEL_PATTERN = compilePhrases(
 );
 const NEIGHBOR_PATTERN =
   /linda|al (?:norte|sur|oriente|poniente)\b|comparable|anterior|de origen|matriz/;
-const ADDRESS_END_PATTERN = /,? (?:con |cuy[oa] |que |propiedad |y |esta |bajo |clave |\()|;/;
+const ADDRESS_WORDS =
+  'del?|el|l[ao]s?|en|x|sin|n[uú]m\\w*|col\\w*|frac\\S*|municipio|demarcaci.n|alcald.a|lote|manzana|local|oficina|piso|nave|bodega|casa|despacho|dep\\w*|int\\w*|km|regi.n|bis';
+// An address ends where its sentence goes on.
+const ADDRESS_END_PATTERN = new RegExp(
+  `,? (?:(?!(?:${ADDRESS_WORDS})(?!\\p{L}))\\p{Ll}|(?:CON|CUY[OA]|QUE) |\\()|;`,
+  'u',
+);
 
 /**
  * Returns the `property` that the document is about, if exactly one matches, with its `source` and
@@ -213,7 +219,9 @@ function listCandidates({ property }, { keyMatches, addressMatches }) {
 }
 
 function describeAddress(layout, span) {
-  const rest = getFoldedText(layout, getSentenceAfter(layout, span)).split(ADDRESS_END_PATTERN)[0];
+  const [rest] = layout.text
+    .slice(span.end, getSentenceAfter(layout, span).end)
+    .split(ADDRESS_END_PATTERN);
   return {
     value: getValueText(layout, { start: span.start, end: span.end + rest.length }),
     source: quoteSpans(layout, span),

@@ -77,7 +77,7 @@ function readHouseNumber(foldedText, head, tail) {
     LEADING_NUMBER_PATTERN.exec(
       joinTokens(head).replace(/(?:lote|manzana|local)(?: [a-z]+){0,5} \d+/g, ''),
     ) ??
-    /(?:numero (?:oficial |asignado |actual |nuevo ){1,2}|(?:asigna|corresponde) el numero )(?<number>\d+)/.exec(
+    /(?:numero (?:oficial |asignado |actual |nuevo |que (?:le )?corresponde ){1,2}|(?:asigna|corresponde) el numero )(?<number>\d+)/.exec(
       joinTokens(tail),
     );
   return {

@@ -12,10 +12,10 @@ export default {
     /(recibo|comprobante|boleta|ticket|factura\b)( oficial| de (pago|caja))?|aviso recibo/,
   ],
   declarations: [
-    /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos/,
+    /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos|\nagua\n[^]{0,60}\n(drenaje|alcantarillado|saneamiento)/,
   ],
   issuers: [
-    /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b|\baguas del?\b|agua de [a-z]/,
+    /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b|\baguas del?\b|agua de [a-z]|organismo operador/,
     /\b(sacmex|segiagua|siapa|sadm|[cjos][a-z]{0,3}apa[a-z]{0,3}(?<!capas?|chapa|chapala|capaz|chiapas|solapa|solapas)|cesp[temn]e?|jmas|simas|japay|interapas|aguakan|ceas?)\b/,
   ],
   terms: [
@@ -23,7 +23,7 @@ export default {
     /drenaje|alcantarillado/,
     /saneamiento/,
     /medidor/,
-    /lectura/,
+    /\blect(ura|\.)/,
     /consumo/,
     /\btoma\b/,
     /total pagado|(fecha|forma|medio) de pago/,
@@ -48,6 +48,7 @@ export default {
   validity: 'paidPeriod',
   selfNames: /recibo|boleta|comprobante/,
   issueLabels: PAYMENT_DATE_LABELS,
+  alwaysHasAmount: true,
   amountLabels: TOTAL_LABELS,
   referenceLabels: RECEIPT_NUMBER_LABELS,
   fields: {

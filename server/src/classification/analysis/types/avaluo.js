@@ -34,9 +34,10 @@ export default {
   maxValidityYears: 2,
   selfNames: /avaluo|dictamen|informe|reporte|valor|valuacion/,
   issueLabels: [/fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/],
+  alwaysHasAmount: true,
   amountLabels: [
     /valor (comercial )?(concluido|conclusivo|dictaminado|final)|conclusion de(l)? valor|numeros redondos|se concluye|concluy[oe]/,
-    /valor comercial|conclusion/,
+    /valor comercial|conclusion|resultado final/,
     /valor (de mercado|del (inmueble|avaluo|bien))/,
   ],
   otherAmountLabels: [

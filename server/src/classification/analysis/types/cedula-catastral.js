@@ -5,7 +5,7 @@ export default {
   noun: 'la cédula',
   topic: /catastro|(padron|datos|registro) catastral/,
   titles: [
-    /(cedula|constancia|certificado|certificacion|ficha|informe)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
+    /(cedula|constancia|certificado|certificacion|ficha|informe|manifestacion|manifiesto|boleta)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
   declarations: [
@@ -27,7 +27,7 @@ export default {
   amountLabels: [
     /valor (catastral )?total|total (del )?valor|valor catastral del (predio|inmueble)/,
     /valor catastral(?! del? (la )?(terreno|suelo|constru)| anterior)|avaluo catastral/,
-    /valor fiscal/,
+    /valor fiscal|^(suma|total)$/,
   ],
   referenceLabels: [/cedula|constancia|certificado|certificacion/],
   fields: { owner: OWNER_LABEL, landArea: LAND_AREA_LABEL, builtArea: BUILT_AREA_LABEL },

@@ -3,7 +3,7 @@ export default {
   noun: 'el contrato',
   topic: /arrendamiento|alquiler/,
   titles: [
-    /(contrato|caratula|convenio)( privado| mercantil| civil)?( del contrato)? de (arrendamiento|renta|alquiler)/,
+    /(contrato|caratula|convenio|acuerdo)( privado| mercantil| civil)?( del contrato)? de (arrendamiento|renta|alquiler)/,
     /^(arrendamiento|alquiler) (de (casa|local|oficina|bodega|nave|departamento|inmueble|terreno|vivienda)|comercial|industrial|habitacional)/,
   ],
   declarations: [/\b(da|dan|otorga|concede|entrega) en (arrendamiento|renta)|uso y goce temporal/],
@@ -11,7 +11,7 @@ export default {
   terms: [
     /arrendador/,
     /arrendatari|inquilin/,
-    /renta (mensual|base)|mensualidades/,
+    /\brenta\b|mensualidades/,
     /deposito/,
     /fiador|obligado solidario/,
     /subarr/,
@@ -42,6 +42,7 @@ export default {
   issueLabels: [
     /fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra|^contrato de arrendamiento.{0,40}(de|con) fecha/,
   ],
+  alwaysHasAmount: true,
   amountLabels: [
     /renta (base |fija |neta |inicial )?(mensual|por mes|al mes)|mensualidad|(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente|(pension|contraprestacion|alquiler) (rentaria|mensual)/,
     /renta\b(?! anual)|alquiler|contraprestacion/,

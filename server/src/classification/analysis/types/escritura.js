@@ -56,6 +56,7 @@ export default {
   issueLabels: [
     /otorgamiento|fecha del? (la )?(escritura|firma|instrumento|acto|operacion)|^(lugar y )?fecha$|^en\s.{3,120}(\ba|\bal|a los|\bel|\bdel|\bdia)$|(,|siendo.{0,60}) (a|a los|el|d?el dia)$/,
   ],
+  alwaysHasAmount: true,
   amountLabels: [
     /precio(?! (anterior|por metro|unitario))|contraprestacion|(valor|monto|importe) de (la |esta )?(operacion|compraventa|transmision|adjudicacion|donacion)/,
   ],

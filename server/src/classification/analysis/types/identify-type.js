@@ -3,12 +3,12 @@ import { quoteSpans } from '../layout/labels.js';
 import { DEFAULT_DEFINITION, getDefinition } from './catalog.js';
 import { findTypeEvidence, getIssuerText } from './type-evidence.js';
 
-const MIN_CANDIDATE_SCORE = 2.5;
-const MIN_SUGGESTION_SCORE = 4.5;
+const MIN_CANDIDATE_SCORE = 2;
+const MIN_SUGGESTION_SCORE = 3.5;
 const MIN_FILING_SCORE = 7;
 const MIN_UNNAMED_FILING_SCORE = 7.5;
 const MIN_FILING_MARGIN = 2.5;
-const UNNAMED_RIVAL_WEIGHT = 0.7;
+const UNNAMED_RIVAL_WEIGHT = 0.65;
 const MAX_CANDIDATE_COUNT = 3;
 
 /**
@@ -27,8 +27,8 @@ export function identifyType(layout, headings, documentTypes) {
     return { definition: DEFAULT_DEFINITION, confidence: 0, candidates };
 
   // Reaches CONFIDENCE_THRESHOLD when both the score and the margin reach their minimum.
-  const getRivalScore = ({ score, nameSpan }) =>
-    best.nameSpan && !nameSpan ? UNNAMED_RIVAL_WEIGHT * score : score;
+  const getRivalScore = ({ score, nameSpan, title }) =>
+    (best.title ? !title : best.nameSpan && !nameSpan) ? UNNAMED_RIVAL_WEIGHT * score : score;
   const margin = best.score - Math.max(0, ...rivals.map(getRivalScore));
   const minScore = best.nameSpan ? MIN_FILING_SCORE : MIN_UNNAMED_FILING_SCORE;
   const strength = Math.min(best.score / minScore, margin / MIN_FILING_MARGIN);

@@ -10,6 +10,7 @@ export default {
   ],
   declarations: [
     /(certifica|certifico|hace constar)\b[^]{0,900}?(libre de (todo )?gravamen|(reporta|registra|presenta|aparecen?|encontr[a-z]+)[a-z,\s]{0,40}gravamen)/,
+    /no (tiene|reporta|registra|presenta) (cargas|hipotecas)/,
   ],
   issuers: [/registro publico|registral/],
   terms: [

@@ -5,7 +5,7 @@ export default {
   noun: 'la licencia',
   topic: /construccion|edificacion|\bobra\b/,
   titles: [
-    /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion)/,
+    /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion|barda|bardeo|techumbre|regularizacion de (obra|constru))/,
   ],
   declarations: [
     /(?<!\bno\s)se (le )?autoriza (a |para |la )?(construir|construccion|edificar|ampliacion|ejecutar la obra)/,

@@ -6,7 +6,7 @@ import {
 } from './shared-labels.js';
 
 const TAX_NAME =
-  /(impuesto|impto|imp) (predial|(sobre|a) la propiedad (inmobiliaria|raiz|urbana)|inmobiliario)/;
+  /(impuesto|impto|imp|contribucion) (predial|territorial|(sobre|a) la propiedad (inmobiliaria|raiz|urbana)|inmobiliario)/;
 
 export default {
   key: 'predial',
@@ -48,6 +48,7 @@ export default {
   isAnnualByDefault: true,
   selfNames: /recibo|boleta|comprobante/,
   issueLabels: PAYMENT_DATE_LABELS,
+  alwaysHasAmount: true,
   amountLabels: TOTAL_LABELS,
   referenceLabels: RECEIPT_NUMBER_LABELS,
   fields: { owner: OWNER_LABEL, cadastralValue: /valor (catastral|fiscal)|base gravable/ },

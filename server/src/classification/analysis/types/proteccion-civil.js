@@ -10,7 +10,7 @@ export default {
     /(visto bueno|dictamen|constancia|certificado)[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de seguridad(?! estructural)/,
   ],
   issuerTitles: [
-    /visto bueno|vo bo\b|anuencia|conformidad|opinion (tecnica|favorable)/,
+    /visto bueno|vo bo\b|anuencia|conformidad|(carta|constancia|oficio) de no inconveniente|opinion (tecnica|favorable)/,
     /(dictamen|constancia|certificado)( tecnico)? (favorable|aprobatori|de (seguridad(?! estructural)|(bajo )?riesgo|viabilidad|cumplimiento|factibilidad|verificacion|inspeccion|aprobacion|liberacion|no riesgo|medidas|prevencion|revision|operatividad))/,
   ],
   declarations: [

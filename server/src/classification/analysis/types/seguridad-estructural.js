@@ -5,7 +5,7 @@ export default {
   noun: 'el dictamen estructural',
   topic: /estructural/,
   titles: [
-    /(constancia|dictamen|certificado|(carta )?responsiva|peritaje|evaluacion|revision|informe|visto bueno|carta)( tecnic[oa]| pericial)?( (de|en|sobre)( la)? (seguridad|estabilidad|integridad|condiciones|revision|evaluacion)( y (seguridad|estabilidad))?)? estructural/,
+    /(constancia|dictamen|certificado|(carta )?responsiva|peritaje|evaluacion|revision|informe|reporte|opinion|diagnostico|estudio|visto bueno|carta)( tecnic[oa]| pericial)?( (de|en|sobre)( la)? (seguridad|estabilidad|integridad|condiciones|revision|evaluacion)( y (seguridad|estabilidad))?)? estructural/,
     /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,
   ],
   declarations: [
@@ -24,7 +24,7 @@ export default {
   hasAnnexes: true,
   validity: 'printed',
   maxValidityYears: 10,
-  selfNames: /constancia|dictamen|responsiva|peritaje|informe|certificado/,
+  selfNames: /constancia|dictamen|responsiva|peritaje|informe|certificado|opinion/,
   amountLabels: FEE_LABELS.slice(0, 2).concat(/derechos|honorarios/),
   referenceLabels: [/constancia|dictamen|informe|reporte|peritaje/],
   fields: {

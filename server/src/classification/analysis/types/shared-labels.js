@@ -22,7 +22,7 @@ export const PAYMENT_DATE_LABELS = [
 
 export const RECEIPT_NUMBER_LABELS = [
   /(folio|numero|no|num) del? (recibo|pago|comprobante|boleta)|recibo( oficial| de (pago|caja|ingresos?))?|serie (y )?(folio|numero)|comprobante( de (caja|pago))?|boleta/,
-  /folio( de (operacion|control|transaccion)| interno)?|factura/,
+  /folio( de [a-z]+| interno)?|factura/,
   /operacion|transaccion|ticket|movimiento|confirmacion/,
   /referencia/,
 ];

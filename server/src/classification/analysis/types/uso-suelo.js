@@ -8,7 +8,7 @@ export default {
     /(licencia|dictamen|constancia|certificado|certificacion|permiso|cedula|factibilidad|autorizacion|informe|carta)( unic[oa]| estatal| municipal| informativa| tecnico)?( de (factibilidad|compatibilidad|congruencia|acreditacion|zonificacion))? (de|para el|y) usos? (especifico )?del? suelo/,
     /(certificado|constancia|cedula|dictamen|licencia)( unic[oa]| informativa| municipal)? de zonificacion/,
     /dictamen de (trazo )?usos y destinos|(constancia|dictamen|licencia|informe)( municipal| estatal)? de (alineamiento y )?compatibilidad urban/,
-    /^uso del? suelo$/,
+    /^uso del? suelo$|cedula (de informacion )?urban|(dictamen|constancia) de (congruencia|factibilidad) urban|(dictamen|constancia|licencia) de (uso de edificacion|factibilidad de (uso|giro))/,
   ],
   declarations: [
     /\buso del? suelo\b[^.\n]{0,70}\b(es|resulta|se considera|como) (procedente|factible|compatible|permitido)/,
