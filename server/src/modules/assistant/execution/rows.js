@@ -69,7 +69,7 @@ function matchesSlot(condition, slot, portfolio) {
     matchesSelection(typeIds, [slot.typeId]) &&
     (uploaderIds.length === 0 || uploaderIds.includes(slot.document?.uploadedBy)) &&
     (!dateRange || matchesDate(getSlotDate(slot, dateField, portfolio), dateRange)) &&
-    matchesAmount(slot.document?.extracted.amountMxn, amountRange) &&
+    (!amountRange || matchesAmount(slot.document?.extracted.amountMxn, amountRange)) &&
     (!hasNoExpiry || getExpiry(slot, portfolio) === null)
   );
 }

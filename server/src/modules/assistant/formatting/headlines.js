@@ -66,9 +66,8 @@ function describeAbsence(query, portfolio) {
 
 function describeCount(query, rows, portfolio) {
   const { noun, filters } = describeQuery(query, rows.length, portfolio);
-  const openCount = rows.filter(
-    (row) => row.kind === 'procedure' && isProcedureOpen(row.record),
-  ).length;
+  const procedureRows = query.subject === 'procedure' ? rows : [];
+  const openCount = procedureRows.filter((row) => isProcedureOpen(row.record)).length;
   const remarks = [
     filters || 'en tu portafolio',
     query.extractedField && `con el dato «${EXTRACTED_FIELDS[query.extractedField].label}»`,

@@ -13,9 +13,9 @@ export const GENERAL_QUESTIONS = [
 
 /** Returns questions that continue the answer of `query`, other than the one that it answers. */
 export function suggestFollowUps(query, rows, portfolio) {
-  const propertyIds = new Set(rows.map((row) => row.propertyId));
-  if (propertyIds.size === 1 || query.scope.ids.included.length === 1)
-    return listPropertyFollowUps(query);
+  const isOneProperty =
+    rows.length > 0 && rows.every((row) => row.propertyId === rows[0].propertyId);
+  if (isOneProperty || query.scope.ids.included.length === 1) return listPropertyFollowUps(query);
   if (rows.length > 0) return listPortfolioFollowUps(query, rows, portfolio);
   return GENERAL_QUESTIONS.slice(query.subject === 'urgency' ? 1 : 0);
 }
