@@ -15,7 +15,12 @@ const MAX_MENTION_COUNT = 150;
 
 export const PERIOD_UNIT_PATTERN = compilePhrases(/(bi|tri|cuatri|se)mestres?|\bbims?\b/);
 
-const createRule = (role, reach, phrase) => ({ role, reach, pattern: compilePhrases(phrase) });
+const createRule = (role, reach, phrase) => ({
+  role,
+  reach,
+  pattern: compilePhrases(phrase),
+  isWeak: role === 'concept',
+});
 
 const PERIOD_RULES = [
   createRule(

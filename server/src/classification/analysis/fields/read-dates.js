@@ -29,7 +29,7 @@ export function readDates(layout, definition, today) {
     findDates(layout.folded).slice(0, MAX_DATE_COUNT),
     definition,
   );
-  const issue = findIssueDate(layout, labelledDates);
+  const issue = findIssueDate(layout, labelledDates, definition);
   const validity = VALIDITY_READERS[definition.validity](layout, {
     labelledDates,
     issueDate: issue,

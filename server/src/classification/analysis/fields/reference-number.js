@@ -11,7 +11,7 @@ const HEADER_ROW_COUNT = 5;
 const GENERIC_LABELS = [
   /folio( unico| de (control|tramite|registro))?/,
   /oficio|resolucion|identificador/,
-  /^(no|num|numero|n°|registro)/,
+  /^(no?|num|numero|n°|registro)/,
   /expediente|\bexp\b|registro|control|referencia|\bref\b|tramite/,
 ];
 const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio))?/;
@@ -80,7 +80,7 @@ function isAdjacent(layout, label, span) {
 function findSpelledOutNumber(layout, label) {
   const pattern = compilePhrases(
     new RegExp(
-      `(?:${label.source}) (?:numero |(?=[a-z\\s]{0,30}\\bmil\\b))(?<words>${NUMBER_WORDS_SOURCE})`,
+      `(?:${label.source}|\\n) (?:numero |(?=[a-z\\s]{0,30}\\bmil\\b))(?<words>${NUMBER_WORDS_SOURCE})`,
     ),
   );
   const [span] = findMatches(layout.folded.slice(0, SEARCH_LENGTH), pattern);

@@ -14,9 +14,11 @@ const MAX_START_DATE_DISTANCE = 45;
 
 const DURATION_LABELS = [
   VALIDITY_PHRASE,
-  /(otorg([ao]|uese)|conced([eo]|ase)|expid[eo]|emit[eo]|autoriza|aprueba|celebra|pacta|renueva|refrenda|extiend[eo]|arrienda)\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)|\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
+  /^\spor( (un|el) (periodo|plazo|termino|lapso) de)?$/,
+  /(otorgad[oa]|concedid[oa]|expedid[oa]|otorg([ao]|uese)|conced([eo]|ase)|expid[eo]|emit[eo]|autoriza|aprueba|celebra|pacta|renueva|refrenda|extiend[eo]|arrienda)\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)|\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
   /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)|^(tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
 ];
+const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
 const DEADLINE_BEFORE_PATTERN = compilePhrases(
   /(dentro de|\bprorrog|(renov|revalid)(?!arse (a los|al c|despues))|devol|reembols|desocup|subsan|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
 );
@@ -46,7 +48,10 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
   );
   return durations.flatMap((duration) => {
     const label = findLabel(layout, duration, { rules, peers });
-    if (!label || isDeadline(layout, duration)) return [];
+    const hasTrailingLabel = TRAILING_LABEL_PATTERN.test(
+      getFoldedText(layout, getSentenceAfter(layout, duration)),
+    );
+    if (!(label || hasTrailingLabel) || isDeadline(layout, duration)) return [];
     if (isAboutOtherSubject(layout, duration, { label, definition })) return [];
 
     const source = quoteSpans(layout, label, duration);

@@ -61,7 +61,8 @@ export function getRowTextBefore(layout, span) {
 /**
  * Returns `{ rule, start, end }` for the label of the value at `span`, or undefined. A rule has a
  * `pattern` and a `reach`, the most characters between it and the value. The words before the value
- * decide, back to the previous one of `peers`; without a label there, the adjacent cells do.
+ * decide, back to the previous one of `peers`; without a label there, or with one that
+ * `isWeak`, the adjacent cells do.
  */
 export function findLabel(layout, span, { rules, peers }) {
   const sentence = getSentenceBefore(layout, span);
@@ -74,7 +75,7 @@ export function findLabel(layout, span, { rules, peers }) {
   const [cellLabel] = getLabelCells(layout, span, peers).flatMap((cells) =>
     cells
       .flatMap((cell) => findLastLabel(layout, cell, rules) ?? [])
-      .sort((first, second) => second.end - second.start - (first.end - first.start)),
+      .sort((first, second) => getSpecificity(second) - getSpecificity(first)),
   );
   return cellLabel ?? inlineLabel;
 }
@@ -137,13 +138,17 @@ function getLabelCells(layout, span, peers) {
   );
 }
 
+function getSpecificity({ rule, start, end }) {
+  return rule.isWeak ? 0 : end - start;
+}
+
 /** A line such as "Asunto: solicitud de licencia" has its own value, and heads no column. */
 function findColumnHeader(line, hasPeer) {
   let cell = line;
   for (let rowCount = 0; rowCount < MAX_TABLE_ROW_COUNT; rowCount += 1) {
     const { above } = cell;
     if (!above || getVerticalGap(above, cell) > MAX_LABEL_GAP_IN_HEIGHTS) return undefined;
-    if (!hasPeer(above)) return /:.{8,}[^:]$/.test(above.text) ? undefined : above;
+    if (!hasPeer(above)) return /:.{8,}[^:]$|\d{5}$/.test(above.text) ? undefined : above;
     cell = above;
   }
   return undefined;

@@ -2,10 +2,18 @@ import { addDays, addMonths } from '@lindero/domain/calendar-dates';
 import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
 import { findMatches } from './phrases.js';
 
+const MONTH_COUNTS_BY_UNIT = {
+  mes: 1,
+  bimestre: 2,
+  trimestre: 3,
+  semestre: 6,
+  bienio: 24,
+  trienio: 36,
+};
 const COUNT = String.raw`(?<![\d/.,-])\d{1,4}|${NUMBER_WORDS_SOURCE}`;
 const DURATION_PATTERN = new RegExp(
   String.raw`(?<count>${COUNT})(?:(?: ?\(|(?<=\d) ?)(?<repeatedCount>${COUNT}))?\)? ?` +
-    String.raw`(?<unit>anos?|mes(?:es)?|dias(?! ?del ?mes)|semanas)(?<business> ?(?:habiles|laborables))?` +
+    String.raw`(?<unit>anos?|mes(?:es)?|dias(?! ?del ?mes)|semanas|(?:bi|tri|se)mestres?|(?:bi|tri)enio)(?<business> ?(?:habiles|laborables))?` +
     String.raw`(?:,? ?(?:y|con)? ?(?<extraMonthCount>${COUNT})(?: ?\(\w+\))? ?mes(?:es)?| ?y ?(?<half>medio))?`,
   'g',
 );
@@ -34,7 +42,9 @@ function parseDuration({ start, end, groups }) {
   const isInYears = groups.unit.startsWith('ano');
   let monthCount = groups.extraMonthCount ? parseNumber(groups.extraMonthCount) : 0;
   if (isInYears) monthCount += count * 12 + (groups.half ? 6 : 0);
-  if (groups.unit.startsWith('mes')) monthCount += count;
+  else
+    monthCount +=
+      count * (MONTH_COUNTS_BY_UNIT[groups.unit.replace(/(?<=mes)es$|(?<=tre)s$/, '')] ?? 0);
   const dayCount = count * ({ dias: 1, semanas: 7 }[groups.unit] ?? 0);
   const isConsistent = parseNumber(groups.repeatedCount ?? groups.count) === count;
   const isExact = isConsistent && !groups.business && (isInYears || !groups.half);

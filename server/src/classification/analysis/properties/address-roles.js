@@ -2,7 +2,7 @@ import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isCaption } from '../layout/captions.js';
 import { getVerticalGap } from '../layout/geometry.js';
 import { findLabel, findLastLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
-import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch, removeOverlaps } from '../parsers/phrases.js';
 
 const MAX_SECTION_ROW_COUNT = 7;
 const MAX_FIELD_PREFIX_LENGTH = 75;
@@ -89,11 +89,14 @@ const PLACE_CAPTION_PATTERN = compilePhrases(
 );
 const IN_SENTENCE_PATTERN = /\b(?:en|de|del)\s?(?:la\s?|el\s?)?$/;
 const LETTER_PATTERN = compilePhrases(
-  /\boficio\b|\basunto\b|atentamente|resuelve|considerando|\ble (informo|comunico)|en (atencion|respuesta) a|que suscribe/,
+  /\boficio\b|\basunto\b|atentamente|resuelve|dictamina|considerando|le (autoriza|otorga|concede)|\ble (informo|comunico)|en (atencion|respuesta) a|que suscribe/,
 );
 const CONTACT_PATTERN = compilePhrases(
   /^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente\b|www|@)/,
 );
+// "el local de Morelos 15, Centro"
+const UNTYPED_ADDRESS_PATTERN =
+  /(?<=\b(?:en|de) )(?:\p{Lu}\p{Ll}{2,20} (?:del? )?(?:l[ao]s? )?){1,3}(?:#|[Nn]o\. ?|n[uú]mero )?(?!(?:19|20)\d\d)\d{1,5}(?=, \p{L})/gu;
 const ADDRESS_PATTERN = compilePhrases(
   /\b(calle|avenida|av|ave|blvd|boulevard|bulevar|calzada|calz|carretera|carr|camino|privada|priv|cerrada|cda|circuito|cto|paseo|prolongacion|prol|andador|callejon|periferico|libramiento|via)\b\.?\s(?!y\s|de su|publica)[a-z\d.\s]{2,45}?[\s,]+(#\s?|n°\s?|no\.?)?(\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero)/,
 );
@@ -168,7 +171,11 @@ export function hasExplicitLabel(layout, span) {
 
 /** Returns `{ start, end, role }` for every street address, whether or not it is in the portfolio. */
 export function findAddresses(layout, title) {
-  return findMatches(layout.folded, ADDRESS_PATTERN)
+  const spans = [
+    ...findMatches(layout.folded, ADDRESS_PATTERN),
+    ...findMatches(layout.text, UNTYPED_ADDRESS_PATTERN),
+  ];
+  return removeOverlaps(spans)
     .filter(({ text }) => !text.includes('\n'))
     .slice(0, MAX_ADDRESS_COUNT)
     .map((span) => ({ ...span, role: getAddressRole(layout, span, title) }));

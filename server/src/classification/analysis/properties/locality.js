@@ -14,7 +14,8 @@ const LOCAL_REFERENCE_PATTERN =
   /\best[ae] (?:mism[oa] )?(?:ciudad|municipio|municipalidad|localidad|demarcacion|alcaldia)/;
 const AUTHORITY_PATTERN =
   /(?:municipio|ayuntamiento|alcaldia|gobierno|municipal|ciudad de)[^\n,]{0,50}/g;
-const DATELINE_PATTERN = /(?:^|\ben )[a-z .,]{3,60}(?=, (?:a|el) (?:los|\d\d? de) )/gm;
+const DATELINE_PATTERN =
+  /(?:^|\ben )[a-z .,]{3,60}(?=(?:,| a| el):? (?:los|dia|(?:\d\d?|primero|[a-z]+(?: y uno)?) de [a-z]+ del? (?:\d{4}|dos mil))\b)/gm;
 const MUNICIPALITY_EPITHET_PATTERN = /^(?:ciudad|heroica|santiago de) |(?<=.{4}) de .*$/gi;
 
 const STATE_SOURCE = Object.entries(STATE_ALIASES)

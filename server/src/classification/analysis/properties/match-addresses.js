@@ -90,9 +90,7 @@ function getFit(layout, mention, entry) {
   if (isOtherName || (mention.streetType && !address.streetType) || fits.includes('partial'))
     return 'partial';
   const isSameStreet =
-    !mention.continuesName &&
-    mention.direction === address.direction &&
-    mention.streetType === address.streetType;
+    mention.direction === address.direction && mention.streetType === address.streetType;
   return locality === 'exact' || (locality === 'municipality' && isSameStreet)
     ? 'full'
     : 'probable';

@@ -157,6 +157,24 @@ test('suggests, but does not file, an address whose town is not printed', () => 
   });
 });
 
+test('reads each of two addresses side by side down its own column', () => {
+  const units = ['2', '5'].map((id) => ({ id, street: `Calle Roble 88, Nave ${id}` }));
+  const body = `Domicilio fiscal | Ubicación
+    Calle Roble 88 | Calle Roble 88
+    Nave 5 | Nave 2
+    Matehuala | Matehuala`;
+
+  expect(analyzeBody(body, units).propertyId).toBe('2');
+});
+
+test('does not borrow the postal code of the address in the next column', () => {
+  const body = `Ubicación | Domicilio fiscal
+    Av. Venustiano Carranza 1420 | Calle Roble 88
+    Cedral | C.P. 78700`;
+
+  expect(analyzeBody(body).reviewReason).not.toBeNull();
+});
+
 test('does not match the key of a unit to its building', () => {
   expect(analyzeBody('Clave catastral: 24-020-113-008-014').propertyId).toBeNull();
 });

@@ -1,10 +1,12 @@
 import { getLineAt } from '../layout/build-layout.js';
+import { isSameRow } from '../layout/geometry.js';
 import { isConnector, isNumber, NO_NUMBER, tokenizeAddress } from './address-tokens.js';
 import {
   DIRECTIONS,
   DISTINCT_STREET_TYPES,
   findParts,
   HONORIFICS,
+  isAddressMarker,
   NEIGHBORHOOD_MARKERS,
   readSuffix,
   STREET_TYPES,
@@ -20,8 +22,10 @@ const NUMBER_FILLER_PATTERN =
   /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|y|costilla|pavon)$/;
 const HEAD_BOUNDARY_PATTERN = /\n|;|domicilio|colonia|col\./;
 const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|linderos|notificacion|comparable/;
+const NAME_AND_NUMBER_PATTERN =
+  /^[a-z][a-z\d., ]{3,60}[a-z.,] (?:#|no\.? ?)?(?:\d{1,4}\b(?![/-]\d\d|\.\d| ?m2)|s\/n)/;
 const LEADING_NUMBER_PATTERN =
-  /numero (?:oficial |exterior )?(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:de|en|sobre|la|las|calles))*$/;
+  /(?:numero (?:oficial |exterior )?|finca )(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:de|en|sobre|la|las|calles))*$/;
 
 /**
  * Reads the address around one occurrence of a street name: its span, the same properties as
@@ -36,8 +40,7 @@ export function readMention(layout, tokens, { firstIndex, lastIndex }) {
   const isUnderCaption = line.start === tokens[firstIndex].start && line.above?.folded === 'calle';
   const hasStreetType = isUnderCaption || prefix.some(({ text }) => STREET_TYPES.has(text));
   const head = getHead(folded, tokens, startIndex);
-  const tail = getTail(folded, tokens, lastIndex);
-  const nearTail = tail.filter(({ start }) => start - tokens[lastIndex].end <= MAX_PART_DISTANCE);
+  const tail = getTail(layout, tokens, lastIndex);
   return {
     start: (prefix.find((token) => !isConnector(token)) ?? tokens[firstIndex]).start,
     end: tokens[lastIndex].end,
@@ -47,7 +50,7 @@ export function readMention(layout, tokens, { firstIndex, lastIndex }) {
     streetType: prefix.find(({ text }) => DISTINCT_STREET_TYPES.has(text))?.text,
     parts: [
       ...findCellParts(layout, tail),
-      ...findParts(nearTail, folded),
+      ...findTrailingParts(layout, tail, tokens[lastIndex]),
       ...findParts(head, folded).reverse(),
     ],
     tail,
@@ -61,7 +64,7 @@ function readHouseNumber(foldedText, head, tail) {
   );
   const findDirection = (count) =>
     tail.slice(0, count).find(({ text }) => DIRECTIONS.has(text))?.text;
-  if (isNumber(tail[index])) {
+  if (isNumber(tail[index]) && !['con', 'el', 'y'].includes(tail[index - 1]?.text)) {
     return {
       number: tail[index].text,
       suffix: readSuffix(tail, index, foldedText),
@@ -126,11 +129,41 @@ function getHead(foldedText, tokens, startIndex) {
     .filter((token) => token.start >= headStart);
 }
 
-/** Returns the tokens after the street's name, up to the next address. */
-function getTail(foldedText, tokens, lastIndex) {
+/** Returns the tokens after the street's name, up to the next address and outside its column. */
+function getTail(layout, tokens, lastIndex) {
   const { end } = tokens[lastIndex];
-  const [text] = foldedText.slice(end, end + MAX_TAIL_LENGTH).split(TAIL_BOUNDARY_PATTERN);
+  const streetLine = getLineAt(layout, end - 1);
+  const [text] = layout.folded.slice(end, end + MAX_TAIL_LENGTH).split(TAIL_BOUNDARY_PATTERN);
   return tokens
     .slice(lastIndex + 1, lastIndex + MAX_TAIL_LENGTH)
-    .filter((token) => token.end <= end + text.length);
+    .filter((token) => token.end <= end + text.length)
+    .filter((token) => !isInOtherColumn(getLineAt(layout, token.start), streetLine));
+}
+
+/** Two addresses side by side interleave in reading order, and each continues down its column. */
+function isInOtherColumn(line, streetLine) {
+  if (line.block === streetLine.block) return false;
+  let cell = line;
+  while (cell && cell.y > streetLine.y && !isSameRow(cell, streetLine)) cell = cell.above;
+  if (!cell || cell === streetLine) return false;
+  // A column's address can start a row above or below the other's.
+  return [cell, cell.above, cell.below].some(
+    (other) => other && other !== streetLine && other.y <= line.y && isStreetCell(other),
+  );
+}
+
+/** Outside the street's own cell, a part counts unless its cell is another address. */
+function findTrailingParts(layout, tail, nameToken) {
+  const { block } = getLineAt(layout, nameToken.start);
+  const tokens = tail.filter(({ start }) => {
+    const line = getLineAt(layout, start);
+    if (line.block === block) return start - nameToken.end <= MAX_PART_DISTANCE;
+    return start - block.at(-1).end <= MAX_PART_DISTANCE && !isStreetCell(line);
+  });
+  return findParts(tokens, layout.folded);
+}
+
+/** A name and a number, as opposed to "Local 4", "Colonia 5 de Mayo" or "Número exterior 88". */
+function isStreetCell({ folded }) {
+  return NAME_AND_NUMBER_PATTERN.test(folded) && !isAddressMarker(tokenizeAddress(folded)[0]);
 }

@@ -1,7 +1,8 @@
 /**
  * Papers that mention a type without being a valid document of it. A rule matches through:
  * - `headings`: a line that starts with the phrase and outranks the type's own title;
- * - `mainHeadings`: the same, but clearly more prominent than the title, and not the title itself;
+ * - `headingWords`: the same, with the phrase anywhere in a short line;
+ * - `mainHeadings`: as `headings`, but clearly more prominent than the title, and not the title itself;
  * - `subtitles`: as `headings`, or a line next to the title;
  * - `stamps`: a line that holds nothing but the phrase, and `largeStamps`, the same in large type;
  * - `statements`: the phrase anywhere, unless its sentence is conditional;
@@ -16,6 +17,9 @@ export const STATUS_RULES = [
       /acuse de (recibo|recepcion|solicitud|ingreso|tramite)|(comprobante|constancia|ficha|volante|contrasena|talon) de (ingreso\b|recepcion|tramite|solicitud|cita|inicio de tramite)|pre registro/,
     ],
     headings: [/solicitud$|acuse$|requisitos|(guia|ficha|cedula) (informativa )?del? tramite/],
+    headingWords: [
+      /(?<!(fecha|folio|numero|no\.?|respuesta a|resuelve|atencion a)(\sde)?(\sla|\ssu)?\s)solicitud(?! (no|num|recibida)?[\s.:]*\S*\d)|en tramite|requisitos/,
+    ],
     stamps: [/en (tramite|revision|proceso)|pendiente de (resolucion|autorizacion|aprobacion)/],
     statements: [
       /(su|tu) (solicitud|tramite) (fue|ha sido|quedo) (recibid|registrad|ingresad|turnad)|(solicitud|tramite|expediente) (se encuentra|esta|sigue|continua) en (tramite|revision|proceso)/,
@@ -28,7 +32,11 @@ export const STATUS_RULES = [
       /(cotizacion|propuesta|presupuesto|oferta) (de (?!declaracion|pago|valor)|para|economica|comercial)|cotizacion( no| num| folio)? \S*\d|cotizacion$|slip de|proforma/,
     ],
     headings: [/cotizacion|propuesta(?! de (declaracion|pago|valor))|presupuesto|simulacion/],
-    statements: [/(esta|presente|vigencia de la) cotizacion/],
+    headingWords: [/cotiza|propuesta(?! de (declaracion|pago|valor))|presupuesto|comparativo de/],
+    statements: [
+      /(esta|presente|vigencia de la) (cotizacion|propuesta(?! de (declaracion|pago))(?= (no|tiene|es|vence)\b|:))/,
+      /(vigencia|prima|renta|plazo)( total| anual| mensual)? (desead|propuest|tentativ|cotizad|ofrecid|ofertad|sugerid)[oa]|prima( total)? estimada|no (otorga|brinda|implica) cobertura|no (es )?vinculante/,
+    ],
   },
   {
     reason: 'Parece un borrador, no {noun}',
@@ -39,6 +47,7 @@ export const STATUS_RULES = [
       /borrador.{0,40}|preliminar|muestra|especimen|sin (validez|valor)( oficial| legal)?|(solo )?para revision|vista previa|draft/,
     ],
     largeStamps: [/proyecto|ejemplo/],
+    headingWords: [/borrador|preliminar|\b(modelo|machote|plantilla) de/],
     statements: [
       /(este|presente|es un) (borrador|proyecto de (escritura|contrato))|documento (preliminar|de trabajo|sin validez)|pendiente de firma|sujeto a revision de las partes|\bno paso\b/,
     ],
@@ -58,6 +67,9 @@ export const STATUS_RULES = [
       /(uso|giro|actividad)( del? suelo)? (solicitad|pretendid)[oa]\b[^.;]{0,90}?\b(prohibid|no (esta |es |se encuentra )?permitid)[oa]\b/,
       /no (es|resulta|se considera) (procedente|factible|compatible|viable|favorable|(estructuralmente )?segur[oa]|habitable|apt[oa])|no (cumple con|reune|satisface) (las|los) (medidas|condiciones|requisitos)|riesgo (inminente )?de colapso/,
     ],
+    headingWords: [
+      /negativ[oa]|(de)?negad[oa]|rechaz|improceden|desfavorable|no (favorable|procedente|factible|aprobad)|incumplimiento/,
+    ],
     validities: ['printed'],
     exceptKeys: ['contrato_arrendamiento', 'poliza_seguro', 'avaluo'],
   },
@@ -72,6 +84,7 @@ export const STATUS_RULES = [
     statements: [
       /se (revoca|declara (la nulidad|nul[oa]))|(poliza|licencia|recibo|permiso|comprobante|cfdi)\b.{0,30}(ha sido|fue|quedo|ha quedado) (cancelad|revocad|anulad|suspendid)|dan por (terminado|rescindido)/,
     ],
+    headingWords: [/cancelad[oa]|revoca|clausura|rescision/],
     exceptKeys: ['libertad_gravamen'],
   },
   {

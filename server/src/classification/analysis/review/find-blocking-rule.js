@@ -7,6 +7,7 @@ import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
 const MIN_UNTITLED_PROMINENCE = 0.7;
 const MIN_LARGE_STAMP_SIZE = 1.6;
 const MAIN_HEADING_RATIO = 1.15;
+const MAX_HEADING_LENGTH = 70;
 const SUBJECT_REACH = 100;
 const STAMP_AFFIX_PATTERN = compilePhrases(
   /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite)\s)?/,
@@ -26,6 +27,7 @@ export function findBlockingRule(layout, headings, type) {
     .find(
       (candidate) =>
         hasHeading(headings, candidate, type) ||
+        hasHeadingWord(headings, candidate, type) ||
         hasMainHeading(headings, candidate, type) ||
         hasStamp(layout, candidate) ||
         hasStatement(layout, candidate) ||
@@ -38,18 +40,31 @@ export function findBlockingRule(layout, headings, type) {
 }
 
 function hasHeading(headings, { headings: phrases = [], subtitles = [] }, type) {
-  const { title, isGranted } = type;
-  // "Asunto: solicitud de licencia" also heads the letter that grants it.
-  const rivals = headings.filter(
-    ({ line, start }) =>
-      !(isGranted && line.folded.startsWith('asunto')) &&
-      !(type.definition.key === null && start === title?.start),
-  );
+  const { title } = type;
+  const rivals = getRivalHeadings(headings, type);
   const isNextToTitle = ({ line }) => title && [line, line.above, line.below].includes(title.line);
   return (
     matchHeadings(rivals, compilePhrases(...phrases, ...subtitles)).some((heading) =>
       outranksTitle(heading, title),
     ) || matchHeadings(rivals, compilePhrases(...subtitles)).some(isNextToTitle)
+  );
+}
+
+function hasHeadingWord(headings, { headingWords = [] }, type) {
+  return getRivalHeadings(headings, type).some(
+    (heading) =>
+      heading.line.text.length <= MAX_HEADING_LENGTH &&
+      hasMatch(heading.line.folded, compilePhrases(...headingWords)) &&
+      outranksTitle(heading, type.title),
+  );
+}
+
+/** "Asunto: solicitud de licencia" also heads the letter that grants it. */
+function getRivalHeadings(headings, { title, isGranted, definition }) {
+  return headings.filter(
+    ({ line }) =>
+      !(isGranted && line.folded.startsWith('asunto')) &&
+      !(definition.key === null && line === title?.line),
   );
 }
 

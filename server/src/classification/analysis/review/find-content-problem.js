@@ -1,3 +1,4 @@
+import { findReferenceNumber } from '../fields/reference-number.js';
 import { isConditional } from '../layout/labels.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { findBlockingRule } from './find-blocking-rule.js';
@@ -6,7 +7,7 @@ import { hasSeveralDocuments } from './several-documents.js';
 
 const SUBJECT_LINE_PATTERN = /^(?:asunto|concepto|(?:tipo de )?tramite|ref)\b/m;
 const DECISION_PATTERN = compilePhrases(
-  /(?<!\bno\s)se (le )?(otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
+  /(?<!\bno\s(se\s)?)\b(se|le) (otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
   /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go|cemos) constar|otorguese|concedase|expidase|a bien|procedente|favorable|factible|compatible|permitid[oa]|(autorizad|aprobad)[oa]\b/,
 );
 
@@ -23,6 +24,8 @@ export function findContentProblem(layout, { headings, type, dates }) {
     return { reason: 'El archivo parece traer varios documentos', keepsType: true };
   if (requiredEvidence && !hasMatch(layout.folded, compilePhrases(requiredEvidence.phrase)))
     return { reason: requiredEvidence.reason, keepsType: true };
+  if (definition.requiresNumber && !findReferenceNumber(layout, type))
+    return { reason: `No encontramos el número de ${definition.noun}`, keepsType: true };
   if (definition.validity === 'paidPeriod')
     return findPaymentProblem(layout, headings, dates.issue);
   if (isOnlyAboutType(layout, type))

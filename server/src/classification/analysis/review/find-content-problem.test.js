@@ -20,6 +20,8 @@ test.each([
   ],
   ['# SEGURO DE DAÑOS\nCotización No. 4471', '', /cotización/],
   ['# SEGURO DE DAÑOS', 'Este documento no es una póliza ni otorga cobertura.', /no es la póliza/],
+  ['Agente de Seguros\n# Resumen de cotizaciones', 'Suma asegurada | Prima total', /cotización/],
+  ['# SEGURO DE DAÑOS', 'Suma asegurada | Prima total', /número de la póliza/],
   ['# CONTRATO DE ARRENDAMIENTO (BORRADOR)', '', /borrador/],
   ['# CONTRATO DE ARRENDAMIENTO', '# B O R R A D O R', /borrador/],
   ['# DICTAMEN DE USO DE SUELO', 'El uso solicitado resulta NO FACTIBLE.', /negativa/],
@@ -37,7 +39,7 @@ test.each([
   ['# DICTAMEN ESTRUCTURAL', 'El inmueble no reúne las condiciones de seguridad.', /negativa/],
   ['# LICENCIA DE FUNCIONAMIENTO', '# CANCELADA', /cancelado/],
   ['# PÓLIZA DE SEGURO\nEndoso de cancelación', '', /cancelado/],
-  ['PROTECCIÓN CIVIL\n# ACTA DE INSPECCIÓN No. 114', 'Visto bueno en trámite.', /acta de visita/],
+  ['PROTECCIÓN CIVIL\n# ACTA DE INSPECCIÓN No. 114', 'Visto bueno anterior: 88', /acta de visita/],
   ['# RECIBO OFICIAL\nConcepto: Licencia de funcionamiento', 'Giro: farmacia', /pago de derechos/],
   [
     'Seguros del Centro\n# RECIBO DE PRIMAS\nPóliza 4471',

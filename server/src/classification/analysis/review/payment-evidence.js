@@ -12,7 +12,7 @@ const PAID_PATTERN = compilePhrases(
 );
 /** A receipt prints these, and so do some bills. */
 const RECEIPT_PATTERN = compilePhrases(
-  /recibo (oficial|de (pago|caja|ingresos?))|comprobante de (pago|caja)|(forma|medio|metodo) de pago|cajer[oa]\b|\bsu pago[\s:$]+\d|\bticket|autorizacion bancaria|\befectivo[\s:$]+\d/,
+  /recibo (oficial|de (pago|caja|ingresos?))|comprobante de (pago|caja)|(forma|medio|metodo) de pago|cajer[oa]\b|\bsu pago[\s:$]+\d|\bticket|\bcontado\b|autorizacion bancaria|\befectivo[\s:$]+\d/,
 );
 const BILL_PATTERN = compilePhrases(
   /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura|adeudo total|total (del )?adeudo|\bppd\b/,

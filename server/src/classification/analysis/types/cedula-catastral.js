@@ -5,7 +5,7 @@ export default {
   noun: 'la cédula',
   topic: /catastro|(padron|datos|registro) catastral/,
   titles: [
-    /(cedula|constancia|certificado|certificacion|ficha|informe|manifestacion|manifiesto|boleta)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
+    /(cedula|constancia|certificado|certificacion|ficha|informe|manifestacion|manifiesto|boleta|notificacion)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
   declarations: [

@@ -12,7 +12,7 @@ export default {
     /(primer|segundo|tercer|ulterior) testimonio|testimonio (de (la )?escritura|notarial|del instrumento)/,
     /instrumento (publico|notarial|numero|num\b|no\b|\d)|acta (notarial|numero)|titulo de propiedad/,
   ],
-  declarations: [/ante mi\b|\byo\b.{0,90}notari/],
+  declarations: [/ante mi\b|notari[oa]\b.{0,60}ha(ce|go) constar|\byo\b.{0,90}notari/],
   issuers: [/notari[oa]/],
   terms: [
     TRANSFER_ACT,

@@ -57,7 +57,7 @@ test.each([
   ],
   [
     'poliza_seguro',
-    'Seguros del Centro\n# PÓLIZA PROTECCIÓN PYME\nEndoso: 0\nSuma asegurada | Deducible',
+    'Seguros del Centro\n# PÓLIZA PROTECCIÓN PYME\nPóliza: PY-4471\nEndoso: 0\nSuma asegurada | Deducible',
   ],
   [
     'contrato_arrendamiento',

@@ -8,7 +8,7 @@ export default {
     /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion|barda|bardeo|techumbre|regularizacion de (obra|constru))/,
   ],
   declarations: [
-    /(?<!\bno\s)se (le )?autoriza (a |para |la )?(construir|construccion|edificar|ampliacion|ejecutar la obra)/,
+    /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |la )?(construir|construccion|edificar|ampliacion|ejecutar la obra)/,
   ],
   issuers: [/obras publicas|desarrollo urbano|control (urbano|de la edificacion)|permisos de obra/],
   terms: [

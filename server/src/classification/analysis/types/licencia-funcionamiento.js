@@ -5,14 +5,14 @@ export default {
   noun: 'la licencia',
   topic: /funcionamiento|empadronamiento|\bgiros?\b/,
   titles: [
-    /(licencia|cedula|permiso|autorizacion|tarjeton|constancia|certificado|patente)( municipal| unica| anual| comercial| ordinaria| definitiva| provisional)* (de|para( el| la)?) (funcionamiento|funcionar|operacion|operar|apertura|giros?\b)/,
+    /(licencia|cedula|permiso|autorizacion|tarjeton|constancia|certificado|patente|placa|tarjeta|boleta)( municipal| unica| anual| comercial| ordinaria| definitiva| provisional)* (de|para( el| la)?) (funcionamiento|funcionar|operacion|operar|apertura|giros?\b)/,
     /(placa|cedula|licencia|constancia|tarjeton|tarjeta|certificado)( municipal)? de (empadronamiento|patente|inscripcion (al|en el) padron (municipal|de (comercio|giros|establecimientos)))|patente (municipal|comercial)/,
     /licencia (municipal )?(comercial|mercantil|de (comercio|negocio|establecimiento|actividad))|licencia municipal(?! (de|para)\b)/,
     /(aviso|declaracion) (de|para el) (funcionamiento|apertura) de (un )?establecimiento|(aviso|permiso) de (establecimiento mercantil|impacto (vecinal|zonal))/,
     /(refrendo|revalidacion)( anual)? de (la )?(licencia(?! (de|para)\b)|giro)/,
   ],
   declarations: [
-    /(?<!\bno\s)se (le )?autoriza (a |para |el |la )?(funcionamiento|funcionar|operar|operacion|apertura)/,
+    /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |el |la )?(funcionamiento|funcionar|operar|operacion|apertura)/,
   ],
   issuers: [
     /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos|establecimientos mercantiles|\bsare\b|normatividad|fiscalizacion|inspeccion y vigilancia|gobernacion/,

@@ -38,6 +38,7 @@ export default {
       ],
     },
   ],
+  requiresNumber: true,
   hasAnnexes: true,
   validity: 'printed',
   maxValidityYears: 5,

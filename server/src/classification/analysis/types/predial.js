@@ -19,7 +19,9 @@ export default {
     /(?<!(cuenta|clave|cta\.?|padron)\s?)predial (urbano|rustico|corriente|anual|ejercicio|20\d\d)|declaracion de valor catastral y pago/,
   ],
   declarations: [
-    TAX_NAME,
+    new RegExp(
+      String.raw`(?<!(base|corriente|calculo|\bno\s(es|comprende|incluye)|adeudos?)\b.{0,40})${TAX_NAME.source}`,
+    ),
     /(?<!(cuenta|clave|cta\.?)\s?)predial (urbano|rustico|corriente|anual|20\d\d)/,
   ],
   issuers: [
@@ -31,7 +33,7 @@ export default {
     /base gravable|valor (catastral|fiscal)/,
     /recargos|rezago/,
     /descuento|bonificacion|pronto pago|subsidio/,
-    /pagado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)|(fecha|forma|medio) de pago/,
+    /pagado|enterado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)|(fecha|forma|medio) de pago/,
     /\bcaja|\bcajer[oa]|linea de captura/,
   ],
   lookalikes: [

@@ -11,6 +11,7 @@ export default {
     /^uso del? suelo$|cedula (de informacion )?urban|(dictamen|constancia) de (congruencia|factibilidad) urban|(dictamen|constancia|licencia) de (uso de edificacion|factibilidad de (uso|giro))/,
   ],
   declarations: [
+    /(dictamina|considera|declara|determina) (factible|procedente|compatible) el uso|(?<!\bno\s)se autoriza el uso del? suelo/,
     /\buso del? suelo\b[^.\n]{0,70}\b(es|resulta|se considera|como) (procedente|factible|compatible|permitido)/,
   ],
   issuers: [
