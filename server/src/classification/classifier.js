@@ -3,8 +3,8 @@ import { availableParallelism, constants, getPriority, setPriority } from 'node:
 import { PROCESS_COUNTS } from './process-counts.js';
 import { createProcessPool } from './process-pool.js';
 
-// Each thread holds its own copy of the recognition model.
-const MAX_THREAD_COUNT = 4;
+// Each thread holds its own copy of the recognition model, and a fourth brings a process near 1 GB.
+const MAX_THREAD_COUNT = 3;
 const IDLE_TIMEOUT_MS = 30_000;
 const CHILD_ENVIRONMENT = {
   ORT_DISABLE_TELEMETRY: '1',
