@@ -185,6 +185,18 @@ describe('importing a new edition', () => {
   });
 });
 
+test('a search index that another release stored is rebuilt', async () => {
+  await importTexts(server, [WAREHOUSE_LAW]);
+  await server.context.database.directory
+    .updateTable('legalSearchIndexes')
+    .set({ releaseHash: 'earlier', content: Buffer.from('another format') })
+    .execute();
+
+  const answer = await askQuestion(admin, 'extintores por andén de carga');
+
+  expect(answer.citations).toMatchObject([{ article: '1' }]);
+});
+
 describe('with nothing imported', () => {
   test('an answer says that the repository is empty', async () => {
     expect(await askQuestion(admin, '¿Quién paga las reparaciones?')).toMatchObject({

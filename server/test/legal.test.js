@@ -164,6 +164,7 @@ describe('direct lookup', () => {
     ['¿Qué dice el artículo 1,448 d del Código Civil del D.F.?', 'cdmx-codigo-civil 1448 D'],
     ['artículo 1448-D', 'cdmx-codigo-civil 1448 D'],
     ['artículo 11 del código civil', 'codigo-civil-federal 11'],
+    ['qué dice el 11 del código civil de Jalisco', 'jalisco-codigo-civil 11'],
     ['CCF art. 10', 'codigo-civil-federal 10'],
     ['Artículo 4o. de la Ley de Bodegas', 'ley-bodegas 4'],
   ])('"%s" cites %s', async (question, expectedArticle) => {
@@ -173,6 +174,7 @@ describe('direct lookup', () => {
   test.each([
     ['a repealed article', 'artículo 3 de la Ley de Bodegas'],
     ['a statute that is not imported', 'artículo 2 de la Ley de Puertos'],
+    ['the regulation of an imported law', 'artículo 2 del Reglamento de la Ley de Bodegas'],
     ['a state that is not imported', 'artículo 10 del código civil de Sonora'],
   ])('of %s has no source', async (description, question) => {
     expect(await getCitedArticles(question)).toEqual([]);

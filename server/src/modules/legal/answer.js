@@ -4,7 +4,9 @@ import { FEDERAL_JURISDICTION, NO_SOURCE_MESSAGE } from '@lindero/domain/legal';
 import { formatList } from '@lindero/domain/text';
 
 const TOPIC_HEADING_PATTERN = /\. De(l| la| los| las) (.{3,70})$/i;
-const GENERIC_HEADING_PATTERN = /disposiciones|general|objeto|especies|derechos y obligaciones/i;
+// These say nothing by themselves, or have a proper noun that lower case would spoil.
+const UNSUITABLE_HEADING_PATTERN =
+  /disposiciones|general|objeto|especies|derechos y obligaciones|estado|federa|méxico/i;
 
 /** `result` comes from `searchArticles`, and `sources` are those of the `citations`. */
 export function composeAnswer({ citations, sources, result }) {
@@ -34,7 +36,7 @@ function formatCitation({ label, publishedOn, summary, excerpt }, index) {
 /** "el arrendamiento" for "TITULO SEXTO. Del Arrendamiento". Headings in capitals lack accents. */
 function findTopic(headings) {
   const match = headings
-    .filter((heading) => /\p{Ll}$/u.test(heading) && !GENERIC_HEADING_PATTERN.test(heading))
+    .filter((heading) => /\p{Ll}$/u.test(heading) && !UNSUITABLE_HEADING_PATTERN.test(heading))
     .map((heading) => TOPIC_HEADING_PATTERN.exec(heading))
     .findLast(Boolean);
   if (!match) return null;

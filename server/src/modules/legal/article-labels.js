@@ -14,7 +14,7 @@ const SUFFIX = String.raw`[ .-]*${LATIN_SUFFIX}\b|(?: ?\.?-| )(?:\d{1,2}|[IVX]+|
 const LABEL_LINE_PATTERN = new RegExp(
   String.raw`^Art(?:[ií]cul[o0])?[ .-]*` +
     String.raw`(?<number>\d+(?:,\d{3}|\.\d+|\. \d+(?=\.-))?)(?:\.?[o°º](?!\p{L}))?` +
-    String.raw`(?<misprintMark> \(sic\))?(?<suffixes>(?:${SUFFIX})*)(?: \(sic\))?` +
+    String.raw`(?<misprintMark> \(sic\))?(?<suffixes>(?:${SUFFIX}){0,4})(?: \(sic\))?` +
     String.raw`(?<terminator> ?[-–.:]|$| )[-–. ]*(?<text>.*)$`,
   'iu',
 );

@@ -25,9 +25,13 @@ export async function buildArticleIndex({ statutes, fetchSources, annotations })
       ...source,
       annotationSentences: extractAnnotationSentences(annotations.get(getAnnotationKey(source))),
     }));
+    const isStatuteAnnotated = sources.some((source) => source.annotationSentences.length > 0);
     const sections = groupRows(sources, (source) => source.headings.filter(isDivision).join('\n'));
     for (const [headingText, sectionSources] of sections) {
-      const section = addSection(builders, `${statute.title}\n${headingText}`, sectionSources);
+      const section = {
+        ...addSection(builders, `${statute.title}\n${headingText}`, sectionSources),
+        isStatuteAnnotated,
+      };
       for (const source of sectionSources) {
         articles.push({ ...addArticle(builders, source), statute, section });
       }

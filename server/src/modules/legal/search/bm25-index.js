@@ -52,21 +52,36 @@ export function scoreConcepts(index, concepts) {
 }
 
 /** A document counts only its best wording of the concept, so synonyms do not add up. */
-function scoreConcept(index, { wordings }) {
+function scoreConcept(index, concept) {
   const bestScores = new Float32Array(index.idCount);
   const sums = new Float32Array(index.idCount);
   const matchCounts = new Uint8Array(index.idCount);
-  for (const { terms, weight } of wordings) {
-    if (!terms.every((term) => index.postingsByTerm.has(term))) continue;
+  for (const { terms, weight } of concept.wordings) {
+    const termPostings = terms.map((term) => index.postingsByTerm.get(term));
+    if (termPostings.includes(undefined)) continue;
+    const boost = weight * getRarityCorrection(index, termPostings, concept);
     sums.fill(0);
     matchCounts.fill(0);
-    for (const { ids, scores } of terms.map((term) => index.postingsByTerm.get(term))) {
+    for (const { ids, scores } of termPostings) {
       ids.forEach((id, position) => {
-        sums[id] += (weight * scores[position]) / Math.sqrt(terms.length);
+        sums[id] += boost * scores[position];
         matchCounts[id] += 1;
         if (matchCounts[id] === terms.length) bestScores[id] = Math.max(bestScores[id], sums[id]);
       });
     }
   }
   return bestScores;
+}
+
+/**
+ * Moves a wording's IDF halfway to the weight of its concept, because an everyday word can be rare
+ * in statutes without being important in a question.
+ */
+function getRarityCorrection(index, termPostings, concept) {
+  const lengthFactor = 1 / Math.sqrt(termPostings.length);
+  const idf = termPostings.reduce(
+    (sum, { ids }) => sum + Math.log(index.idCount / (ids.length + 0.5)),
+    0,
+  );
+  return lengthFactor * Math.sqrt(concept.weight / (idf * lengthFactor));
 }

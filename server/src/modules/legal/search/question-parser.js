@@ -7,46 +7,65 @@ import { extractTerms, splitWords } from './terms.js';
 
 // Abbreviations that name a state in an address, and something else in a sentence.
 const AMBIGUOUS_ALIASES = ['Col', 'México', 'Méx', 'QR', 'Sin', 'Son', 'Ver'];
+const STREET_TYPES = ['av', 'avenida', 'blvd', 'bulevar', 'calle', 'calzada'];
+// "D.F." and "N. L." are one word.
+const DOTTED_INITIAL_PATTERN = /\b([a-z])\. ?(?=[a-z]\b)/gi;
 
-const ARTICLE_REFERENCE_PATTERN = new RegExp(
-  String.raw`\bart(?:iculos?|s)?\.? ?(?:numero |no\.? )?(\d+(?:[.,]\d+)?)(?:[o°º](?![a-z])\.?)?` +
-    // After a space, a vowel or "y" is a suffix only where it cannot be a word.
-    String.raw`((?:[ -]*${LATIN_SUFFIX}\b(?:[ -]+(?:\d{1,2}|[ivx]+)\b)?|-?[a-z]\b|-\d\b| [b-df-np-tv-xz]\b| [aeouy](?= del? | cod| ley|[?,.]|$))*)`,
-);
+const LABEL_SUFFIXES = [
+  String.raw`[ -]*${LATIN_SUFFIX}\b(?:[ -]+(?:\d{1,2}|[ivx]+)\b)?`,
+  String.raw`-?[a-z]\b|-\d\b| [b-df-np-tv-xz]\b`,
+  // After a space, a vowel or "y" is a suffix only where it cannot be a word.
+  String.raw` [aeouy](?= del? | cod| ley| cc|[?,.]|$)`,
+];
+const LABEL = String.raw`(\d+(?:[.,]\d+)?)(?:[o°º](?![a-z])\.?)?((?:${LABEL_SUFFIXES.join('|')}){0,3})`;
+// "art. 2448-D", "el 2478 del código civil" and "el 27 constitucional".
+const ARTICLE_REFERENCE_PATTERNS = [
+  new RegExp(String.raw`\bart(?:iculos?|s)?\.? ?(?:numero |no\.? )?${LABEL}`),
+  new RegExp(
+    String.raw`(?<=^|\b(?:el|del|al) )${LABEL}(?= (?:del |de la )?(?:codigo|ley|reglamento|constituc|cc|cff))`,
+  ),
+];
 const INSTRUMENT_PATTERN = /\b(?:ley|codigo|reglamento)\b/;
 const NATIONAL_LAW_PATTERN = /\b(?:ley|codigo) (?:federal|general|nacional) (?:del?|para|sobre) /;
+const [REGULATION_TERM] = extractTerms('reglamento');
 
 /** `statutes` are the imported ones, with their `aliases`. */
 export function createQuestionParser({ statutes, localities, otherInstruments }) {
   const findPlaces = createPlaceMatcher(localities);
 
   function splitPlaces(text) {
-    const words = splitWords(text.replace(/\b(\p{L})\. ?(?=\p{L}\b)/gu, '$1'));
+    const words = splitWords(text.replace(DOTTED_INITIAL_PATTERN, '$1'));
     const matches = findPlaces(words);
     const terms = extractTerms(removeMatches(words, matches).join(' '));
-    return { states: getMatchedValues(matches), terms };
+    return { states: getMatchedValues(matches).filter(Boolean), terms };
   }
 
-  function createNameMatcher(instruments) {
-    return createPhraseMatcher(
-      instruments.flatMap((value) =>
-        [value.title, ...value.aliases].map((name) => ({ tokens: splitPlaces(name).terms, value })),
-      ),
-    );
-  }
-
-  const findStatutes = createNameMatcher(statutes);
-  const findOtherInstruments = createNameMatcher(
-    otherInstruments
-      .filter(({ title }) => !statutes.some((statute) => statute.title.startsWith(title)))
-      .map(({ title, terms }) => ({ title, aliases: terms })),
+  const findStatutes = createPhraseMatcher(
+    statutes.flatMap((value) =>
+      [value.title, ...value.aliases].map((name) => ({ tokens: splitPlaces(name).terms, value })),
+    ),
+  );
+  const findOtherInstruments = createInstrumentMatcher(
+    otherInstruments.filter(
+      ({ title }) => !statutes.some((statute) => statute.title.startsWith(title)),
+    ),
   );
 
   return function parseQuestion(text) {
     const normalizedText = normalizeText(text);
-    const reference = ARTICLE_REFERENCE_PATTERN.exec(normalizedText);
-    const { states, terms } = splitPlaces(normalizedText.replace(ARTICLE_REFERENCE_PATTERN, ' '));
+    const reference =
+      ARTICLE_REFERENCE_PATTERNS.map((pattern) => pattern.exec(normalizedText)).find(Boolean) ??
+      null;
+    const { states, terms } = splitPlaces(
+      reference ? normalizedText.replace(reference[0], ' ') : normalizedText,
+    );
     const statuteMatches = findStatutes(terms);
+    const namesUnknownLaw =
+      statuteMatches.length === 0 && NATIONAL_LAW_PATTERN.test(normalizedText);
+    // "Reglamento de la Ley Agraria" is not the Ley Agraria.
+    const namesUnknownRegulation = statuteMatches.some(
+      ({ start }) => terms[start - 1] === REGULATION_TERM,
+    );
     return {
       states,
       // In a lookup, the statute's name must not choose the passage.
@@ -55,18 +74,31 @@ export function createQuestionParser({ statutes, localities, otherInstruments })
       namedStatutes: getMatchedValues(statuteMatches),
       namesInstrument: statuteMatches.length > 0 || INSTRUMENT_PATTERN.test(normalizedText),
       needsOtherInstrument:
-        findOtherInstruments(terms).length > 0 ||
-        (statuteMatches.length === 0 && NATIONAL_LAW_PATTERN.test(normalizedText)),
+        findOtherInstruments(splitWords(text)).length > 0 ||
+        namesUnknownLaw ||
+        namesUnknownRegulation,
     };
   };
 }
 
-function createPlaceMatcher(localities) {
+/** Matches whole words, because a match refuses the question and "afore" has the stem of "aforo". */
+function createInstrumentMatcher(instruments) {
   return createPhraseMatcher(
-    Object.entries(STATE_ALIASES).flatMap(([state, aliases]) =>
-      [state, `estado de ${state}`, ...aliases, ...localities[state]]
-        .filter((name) => !AMBIGUOUS_ALIASES.includes(name))
-        .map((name) => ({ tokens: splitWords(name), value: state })),
+    instruments.flatMap(({ title, terms }) =>
+      [title, ...terms].map((expression) => ({ tokens: splitWords(expression), value: title })),
     ),
   );
+}
+
+/** Each match has the state that it names, or null for a street such as "avenida Hidalgo". */
+function createPlaceMatcher(localities) {
+  const places = Object.entries(STATE_ALIASES).flatMap(([state, aliases]) =>
+    [state, `estado de ${state}`, ...aliases, ...localities[state]]
+      .filter((name) => !AMBIGUOUS_ALIASES.includes(name))
+      .map((name) => ({ tokens: splitWords(name), value: state })),
+  );
+  const streets = STREET_TYPES.flatMap((streetType) =>
+    places.map(({ tokens }) => ({ tokens: [streetType, ...tokens], value: null })),
+  );
+  return createPhraseMatcher([...places, ...streets]);
 }

@@ -1,15 +1,18 @@
 /** Orders the relevant articles for the jurisdiction asked about, or finds none adequate. */
-import { isInScope, isStateStatute } from './routing.js';
+import { isInScope, isStateStatute, lacksCounterpart } from './routing.js';
 
 // These are in units of relevance.
 const SCOPED_STATE_BONUS = 3.5;
-const UNSCOPED_STATE_PENALTY = 2.2;
+const UNSCOPED_STATE_PENALTY = 2;
 const NAMED_STATUTE_BONUS = 1.6;
-const MIN_RELEVANCE = 7.6;
+const MIN_RELEVANCE = 7.8;
 const MAX_OTHER_STATE_LEAD = 4.5;
+const MIN_FEDERAL_LEAD = 3.5;
 const MAX_RUNNER_UP_GAP = 6;
 
-const MIN_COVERAGE = 0.35;
+// The state bonus can put a state's article ahead of a more relevant federal one.
+const ADEQUACY_CHECK_COUNT = 2;
+const MIN_COVERAGE = 0.3;
 // BM25 scores are low in a small repository, so this much coverage is adequate by itself.
 const SUFFICIENT_COVERAGE = 0.8;
 const MIN_RUNNER_UP_SHARE = 0.6;
@@ -22,8 +25,10 @@ export function rankMatches(matches, { scope, namedStatutes }) {
       score: match.relevance + getStatuteBonus(match.article.statute, { scope, namedStatutes }),
     }))
     .sort((first, second) => second.score - first.score);
+  const hasAdequateMatch = rankedMatches.slice(0, ADEQUACY_CHECK_COUNT).some(isAdequate);
+  if (!hasAdequateMatch || belongsToMissingStatute(matches, scope)) return [];
+
   const [best] = rankedMatches;
-  if (!best || !isAdequate(best) || belongsToMissingStatute(matches, scope)) return [];
   const minScore = Math.max(best.score - MAX_RUNNER_UP_GAP, best.score * MIN_RUNNER_UP_SHARE);
   return rankedMatches.filter((match) => match === best || match.score >= minScore);
 }
@@ -41,8 +46,9 @@ function isAdequate({ relevance, coverage }) {
 }
 
 /**
- * If other states' statutes answer clearly better, the subject is a state matter whose statute we
- * lack for this state, and the articles in scope only share words with the question.
+ * If a kind of statute that we have only for other states answers clearly better, the articles in
+ * scope merely share words with the question. For a state with no statutes, federal law must be
+ * the one that answers clearly better.
  */
 function belongsToMissingStatute(matches, scope) {
   const getBestRelevance = (predicate) =>
@@ -53,7 +59,7 @@ function belongsToMissingStatute(matches, scope) {
         .map((match) => match.relevance),
     );
   const lead =
-    getBestRelevance((statute) => !isInScope(statute, scope)) -
+    getBestRelevance((statute) => lacksCounterpart(statute, scope)) -
     getBestRelevance((statute) => isInScope(statute, scope));
-  return lead > (scope.missingStates.length > 0 ? -SCOPED_STATE_BONUS : MAX_OTHER_STATE_LEAD);
+  return lead > (scope.missingStates.length > 0 ? -MIN_FEDERAL_LEAD : MAX_OTHER_STATE_LEAD);
 }

@@ -5,15 +5,17 @@ import { getTermPairs } from './terms.js';
 
 // Fitted by softmax regression on evaluation questions and on held-out sample questions.
 const WEIGHTS = {
-  passage: 2.4,
-  annotation: 2.4,
-  sectionHeading: 0.6,
-  sectionAnnotation: 2.8,
-  passageCoverage: 3,
-  articleCoverage: 3,
-  annotationPairs: 1.9,
+  passage: 2.3,
+  annotation: 3.3,
+  sectionHeading: 1.2,
+  sectionAnnotation: 2.7,
+  passageCoverage: 3.2,
+  articleCoverage: 3.1,
+  annotationPairs: 2.2,
 };
-const ANNOTATED_BONUS = 1.2;
+// In a statute with no annotations at all, the text has to make up for their scores.
+const UNANNOTATED_PASSAGE_WEIGHT = 5;
+const ANNOTATED_BONUS = 0.8;
 const NEAR_IDENTICAL_PENALTY = 1;
 const TYPICAL_QUESTION_WEIGHT = 20;
 const PASSAGE_CANDIDATE_COUNT = 400;
@@ -60,8 +62,9 @@ function selectBestIds(totals, count) {
 }
 
 function scoreTerms({ annotationId, section }, passageId, scores) {
+  const passageWeight = section.isStatuteAnnotated ? WEIGHTS.passage : UNANNOTATED_PASSAGE_WEIGHT;
   return (
-    WEIGHTS.passage * scores.passages.totals[passageId] +
+    passageWeight * scores.passages.totals[passageId] +
     WEIGHTS.annotation * scores.annotations.totals[annotationId] +
     WEIGHTS.sectionHeading * scores.sectionHeadings.totals[section.headingId] +
     WEIGHTS.sectionAnnotation * scores.sectionAnnotations.totals[section.annotationId]

@@ -1,17 +1,19 @@
 /** Decides whose law can answer a question. */
 import { FEDERAL_JURISDICTION } from '@lindero/domain/legal';
+import { extractTerms } from './terms.js';
 
 /**
- * Returns `{ jurisdictions, missingStates }`. `jurisdictions` is null when any can answer, and
- * `missingStates` are the states asked about that have no imported statute.
+ * Returns `{ jurisdictions, stateStatutes, missingStates }`. `jurisdictions` is null when any can
+ * answer, and `missingStates` are the states asked about that have no imported statute.
  */
 export function getScope({ namedStates, selectedJurisdiction, statutes }) {
   if (namedStates.length === 0 && !selectedJurisdiction) {
-    return { jurisdictions: null, missingStates: [] };
+    return { jurisdictions: null, stateStatutes: [], missingStates: [] };
   }
   const states = namedStates.length > 0 ? namedStates : [selectedJurisdiction].filter(isState);
   return {
     jurisdictions: [FEDERAL_JURISDICTION, ...states],
+    stateStatutes: statutes.filter((statute) => states.includes(statute.jurisdiction)),
     missingStates: states.filter((state) =>
       statutes.every((statute) => statute.jurisdiction !== state),
     ),
@@ -21,6 +23,19 @@ export function getScope({ namedStates, selectedJurisdiction, statutes }) {
 export function isInScope(statute, { jurisdictions, missingStates }) {
   if (statute.isStateMatter && missingStates.length > 0) return false;
   return jurisdictions?.includes(statute.jurisdiction) ?? true;
+}
+
+/** Whether `statute` is out of `scope` and the states in it have no statute of the same kind. */
+export function lacksCounterpart(statute, scope) {
+  return (
+    !isInScope(statute, scope) &&
+    !scope.stateStatutes.some((stateStatute) => stateStatute.kind === statute.kind)
+  );
+}
+
+/** The first terms of a title, which the civil codes, say, have in common. */
+export function getStatuteKind(title) {
+  return extractTerms(title).slice(0, 2).join(' ');
 }
 
 /**

@@ -12,6 +12,7 @@ import {
   replaceSearchIndex,
 } from '../repository.js';
 import { buildArticleIndex } from './article-index.js';
+import { getStatuteKind } from './routing.js';
 
 const MODULE_DIRECTORY = new URL('../', import.meta.url);
 
@@ -46,7 +47,15 @@ function addCatalogFields(statutes, catalog) {
   return statutes.map(({ slug, title, jurisdiction }) => {
     const entry = catalog.find((catalogEntry) => catalogEntry.slug === slug);
     const aliases = entry ? [entry.title, ...entry.aliases] : [];
-    return { slug, title, jurisdiction, aliases, isStateMatter: entry?.isStateMatter ?? false };
+    const kind = getStatuteKind(entry?.title ?? title);
+    return {
+      slug,
+      title,
+      jurisdiction,
+      aliases,
+      kind,
+      isStateMatter: entry?.isStateMatter ?? false,
+    };
   });
 }
 

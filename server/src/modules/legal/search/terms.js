@@ -22,11 +22,16 @@ const STOP_WORDS = new Set(
   [FUNCTION_WORDS, AUXILIARY_VERBS, CONVERSATIONAL_WORDS].flatMap((words) => words.split(/\s+/)),
 );
 
-// Snowball does not undo the stem change of "devuelve" or "pide".
+// Snowball separates "devuelve" and "devolución" from "devolver".
 const IRREGULAR_STEMS = new Map(
-  `adqui:adqu aprueb:aprob arriend:arrend cierr:cerr construy:constru cuest:cost demuel:demol
-  destruy:destru devuelv:devolv devuelt:devolv elig:eleg empiez:empez incluy:inclu muer:mor muri:mor
-  nieg:neg pid:ped pierd:perd renuev:renov resuelv:resolv subarriend:subarrend`
+  `adqui:adqu adquisicion:adqu aprueb:aprob arriend:arrend cesion:ced cierr:cerr construccion:constru
+  construy:constru cuest:cost deduccion:deduc demolicion:demol demuel:demol destruccion:destru
+  destruy:destru devolucion:devolv devuelt:devolv devuelv:devolv division:divid elig:eleg
+  empiez:empez exencion:exent expedicion:exped expid:exped extincion:exting incluy:inclu
+  inscripcion:inscrib inscrit:inscrib muer:mor muert:mor muri:mor nieg:neg pid:ped pierd:perd
+  prescripcion:prescrib prohibicion:prohib reduccion:reduc renuev:renov rescision:rescind
+  resuelv:resolv retencion:reten retien:reten subarriend:subarrend subdivision:subdivid
+  suspension:suspend transmision:transmit vent:vend`
     .split(/\s+/)
     .map((pair) => pair.split(':')),
 );
