@@ -1,4 +1,5 @@
 import { FILE_EXTENSIONS_BY_MIME_TYPE } from '@lindero/domain/uploads';
+import { onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { createDownloadIndex } from './downloadIndex.js';
 import {
@@ -8,6 +9,7 @@ import {
   partitionFiles,
   resolveSelectedDocument,
 } from './downloadRules.js';
+import { createRetrySchedule } from './retrySchedule.js';
 
 /**
  * Keeps documents' files on the phone: the user's selection, and a bounded cache of viewed ones.
@@ -20,6 +22,7 @@ export async function createDownloadStore(dependencies) {
   const restoredState = await restoreIndex();
   const store = createStore(() => ({ ...restoredState, percentsById: {} }));
   const transfersById = new Map();
+  const retrySchedule = createRetrySchedule(device);
   let portfolio = null;
   let previousRun = null;
 
@@ -77,16 +80,17 @@ export async function createDownloadStore(dependencies) {
     if (portfolio) await deleteFiles(listEvictedFiles(store.getState(), portfolio));
   }
 
-  /** A file that fails stays missing, which screens show as pending, and the next run retries it. */
+  /** A file that fails stays missing, which screens show as pending, and a later run retries it. */
   async function downloadMissingFiles() {
     const attemptedIds = new Set();
-    while (!signal.aborted) {
+    while (!signal.aborted && onlineManager.isOnline()) {
       const pendingDocuments = listPendingDocuments(store.getState(), portfolio);
-      const document = pendingDocuments.find(({ id }) => !attemptedIds.has(id));
+      const document = pendingDocuments.find(
+        ({ id }) => !attemptedIds.has(id) && retrySchedule.isDue(id),
+      );
       if (!document) break;
       attemptedIds.add(document.id);
-      const [{ reason }] = await Promise.allSettled([loadFile(document)]);
-      if (reason?.code === 'offline') break;
+      await loadFile(document).catch(() => retrySchedule.recordFailure(document.id));
     }
     await evictFiles();
   }
@@ -94,11 +98,14 @@ export async function createDownloadStore(dependencies) {
   /** Makes the files follow `currentPortfolio`. It must precede any change of the selection. */
   function synchronizeFiles(currentPortfolio) {
     portfolio = currentPortfolio;
+    // The next connection can be a better one.
+    if (!onlineManager.isOnline()) retrySchedule.clearFailures();
     previousRun = Promise.allSettled([previousRun]).then(downloadMissingFiles);
     return previousRun;
   }
 
   function updateSelection(getChanges) {
+    retrySchedule.clearFailures();
     store.setState(({ selection }) => ({ selection: { ...selection, ...getChanges(selection) } }));
     return saveIndex(store.getState());
   }
