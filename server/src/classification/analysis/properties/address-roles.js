@@ -31,7 +31,7 @@ const ADDRESS_RULES = [
   createRule(
     'party',
     70,
-    String.raw`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ubicad[oa]s?)? en|(notaria|correduria|modulo|ventanilla|dependencia).{0,50}(ubicad|sit)[oa] en|comparables?|ofertas?\b|testigo|muestra|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|lugar de (expedicion|pago)|oficinas? (central|matriz)|linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$|vecin[oa] de|(fiador|garantia|garantiza).{0,90}(ubicad|sit)[oa] en`,
+    String.raw`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ubicad[oa]s?)? en|(notaria|correduria|modulo|ventanilla|dependencia).{0,50}(ubicad|sit)[oa] en|comparables?|ofertas?\b|testigo|muestra|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|lugar de (expedicion|pago)|oficinas? (central|matriz)|linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$|vecin[oa] de|(?<!con\s)\bfrente al?$|(junto|contigu[oa]) al?( (inmueble|predio) (de|ubicado en))?$|a un costado del?$|(fiador|garantia|garantiza).{0,90}(ubicad|sit)[oa] en`,
   ),
   createRule(
     'subject',
@@ -87,6 +87,8 @@ const PARTY_CAPTION_PATTERN = compilePhrases(
 const PLACE_CAPTION_PATTERN = compilePhrases(
   new RegExp(String.raw`^(\w{1,4}[.)] )?(${PLACE}|sitio|objeto|propiedad)\b`),
 );
+const CONTRACT_PARTY_PATTERN =
+  /^(?:nombre del )?(?:asegurad[oa]\b|contratante|arrendador|arrendatari|fiador|solicitante|receptor|comprador|vendedor)/;
 const IN_SENTENCE_PATTERN = /\b(?:en|de|del)\s?(?:la\s?|el\s?)?$/;
 const LETTER_PATTERN = compilePhrases(
   /\boficio\b|\basunto\b|atentamente|resuelve|dictamina|considerando|le (autoriza|otorga|concede)|\ble (informo|comunico)|en (atencion|respuesta) a|que suscribe/,
@@ -104,7 +106,7 @@ const ADDRESS_PATTERN = compilePhrases(
 /**
  * Returns whose address starts at `span`: `subject` for the property that the document is about,
  * `party` for an owner, an office or a neighbour, `neutral` when its label or sentence does not
- * say, and `addressee` when it stands alone in a letter.
+ * say, and `addressee` when it stands alone in a letter or follows a party's name.
  */
 export function getAddressRole(layout, span, title) {
   const line = getLineAt(layout, span.start);
@@ -118,8 +120,17 @@ export function getAddressRole(layout, span, title) {
     );
 
   const sectionRole = findSectionRole(layout, label ? getLineAt(layout, label.start) : line);
-  if (label) return sectionRole ?? 'neutral';
+  if (label)
+    return (
+      sectionRole ??
+      (followsContractParty(getLineAt(layout, label.start)) ? 'addressee' : 'neutral')
+    );
   return findCaptionRole(layout, span) ?? sectionRole ?? getUnlabelledRole(layout, span, title);
+}
+
+/** Under "Asegurado: Ana Ruiz", a plain "Domicilio" is hers; under "Titular", it is the shop's. */
+function followsContractParty({ above }) {
+  return [above, above?.above].some((line) => line && CONTRACT_PARTY_PATTERN.test(line.folded));
 }
 
 /** Reads the caption of a field whose value starts with a name: "Negocio: La Espiga, Roble 88". */

@@ -168,7 +168,7 @@ function decideByAddress(evidence) {
   if (role === 'addressee')
     return {
       ...doubtfulMatch,
-      problem: 'El domicilio puede ser el del destinatario. Confirma el inmueble',
+      problem: 'El domicilio puede no ser el del inmueble. Confírmalo',
     };
   return { ...match, confidence: CONFIDENCES[role] };
 }

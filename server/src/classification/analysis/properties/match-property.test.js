@@ -175,6 +175,12 @@ test('does not borrow the postal code of the address in the next column', () => 
   expect(analyzeBody(body).reviewReason).not.toBeNull();
 });
 
+test('asks whether the address of the insured is the property', () => {
+  expect(analyzeBody(`Asegurado: Ana Ruiz\nDomicilio: ${ADDRESS}`).reviewReason).toMatch(
+    /domicilio/,
+  );
+});
+
 test('does not match the key of a unit to its building', () => {
   expect(analyzeBody('Clave catastral: 24-020-113-008-014').propertyId).toBeNull();
 });

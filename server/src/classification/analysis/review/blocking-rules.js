@@ -16,13 +16,18 @@ export const STATUS_RULES = [
       /(formato|formulario|forma)( unic[oa]| multiple| oficial)? (de|para) (solicitud|tramite|solicitar)|(pre )?solicitud( unica| multiple)? (de|del|para)(?! (fecha|folio))/,
       /acuse de (recibo|recepcion|solicitud|ingreso|tramite)|(comprobante|constancia|ficha|volante|contrasena|talon) de (ingreso\b|recepcion|tramite|solicitud|cita|inicio de tramite)|pre registro/,
     ],
-    headings: [/solicitud$|acuse$|requisitos|(guia|ficha|cedula) (informativa )?del? tramite/],
+    headings: [
+      /formato (unico|multiple|oficial)(?! de pago)|formulario|comprobante de registro|solicitud$|acuse$|requisitos|(guia|ficha|cedula) (informativa )?del? tramite/,
+    ],
     headingWords: [
       /(?<!(fecha|folio|numero|no\.?|respuesta a|resuelve|atencion a)(\sde)?(\sla|\ssu)?\s)solicitud(?! (no|num|recibida)?[\s.:]*\S*\d)|en tramite|requisitos/,
     ],
-    stamps: [/en (tramite|revision|proceso)|pendiente de (resolucion|autorizacion|aprobacion)/],
+    stamps: [
+      /en (tramite|revision|proceso)|pendiente de (dictamen|inspeccion|resolucion|autorizacion|aprobacion)/,
+    ],
     statements: [
-      /(su|tu) (solicitud|tramite) (fue|ha sido|quedo) (recibid|registrad|ingresad|turnad)|(solicitud|tramite|expediente) (se encuentra|esta|sigue|continua) en (tramite|revision|proceso)/,
+      /(su|tu) (solicitud|tramite|peticion) (fue|ha sido|quedo|sera) (recibid|registrad|ingresad|turnad|evaluad|revisad|atendid|resuelt)|(recibira|fecha (estimada|probable|compromiso) de) (la |su )?(respuesta|resolucion)/,
+      /(solicitud|tramite|expediente) (se encuentra|esta|sigue|continua) en (tramite|revision|proceso)/,
       /\b(solicito|solicitamos|vengo a solicitar|me permito solicitar)\b.{0,40}(expid|otorg|expedicion|autori|renov|licencia|constancia|dictamen|certificado|visto bueno)/,
     ],
   },
@@ -35,7 +40,7 @@ export const STATUS_RULES = [
     headingWords: [/cotiza|propuesta(?! de (declaracion|pago|valor))|presupuesto|comparativo de/],
     statements: [
       /(esta|presente|vigencia de la) (cotizacion|propuesta(?! de (declaracion|pago))(?= (no|tiene|es|vence)\b|:))/,
-      /(vigencia|prima|renta|plazo)( total| anual| mensual)? (desead|propuest|tentativ|cotizad|ofrecid|ofertad|sugerid)[oa]|prima( total)? estimada|no (otorga|brinda|implica) cobertura|no (es )?vinculante/,
+      /(vigencia|prima|renta|plazo)( total| anual| mensual)? (desead|propuest|tentativ|cotizad|ofrecid|ofertad|sugerid)[oa]|prima( total)? estimada|no (otorga|brinda|implica) cobertura|no (es )?vinculante|aceptar (esta|la|nuestra) (oferta|propuesta)/,
     ],
   },
   {
@@ -44,7 +49,7 @@ export const STATUS_RULES = [
       /borrador|(ante)?proyecto de (escritura|contrato|dictamen|avaluo|resolucion|instrumento)|version (preliminar|para revision)|minuta|pre (avaluo|dictamen)|vista previa/,
     ],
     stamps: [
-      /borrador.{0,40}|preliminar|muestra|especimen|sin (validez|valor)( oficial| legal)?|(solo )?para revision|vista previa|draft/,
+      /borrador.{0,40}|preliminar|muestra|especimen|.{0,25}sin (validez|valor)( oficial| legal)?|(solo )?para revision|vista previa|draft/,
     ],
     largeStamps: [/proyecto|ejemplo/],
     headingWords: [/borrador|preliminar|\b(modelo|machote|plantilla) de/],
@@ -65,6 +70,7 @@ export const STATUS_RULES = [
       /no (se (le )?(otorga|concede|expide|aprueba|autoriza|emite)|ha lugar a [a-z]+|es posible [a-z]+|procede( [a-z]+)?) (el|la|su) (licencia|permiso|visto bueno|dictamen|constancia|registro|solicitud|renovacion|refrendo|certificado|expedicion|otorgamiento|programa|uso (del? suelo )?(solicitado|pretendido))/,
       /(resulta|\bes|declara|considera|dictamina|determina|resultado|sentido|dictamen|opinion|resolucion)( como)?[\s:]+(improcedente|desfavorable|incompatible|negativ[oa]|no (favorable|procedente|factible|compatible|viable|aprobad|aprobatori|apt[oa]))/,
       /(uso|giro|actividad)( del? suelo)? (solicitad|pretendid)[oa]\b[^.;]{0,90}?\b(prohibid|no (esta |es |se encuentra )?permitid)[oa]\b/,
+      /no (es|son) de (autorizarse|otorgarse|concederse|aprobarse)|(resultado|dictamen|conclusion)[\s:]+no (cumple|acredita)|se (difiere|suspende|reserva) (la|el) (expedicion|otorgamiento|emision|visto bueno)|\b(como|es) (insegur[oa]|inhabitable)|debe desalojarse/,
       /no (es|resulta|se considera) (procedente|factible|compatible|viable|favorable|(estructuralmente )?segur[oa]|habitable|apt[oa])|no (cumple con|reune|satisface) (las|los) (medidas|condiciones|requisitos)|riesgo (inminente )?de colapso/,
     ],
     headingWords: [
@@ -79,7 +85,7 @@ export const STATUS_RULES = [
       /((aviso|acuerdo|resolucion|endoso|oficio|orden|acta|notificacion|constancia|acuse) de )?(cancelacion(?! de hipoteca)|revocacion|suspension|clausura|baja (de|del|definitiva))/,
     ],
     stamps: [
-      /(cancelad|revocad|anulad|suspendid|clausurad|rescindid|sustituid)[oa]|sin efectos?|nulo|dad[oa] de baja/,
+      /(cancelad|revocad|anulad|suspendid|clausurad|rescindid|sustituid)[oa]|sin efectos?|nulo|(dad[oa] de )?baja definitiva|dad[oa] de baja|movimiento baja/,
     ],
     statements: [
       /se (revoca|declara (la nulidad|nul[oa]))|(poliza|licencia|recibo|permiso|comprobante|cfdi)\b.{0,30}(ha sido|fue|quedo|ha quedado) (cancelad|revocad|anulad|suspendid)|dan por (terminado|rescindido)/,
@@ -107,8 +113,9 @@ export const STATUS_RULES = [
   {
     reason: 'Parece un pago de derechos o una factura, no {noun}',
     headings: [
-      /recibo\b|comprobante (de pago|fiscal)|factura\b|(orden|ficha|formato( universal| multiple)?) de pago|pase (a|de) caja|aviso de cobro/,
+      /recibo\b|comprobante (de pago|fiscal)|factura\b|(orden|ficha|formato( universal| multiple)?) de pago|pase (a|de) caja|aviso de cobro|estado de cuenta/,
     ],
+    stamps: [/pendiente de pago/],
     validities: ['printed', 'none'],
     exceptKeys: [null],
   },
@@ -116,16 +123,16 @@ export const STATUS_RULES = [
     reason: 'Parece que el pago no se completó',
     stamps: [/rechazad[oa]|declinad[oa]|no pagad[oa]|sin pagar|pendiente( de pago)?|vencido/],
     statements: [
-      /(pago|transaccion|operacion|tarjeta|cargo) (fue |ha sido )?(rechazad|declinad|fallid|no (procesad|aplicad|autorizad|realizad|completad|exitos)|en (proceso|validacion))/,
+      /(pago|transaccion|operacion|tarjeta|cargo) (fue |ha sido )?(rechazad|declinad|fallid|no (procesad|aplicad|autorizad|realizad|completad|exitos)|programad|en (proceso|validacion))/,
       /no (se pudo|pudimos|fue posible) (procesar|realizar|completar|aplicar)|no (tenemos|se tiene|se ha|hemos) (registrado|recibido) (su|el|tu) pago/,
     ],
     validities: ['paidPeriod'],
   },
   {
     reason: 'Parece un pago parcial. Confirma el periodo que cubre',
-    headings: [/convenio de pago/],
+    headings: [/convenio de pago|(historial|relacion|resumen) de (pagos|adeudos|movimientos)/],
     statements: [
-      /pago parcial|abono a cuenta|pago a cuenta|parcialidad (no )?\d{1,2} (de|\/) (?!1\b)\d/,
+      /saldo (pendiente|por (pagar|cubrir)|insoluto|restante)[\s:$]+[1-9]|pago parcial|abono a cuenta|pago a cuenta|parcialidad (no )?\d{1,2} (de|\/) (?!1\b)\d/,
     ],
     validities: ['paidPeriod'],
     keepsType: true,

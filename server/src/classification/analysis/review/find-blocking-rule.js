@@ -10,7 +10,7 @@ const MAIN_HEADING_RATIO = 1.15;
 const MAX_HEADING_LENGTH = 70;
 const SUBJECT_REACH = 100;
 const STAMP_AFFIX_PATTERN = compilePhrases(
-  /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite)\s)?/,
+  /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite|obra|establecimiento|permiso)\s)?/,
   /[^a-z]+$/,
 );
 const DISCLAIMER_PATTERN = compilePhrases(

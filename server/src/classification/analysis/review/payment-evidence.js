@@ -12,13 +12,11 @@ const PAID_PATTERN = compilePhrases(
 );
 /** A receipt prints these, and so do some bills. */
 const RECEIPT_PATTERN = compilePhrases(
-  /recibo (oficial|de (pago|caja|ingresos?))|comprobante de (pago|caja)|(forma|medio|metodo) de pago|cajer[oa]\b|\bsu pago[\s:$]+\d|\bticket|\bcontado\b|autorizacion bancaria|\befectivo[\s:$]+\d/,
+  /\bpago\b|recibo (oficial|de (caja|ingresos?))|comprobante de caja|cajer[oa]\b|\bticket|\bcontado\b|autorizacion bancaria|\befectivo[\s:$]+\d/,
 );
 const BILL_PATTERN = compilePhrases(
   /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura|adeudo total|total (del )?adeudo|\bppd\b/,
-);
-const DEBT_PATTERN = compilePhrases(
-  /venc|adeud|saldo|pendiente|referencia|pague|realice|acuda|oportuno/,
+  /\bvenc(e|imiento|ido)|valid[oa] hasta|referencia (bancaria|de pago)|si paga|lugares de pago|(donde|puede) pagar|\bpague\b|presente este|pago oportuno/,
 );
 const BILL_HEADING_PATTERN = compilePhrases(
   /estado de (cuenta|adeudo)|(aviso|notificacion|consulta|determinacion|liquidacion) de (adeudo|cobro|corte|suspension|pago)|(orden|formato( universal| multiple)?|ficha|propuesta|referencia) (de|para) pago|pre liquidacion|pase (a|de) caja/,
@@ -47,10 +45,7 @@ export function findPaymentProblem(layout, headings, issueDate) {
   if (isDisclaimed || (hasBillHeading && !hasPaymentDate))
     return { reason: 'Parece un cobro sin pagar, no el comprobante de pago', keepsType: isPaid };
   const isBill = hasMatch(layout.folded, BILL_PATTERN);
-  const receiptPattern = hasMatch(layout.folded, DEBT_PATTERN)
-    ? RECEIPT_PATTERN
-    : compilePhrases(RECEIPT_PATTERN, /\bpago\b/);
-  if (isPaid || (!isBill && hasEvidence(layout, receiptPattern))) return undefined;
+  if (isPaid || (!isBill && issueDate && hasEvidence(layout, RECEIPT_PATTERN))) return undefined;
   // OCR can miss a stamp, whereas a digital bill has none.
   const keepsType =
     !isBill || (layout.lines[0].page.source === 'ocr' && !/vencido|inmediato/.test(layout.folded));

@@ -40,9 +40,16 @@ export default {
         /(dictamen|constancia|certificado|carta) de factibilidad|contrato de (adhesion|prestacion|servicio|suministro)/,
       ],
       subjects: [
-        /garrafon|\bpipas?\b|agua purificada|cuota (ordinaria )?(de mantenimiento|condominal)|derechos de (conexion|incorporacion)/,
+        /garrafon|\bpipas?\b|agua purificada|cuota (ordinaria )?(de mantenimiento|condominal)|^(administracion del )?condominio|derechos de (conexion|incorporacion)/,
       ],
       unless: /lectura|alcantarillado/,
+    },
+    {
+      reason: 'Parece otro trámite o cobro, no el recibo del agua',
+      subjects: [
+        /\n(reconexion|(cambio|instalacion|reposicion) de (medidor|toma)|contratacion de|multa por)/,
+      ],
+      unless: /consumo|lectura|cuota fija/,
     },
   ],
   validity: 'paidPeriod',

@@ -32,15 +32,19 @@ export default {
         /poder (general|especial|notarial|irrevocable)|testamento|fe de hechos|acta constitutiva|acta de asamblea/,
         /constitucion de (una |la |un |del )?(sociedad|servidumbre|hipoteca|regimen|usufructo)/,
         /(cancelacion|liberacion|extincion) (total |parcial )?de (la )?(hipoteca|gravamen|garantia)/,
-        /apertura de credito|mutuo con|reconocimiento de adeudo|garantia hipotecaria|ratificacion de firmas/,
+        /apertura de credito|mutuo con|reconocimiento de adeudo|garantia hipotecaria|constituye (una )?(hipoteca|servidumbre)|ratificacion de firmas/,
         /contrato de (arrendamiento|comodato)/,
       ],
-      unless: TRANSFER_ACT,
+      // A mortgage recalls the purchase by which the debtor acquired the property.
+      unless: new RegExp(`(?<!adquiri(o|do|eron).{0,60})(${TRANSFER_ACT.source})`),
     },
     {
       reason: 'Parece un contrato privado o un aviso, no la escritura',
       headings: [
         /(primer |segundo )?aviso preventivo|(boleta|constancia) de (inscripcion|registro)/,
+      ],
+      statements: [
+        /se (tramita|encuentra en tramite) la escritura|escritura\b.{0,40}en tramite de firma/,
       ],
       subjects: [/promesa de (compra|venta)|contrato privado de/],
       unless: /ante mi\b|testimonio|protocolo/,

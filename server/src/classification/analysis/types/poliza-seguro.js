@@ -27,7 +27,7 @@ export default {
     {
       reason: 'Parece un seguro que no cubre un inmueble',
       subjects: [
-        /seguro (de |para )?(auto|vehiculo|vida|viaje|flotilla|transporte|accidentes)|automoviles|gastos medicos mayores|(datos|descripcion) del vehiculo|vehiculo asegurado|\bplacas\b/,
+        /seguro (de |para )?(auto|vehiculo|vida|viaje|flotilla|transporte|accidentes)|automoviles|gastos medicos mayores|(datos|descripcion) del vehiculo|vehiculo asegurado|\bplacas\b|\bmarca\W{1,3}(tipo\W{1,3})?modelo/,
       ],
       unless: /ubicacion (del riesgo|asegurada)|inmueble|edificio|multiple empresarial/,
     },

@@ -27,6 +27,12 @@ export default {
     /medidas de seguridad/,
     /senal(izacion|etica|amiento)|botiquin/,
   ],
+  // The programme itself, as a consultant writes it, has the title of its approval.
+  requiredEvidence: {
+    phrase:
+      /(direccion|coordinacion|unidad(?! interna)|secretaria|instituto|departamento|sistema)\b.{0,50}(proteccion civil|riesgos)|proteccion civil (municipal|estatal|y bomberos)|bomberos|ayuntamiento|gobierno|alcaldia|municipio|visto bueno/,
+    reason: 'No encontramos la autoridad que lo expide',
+  },
   validity: 'printed',
   maxValidityYears: 3,
   selfNames:
