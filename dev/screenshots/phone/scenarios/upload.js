@@ -13,7 +13,6 @@ import { waitUntil } from '../../../testing/wait-until.js';
 import { createLongTextAccount, LONG_TITLE } from '../long-text-account.js';
 import { SMALL_VIEWPORT } from '../phone.js';
 
-const MEGABYTE = 1024 ** 2;
 const UPLOAD_PATH = /^\/documents$/;
 const DOCUMENT_PATH = /^\/documents\/[^/]+$/;
 
@@ -127,11 +126,11 @@ export const SCENARIOS = [
       await phone.stallRequests(UPLOAD_PATH);
       await phone.press('Subir documento');
       await chooseFiles(phone, 'Elegir archivo', [
-        createPdfFile('escritura-niza.pdf', Buffer.alloc(3 * MEGABYTE)),
+        createPdfFile('escritura-niza.pdf', Buffer.alloc(820_000)),
         createPdfFile('predial-chapalita.pdf'),
-        createPdfFile('planos.pdf', Buffer.alloc(26 * MEGABYTE)),
+        createPdfFile('planos.pdf', Buffer.alloc(0)),
       ]);
-      await phone.waitForText('el máximo es 25 MB');
+      await phone.waitForText('El archivo está vacío');
       await phone.capture('uploads');
       await phone.press(/^escritura-niza/);
       await phone.capture('upload-sending');
@@ -175,7 +174,7 @@ export const SCENARIOS = [
       await phone.capture('upload-refused-small');
       await phone.press('Cerrar');
       await phone.press('Regresar');
-      await phone.press(/documentos por revisar/);
+      await phone.press(/6 por revisar/);
       await phone.capture('uploads-small');
     },
   },

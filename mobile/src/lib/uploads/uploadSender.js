@@ -7,7 +7,7 @@ const REFUSED_CONTENT_STATUSES = [413, 415];
 const NO_TRANSFER = { uploadId: null, sentFraction: 0 };
 
 /** Doubles with each failure, up to MAX_RETRY_DELAY_MS. */
-export function getRetryDelayMs(failureCount) {
+function getRetryDelayMs(failureCount) {
   if (failureCount === 0) return 0;
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }

@@ -33,7 +33,7 @@ export function RefusedUploadActions({ upload }) {
         <Button
           title="Subir y elegir el inmueble después"
           size="medium"
-          onPress={() => retryUpload({})}
+          onPress={() => retryUpload({ typeId: target.typeId, label: target.label })}
         />
       )}
       {canRetry && (

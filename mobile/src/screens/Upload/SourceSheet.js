@@ -41,7 +41,7 @@ export function SourceSheet({ target, onClose }) {
         <Notice
           tone="neutral"
           icon="cloud-offline-outline"
-          text="Sin conexión. Lo que subas se enviará solo cuando vuelva la señal."
+          text="Sin conexión. Lo que subas se enviará en cuanto vuelva la señal."
         />
       )}
       <View>

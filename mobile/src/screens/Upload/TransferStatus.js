@@ -13,7 +13,7 @@ export function TransferStatus({ upload: { id, sizeBytes, failureCount } }) {
   if (sentFraction === null) {
     return (
       <AppText variant="secondary">
-        {isOnline && failureCount > 0 ? 'El envío falló; se reintentará solo' : 'En cola'}
+        {isOnline && failureCount > 0 ? 'El envío falló; lo reintentaremos' : 'En cola'}
       </AppText>
     );
   }

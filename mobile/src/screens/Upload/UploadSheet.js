@@ -52,7 +52,7 @@ function UploadProgress({ upload, onClose }) {
           icon="cloud-offline-outline"
           text={
             isQueued
-              ? 'Está guardado en tu teléfono y se enviará solo al recuperar la conexión.'
+              ? 'Está guardado en tu teléfono y se enviará en cuanto vuelva la señal.'
               : 'Podrás revisarlo en Cargas al recuperar la conexión.'
           }
         />

@@ -16,6 +16,9 @@ import { UploadedDocumentRow, UploadRow } from './UploadRows.js';
 import { flattenSections, listDocumentsFiledToday } from './uploadSections.js';
 import { useStartUpload } from './useStartUpload.js';
 
+// More rows would push this phone's uploads off a small screen.
+const MAX_ROW_COUNT_ABOVE_QUEUE = 2;
+
 /** With the `propertyId` parameter, it lists only that property's uploads. */
 export function UploadsScreen({ route }) {
   const propertyId = route.params?.propertyId;
@@ -74,18 +77,23 @@ function useSections(propertyId) {
       ),
     [documents, userId, today, propertyId],
   );
+  // Decided once, so that sections do not swap while uploads finish.
+  const [isReviewSectionFirst] = useState(reviewDocuments.length <= MAX_ROW_COUNT_ABOVE_QUEUE);
 
   const createUploadRow = (upload) => ({ id: upload.id, kind: 'upload', upload });
   const createDocumentRow = (document) => ({ id: document.id, kind: 'document', document });
-  return [
-    { title: 'Por revisar', rows: reviewDocuments.map(createDocumentRow) },
+  const reviewSection = { title: 'Por revisar', rows: reviewDocuments.map(createDocumentRow) };
+  const queueSections = [
     { title: 'En curso', rows: activeUploads.map(createUploadRow) },
     {
       title: 'No se pudo subir',
       rows: [...refusedUploads.map(createUploadRow), ...failedDocuments.map(createDocumentRow)],
     },
-    { title: 'Guardados hoy', rows: filedDocuments.map(createDocumentRow) },
   ];
+  const filedSection = { title: 'Guardados hoy', rows: filedDocuments.map(createDocumentRow) };
+  return isReviewSectionFirst
+    ? [reviewSection, ...queueSections, filedSection]
+    : [...queueSections, reviewSection, filedSection];
 }
 
 function HeaderItem({ title, rowCount, canExpand, isExpanded, onExpand }) {

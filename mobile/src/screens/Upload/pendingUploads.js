@@ -1,5 +1,5 @@
 import { canDeleteDocument } from '@lindero/domain/documents';
-import { formatCount } from '@lindero/domain/text';
+import { formatCount, formatInteger } from '@lindero/domain/text';
 import { useMemo } from 'react';
 import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { useUploads } from '../../lib/uploads/useUploads.js';
@@ -37,16 +37,19 @@ export function usePendingUploads(propertyId) {
   };
 }
 
-/** "1 carga con error · 3 documentos por revisar", or an empty string. */
+/** "3 documentos por revisar", "1 carga con error · 3 por revisar", or an empty string. */
 export function describePendingUploads(pendingUploads) {
   const { activeUploads, reviewDocuments } = pendingUploads;
   return [
-    [countFailures(pendingUploads), 'carga con error', 'cargas con error'],
-    [activeUploads.length, 'carga en curso', 'cargas en curso'],
-    [reviewDocuments.length, 'documento por revisar', 'documentos por revisar'],
+    { count: countFailures(pendingUploads), nouns: ['carga', 'cargas'], state: 'con error' },
+    { count: activeUploads.length, nouns: ['carga', 'cargas'], state: 'en curso' },
+    { count: reviewDocuments.length, nouns: ['documento', 'documentos'], state: 'por revisar' },
   ]
-    .filter(([count]) => count > 0)
-    .map(([count, singular, plural]) => formatCount(count, singular, plural))
+    .filter(({ count }) => count > 0)
+    .map(({ count, nouns, state }, index) => {
+      const quantity = index === 0 ? formatCount(count, ...nouns) : formatInteger(count);
+      return `${quantity} ${state}`;
+    })
     .join(' · ');
 }
 

@@ -35,16 +35,16 @@ export function PageTools({ editor }) {
       {hasSeveralPages ? (
         <>
           <ToolButton
-            title="Antes"
+            title="Mover"
             label="Mover la página antes"
-            icon="return-up-back"
+            icon="arrow-back"
             disabled={pageIndex === 0}
             onPress={() => editor.movePage(pageIndex - 1)}
           />
           <ToolButton
-            title="Después"
+            title="Mover"
             label="Mover la página después"
-            icon="return-up-forward"
+            icon="arrow-forward"
             disabled={pageIndex === pages.length - 1}
             onPress={() => editor.movePage(pageIndex + 1)}
           />
