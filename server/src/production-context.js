@@ -10,6 +10,9 @@ import { createContext } from './context.js';
 export async function createProductionContext(environment) {
   const config = parseConfig(environment);
   const logger = createLogger(config.LOG_LEVEL);
+  // pg-boss 10 does not await its own `complete` and `fail`, so a lost connection would otherwise
+  // end the process. The job expires and is retried.
+  process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
   return createContext({
     config,
     logger,

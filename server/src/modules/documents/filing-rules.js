@@ -52,6 +52,7 @@ export function decideFiling({
 
 function findReadingProblem(document, analysis, documentType) {
   const { requestedPropertyId, requestedTypeId } = document;
+  const requestPhrase = document.origin === 'bulk' ? 'indica su carpeta' : 'elegiste';
   const errors = getFilingErrors({ ...analysis, label: document.label }, documentType);
   if (document.duplicateOfId) return 'Este archivo ya se había subido';
   if (analysis.reviewReason) return analysis.reviewReason;
@@ -59,9 +60,9 @@ function findReadingProblem(document, analysis, documentType) {
   if (errors.propertyId) return UNIDENTIFIED_SLOT_REASONS.property;
   if (errors.typeId) return UNIDENTIFIED_SLOT_REASONS.type;
   if (requestedPropertyId && requestedPropertyId !== analysis.propertyId)
-    return 'Parece ser de un inmueble distinto del que elegiste';
+    return `Parece ser de un inmueble distinto del que ${requestPhrase}`;
   if (requestedTypeId && requestedTypeId !== analysis.typeId)
-    return 'Parece un tipo de documento distinto del que elegiste';
+    return `Parece un tipo de documento distinto del que ${requestPhrase}`;
   if (analysis.confidence < CONFIDENCE_THRESHOLD) return UNIDENTIFIED_SLOT_REASONS.confidence;
   if (errors.expiresOn) return 'No encontramos la fecha de vencimiento';
   return errors.label ?? null;
