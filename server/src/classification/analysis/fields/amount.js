@@ -6,8 +6,12 @@ const MAX_AMOUNT_COUNT = 400;
 const LABEL_REACH = 110;
 
 const OTHER_AMOUNT_LABELS = [
-  /sub total|descuento.{0,30}|bonificacion.{0,30}|reduccion.{0,30}|subsidio|recargos?|multa|sancion|\bi v a\b(?=[\d\s%]*$)(?<!(mas|sin|con|incluye|de)\s.{3,6})|saldo|anticipo|enganche|\bcambio|ultimo pago|pago anterior|adeudo anterior/,
-  /valor (catastral|fiscal|estimado|unitario|fisico|de (la )?(obra|construccion))|valor del (terreno|suelo)|base gravable|suma asegurada|prima neta|credito|hipoteca|capital social|presupuesto|costo estimado/,
+  /sub total|descuento.{0,30}|bonificacion.{0,30}|reduccion.{0,30}|subsidio|recargos?|multa/,
+  /sancion|\bi v a\b(?=[\d\s%]*$)(?<!(mas|sin|con|incluye|de)\s.{3,6})|saldo|anticipo/,
+  /enganche|\bcambio|ultimo pago|pago anterior|adeudo anterior/,
+  /valor (catastral|fiscal|estimado|unitario|fisico|de (la )?(obra|construccion))/,
+  /valor del (terreno|suelo)|base gravable|suma asegurada|prima neta|credito|hipoteca/,
+  /capital social|presupuesto|costo estimado/,
 ];
 
 /**

@@ -8,12 +8,19 @@ const MAX_CELL_LINE_COUNT = 2;
 
 /** Things with dates of their own that a document cites. */
 const OTHER_SUBJECTS = [
-  /credencial|carnet|pasaporte|cedula profesional|identificacion oficial|\bine\b|poder notarial|nombramiento/,
-  /\b(d r o|c se|c s e)\b|registro (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)|(perito|corresponsable|responsable de obra|consultor|valuador)\b.{0,70}\b(registro|reg\b|acreditacion)/,
-  /certificado (digital|de sello|del? (la )?firma)|firma electronica|linea de captura|referencia (bancaria|de pago)|descuento|promocion/,
-  /(\bley|reglamento|codigo|tarifa|norma|tablas? de valores)\b.{0,70}vigentes?|periodo de gracia|exhibicion|parcialidad/,
-  /aviso preventivo|extintor|recarga|fianza|garantia|dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
-  /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))|sustituye a|renueva a/,
+  /credencial|carnet|pasaporte|cedula profesional|identificacion oficial|\bine\b/,
+  /poder notarial|nombramiento/,
+  /\b(d r o|c se|c s e)\b/,
+  /registro (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)/,
+  /(perito|corresponsable|responsable de obra|consultor|valuador)\b.{0,70}\b(registro|reg\b|acreditacion)/,
+  /certificado (digital|de sello|del? (la )?firma)|firma electronica|linea de captura/,
+  /referencia (bancaria|de pago)|descuento|promocion/,
+  /(\bley|reglamento|codigo|tarifa|norma|tablas? de valores)\b.{0,70}vigentes?/,
+  /periodo de gracia|exhibicion|parcialidad/,
+  /aviso preventivo|extintor|recarga|fianza|garantia/,
+  /dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
+  /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))/,
+  /sustituye a|renueva a/,
   /poliza|escritura|arrendamiento|uso del? suelo|visto bueno|avaluo|recibo/,
 ];
 const OTHER_SECTION_PATTERN =

@@ -5,7 +5,8 @@ import { findPeriodMentions, isInCell, PERIOD_UNIT_PATTERN } from './period-ment
 import { findFieldValue } from './text-fields.js';
 
 const ANNUAL_PATTERN = compilePhrases(
-  /(?<!(impuesto|cuota|tasa|importe|monto)\s)anual|todo el (ano|ejercicio)|ano completo|(seis|6) bimestres|(doce|12) meses/,
+  /(?<!(impuesto|cuota|tasa|importe|monto)\s)anual|todo el (ano|ejercicio)|ano completo/,
+  /(seis|6) bimestres|(doce|12) meses/,
 );
 const PARTIAL_YEAR_PATTERN = compilePhrases(
   PERIOD_UNIT_PATTERN,
@@ -82,7 +83,7 @@ function hasUnreadRow(layout, years, periods) {
   const hasPeriod = (cell) => cell && periods.some((period) => isOverlapping(period, cell));
   return years.some((year) => {
     const { left, right, above, text } = getLineAt(layout, year.start);
-    if (text !== year.text || hasPeriod(left) || hasPeriod(right)) return false;
+    if (text !== year.text || [left, right, right?.right].some(hasPeriod)) return false;
     return (
       /^[1-6][°o0]?$/.test(right?.text) ||
       (above?.text === text && [above.left, above.right].some(hasPeriod))

@@ -4,10 +4,16 @@ import {
   splitCalendarDate,
 } from '@lindero/domain/calendar-dates';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
-import { findLabel, getFoldedText, getSentenceAfter, getSentenceBefore } from '../layout/labels.js';
+import {
+  compileLabelRules,
+  findLabel,
+  getFoldedText,
+  getSentenceAfter,
+  getSentenceBefore,
+} from '../layout/labels.js';
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
 import { findNumberedPeriods, findPeriods } from '../parsers/periods.js';
-import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, isOverlapping, phrase } from '../parsers/phrases.js';
 
 const MAX_CELL_LENGTH = 90;
 const ADVICE_REACH = 14;
@@ -15,41 +21,55 @@ const MAX_MENTION_COUNT = 150;
 
 export const PERIOD_UNIT_PATTERN = compilePhrases(/(bi|tri|cuatri|se)mestres?|\bbims?\b/);
 
-const createRule = (role, reach, phrase) => ({
-  role,
-  reach,
-  pattern: compilePhrases(phrase),
-  isWeak: role === 'concept',
-});
+const PERIOD_NOUN =
+  /(periodo|bimestre|\bbim|semestre|mes|pago|lectura|consumo|ejercicio|recibo)e?s?/;
 
-const PERIOD_RULES = [
-  createRule(
-    'other',
-    45,
-    /(periodo|bimestre|semestre|mes|pago|lectura|consumo|ejercicio)e?s? (anterior(es)?|pendientes?|vencidos?|restantes?|inicial|por (pagar|vencer|cubrir))|(ultim|proxim|siguient)[oae] (pago|periodo|bimestre|vencimiento|recibo|lectura|factura)[a-z]*( pagado)?|histori(al|co)( de (consumo|pago)s?)?|pendientes?.{0,30}/,
-  ),
-  createRule(
-    'other',
-    30,
-    /ley de (ingresos|hacienda).{0,90}|codigo (fiscal|financiero).{0,60}|administracion|limite( de pago)?|antes del?|tarifas? (de|vigentes?)/,
-  ),
-  createRule(
-    'other',
-    0,
-    /(descuento|bonificacion|estimulo|reduccion|subsidio|pronto pago|campana).{0,45}/,
-  ),
-  createRule(
-    'period',
-    30,
-    /periodos?|\bper\b|ampara|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|\bmes(es)?\b|(bi|se|tri)mestres?|\bbim\b|vigencia|ciclo|lecturas|correspondientes? al?|^hasta$|^al$/,
-  ),
-  createRule('year', 12, /ejercicio( fiscal)?|\bano( fiscal)?\b|anualidad|anual( anticipado)?/),
-  createRule(
-    'concept',
-    40,
-    /(?<!(cuenta|clave)\s)predial|impuesto|servicios?|consumo|agua|suministro|cuota|concepto|descripcion|facturacion/,
-  ),
-];
+const PERIOD_RULES = compileLabelRules([
+  {
+    role: 'other',
+    reach: 45,
+    phrases: [
+      phrase`${PERIOD_NOUN} (anterior(es)?|vencidos?|restantes?|inicial|por (pagar|vencer|cubrir))`,
+      phrase`(ultim|proxim|siguient)[oae] (${PERIOD_NOUN}|vencimiento|factura[a-z]*)( pagado)?`,
+      /histori(al|co)( de (consumo|pago)s?)?|pendientes?.{0,30}/,
+    ],
+  },
+  {
+    role: 'other',
+    reach: 30,
+    phrases: [
+      /ley de (ingresos|hacienda).{0,90}|codigo (fiscal|financiero).{0,60}|administracion/,
+      /limite( de pago)?|antes del?|tarifas? (de|vigentes?)/,
+    ],
+  },
+  {
+    role: 'other',
+    reach: 0,
+    phrases: [/(descuento|bonificacion|estimulo|reduccion|subsidio|pronto pago|campana).{0,45}/],
+  },
+  {
+    role: 'period',
+    reach: 30,
+    phrases: [
+      /periodos?|\bper\b|\bmes(es)?\b|(bi|se|tri)mestres?|\bbim\b|vigencia|ciclo|lecturas/,
+      /ampara|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|correspondientes? al?|^hasta$|^al$/,
+    ],
+  },
+  {
+    role: 'year',
+    reach: 12,
+    phrases: [/ejercicio( fiscal)?|\bano( fiscal)?\b|anualidad|anual( anticipado)?/],
+  },
+  {
+    role: 'concept',
+    reach: 40,
+    isWeak: true,
+    phrases: [
+      /(?<!(cuenta|clave)\s)predial|impuesto|servicios?|consumo|agua|suministro/,
+      /cuota|concepto|descripcion|facturacion/,
+    ],
+  },
+]);
 const YEAR_PATTERN = new RegExp(
   String.raw`(?<![\d/$,#-]|\d\.|\bno\.? ?)20\d\d(?![\d/]|[.,]\d|-\w)|(?<=(?:ano|ejercicio|fiscal) (?:de )?)(?=dos mil)${NUMBER_WORDS_SOURCE}`,
   'g',
@@ -58,7 +78,7 @@ const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en cu
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
-const UNPAID_PATTERN = /pendiente|por pagar|no pagado|por vencer|\bvence\b|adeud/;
+const UNPAID_PATTERN = /pendiente|por pagar|no pagado|por vencer|\b(?:vence|debe)\b|adeud/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
 

@@ -1,19 +1,21 @@
-import { countDaysBetween, splitCalendarDate } from '@lindero/domain/calendar-dates';
+import { addMonths, countDaysBetween, splitCalendarDate } from '@lindero/domain/calendar-dates';
 import { findLabel, getFoldedText, getSentenceBefore, quoteSpans } from '../layout/labels.js';
 import { findCurrentYearDates } from '../parsers/dates.js';
 import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
-import { labelDates, VALIDITY_PHRASE } from './date-labels.js';
+import { labelDates } from './date-labels.js';
+import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 import { findValidityDurations } from './validity-durations.js';
 
 // An office counts "one year" to the anniversary, the day before or the day after.
 const MAX_ROUNDING_DAYS = 2;
-const MIN_VALIDITY_DAYS = 28;
 const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
 
 const TERM_PATTERN = compilePhrases(
   VALIDITY_PHRASE,
-  /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)|arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|utilizarse|usarse|\bcubre|\b(el|la) presente/,
+  /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)/,
+  /arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|utilizarse|usarse/,
+  /\bcubre|\b(el|la) presente/,
   /^( (del?|desde|hasta|al?|el|dia|las|fecha|\d\d(:\d\d)?|h[a-z]{0,4})\b){0,12} $/,
 );
 const VALIDITY_RULES = [
@@ -21,7 +23,8 @@ const VALIDITY_RULES = [
 ];
 const YEAR_PATTERN = compilePhrases(
   /(?<![\d/-]|\d\s?al?\s?)(?<year>20\d\d)(?![\d/]|\s?(-|al?)\s?\d)/,
-  /(presente|actual) (ejercicio|ano)|(ejercicio|ano)( fiscal| calendario)? (en curso|actual|en que se (expid|emit)|de su (expedicion|emision))/,
+  /(presente|actual) (ejercicio|ano)/,
+  /(ejercicio|ano)( fiscal| calendario)? (en curso|actual|en que se (expid|emit)|de su (expedicion|emision))/,
 );
 const YEAR_PREFIX_PATTERN = compilePhrases(
   /^( (unicamente|solo|exclusivamente|durante|para|por|todo|hasta|al|el|la|esta|presente|licencia|del?|en|sera|es|corresponde|cierre|termino|fin|ejercicio|fiscal|ano|anual|calendario))* $/,
@@ -30,7 +33,10 @@ const INDEFINITE_VALUE_PATTERN = compilePhrases(
   /indefinid[oa]|indeterminad[oa]|permanente|ilimitad[oa]/,
 );
 const NO_EXPIRY_PATTERN = compilePhrases(
-  /sin (fecha de )?(vencimiento|caducidad)|no (tiene|tendra|esta sujet[oa] a) (fecha de |plazo de )?(vencimiento|caducidad)|\bno (vence|caduca|expira)\b|(por|a) (tiempo|plazo) (indefinido|indeterminado)|no (perdera|pierde) (su )?vigencia/,
+  /sin (fecha de )?(vencimiento|caducidad)/,
+  /no (tiene|tendra|esta sujet[oa] a) (fecha de |plazo de )?(vencimiento|caducidad)/,
+  /\bno (vence|caduca|expira)\b|(por|a) (tiempo|plazo) (indefinido|indeterminado)/,
+  /no (perdera|pierde) (su )?vigencia/,
   /(vigente|vigencia|validez|valid[oa]|efectos) (mientras|en tanto|hasta en tanto|hasta que) (no )?(se )?(modifi|cambi|varie|actuali|subsist|prevale|manteng)/,
 );
 
@@ -40,14 +46,15 @@ const NO_EXPIRY_PATTERN = compilePhrases(
  */
 export function findPrintedValidity(layout, { labelledDates, issueDate, definition }) {
   const endDates = findEndDates(layout, { labelledDates, issueDate, definition });
-  const durations = findValidityDurations(layout, { labelledDates, issueDate, definition });
+  const allDurations = findValidityDurations(layout, { labelledDates, issueDate, definition });
+  const durations = allDurations.filter(({ isLabelled }) => isLabelled);
   const years = findValidityYears(layout, { labelledDates, issueDate, definition });
   const indefinite = findIndefiniteValidity(layout, definition);
   const candidates = [...endDates, ...durations, ...years].filter(({ date }) => date);
 
   const [best] = [endDates, durations, years].flat();
   if (!best && indefinite) return { hasNoExpiry: true, source: indefinite.source };
-  if (!best) return suggestEndDate(layout, { labelledDates, issueDate });
+  if (!best) return suggestEndDate(layout, allDurations, { labelledDates, issueDate, definition });
   if (best.problem) return { ...best, candidates };
   // A printed range outranks a duration, which often starts later than the date of issue.
   const rivals = endDates.length > 0 && hasStart(labelledDates) ? endDates : candidates;
@@ -62,21 +69,24 @@ export function findPrintedValidity(layout, { labelledDates, issueDate, definiti
   };
 }
 
-/** The only later date that is not a deadline or another paper's is offered, never filed. */
-function suggestEndDate(layout, { labelledDates, issueDate }) {
-  const [span, ...others] = labelledDates.filter(
-    ({ date, role }) =>
-      ['until', 'standalone', 'unlabelled', 'dateline'].includes(role) &&
-      issueDate &&
-      countDaysBetween(issueDate.date, date) >= MIN_VALIDITY_DAYS,
-  );
-  if (!span || others.length > 0) return {};
-  return {
-    date: span.date,
-    span,
-    source: quoteSpans(layout, span),
-    problem: 'Confirma la fecha de vencimiento',
-  };
+/** The only plausible date or duration that is not a deadline or another paper's is offered. */
+function suggestEndDate(layout, durations, { labelledDates, issueDate, definition }) {
+  if (!issueDate) return {};
+  const dates = labelledDates
+    .filter(({ role }) => ['until', 'standalone', 'unlabelled', 'dateline'].includes(role))
+    .map((span) => ({ date: span.date, span, source: quoteSpans(layout, span) }));
+  const isBetween =
+    (minMonthCount) =>
+    ({ date }) =>
+      date >= addMonths(issueDate.date, minMonthCount) &&
+      date <= addMonths(issueDate.date, 12 * definition.maxValidityYears);
+  // A short unlabelled duration is usually the time allowed for some step.
+  const [suggestion, ...others] = [
+    ...dates.filter(isBetween(1)),
+    ...durations.filter(isBetween(6)),
+  ];
+  if (!suggestion || others.some(({ date }) => date !== suggestion.date)) return {};
+  return { ...suggestion, problem: 'Confirma la fecha de vencimiento' };
 }
 
 function hasStart(labelledDates) {

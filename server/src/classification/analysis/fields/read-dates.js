@@ -11,7 +11,8 @@ const MAX_DATE_COUNT = 300;
 const MAX_CANDIDATE_COUNT = 5;
 const MIN_DATE_LINE_CONFIDENCE = 0.7;
 const MAX_PREPAID_MONTHS = 15;
-const MAX_ARREARS_MONTHS = 24;
+const MAX_ARREARS_DAYS = 730;
+const MIN_VALIDITY_DAYS = 15;
 
 const VALIDITY_READERS = {
   none: () => ({}),
@@ -73,7 +74,7 @@ function findImplausibleDates(layout, { issue, validity, definition, today }) {
   const maxMonthCount = isReceipt ? MAX_PREPAID_MONTHS : 12 * definition.maxValidityYears + 3;
   const isTooLate = validity.date > addMonths(issue?.date ?? today, maxMonthCount);
   const isTooEarly =
-    issue && validity.date <= addMonths(issue.date, isReceipt ? -MAX_ARREARS_MONTHS : 0);
+    issue && validity.date < addDays(issue.date, isReceipt ? -MAX_ARREARS_DAYS : MIN_VALIDITY_DAYS);
   return isTooLate || isTooEarly
     ? 'El vencimiento no concuerda con la expedición. Revisa las fechas'
     : undefined;

@@ -6,35 +6,55 @@ import {
   quoteSpans,
 } from '../layout/labels.js';
 import { addDuration, findDurations } from '../parsers/durations.js';
-import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
-import { VALIDITY_PHRASE } from './date-labels.js';
+import {
+  compilePhrases,
+  findMatches,
+  hasMatch,
+  isOverlapping,
+  phrase,
+} from '../parsers/phrases.js';
+import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
 const MAX_START_DATE_DISTANCE = 45;
 
+const GRANT_VERB = compilePhrases(
+  /otorg([ao]|uese|ad[oa])|conced([eo]|ase|id[oa])|expid[eo]|expedid[oa]|emit[eo]|extiend[eo]/,
+  /autoriza|aprueba|celebra|pacta|renueva|refrenda|arrienda/,
+);
 const DURATION_LABELS = [
   VALIDITY_PHRASE,
   /^\spor( (un|el) (periodo|plazo|termino|lapso) de)?$/,
-  /(otorgad[oa]|concedid[oa]|expedid[oa]|otorg([ao]|uese)|conced([eo]|ase)|expid[eo]|emit[eo]|autoriza|aprueba|celebra|pacta|renueva|refrenda|extiend[eo]|arrienda)\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)|\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
-  /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)|^(tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
+  phrase`${GRANT_VERB}\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)`,
+  /\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
+  /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)/,
+  /^(tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
 ];
 const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
-const DEADLINE_BEFORE_PATTERN = compilePhrases(
-  /(dentro de|\bprorrog|(renov|revalid)(?!arse (a los|al c|despues))|devol|reembols|desocup|subsan|anticipacion|menos|no (mayor|menor|exced)|gracia|\bcada|ultimos|primeros|aviso|vida util|antiguedad)[^,;]{0,40}$/,
+const DEADLINE_WORD = compilePhrases(
+  /dentro de|\bprorrog|(renov|revalid)(?!arse (a los|al c|despues))|anticipacion|gracia|aviso/,
+  /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
+  /\bcada|ultimos|primeros|vida util|antiguedad|\bedad|conserve/,
 );
-const DEADLINE_AFTER_PATTERN = compilePhrases(
-  /^ (naturales |calendario )?(antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad)|adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil)))/,
+const DEADLINE_BEFORE_PATTERN = phrase`${DEADLINE_WORD}[^,;]{0,40}$`;
+const DEADLINE_SUFFIX = compilePhrases(
+  /antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad|edad)/,
+  /adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil))/,
 );
-const START_PATTERN = compilePhrases(
-  /^.{0,70}?(a partir|desde|siguientes? a|posteriores a|despues de|inici[a-z]+|com(ien|en)z[a-z]+|emp(ie|e)z[a-z]+|^ (naturales )?de (?=su|la fecha))/,
+const DEADLINE_AFTER_PATTERN = phrase`^ (naturales |calendario )?${DEADLINE_SUFFIX}`;
+const START_WORD =
+  /a partir|desde|siguientes? a|posteriores a|despues de|(inici|comi?enz|empi?ez)[a-z]+/;
+const START_PATTERN = phrase`^.{0,70}?${START_WORD}|^ (naturales )?de (?=su|la fecha)`;
+const ISSUE_EVENT = compilePhrases(
+  /expedi|emision|emitid|firma|otorgamiento|autorizacion|aprobacion|registro|elaboracion/,
+  /celebracion|suscripcion|(su|esta|presente|misma) fecha(?! de)|\bhoy\b|la fecha\W*$/,
+  /fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)/,
 );
-const ISSUE_REFERENCE_PATTERN = compilePhrases(
-  /^.{0,45}(expedi|emision|emitid|firma|otorgamiento|autorizacion|aprobacion|registro|elaboracion|celebracion|suscripcion|(su|esta|presente|misma) fecha(?! de)|\bhoy\b|fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)|la fecha\W*$)/,
-);
+const ISSUE_REFERENCE_PATTERN = phrase`^.{0,45}${ISSUE_EVENT}`;
 
 /**
- * Returns `{ date, source, span }` for each duration that the document gives as its own validity.
- * When its first day is unknown or it counts business days, it has a `problem` instead of a date.
+ * Returns `{ date, source, span, isLabelled }` for each duration that could be the document's own
+ * validity. When its first day or its length is unknown, it has a `problem` instead of a date.
  */
 export function findValidityDurations(layout, { labelledDates, issueDate, definition }) {
   const rules = [
@@ -46,23 +66,28 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
   const peers = [...durations, ...labelledDates].sort(
     (first, second) => first.start - second.start,
   );
-  return durations.flatMap((duration) => {
-    const label = findLabel(layout, duration, { rules, peers });
-    const hasTrailingLabel = TRAILING_LABEL_PATTERN.test(
-      getFoldedText(layout, getSentenceAfter(layout, duration)),
+  const candidates = durations
+    .map((duration) => ({ ...duration, label: findLabel(layout, duration, { rules, peers }) }))
+    .filter((duration) => !isDeadline(layout, duration))
+    .filter(
+      (duration) => !isAboutOtherSubject(layout, duration, { label: duration.label, definition }),
     );
-    if (!(label || hasTrailingLabel) || isDeadline(layout, duration)) return [];
-    if (isAboutOtherSubject(layout, duration, { label, definition })) return [];
+  return candidates.map((duration) => ({
+    isLabelled:
+      Boolean(duration.label) ||
+      TRAILING_LABEL_PATTERN.test(getFoldedText(layout, getSentenceAfter(layout, duration))),
+    source: quoteSpans(layout, duration.label, duration),
+    ...computeEndDate(layout, duration, { labelledDates, issueDate }),
+  }));
+}
 
-    const source = quoteSpans(layout, label, duration);
-    if (!duration.isExact)
-      return { source, problem: 'La vigencia no da un día exacto. Indica cuándo vence' };
-    const startDate = findStartDate(layout, duration, { labelledDates, issueDate });
-    if (!startDate) return { source, problem: 'No sabemos desde cuándo corre la vigencia' };
-    const problem =
-      startDate.isCertain === false ? 'Confirma desde cuándo corre la vigencia' : undefined;
-    return { date: addDuration(startDate.date, duration), span: startDate, source, problem };
-  });
+function computeEndDate(layout, duration, dates) {
+  if (!duration.isExact) return { problem: 'La vigencia no da un día exacto. Indica cuándo vence' };
+  const startDate = findStartDate(layout, duration, dates);
+  if (!startDate) return { problem: 'No sabemos desde cuándo corre la vigencia' };
+  const problem =
+    startDate.isCertain === false ? 'Confirma desde cuándo corre la vigencia' : undefined;
+  return { date: addDuration(startDate.date, duration), span: startDate, problem };
 }
 
 function isDeadline(layout, duration) {

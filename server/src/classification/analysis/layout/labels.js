@@ -9,11 +9,14 @@ const MAX_CELL_LABEL_LENGTH = 70;
 const MAX_LABEL_GAP_IN_HEIGHTS = 2.5;
 const MAX_TABLE_ROW_COUNT = 14;
 const MAX_QUOTE_LENGTH = 90;
+const WORD_END_PATTERN = /^(?:\p{L}+|[\d,]*\d)?/u;
 // A period after a short word is usually an abbreviation's: "Av.", "No.", "S.A. de C.V."
 const SENTENCE_END_PATTERN =
   /(?<=[a-z]{5}|\d|\)|\bano|\banos|\bdias|\bmes|\bpago|\bobra|\biva)(?<!fracc|depto)\.\s(?=[a-z])/g;
 const CONDITION_BEFORE_PATTERN = compilePhrases(
-  /\b(si|cuando|en (su )?caso|de no|de lo contrario|podran?|pueden?|causas?|causales|salvo|mientras|una vez (?=pagad|que)|sin(?= (el|su|sello|riesgo|$))|no (existe|presenta|hay|se observa))\b/,
+  /\b(si|cuando|en (su )?caso|de no|de lo contrario|salvo|mientras|una vez (pagad[oa]|que))\b/,
+  /\b(podran?|pueden?|causas?|causales|no (existe|presenta|hay|se observa))\b/,
+  /\b(sin|una vez) $|\bsin (el|su|sello|riesgo)\b/,
 );
 const CONDITION_AFTER_PATTERN = compilePhrases(
   /^.{0,45}\b(si\b|cuando|en caso|mientras|salvo|a menos|sin (el|la|sello|firma|certif))/,
@@ -58,6 +61,11 @@ export function getRowTextBefore(layout, span) {
   return cells.map((cell) => cell.folded).join(' ');
 }
 
+/** Adds to each of `rules` the `pattern` that matches its `phrases`. */
+export function compileLabelRules(rules) {
+  return rules.map((rule) => ({ ...rule, pattern: compilePhrases(...rule.phrases) }));
+}
+
 /**
  * Returns `{ rule, start, end }` for the label of the value at `span`, or undefined. A rule has a
  * `pattern` and a `reach`, the most characters between it and the value. The words before the value
@@ -95,19 +103,19 @@ export function findLastLabel(layout, span, rules) {
 }
 
 /** Returns the printed words of a label and its value, in curly quotes, for the Review sheet. */
-export function quoteSpans(layout, ...spans) {
-  const [first, second = first] = spans.filter(Boolean);
+export function quoteSpans({ text }, ...spans) {
+  const [first, last = first] = spans.filter(Boolean);
+  // A phrase can match a stem, so the quote runs to the end of the word.
   const getWords = (start, end) =>
-    layout.text.slice(start, end) +
-    /^(?:\p{L}+|[\d,]*\d)?/u.exec(layout.text.slice(end, end + 20))[0];
+    text.slice(start, end) + WORD_END_PATTERN.exec(text.slice(end, end + MAX_QUOTE_LENGTH))[0];
   const isContiguous =
-    first.start <= second.start && /^[^\n]{0,25}$/.test(layout.text.slice(first.end, second.start));
-  const text = (
-    isContiguous
-      ? getWords(first.start, second.end)
-      : `${getWords(first.start, first.end)}: ${getWords(second.start, second.end)}`
-  ).replaceAll('\n', ' ');
-  return `“${text.length > MAX_QUOTE_LENGTH ? `…${text.slice(-MAX_QUOTE_LENGTH).replace(/^\S* /, '')}` : text.trim()}”`;
+    first.start <= last.start && /^.{0,25}$/.test(text.slice(first.end, last.start));
+  const words = isContiguous
+    ? getWords(first.start, last.end)
+    : `${getWords(first.start, first.end)}: ${getWords(last.start, last.end)}`;
+  const quote = words.replaceAll('\n', ' ').trim();
+  if (quote.length <= MAX_QUOTE_LENGTH) return `“${quote}”`;
+  return `“…${quote.slice(-MAX_QUOTE_LENGTH).replace(/^\S* /, '')}”`;
 }
 
 /**

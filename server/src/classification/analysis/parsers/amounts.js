@@ -3,10 +3,18 @@ import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
 import { findMatches, removeOverlaps } from './phrases.js';
 
 // OCR confuses commas and periods, so the length of a group decides what its separator means.
-const DIGITS_PATTERN =
-  /(?<symbol>\$[ *]{0,8}|mxn ?)?(?<![\d/]|\d[.,-])(?<integer>\d{1,3}(?:(?:[,.'] ?)\d{3}){1,3}|\d{1,10})(?:(?:\. ?|,)(?<cents>\d\d))?(?![\d/%]|[.,-]\d| ?(?:%|m[23²³]|m\b(?!\.? ?n)|mts|metros))(?<currency> ?(?:mxn|m\.? ?n\b|pesos))?/g;
+const INTEGER = String.raw`(?<![\d/]|\d[.,-])(?<integer>\d{1,3}(?:[,.'] ?\d{3}){1,3}|\d{1,10})`;
+const CENTS = String.raw`(?:\. ?|,)(?<cents>\d\d)`;
+const MEASURE = String.raw` ?(?:%|m[23]|m\b(?!\.? ?n)|mts|metros)`;
+const SYMBOL = String.raw`(?<symbol>\$[ *]{0,8}|mxn ?)`;
+const CURRENCY = String.raw`(?<currency> ?(?:mxn|m\.? ?n\b|pesos))`;
+const DIGITS_PATTERN = new RegExp(
+  String.raw`${SYMBOL}?${INTEGER}(?:${CENTS})?(?![\d/]|[.,-]\d|${MEASURE})${CURRENCY}?`,
+  'g',
+);
+const SPELLED_CENTS = String.raw`(?<cents>\d\d)\s?/\s?100|(?<centWords>${NUMBER_WORDS_SOURCE})\s?centavos`;
 const WORDS_PATTERN = new RegExp(
-  String.raw`(?<integer>${NUMBER_WORDS_SOURCE})\s?(?:de\s?)?pesos(?:[\s,]{0,2}(?:con\s?)?(?:(?<cents>\d\d)\s?/\s?100|(?<centWords>${NUMBER_WORDS_SOURCE})\s?centavos))?`,
+  String.raw`(?<integer>${NUMBER_WORDS_SOURCE})\s?(?:de\s?)?pesos(?:,?\s?(?:con\s?)?(?:${SPELLED_CENTS}))?`,
   'g',
 );
 const FOREIGN_CURRENCY_PATTERN = /^ ?(?:usd|dls|dlls|us\b|udis|\(?[a-z ]{0,90}dolares)/;

@@ -1,7 +1,7 @@
 import { buildCalendarDate, getDaysInMonth, isCalendarDate } from '@lindero/domain/calendar-dates';
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
-import { findMatches, removeOverlaps } from './phrases.js';
+import { compilePhrases, findMatches, phrase, removeOverlaps } from './phrases.js';
 
 const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const FIRST_TWO_DIGIT_YEAR = 1970;
@@ -24,20 +24,30 @@ const DAY_AND_MONTH = String.raw`${DAY}${GAP}(?:dias?${GAP})?(?:del${GAP}mes${GA
 const YEAR_BEFORE_TIME = String.raw`20\d\d(?=\d\d?:\d\d)`;
 
 const DATE_PATTERNS = [
+  // 15 de marzo de 2026; 15/mar/2026; a los quince días del mes de marzo de dos mil veintiséis
   String.raw`${DAY_AND_MONTH}${YEAR_PREFIX}(?<year>${FULL_YEAR}|${YEAR_BEFORE_TIME})`,
+  // 2026-03-15
   String.raw`(?<![\d/]|[a-z]-)(?<year>(?:19|20)\d\d)(?<separator>[-/.])(?<month>\d\d|${MONTH_SOURCE})\k<separator>(?<day>\d\d)(?:(?!-?\d)|(?=\d\d:))`,
+  // 15/03/2026
   String.raw`(?<!\d|[a-z]{2}-)(?<day>\d{1,2}) ?(?<separator>[-/.]) ?(?<month>\d{1,2}) ?\k<separator> ?(?<year>(?:19|20)\d\d(?!\d)|${YEAR_BEFORE_TIME})`,
+  // marzo 15, 2026
   String.raw`(?<![a-z])${MONTH}${GAP}${DAY}[\s,/-]{0,2}${YEAR_PREFIX}(?<!\d)(?<year>${FULL_YEAR})`,
+  // 15/03/26
   String.raw`(?<![\d/]|\w-)(?<day>\d{1,2})(?<separator>[-/.])(?<month>\d\d)\k<separator>(?<year>\d\d)(?:(?![-/.]?\d)|(?=\d\d:))`,
+  // 15 mar 26
   String.raw`(?<!\d)(?<day>\d{1,2})(?<separator>[-/. ]?)${MONTH}\.?\k<separator>(?<year>${SHORT_YEAR}|\d\d(?=\d\d:))`,
+  // día: 15 mes: 03 año: 2026
   String.raw`dia[:\s]{0,2}(?<day>\d{1,2})\s?mes[:\s]{0,2}(?<month>\d{1,2}|${MONTH_SOURCE})\s?ano[:\s]{0,2}(?<year>\d{4})`,
+  // 15 03 2026
   String.raw`(?<![\d-] ?)(?<day>\d\d) (?<month>\d\d) (?<year>20\d\d)(?! ?[\d-])`,
 ].map((source) => new RegExp(source, 'g'));
 
-const CURRENT_YEAR_DATE_PATTERN = new RegExp(
-  String.raw`${DAY_AND_MONTH}del?\s?(?:presente|mismo|es[t]?e\s?(?:ano|ejercicio|mismo)|(?:ano|ejercicio(?:\s?fiscal)?)\s?(?:en\s?curso|actual|corriente|que\s?transcurre|de\s?(?:su\s?)?(?:expedicion|emision)|en\s?que\s?se\s?(?:expid|emit)))`,
-  'g',
+const THIS_YEAR = compilePhrases(
+  /presente|mismo|est?e (ano|ejercicio|mismo)/,
+  /(ano|ejercicio( fiscal)?) (en curso|actual|corriente|que transcurre)/,
+  /(ano|ejercicio( fiscal)?) (de (su )?(expedicion|emision)|en que se (expid|emit))/,
 );
+const CURRENT_YEAR_DATE_PATTERN = phrase`${new RegExp(DAY_AND_MONTH)}del? ${THIS_YEAR}`;
 
 /** Returns `{ start, end, date }` for each complete, real date in `foldedText`. Day comes first. */
 export function findDates(foldedText) {

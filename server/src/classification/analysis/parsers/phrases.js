@@ -18,6 +18,20 @@ export function compilePhrases(...phrases) {
   return patternsBySource.get(source);
 }
 
+/** Template tag that compiles a phrase with other phrases inside it, each as a group. */
+export function phrase(strings, ...innerPhrases) {
+  const groups = innerPhrases.map(({ source }) => `(?:${source})`);
+  return compilePhrases({ source: String.raw(strings, ...groups) });
+}
+
+/** Returns a phrase that matches any entry of the comma-separated `list`. */
+export function listWords(list) {
+  const entries = list.split(',').map((entry) => entry.trim().replace(/\s+/g, ' '));
+  return compilePhrases({
+    source: entries.sort((first, second) => second.length - first.length).join('|'),
+  });
+}
+
 /** Unlike `RegExp.test`, ignores the `lastIndex` of a global `pattern`. */
 export function hasMatch(text, pattern) {
   return text.search(pattern) >= 0;

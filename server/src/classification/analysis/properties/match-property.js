@@ -27,7 +27,10 @@ const ADDRESS_PRIORITIES = ['subject', 'neutral', 'addressee'].flatMap((role) =>
 );
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
 const SUBJECT_LABEL_PATTERN = compilePhrases(
-  /(^|\n)(ubicacion|localizacion|(predio|inmueble):)|\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d|(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
+  /\n(respecto|por) del? (el )?(predio|inmueble)/,
+  /(^|\n)(ubicacion|localizacion|(predio|inmueble):)/,
+  /\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d/,
+  /(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
   /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
 );
 const NEIGHBOR_PATTERN =

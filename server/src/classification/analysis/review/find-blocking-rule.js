@@ -1,7 +1,7 @@
 import { matchHeadings } from '../layout/headings.js';
 import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
 import { foldText } from '../layout/text-folding.js';
-import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch, phrase } from '../parsers/phrases.js';
 import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
 
 const MIN_UNTITLED_PROMINENCE = 0.7;
@@ -13,9 +13,12 @@ const STAMP_AFFIX_PATTERN = compilePhrases(
   /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite|obra|establecimiento|permiso)\s)?/,
   /[^a-z]+$/,
 );
-const DISCLAIMER_PATTERN = compilePhrases(
-  /\b(no|ni) (es|constituye|sustituye( a)?|equivale a|hace las veces de|representa|tiene (validez|valor|efectos) (de|como)|debe considerarse( como)?|(garantiza|implica) (el|la) (otorgamiento|expedicion|obtencion) de)l? ((un|una|la|el) )?((permiso|autorizacion|contrato) (o|ni)? )*$/,
+const EQUALS = compilePhrases(
+  /es|constituye|sustituye( a)?|equivale a|hace las veces de|representa|debe considerarse( como)?/,
+  /tiene (validez|valor|efectos) (de|como)/,
+  /(garantiza|implica) (el|la) (otorgamiento|expedicion|obtencion) de/,
 );
+const DISCLAIMER_PATTERN = phrase`\b(no|ni) ${EQUALS}l? ((un|una|la|el) )?((permiso|autorizacion|contrato) (o|ni)? ){0,3}$`;
 
 /** Returns `{ reason, keepsType }` when the paper is not a valid document of `type`, or undefined. */
 export function findBlockingRule(layout, headings, type) {

@@ -8,7 +8,9 @@ import { hasSeveralDocuments } from './several-documents.js';
 const SUBJECT_LINE_PATTERN = /^(?:asunto|concepto|(?:tipo de )?tramite|ref)\b/m;
 const DECISION_PATTERN = compilePhrases(
   /(?<!\bno\s(se\s)?)\b(se|le) (otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
-  /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go|cemos) constar|otorguese|concedase|expidase|a bien|procedente|favorable|factible|compatible|permitid[oa]|(autorizad|aprobad)[oa]\b/,
+  /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go|cemos) constar|otorguese/,
+  /concedase|expidase|a bien|procedente|favorable|factible|compatible|permitid[oa]/,
+  /(autorizad|aprobad)[oa]\b/,
 );
 
 /**

@@ -7,22 +7,34 @@ const MIN_BILL_HEADING_PROMINENCE = 0.9;
 
 /** Only a completed payment prints these. */
 const PAID_PATTERN = compilePhrases(
-  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|\boperado|recibido \$|(importe|total) cubierto|recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))|pagaste|abonaste|recibimos (su|tu|el) pago|qued[oa] cubierto|gracias por (su|tu) pago/,
-  /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)|(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)|pago en una sola exhibicion|\bpue\b/,
+  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|\boperado/,
+  /recibido \$|(importe|total) cubierto/,
+  /recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))/,
+  /pagaste|abonaste|recibimos (su|tu|el) pago|qued[oa] cubierto|gracias por (su|tu) pago/,
+  /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)/,
+  /(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)/,
+  /pago en una sola exhibicion|\bpue\b/,
 );
 /** A receipt prints these, and so do some bills. */
 const RECEIPT_PATTERN = compilePhrases(
-  /\bpago\b|recibo (oficial|de (caja|ingresos?))|comprobante de caja|cajer[oa]\b|\bticket|\bcontado\b|autorizacion bancaria|\befectivo[\s:$]+\d/,
+  /\bpago\b|recibo (oficial|de (caja|ingresos?))|comprobante de caja|cajer[oa]\b|\bticket/,
+  /\bcontado\b|autorizacion bancaria|\befectivo[\s:$]+\d/,
 );
 const BILL_PATTERN = compilePhrases(
-  /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura|adeudo total|total (del )?adeudo|\bppd\b/,
-  /\bvenc(e|imiento|ido)|valid[oa] hasta|referencia (bancaria|de pago)|si paga|lugares de pago|(donde|puede) pagar|\bpague\b|presente este|pago oportuno/,
+  /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura/,
+  /adeudo total|total (del )?adeudo|\bppd\b/,
+  /\bvenc(e|imiento|ido)|valid[oa] hasta|referencia (bancaria|de pago)|si paga/,
+  /lugares de pago|(donde|puede) pagar|\bpague\b|presente este|pago oportuno/,
 );
 const BILL_HEADING_PATTERN = compilePhrases(
-  /estado de (cuenta|adeudo)|(aviso|notificacion|consulta|determinacion|liquidacion) de (adeudo|cobro|corte|suspension|pago)|(orden|formato( universal| multiple)?|ficha|propuesta|referencia) (de|para) pago|pre liquidacion|pase (a|de) caja/,
+  /estado de (cuenta|adeudo)/,
+  /(aviso|notificacion|consulta|determinacion|liquidacion) de (adeudo|cobro|corte|suspension|pago)/,
+  /(orden|formato( universal| multiple)?|ficha|propuesta|referencia) (de|para) pago/,
+  /pre liquidacion|pase (a|de) caja/,
 );
 const DISCLAIMER_PATTERN = compilePhrases(
-  /no (es|constituye|representa|sirve como|(es valido|tiene validez) como) (un |el )?(comprobante|recibo)(?! fiscal)|no (acredita|ampara|comprueba) (el |su )?pago(?! de)/,
+  /no (es|constituye|representa|sirve como|(es valido|tiene validez) como) (un |el )?(comprobante|recibo)(?! fiscal)/,
+  /no (acredita|ampara|comprueba) (el |su )?pago(?! de)/,
 );
 const PREVIOUS_PAYMENT_PATTERN =
   /ultimos? pago|(?:pago|periodo|mes|recibo|saldo) anterior|historial de pago/;

@@ -1,4 +1,10 @@
+import { phrase } from '../parsers/phrases.js';
 import { PAYMENT_DATE_LABELS, RECEIPT_NUMBER_LABELS, TOTAL_LABELS } from './shared-labels.js';
+
+// Most utilities have an acronym with "APA" (agua potable y alcantarillado): SIAPA, OAPAS, JUMAPA.
+const APA_ACRONYM =
+  /[cjos][a-z]{0,3}apa[a-z]{0,3}(?<!capas?|chapa|chapala|capaz|chiapas|solapas?|jalapa)/;
+const OTHER_ACRONYM = /sacmex|segiagua|sadm|cesp[temn]e?|jmas|cmas|simas|interapas|aguakan|ceas?/;
 
 export default {
   key: 'agua',
@@ -6,17 +12,20 @@ export default {
   topic: /\baguas?\b/,
   titles: [
     /(recibo|boleta|comprobante|pago)( oficial| anual)?( de pago)?( del?| por)?( los)?( servicios?| consumo| derechos)?( de)? agua/,
-    /(derechos por (el )?)?(suministro|servicios?|consumo) de agua|agua (potable|y (drenaje|alcantarillado|saneamiento))/,
+    /(derechos por (el )?)?(suministro|servicios?|consumo) de agua/,
+    /agua (potable|y (drenaje|alcantarillado|saneamiento))/,
   ],
   issuerTitles: [
     /(recibo|comprobante|boleta|ticket|factura\b)( oficial| de (pago|caja))?|aviso recibo/,
   ],
   declarations: [
-    /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos|\nagua\n[^]{0,60}\n(drenaje|alcantarillado|saneamiento)/,
+    /(suministro|servicios?|consumo|derechos|cuota fija) de agua|servicios hidraulicos/,
+    /\nagua\n[^]{0,60}\n(drenaje|alcantarillado|saneamiento)/,
   ],
   issuers: [
-    /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b|\baguas del?\b|agua de [a-z]|organismo operador/,
-    /\b(sacmex|segiagua|siapa|sadm|[cjos][a-z]{0,3}apa[a-z]{0,3}(?<!capas?|chapa|chapala|capaz|chiapas|solapa|solapas)|cesp[temn]e?|jmas|simas|japay|interapas|aguakan|ceas?)\b/,
+    /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b/,
+    /\baguas del?\b|agua de [a-z]|organismo operador/,
+    phrase`\b(${APA_ACRONYM}|${OTHER_ACRONYM})\b`,
   ],
   terms: [
     /\bagua/,
@@ -37,10 +46,12 @@ export default {
     {
       reason: 'Parece otro trámite o cobro, no el recibo del agua',
       headings: [
-        /(dictamen|constancia|certificado|carta) de factibilidad|contrato de (adhesion|prestacion|servicio|suministro)/,
+        /(dictamen|constancia|certificado|carta) de factibilidad/,
+        /contrato de (adhesion|prestacion|servicio|suministro)/,
       ],
       subjects: [
-        /garrafon|\bpipas?\b|agua purificada|cuota (ordinaria )?(de mantenimiento|condominal)|^(administracion del )?condominio|derechos de (conexion|incorporacion)/,
+        /garrafon|\bpipas?\b|agua purificada|cuota (ordinaria )?(de mantenimiento|condominal)/,
+        /^(administracion del )?condominio|derechos de (conexion|incorporacion)/,
       ],
       unless: /lectura|alcantarillado/,
     },

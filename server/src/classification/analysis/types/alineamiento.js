@@ -4,9 +4,12 @@ export default {
   key: 'alineamiento',
   noun: 'la constancia',
   topic: /alineamiento|numero oficial|nomenclatura/,
+  isCredential: true,
   titles: [
-    /(constancia|certificado|licencia|dictamen|certificacion|cedula|permiso)( oficial)? de alineamiento(?! y compatibilidad)|alineamiento (vial|oficial|y (asignacion de )?(numero|no|num) oficial)/,
-    /(constancia|certificado|asignacion|certificacion|designacion|licencia|cedula|oficio|boleta) de (nomenclatura|(numero|no|num|numeracion) oficial)|numero oficial y alineamiento/,
+    /(constancia|certificado|licencia|dictamen|certificacion|cedula|permiso)( oficial)? de alineamiento(?! y compatibilidad)/,
+    /alineamiento (vial|oficial|y (asignacion de )?(numero|no|num) oficial)/,
+    /(constancia|certificado|asignacion|certificacion|designacion|licencia|cedula|oficio|boleta) de (nomenclatura|(numero|no|num|numeracion) oficial)/,
+    /numero oficial y alineamiento/,
   ],
   declarations: [
     /(asigna|ratifica|otorga|corresponde|asigno|asignado) (el |como )?(siguiente )?(numero oficial|alineamiento)/,

@@ -1,4 +1,8 @@
+import { compilePhrases, phrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, LAND_AREA_LABEL } from './shared-labels.js';
+import { QUALIFIERS } from './title-words.js';
+
+const REPORT = /dictamen|informe|reporte|resumen|certificado|estudio|peritaje|estimacion pericial/;
 
 export default {
   key: 'avaluo',
@@ -6,7 +10,8 @@ export default {
   topic: /avaluo|\bvaluacion|valuatori/,
   titles: [
     /avaluo(?! catastral)/,
-    /(dictamen|informe|reporte|resumen|certificado|estudio|peritaje|estimacion(?= pericial))( ejecutivo| tecnico| pericial)? (valuatorio|de (valuacion|avaluo|valor(?! catastral)))|valuacion (inmobiliaria|comercial|de inmueble)/,
+    phrase`${REPORT}${QUALIFIERS} (valuatorio|de (valuacion|avaluo|valor(?! catastral)))`,
+    /valuacion (inmobiliaria|comercial|de inmueble)/,
   ],
   declarations: [
     /valor (comercial|de mercado)( del? (inmueble|bien|predio))? (es|asciende|se estima)/,
@@ -25,7 +30,8 @@ export default {
     {
       reason: 'Parece una opinión de valor, no un avalúo',
       headings: [
-        /(opinion|estimacion|estimado) (comercial )?de (valor|precio)|analisis comparativo de mercado/,
+        /(opinion|estimacion|estimado) (comercial )?de (valor|precio)/,
+        /analisis comparativo de mercado/,
       ],
     },
   ],
@@ -36,12 +42,16 @@ export default {
   issueLabels: [/fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/],
   alwaysHasAmount: true,
   amountLabels: [
-    /valor (comercial )?(concluido|conclusivo|dictaminado|final)|conclusion de(l)? valor|numeros redondos|se concluye|concluy[oe]/,
+    compilePhrases(
+      /valor (comercial )?(concluido|conclusivo|dictaminado|final)|conclusion de(l)? valor/,
+      /numeros redondos|se concluye|concluy[oe]/,
+    ),
     /valor comercial|conclusion|resultado final/,
     /valor (de mercado|del (inmueble|avaluo|bien))/,
   ],
   otherAmountLabels: [
-    /valor (fisico|de capitalizacion|por capitalizacion|comparativo).{0,40}redondos|por m2|unitario/,
+    /valor (fisico|de capitalizacion|por capitalizacion|comparativo).{0,40}redondos|por m2/,
+    /unitario/,
   ],
   referenceLabels: [/avaluo|dictamen|reporte|informe/],
   fields: {

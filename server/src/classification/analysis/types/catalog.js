@@ -1,4 +1,5 @@
 import { foldText } from '../layout/text-folding.js';
+import { phrase } from '../parsers/phrases.js';
 import agua from './agua.js';
 import alineamiento from './alineamiento.js';
 import avaluo from './avaluo.js';
@@ -13,6 +14,7 @@ import predial from './predial.js';
 import proteccionCivil from './proteccion-civil.js';
 import seguridadEstructural from './seguridad-estructural.js';
 import { FEE_LABELS } from './shared-labels.js';
+import { CREDENTIAL } from './title-words.js';
 import usoSuelo from './uso-suelo.js';
 
 const CONNECTORS = ['de', 'del', 'la', 'el', 'los', 'las', 'y', 'para'];
@@ -56,7 +58,7 @@ export const BUILT_IN_DEFINITIONS = [
   licenciaConstruccion,
   alineamiento,
   cedulaCatastral,
-].map((definition) => ({ ...DEFAULT_DEFINITION, ...definition }));
+].map(completeDefinition);
 
 /**
  * Returns the definition of an organization's `documentType`, with `keywords` as phrases.
@@ -68,6 +70,17 @@ export function getDefinition({ key, name, keywords }) {
     titles: key === null ? buildLiteralPhrases(name) : [],
   };
   return { ...definition, keywords: keywords.flatMap(buildLiteralPhrases) };
+}
+
+/** Each town picks its own noun, so any credential that is named after the topic is a title. */
+function completeDefinition(definition) {
+  const { titles, topic, isCredential } = definition;
+  const composedTitle = phrase`${CREDENTIAL} ((de|del|para|en) )?((el|la) )?${topic}`;
+  return {
+    ...DEFAULT_DEFINITION,
+    ...definition,
+    titles: isCredential ? [...titles, composedTitle] : titles,
+  };
 }
 
 /** Returns a phrase for the words of `text`, in singular or plural and with any connectors. */

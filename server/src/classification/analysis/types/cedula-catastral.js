@@ -1,11 +1,18 @@
+import { phrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, LAND_AREA_LABEL, OWNER_LABEL } from './shared-labels.js';
+import { CREDENTIAL, QUALIFIERS } from './title-words.js';
+
+const RECORD = phrase`${CREDENTIAL}|(ficha|informe|manifestacion|manifiesto|notificacion)${QUALIFIERS}`;
+const CONTENT =
+  /datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion/;
 
 export default {
   key: 'cedula_catastral',
   noun: 'la cédula',
   topic: /catastro|(padron|datos|registro) catastral/,
+  isCredential: true,
   titles: [
-    /(cedula|constancia|certificado|certificacion|ficha|informe|manifestacion|manifiesto|boleta|notificacion)( unica| electronica| digital| tecnica)?( de (datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion)( y (valor(es)?|clave|registro))?)? catastral/,
+    phrase`${RECORD}( de ${CONTENT}( y ${CONTENT})?)? catastral`,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
   declarations: [

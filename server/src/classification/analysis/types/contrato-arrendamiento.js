@@ -1,3 +1,5 @@
+import { compilePhrases } from '../parsers/phrases.js';
+
 export default {
   key: 'contrato_arrendamiento',
   noun: 'el contrato',
@@ -22,8 +24,11 @@ export default {
     {
       reason: 'Parece un documento relacionado con la renta, no el contrato',
       headings: [
-        /convenio (modificatorio|de (terminacion|rescision|desocupacion|prorroga|modificacion|transaccion))|adendum|addendum|adenda/,
-        /carta (de )?intencion|(contrato de )?promesa de|(aviso|carta|notificacion) de (terminacion|incremento|no renovacion|rescision|desocupacion|aumento)|acta de entrega|recibo de (renta|arrendamiento|deposito)/,
+        /convenio (modificatorio|de (terminacion|rescision|desocupacion|prorroga|modificacion|transaccion))/,
+        /adendum|addendum|adenda/,
+        /carta (de )?intencion|(contrato de )?promesa de/,
+        /(aviso|carta|notificacion) de (terminacion|incremento|no renovacion|rescision|desocupacion|aumento)/,
+        /acta de entrega|recibo de (renta|arrendamiento|deposito)/,
       ],
     },
     {
@@ -40,16 +45,22 @@ export default {
   selfNames: /contrato|arrendamiento/,
   durationLabels: [/plazo|termino/],
   issueLabels: [
-    /fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra|^contrato de arrendamiento.{0,40}(de|con) fecha/,
+    /fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra/,
+    /^contrato de arrendamiento.{0,40}(de|con) fecha/,
   ],
   alwaysHasAmount: true,
   amountLabels: [
-    /renta (base |fija |neta |inicial )?(mensual|por mes|al mes)|mensualidad|(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente|(pension|contraprestacion|alquiler) (rentaria|mensual)/,
+    compilePhrases(
+      /renta (base |fija |neta |inicial )?(mensual|por mes|al mes)|mensualidad/,
+      /(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente/,
+      /(pension|contraprestacion|alquiler) (rentaria|mensual)/,
+    ),
     /renta\b(?! anual)|alquiler|contraprestacion/,
     /pagara|se obliga a pagar/,
   ],
   otherAmountLabels: [
-    /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual|(con|incluido el|incluye) i v a|i v a incluido/,
+    /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual/,
+    /(con|incluido el|incluye) i v a|i v a incluido/,
   ],
   otherAmountSuffixes: [/^(\s\([^)]*\))? (anual|al ano|por (m2|metro|dia))/],
   referenceLabels: [/contrato/],

@@ -1,7 +1,12 @@
+import { compilePhrases } from '../parsers/phrases.js';
 import { LAND_AREA_LABEL, REGISTRY_FOLIO_LABEL } from './shared-labels.js';
 
-const TRANSFER_ACT =
-  /compra venta|donacion|adjudicacion|permuta|dacion en pago|tra(n?smision|n?slacion) de (la )?(propiedad|dominio)|aportacion de(l| un)? (bien|inmueble)|titulo de propiedad|usucapion|prescripcion (positiva|adquisitiva)/;
+const TRANSFER_ACT = compilePhrases(
+  /compra venta|donacion|adjudicacion|permuta|dacion en pago/,
+  /tra(n?smision|n?slacion) de (la )?(propiedad|dominio)/,
+  /aportacion de(l| un)? (bien|inmueble)|titulo de propiedad|usucapion/,
+  /prescripcion (positiva|adquisitiva)/,
+);
 
 export default {
   key: 'escritura',
@@ -9,8 +14,10 @@ export default {
   topic: /escritura|testimonio|protocolo/,
   titles: [
     /escritura (publica|numero|num\b|no\b|n°|de (compra|donac|adjud|propied)|\d)/,
-    /(primer|segundo|tercer|ulterior) testimonio|testimonio (de (la )?escritura|notarial|del instrumento)/,
-    /instrumento (publico|notarial|numero|num\b|no\b|\d)|acta (notarial|numero)|titulo de propiedad/,
+    /(primer|segundo|tercer|ulterior) testimonio/,
+    /testimonio (de (la )?escritura|notarial|del instrumento)/,
+    /instrumento (publico|notarial|numero|num\b|no\b|\d)|acta (notarial|numero)/,
+    /titulo de propiedad/,
   ],
   declarations: [/ante mi\b|notari[oa]\b.{0,60}ha(ce|go) constar|\byo\b.{0,90}notari/],
   issuers: [/notari[oa]/],
@@ -29,10 +36,12 @@ export default {
     {
       reason: 'Parece un acto notarial distinto de la escritura de propiedad',
       subjects: [
-        /poder (general|especial|notarial|irrevocable)|testamento|fe de hechos|acta constitutiva|acta de asamblea/,
+        /poder (general|especial|notarial|irrevocable)|testamento|fe de hechos|acta constitutiva/,
+        /acta de asamblea/,
         /constitucion de (una |la |un |del )?(sociedad|servidumbre|hipoteca|regimen|usufructo)/,
         /(cancelacion|liberacion|extincion) (total |parcial )?de (la )?(hipoteca|gravamen|garantia)/,
-        /apertura de credito|mutuo con|reconocimiento de adeudo|garantia hipotecaria|constituye (una )?(hipoteca|servidumbre)|ratificacion de firmas/,
+        /apertura de credito|mutuo con|reconocimiento de adeudo|garantia hipotecaria/,
+        /constituye (una )?(hipoteca|servidumbre)|ratificacion de firmas/,
         /contrato de (arrendamiento|comodato)/,
       ],
       // A mortgage recalls the purchase by which the debtor acquired the property.
@@ -58,11 +67,16 @@ export default {
   validity: 'none',
   selfNames: /escritura|instrumento|acta/,
   issueLabels: [
-    /otorgamiento|fecha del? (la )?(escritura|firma|instrumento|acto|operacion)|^(lugar y )?fecha$|^en\s.{3,120}(\ba|\bal|a los|\bel|\bdel|\bdia)$|(,|siendo.{0,60}) (a|a los|el|d?el dia)$/,
+    /otorgamiento|fecha del? (la )?(escritura|firma|instrumento|acto|operacion)/,
+    /^(lugar y )?fecha$|^en\s.{3,120}(\ba|\bal|a los|\bel|\bdel|\bdia)$/,
+    /(,|siendo.{0,60}) (a|a los|el|d?el dia)$/,
   ],
   alwaysHasAmount: true,
   amountLabels: [
-    /precio(?! (anterior|por metro|unitario))|contraprestacion|(valor|monto|importe) de (la |esta )?(operacion|compraventa|transmision|adjudicacion|donacion)/,
+    compilePhrases(
+      /precio(?! (anterior|por metro|unitario))|contraprestacion/,
+      /(valor|monto|importe) de (la |esta )?(operacion|compraventa|transmision|adjudicacion|donacion)/,
+    ),
   ],
   otherAmountLabels: [/(adquirio|adquirieron|compro).{0,400}precio/],
   referenceLabels: [

@@ -5,7 +5,7 @@ import { findTypeEvidence, getIssuerText } from './type-evidence.js';
 
 const MIN_CANDIDATE_SCORE = 2;
 const MIN_SUGGESTION_SCORE = 3.5;
-const MIN_FILING_SCORE = 7;
+const MIN_FILING_SCORE = 6.5;
 const MIN_UNNAMED_FILING_SCORE = 7.5;
 const MIN_FILING_MARGIN = 2.5;
 const UNNAMED_RIVAL_WEIGHT = 0.65;

@@ -4,7 +4,7 @@ import { OTHER_TYPE_KEY } from '@lindero/domain/document-types';
 import { expect, test } from 'vitest';
 import { BUILT_IN_DEFINITIONS } from './catalog.js';
 
-const KEY_ROW = 'Clave catastral: 24-020-113-008';
+const FILING_ROWS = 'Clave catastral: 24-020-113-008\nFecha: 15/03/2026';
 
 test.each([
   [
@@ -68,7 +68,7 @@ test.each([
   ['alineamiento', '# ASIGNACIÓN DE NÚMERO OFICIAL'],
   ['cedula_catastral', '# CERTIFICADO DE VALOR CATASTRAL'],
 ])('recognizes %s in "%s"', (expected, text) => {
-  expect(analyzeText(`${text}\n${KEY_ROW}`)).toMatchObject({
+  expect(analyzeText(`${text}\n${FILING_ROWS}`)).toMatchObject({
     typeId: expected,
     reviewReason: null,
   });
@@ -85,7 +85,7 @@ test.each([
     { id: 'own', key: null, name, keywords, expires: false },
   ];
 
-  expect(analyzeText(`${text}\n${KEY_ROW}`, { documentTypes })).toMatchObject({
+  expect(analyzeText(`${text}\n${FILING_ROWS}`, { documentTypes })).toMatchObject({
     typeId: 'own',
     reviewReason: null,
   });
@@ -93,7 +93,7 @@ test.each([
 
 test('asks for the type when two titles are equally prominent', () => {
   const analysis = analyzeText(
-    `# LICENCIA DE CONSTRUCCIÓN\n# CONSTANCIA DE ALINEAMIENTO\n${KEY_ROW}`,
+    `# LICENCIA DE CONSTRUCCIÓN\n# CONSTANCIA DE ALINEAMIENTO\n${FILING_ROWS}`,
   );
 
   expect(analysis.reviewReason).toMatch(/tipo/);

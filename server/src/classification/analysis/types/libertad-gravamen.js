@@ -1,9 +1,11 @@
+import { compilePhrases } from '../parsers/phrases.js';
 import { FEE_LABELS, OWNER_LABEL, REGISTRY_FOLIO_LABEL } from './shared-labels.js';
 
 export default {
   key: 'libertad_gravamen',
   noun: 'el certificado',
   topic: /gravamen/,
+  isCredential: true,
   titles: [
     /(certificado|certificacion|constancia)( registral)? (de|sobre) (libertad|(in)?existencia (o|de grav|y)|(no )?gravamen)/,
     /(libertad|(in)?existencia)( o (in)?existencia)? (de|o|y\/o) gravamen/,
@@ -33,7 +35,9 @@ export default {
     creditor: /acreedora?( hipotecari[oa])?/,
   },
   phraseFields: {
-    liens:
-      /no (reporta|registra|presenta) gravamen(es)?|libre de (todo )?gravamen(es)?|sin gravamen(es)?|(reporta|registra|presenta) (el |los )?(siguientes? )?gravamen(es)?/,
+    liens: compilePhrases(
+      /no (reporta|registra|presenta) gravamen(es)?|libre de (todo )?gravamen(es)?/,
+      /sin gravamen(es)?|(reporta|registra|presenta) (el |los )?(siguientes? )?gravamen(es)?/,
+    ),
   },
 };

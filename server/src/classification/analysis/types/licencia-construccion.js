@@ -1,12 +1,16 @@
+import { phrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, ENGINEER_LABEL, FEE_LABELS } from './shared-labels.js';
+import { CREDENTIAL } from './title-words.js';
+
+const WORK =
+  /construccion|construir|obras?\b|ampliacion(?! de (horario|giro))|remodelacion|bard(a|eo)|techumbre/;
 
 export default {
   key: 'licencia_construccion',
   noun: 'la licencia',
   topic: /construccion|edificacion|\bobra\b/,
-  titles: [
-    /(licencia|permiso|manifestacion|autorizacion)( municipal| unica| especial| mayor| menor)? (de|para)( la)? (construccion|construir|edificacion|obras?\b|ampliacion|remodelacion|barda|bardeo|techumbre|regularizacion de (obra|constru))/,
-  ],
+  isCredential: true,
+  titles: [phrase`(${CREDENTIAL}|manifestacion) (de|para)( la)?( regularizacion de)? ${WORK}`],
   declarations: [
     /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |la )?(construir|construccion|edificar|ampliacion|ejecutar la obra)/,
   ],

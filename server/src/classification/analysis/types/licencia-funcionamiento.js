@@ -1,21 +1,29 @@
+import { compilePhrases, phrase } from '../parsers/phrases.js';
 import { FEE_LABELS } from './shared-labels.js';
+import { CREDENTIAL } from './title-words.js';
 
 export default {
   key: 'licencia_funcionamiento',
   noun: 'la licencia',
   topic: /funcionamiento|empadronamiento|\bgiros?\b/,
+  isCredential: true,
   titles: [
-    /(licencia|cedula|permiso|autorizacion|tarjeton|constancia|certificado|patente|placa|tarjeta|boleta)( municipal| unica| anual| comercial| ordinaria| definitiva| provisional)* (de|para( el| la)?) (funcionamiento|funcionar|operacion|operar|apertura|giros?\b)/,
-    /(placa|cedula|licencia|constancia|tarjeton|tarjeta|certificado)( municipal)? de (empadronamiento|patente|inscripcion (al|en el) padron (municipal|de (comercio|giros|establecimientos)))|patente (municipal|comercial)/,
-    /licencia (municipal )?(comercial|mercantil|de (comercio|negocio|establecimiento|actividad))|licencia municipal(?! (de|para)\b)/,
-    /(aviso|declaracion) (de|para el) (funcionamiento|apertura) de (un )?establecimiento|(aviso|permiso) de (establecimiento mercantil|impacto (vecinal|zonal))/,
+    phrase`${CREDENTIAL} (de|para( el| la)?) (funcionar|operacion|operar|apertura|patente)`,
+    phrase`${CREDENTIAL} de inscripcion (al|en el) padron (municipal|de (comerci|giro|estab))`,
+    /patente (municipal|comercial)/,
+    /licencia (municipal )?(comercial|mercantil|de (comercio|negocio|establecimiento|actividad))/,
+    /licencia municipal(?! (de|para)\b)/,
+    /(aviso|declaracion) (de|para el) (funcionamiento|apertura) de (un )?establecimiento/,
+    /(aviso|permiso) de (establecimiento mercantil|impacto (vecinal|zonal))/,
     /(refrendo|revalidacion)( anual)? de (la )?(licencia(?! (de|para)\b)|giro)/,
   ],
   declarations: [
     /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |el |la )?(funcionamiento|funcionar|operar|operacion|apertura)/,
   ],
   issuers: [
-    /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos|establecimientos mercantiles|\bsare\b|normatividad|fiscalizacion|inspeccion y vigilancia|gobernacion/,
+    /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos/,
+    /establecimientos mercantiles|\bsare\b|normatividad|fiscalizacion|inspeccion y vigilancia/,
+    /gobernacion/,
   ],
   terms: [
     /\bgiro/,
@@ -31,7 +39,8 @@ export default {
     {
       reason: 'Parece otro permiso, no la licencia de funcionamiento',
       subjects: [
-        /cofepris|riesgos sanitarios|(funcionamiento|operacion) de (l[ao]s? )?(elevador|caldera|recipiente|anuncio|grua|fuente fija|planta de)/,
+        /cofepris|riesgos sanitarios/,
+        /(funcionamiento|operacion) de (l[ao]s? )?(elevador|caldera|recipiente|anuncio|grua|fuente fija|planta de)/,
       ],
       unless: /licencia (municipal )?de funcionamiento(?! de)|\bgiro/,
     },
@@ -42,8 +51,10 @@ export default {
   amountLabels: FEE_LABELS,
   referenceLabels: [/licencia|permiso|cedula|placa|tarjeton/],
   fields: {
-    holder:
-      /(nombre del )?(titular|contribuyente|propietario)|(nombre o )?razon social|se (otorga|autoriza) a\b|a favor de/,
+    holder: compilePhrases(
+      /(nombre del )?(titular|contribuyente|propietario)|(nombre o )?razon social/,
+      /se (otorga|autoriza) a\b|a favor de/,
+    ),
     businessActivity: /(giro|actividad)( autorizad[oa]| comercial| principal)?/,
     openingHours: /(dias y )?horario( autorizado| de (funcionamiento|operacion))?/,
     capacity: /aforo( maximo| autorizado)?|capacidad/,

@@ -5,7 +5,9 @@ export default {
   noun: 'la póliza',
   topic: /poliza|\bseguro\b/,
   titles: [
-    /caratula de (la )?poliza|poliza (de seguro|de danos|de incendio|de responsabilidad|multiple|paquete|empresarial|integral)|certificado (individual )?de (seguro|cobertura)/,
+    /caratula de (la )?poliza/,
+    /poliza (de seguro|de danos|de incendio|de responsabilidad|multiple|paquete|empresarial|integral)/,
+    /certificado (individual )?de (seguro|cobertura)/,
     /seguro (de |contra |para )?(danos|incendio|responsabilidad civil|casa|hogar|inmueble|edificio|multiple|empresa|paquete|integral|todo riesgo|negocio|pyme|patrimonial)/,
     /(multiple|paquete) (empresarial|familiar)/,
   ],
@@ -27,14 +29,19 @@ export default {
     {
       reason: 'Parece un seguro que no cubre un inmueble',
       subjects: [
-        /seguro (de |para )?(auto|vehiculo|vida|viaje|flotilla|transporte|accidentes)|automoviles|gastos medicos mayores|(datos|descripcion) del vehiculo|vehiculo asegurado|\bplacas\b|\bmarca\W{1,3}(tipo\W{1,3})?modelo/,
+        /seguro (de |para )?(auto|vehiculo|vida|viaje|flotilla|transporte|accidentes)|automoviles/,
+        /gastos medicos mayores|(datos|descripcion) del vehiculo|vehiculo asegurado|\bplacas\b/,
+        /\bmarca\W{1,3}(tipo\W{1,3})?modelo/,
       ],
       unless: /ubicacion (del riesgo|asegurada)|inmueble|edificio|multiple empresarial/,
     },
     {
       reason: 'Parece un endoso o un aviso, no la póliza',
       headings: [
-        /endoso(?! (no )?\d{1,3}\b|$)|^endoso$|(aviso|carta|invitacion|oferta|recordatorio) de (renovacion|vencimiento|cobertura)|carta cobertura|condiciones generales|(reporte|aviso|declaracion) de siniestro|recibo de prima/,
+        /endoso(?! (no )?\d{1,3}\b|$)|^endoso$/,
+        /(aviso|carta|invitacion|oferta|recordatorio) de (renovacion|vencimiento|cobertura)/,
+        /carta cobertura|condiciones generales|(reporte|aviso|declaracion) de siniestro/,
+        /recibo de prima/,
       ],
     },
   ],

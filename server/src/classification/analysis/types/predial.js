@@ -1,3 +1,4 @@
+import { compilePhrases } from '../parsers/phrases.js';
 import {
   OWNER_LABEL,
   PAYMENT_DATE_LABELS,
@@ -16,7 +17,8 @@ export default {
     TAX_NAME,
     /^predial/,
     /(recibo|boleta|comprobante|pago|cobro)( oficial| anual)?( de pago)?( del?)?( impuesto| imp)? predial/,
-    /(?<!(cuenta|clave|cta\.?|padron)\s?)predial (urbano|rustico|corriente|anual|ejercicio|20\d\d)|declaracion de valor catastral y pago/,
+    /(?<!(cuenta|clave|cta\.?|padron)\s?)predial (urbano|rustico|corriente|anual|ejercicio|20\d\d)/,
+    /declaracion de valor catastral y pago/,
   ],
   declarations: [
     new RegExp(
@@ -25,7 +27,8 @@ export default {
     /(?<!(cuenta|clave|cta\.?)\s?)predial (urbano|rustico|corriente|anual|20\d\d)/,
   ],
   issuers: [
-    /tesoreria|finanzas|hacienda|recaudacion|ingresos|municipio de|mpio|administracion tributaria/,
+    /tesoreria|finanzas|hacienda|recaudacion|ingresos|municipio de|mpio/,
+    /administracion tributaria/,
   ],
   terms: [
     /contribuyente|causante/,
@@ -33,15 +36,20 @@ export default {
     /base gravable|valor (catastral|fiscal)/,
     /recargos|rezago/,
     /descuento|bonificacion|pronto pago|subsidio/,
-    /pagado|enterado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)|(fecha|forma|medio) de pago/,
+    compilePhrases(
+      /pagado|enterado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)/,
+      /(fecha|forma|medio) de pago/,
+    ),
     /\bcaja|\bcajer[oa]|linea de captura/,
   ],
   lookalikes: [
     {
       reason: 'Parece el pago de otro impuesto, no el predial',
       subjects: [
-        /adquisicion de (bienes )?inmuebles|\bisa[bi]i?\b|tra(slado|n?slacion) de dominio|transmisiones? patrimonial/,
-        /tenencia (vehicular|o uso)|control vehicular|sobre nominas?|sobre hospedaje|contribucion (especial )?(de|por) mejoras/,
+        /adquisicion de (bienes )?inmuebles|\bisa[bi]i?\b|tra(slado|n?slacion) de dominio/,
+        /transmisiones? patrimonial/,
+        /tenencia (vehicular|o uso)|control vehicular|sobre nominas?|sobre hospedaje/,
+        /contribucion (especial )?(de|por) mejoras/,
       ],
       unless: TAX_NAME,
     },

@@ -1,21 +1,33 @@
+import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
 import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+import { CREDENTIAL } from './title-words.js';
+
+const APPROVAL = phrase`${CREDENTIAL}|visto bueno|vo bo|opinion|carta`;
+const ACCEPTANCE = /registro|aprobacion|autorizacion|(re)?validacion|acreditacion|dictamen/;
+const FINDING = listWords(`riesgo, bajo riesgo, no riesgo, viabilidad, cumplimiento, factibilidad,
+  verificacion, inspeccion, aprobacion, liberacion, medidas, prevencion, revision, operatividad`);
+const COMPLIES = /(?<!\bno\s)(cumple|cumplio|cuenta|reune|satisface|acredito)( con)? (las|los)/;
+const REQUIREMENTS = /medidas|condiciones|requisitos|disposiciones|lineamientos|normas/;
+const SAFETY =
+  /(seguridad|prevenci|preventiv|proteccion civil|incendio)(?!.{0,40}(estructur|estabil))/;
 
 export default {
   key: 'proteccion_civil',
   noun: 'el visto bueno',
   topic: /proteccion civil|programa interno/,
+  isCredential: true,
   titles: [
-    /(visto bueno|vo bo|dictamen|constancia|certificado|opinion|anuencia|autorizacion|resolutivo|carta|cedula)[a-z\s]{0,50}(de|en) proteccion civil/,
-    /(registro|aprobacion|autorizacion|validacion|revalidacion|acreditacion|dictamen) del? (programa interno|plan de contingencia)|programa interno de proteccion civil/,
-    /(visto bueno|dictamen|constancia|certificado)[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de seguridad(?! estructural)/,
+    phrase`${APPROVAL}[a-z\s]{0,50}(de|en) proteccion civil`,
+    phrase`${ACCEPTANCE} del? (programa interno|plan de contingencia)`,
+    /programa interno de proteccion civil/,
+    phrase`${APPROVAL}[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de ${SAFETY}`,
   ],
   issuerTitles: [
-    /visto bueno|vo bo\b|anuencia|conformidad|(carta|constancia|oficio) de no inconveniente|opinion (tecnica|favorable)/,
-    /(dictamen|constancia|certificado)( tecnico)? (favorable|aprobatori|de (seguridad(?! estructural)|(bajo )?riesgo|viabilidad|cumplimiento|factibilidad|verificacion|inspeccion|aprobacion|liberacion|no riesgo|medidas|prevencion|revision|operatividad))/,
+    /visto bueno|vo bo\b|anuencia|conformidad|(carta|constancia|oficio) de no inconveniente/,
+    /opinion (tecnica|favorable)/,
+    phrase`${CREDENTIAL} (favorable|aprobatori|de (${SAFETY}|${FINDING}))`,
   ],
-  declarations: [
-    /(?<!\bno\s)(cumple|cumplio|cuenta|reune|satisface|acredito)( con)? (las|los) (medidas|condiciones|requisitos|disposiciones|lineamientos|normas)[a-z\s]{0,30}(seguridad(?! estructural| y estab)|prevenci|preventiv|proteccion civil|contra incendio)(?![^\n]{0,40}estructur)/,
-  ],
+  declarations: [phrase`${COMPLIES} ${REQUIREMENTS}[a-z\s]{0,30}${SAFETY}`],
   issuers: [/proteccion civil|gestion (integral )?de riesgos|bomberos/],
   terms: [
     /proteccion civil/,
@@ -29,14 +41,19 @@ export default {
   ],
   // The programme itself, as a consultant writes it, has the title of its approval.
   requiredEvidence: {
-    phrase:
-      /(direccion|coordinacion|unidad(?! interna)|secretaria|instituto|departamento|sistema)\b.{0,50}(proteccion civil|riesgos)|proteccion civil (municipal|estatal|y bomberos)|bomberos|ayuntamiento|gobierno|alcaldia|municipio|visto bueno/,
+    phrase: compilePhrases(
+      /(direccion|coordinacion|unidad(?! interna)|secretaria|instituto|departamento|sistema)\b.{0,50}(proteccion civil|riesgos)/,
+      /proteccion civil (municipal|estatal|y bomberos)|bomberos|ayuntamiento|gobierno|alcaldia/,
+      /municipio|visto bueno/,
+    ),
     reason: 'No encontramos la autoridad que lo expide',
   },
   validity: 'printed',
   maxValidityYears: 3,
-  selfNames:
-    /visto bueno|vo bo|dictamen|constancia|registro|programa|opinion|anuencia|certificado|aprobacion/,
+  selfNames: compilePhrases(
+    /visto bueno|vo bo|dictamen|constancia|registro|programa|opinion|anuencia|certificado/,
+    /aprobacion/,
+  ),
   amountLabels: FEE_LABELS,
   referenceLabels: [/visto bueno|dictamen|constancia|certificado|folio de registro/],
   fields: {

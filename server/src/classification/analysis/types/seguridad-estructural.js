@@ -1,15 +1,23 @@
+import { listWords, phrase } from '../parsers/phrases.js';
 import { ENGINEER_LABEL, FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+import { QUALIFIERS } from './title-words.js';
+
+const REPORT = listWords(`constancia, dictamen, certificado, carta, carta responsiva, responsiva,
+  peritaje, evaluacion, revision, informe, reporte, opinion, diagnostico, estudio, visto bueno`);
+const ASPECT = /seguridad|estabilidad|integridad|condiciones|revision|evaluacion/;
 
 export default {
   key: 'seguridad_estructural',
   noun: 'el dictamen estructural',
   topic: /estructural/,
+  isCredential: true,
   titles: [
-    /(constancia|dictamen|certificado|(carta )?responsiva|peritaje|evaluacion|revision|informe|reporte|opinion|diagnostico|estudio|visto bueno|carta)( tecnic[oa]| pericial)?( (de|en|sobre)( la)? (seguridad|estabilidad|integridad|condiciones|revision|evaluacion)( y (seguridad|estabilidad))?)? estructural/,
+    phrase`${REPORT}${QUALIFIERS}( (de|en|sobre)( la)? ${ASPECT}( y ${ASPECT})?)? estructural`,
     /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,
   ],
   declarations: [
-    /estructuralmente (segur|estable|apt)|estructura (es|se encuentra) (segura|estable)|condiciones de (seguridad estructural|(seguridad y )?estabilidad)/,
+    /estructuralmente (segur|estable|apt)|estructura (es|se encuentra) (segura|estable)/,
+    /condiciones de (seguridad estructural|(seguridad y )?estabilidad)/,
   ],
   issuers: [/ingenier|estructur|responsable de obra/],
   terms: [

@@ -1,5 +1,5 @@
 import { matchHeadings } from '../layout/headings.js';
-import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch, listWords, phrase } from '../parsers/phrases.js';
 
 const WEIGHTS = {
   title: 5,
@@ -20,16 +20,28 @@ const MAX_LETTERHEAD_LINE_COUNT = 4;
 const MAX_SHORT_LINE_LENGTH = 60;
 const GRANT_REACH = 60;
 
+const WRAPPER_NOUN = listWords(`renovacion, refrendo, revalidacion, prorroga, registro, constancia,
+  certificado, cedula, caratula, dictamen, autorizacion, resolucion, resolutivo, oficio, expedicion,
+  otorgamiento, tarjeton, asignacion, testimonio, copia certificada, resumen`);
 /** What may precede a title and leave it the same document. "Solicitud de" may not. */
-const TITLE_PREFIX_PATTERN = compilePhrases(
-  /^(\d{1,8} )?((renovacion|refrendo|revalidacion|prorroga|registro|constancia|certificado|cedula|caratula|dictamen|autorizacion|resolucion|resolutivo|oficio|expedicion|otorgamiento|tarjeton|asignacion|testimonio|copia certificada|resumen)( anual| municipal| oficial| favorable| 20\d\d)* (del? )?(la )?){0,2}$/,
-);
+const WRAPPER = phrase`${WRAPPER_NOUN}( anual| municipal| oficial| favorable| 20\d\d){0,2} (del? )?(la )?`;
+const TITLE_PREFIX_PATTERN = phrase`^(\d{1,8} )?${WRAPPER}{0,2}$`;
+
+// No subjunctive: "solicito se otorgue" grants nothing.
 const GRANT_VERB =
-  /(otorg|conced|expid|emit|extiend|autori[zc]|aprueb|refrend|revalid|renuev)([aeo]|u?ese|ase)(?<!(otorgu|autoric|aprueb|refrend|revalid|renuev)e|(conced|expid|emit|extiend)a)|(procedente|a bien|resuelve|acuerda|es de) (otorgar|expedir|conceder|emitir|autorizar|aprobar|extender|renovar)(le|se)?|tiene por (refrendad|renovad|revalidad|aprobad|registrad)[oa]/;
+  listWords(`otorga, otorgo, otorguese, concede, concedo, concedase, expide, expido,
+  expidase, emite, emito, extiende, extiendo, autoriza, autorizo, autoricese, aprueba, apruebo,
+  refrenda, revalida, renueva`);
+const GRANT_INFINITIVE =
+  /(otorgar|expedir|conceder|emitir|autorizar|aprobar|extender|renovar)(le|se)?/;
+const GRANT = compilePhrases(
+  GRANT_VERB,
+  phrase`(procedente|a bien|resuelve|acuerda|es de) ${GRANT_INFINITIVE}`,
+  /tiene por (refrendad|renovad|revalidad|aprobad|registrad)[oa]/,
+);
+const DETERMINER = /((el|la|este|esta|su|mi)\s*)?((presente|siguiente)\s*)?/;
 const GRANT_PATTERN = compilePhrases(
-  new RegExp(
-    String.raw`(?<!\bno\s(se\s)?(le\s)?)\b(${GRANT_VERB.source})[\s:]*((el|la|este|esta|su|mi)\s*)?((presente|siguiente)\s*)?((refrendo|renovacion|revalidacion|constancia) del? (la )?)?[\s:"]*$`,
-  ),
+  phrase`(?<!\bno\s(se\s)?(le\s)?)\b${GRANT}[\s:]*${DETERMINER}${WRAPPER}?[\s:"]*$`,
   /\b((el|la) presente|este|esta) $/,
 );
 

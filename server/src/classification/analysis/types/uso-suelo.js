@@ -1,17 +1,27 @@
+import { phrase } from '../parsers/phrases.js';
 import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+import { CREDENTIAL } from './title-words.js';
+
+const ASSESSMENT = /factibilidad|compatibilidad|congruencia|acreditacion|zonificacion/;
+const PAPER = phrase`(${CREDENTIAL}|factibilidad|informe|carta)( de ${ASSESSMENT})?`;
 
 export default {
   key: 'uso_suelo',
   noun: 'el uso de suelo',
   topic: /usos? del? suelo|zonificacion/,
+  isCredential: true,
   titles: [
-    /(licencia|dictamen|constancia|certificado|certificacion|permiso|cedula|factibilidad|autorizacion|informe|carta)( unic[oa]| estatal| municipal| informativa| tecnico)?( de (factibilidad|compatibilidad|congruencia|acreditacion|zonificacion))? (de|para el|y) usos? (especifico )?del? suelo/,
+    phrase`${PAPER} (de|para el|y) usos? (especifico )?del? suelo`,
     /(certificado|constancia|cedula|dictamen|licencia)( unic[oa]| informativa| municipal)? de zonificacion/,
-    /dictamen de (trazo )?usos y destinos|(constancia|dictamen|licencia|informe)( municipal| estatal)? de (alineamiento y )?compatibilidad urban/,
-    /^uso del? suelo$|cedula (de informacion )?urban|(dictamen|constancia) de (congruencia|factibilidad) urban|(dictamen|constancia|licencia) de (uso de edificacion|factibilidad de (uso|giro))/,
+    /dictamen de (trazo )?usos y destinos/,
+    /(constancia|dictamen|licencia|informe)( municipal| estatal)? de (alineamiento y )?compatibilidad urban/,
+    /^uso del? suelo$|cedula (de informacion )?urban/,
+    /(dictamen|constancia) de (congruencia|factibilidad) urban/,
+    /(dictamen|constancia|licencia) de (uso de edificacion|factibilidad de (uso|giro))/,
   ],
   declarations: [
-    /(dictamina|considera|declara|determina) (factible|procedente|compatible) el uso|(?<!\bno\s)se autoriza el uso del? suelo/,
+    /(dictamina|considera|declara|determina) (factible|procedente|compatible) el uso/,
+    /(?<!\bno\s)se autoriza el uso del? suelo/,
     /\buso del? suelo\b[^.\n]{0,70}\b(es|resulta|se considera|como) (procedente|factible|compatible|permitido)/,
   ],
   issuers: [

@@ -1,0 +1,147 @@
+/** The wording that says whose address follows. */
+import { compileLabelRules } from '../layout/labels.js';
+import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
+
+const CONTRACT_PARTY = listWords(`asegurado, asegurada, contratante, arrendador, arrendatario,
+  arrendataria, fiador, solicitante, receptor, comprador, vendedor`);
+const OTHER_PARTY =
+  listWords(`propietario, propietaria, contribuyente, causante, titular, inquilino,
+  inquilina, notario, notaria, correduria, perito, valuador, empresa, sociedad, cliente, emisor,
+  interesado, interesada, promovente, representante, agente, beneficiario, acreedor, director,
+  responsable, adquirente, enajenante, destinatario, remitente`);
+const PARTY = compilePhrases(CONTRACT_PARTY, OTHER_PARTY);
+const PLACE_NOUN =
+  listWords(`inmueble, predio, establecimiento, negocio, negociacion, finca, riesgo,
+  obra, toma, servicio, suministro, local, lote, terreno, edificio, edificacion, vivienda, casa, bien,
+  activo, instalaciones, unidad economica, bodega, nave, departamento, almacen, planta, plaza, hotel,
+  restaurante, tienda, solar, fraccion`);
+const PLACE = phrase`${PLACE_NOUN}\b`;
+
+const ITEM_START = /^(\w{1,4}[.)] )?/;
+const ADDRESS = /domicilio|\bdom\b|direccion/;
+const LOCATED = /(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b/;
+const OF_THE = /del? (la )?/;
+
+/** `owned` is an address "of" whichever noun precedes it, and `plain` has no owner at all. */
+export const ADDRESS_RULES = compileLabelRules([
+  {
+    role: 'party',
+    reach: 110,
+    phrases: [
+      phrase`${ADDRESS} (fiscal|social|particular|convencional|legal|postal)`,
+      phrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
+      phrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
+      phrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
+      /notificacion(es)?|(senala|designa).{0,60}domicilio/,
+    ].map((label) => phrase`${label}(.{0,50}${LOCATED} en)?`),
+  },
+  {
+    role: 'party',
+    reach: 70,
+    phrases: [
+      phrase`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ${LOCATED})? en`,
+      phrase`(notaria|correduria|modulo|ventanilla|dependencia).{0,50}${LOCATED} en`,
+      phrase`(fiador|garantia|garantiza).{0,90}${LOCATED} en`,
+      /aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz)/,
+      /lugar de (expedicion|pago)|vecin[oa] de|comparables?|ofertas?\b|testigo|muestra/,
+      /linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$/,
+      /(?<!con\s)\bfrente al?$|a un costado del?$/,
+      /(junto|contigu[oa]) al?( (inmueble|predio) (de|ubicado en))?$/,
+    ],
+  },
+  {
+    role: 'subject',
+    reach: 110,
+    phrases: [
+      LOCATED,
+      /ubicacion|\bubic\b|localizacion|situacion del|se (ubica|localiza|encuentra en)/,
+      /(donde|que) opera|lugar del? (los trabajos|servicio|la obra)/,
+      phrase`${ADDRESS} (${OF_THE}${PLACE}|asegurad|autorizad|comercial|arrendad|que ampara)`,
+      phrase`(${PLACE}|propiedad|espacio|area) ((asegur|arrend|rent|ampar|valu)ad[oa]|objeto|que se)`,
+    ],
+  },
+  {
+    role: 'subject',
+    reach: 40,
+    phrases: [
+      phrase`\b(el|la|del|al|un|una|este|esta|su)\s${PLACE}`,
+      phrase`${ITEM_START}${PLACE}( [a-z]+[ai]d[oa])?$`,
+      /marcad[oa] con el numero.{0,40}/,
+    ],
+  },
+  {
+    role: 'owned',
+    reach: 60,
+    phrases: [
+      /(domiciliad|radicad|avecindad)[oa] en|(reside|vive|despacha|atiende) en/,
+      phrase`(con|su|tiene|cuyo) domicilio( (el )?${LOCATED})?( en)?( (el|la) ${PLACE})?`,
+    ],
+  },
+  {
+    role: 'plain',
+    reach: 40,
+    phrases: [/domicilio|direccion(?! (de|general|municipal))|\bdom\b|^calle( y (numero|no))?$/],
+  },
+]);
+
+export const EXPLICIT_RULES = compileLabelRules([
+  {
+    reach: 12,
+    phrases: [
+      phrase`(ubicacion|${ADDRESS}) ${OF_THE}${PLACE}`,
+      phrase`${PLACE}( [a-z]+)? ${LOCATED} en`,
+      phrase`${PLACE} (arrendado|valuado|que se valua|objeto)`,
+    ],
+  },
+]);
+
+export const OWNER_RULES = compileLabelRules([
+  {
+    role: 'party',
+    reach: 250,
+    phrases: [PARTY, /propiedad de|a nombre de|(representad|originari|mexican)[oa]/],
+  },
+  { role: 'subject', reach: 130, phrases: [PLACE, /giro|denominad[oa]/] },
+]);
+
+const SECTION_START = phrase`(datos|informacion|identificacion|descripcion|ficha)( generales)? ${OF_THE}`;
+
+export const SECTION_RULES = compileLabelRules([
+  {
+    role: 'party',
+    reach: 25,
+    phrases: [
+      phrase`${ITEM_START}(${SECTION_START}|persona )${PARTY}`,
+      /notificacion|datos fiscales|facturar a/,
+    ],
+  },
+  {
+    role: 'subject',
+    reach: 25,
+    phrases: [
+      phrase`${ITEM_START}${SECTION_START}?${PLACE}( (o )?[a-z]+)?$`,
+      phrase`ubicacion|domicilio ${OF_THE}${PLACE}`,
+    ],
+  },
+]);
+
+export const PARTY_CAPTION_PATTERN = phrase`${ITEM_START}((el|la) )?(${PARTY}|solicita\b|para$)`;
+export const PLACE_CAPTION_PATTERN = phrase`${ITEM_START}(${PLACE}|(sitio|objeto|propiedad)\b)`;
+export const CONTRACT_PARTY_PATTERN = phrase`^(nombre del )?${CONTRACT_PARTY}a?\b`;
+
+export const LETTER_PATTERN = compilePhrases(
+  /\boficio\b|\basunto\b|atentamente|que suscribe|en (atencion|respuesta) a/,
+  /resuelve|dictamina|considerando|\ble (autoriza|otorga|concede|informo|comunico)/,
+);
+export const CONTACT_PATTERN = phrase`^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente\b|www|@)`;
+
+const STREET_TYPE = listWords(`calle, avenida, av, ave, blvd, boulevard, bulevar, calzada, calz,
+  carretera, carr, camino, privada, priv, cerrada, cda, circuito, cto, paseo, prolongacion, prol,
+  andador, callejon, periferico, libramiento, via`);
+const STREET_NAME = /(?!y\s|de su|publica)[a-z\d.\s]{2,45}?/;
+const HOUSE_NUMBER = /(#\s?|n°\s?|no\.?)?\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero/;
+
+export const TYPED_ADDRESS_PATTERN = phrase`\b${STREET_TYPE}\.?\s${STREET_NAME}[\s,]+${HOUSE_NUMBER}`;
+/** Matches printed text, because only capitals mark the street in "el local de Morelos 15, Centro". */
+export const UNTYPED_ADDRESS_PATTERN =
+  /(?<=\b(?:en|de) )(?:\p{Lu}\p{Ll}{2,20} ){1,3}(?:#|[Nn]o\. ?)?(?!(?:19|20)\d\d)\d{1,5}(?=, \p{L})/gu;
