@@ -20,7 +20,7 @@ export function analyzeDocument({ pages, documentTypes, properties, today }) {
   const layout = buildLayout(pages);
   const headings = layout.lines.length > 0 ? findHeadings(layout, layout.lines[0].page) : [];
   const type = identifyType(layout, headings, documentTypes);
-  const match = matchProperty(layout, properties, type.title);
+  const match = matchProperty(layout, properties, type);
   const dates = readDates(layout, type.definition, today);
   const problem = isReadable(layout)
     ? findContentProblem(layout, { headings, type, dates })

@@ -4,7 +4,7 @@ import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
 
 const DATE_OF = /(lugar y )?fecha( y hora)? (del? (la )?)?/;
 const UNRELATED_EVENT = listWords(`impresion, impreso, impresa, consulta, descarga, nacimiento,
-  publicacion, publicado, publicada, reforma, sesion, cabildo, alta, apertura, inicio de operaciones,
+  publicacion, publicado, publicada, reforma, reformado, reformada, dof, sesion, cabildo, alta, apertura, inicio de operaciones,
   inicio de actividades, antiguedad, modificacion, constitucion, entregado, entregada,
   hora de certificacion, timbrado`);
 const EARLIER_STEP = listWords(`solicitud, solicitado, solicitada, ingreso, recepcion, visita,
@@ -104,7 +104,7 @@ export const DATE_RULES = compileLabelRules([
     role: 'issue',
     reach: 170,
     phrases: [
-      /se (expide|extiende|emite|firma|suscribe|acordo|resolvio)/,
+      /se (expide|extiende|emite|firma|libra|suscribe|acordo|resolvio)/,
       /\b(expido|extiendo|emito|firmo|firman|suscriben|resolvio)\b/,
     ],
   },
@@ -120,7 +120,8 @@ export const DATE_RULES = compileLabelRules([
     reach: 4,
     isWeak: true,
     phrases: [
-      /(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$|^[a-z\s.,]{3,60},$/,
+      /(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$/,
+      /^[a-z\s.]{3,40}(,[a-z\s.]{0,25}){1,2}$/,
       phrase`(?<!${TERM_VERB_STEM}.{0,40}), (siendo )?el( dia)?$`,
     ],
   },

@@ -16,7 +16,7 @@ const OTHER_SUBJECTS = [
   /certificado (digital|de sello|del? (la )?firma)|firma electronica|linea de captura/,
   /referencia (bancaria|de pago)|descuento|promocion/,
   /(\bley|reglamento|codigo|tarifa|norma|tablas? de valores)\b.{0,70}vigentes?/,
-  /periodo de gracia|exhibicion|parcialidad/,
+  /\bgracia\b|serie del certificado|exhibicion|parcialidad/,
   /aviso preventivo|extintor|recarga|fianza|garantia/,
   /dictamen (electrico|de gas|de instalacion)|carta de corresponsabilidad|capacitacion/,
   /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))/,

@@ -18,6 +18,7 @@ test.each([
   ['Del primer al sexto bimestre de 2026', '2026-12-31'],
   ['Bimestres pagados: 1, 2 y 3 de 2026', '2026-06-30'],
   ['Periodo (bimestres): 2026/1 - 2026/2', '2026-04-30'],
+  ['Periodo: 2026/1 - 2026/6\nSi requiere factura, pídala este mes.', '2026-12-31'],
   ['Periodo: 01/2026 a 12/2026', '2026-12-31'],
   ['Periodo: ENE-DIC 2026', '2026-12-31'],
   ['Periodo: 01/01/2026 al 30/06/2026', '2026-06-30'],

@@ -94,7 +94,7 @@ export function findPeriodMentions(layout, { labelledDates, issueDate, definitio
     0,
     MAX_MENTION_COUNT,
   );
-  const numbered = findUnitlessPeriods(undatedText, { issueDate, definition }).filter(
+  const numbered = findUnitlessPeriods(layout, undatedText, { issueDate, definition }).filter(
     isOutside(named),
   );
   const yearSpans = findMatches(undatedText, YEAR_PATTERN).slice(0, MAX_MENTION_COUNT);
@@ -201,14 +201,18 @@ function findIndexCells(layout) {
  * "06/2026" is a bimester or a month, by the words on the receipt. Without them it is ambiguous,
  * except that a tax counts bimesters as "6/2026" and that water is not paid months in advance.
  */
-function findUnitlessPeriods(foldedText, { issueDate, definition }) {
-  const namesMonths = /\bmes(?:es)?\b|mensual/.test(foldedText);
+function findUnitlessPeriods(layout, foldedText, { issueDate, definition }) {
+  const namesMonths = findMatches(foldedText, /\bmes(?:es)?\b|mensual/g).some((span) =>
+    isInCell(layout, span),
+  );
   const namesBimesters = /\bbim|20\d\d-b\d/.test(foldedText);
   const namesOtherUnit = /(?:se|tri)mestr/.test(foldedText);
   const getMonthCount = ({ start, end, year, index }) => {
     if (index > 6) return 1;
     if (namesOtherUnit) return undefined;
-    if (namesMonths !== namesBimesters) return namesMonths ? 1 : 2;
+    // A tax receipt also counts its surcharges in months.
+    if (namesMonths && !namesBimesters) return definition.isAnnualByDefault ? undefined : 1;
+    if (namesBimesters && !namesMonths) return 2;
     if (definition.isAnnualByDefault)
       return /\b[1-6]\b/.test(foldedText.slice(start, end)) ? 2 : undefined;
     return buildCalendarDate({ year, month: 2 * index - 1, day: 1 }) > issueDate?.date &&

@@ -52,7 +52,11 @@ export function findPrintedValidity(layout, { labelledDates, issueDate, definiti
   const indefinite = findIndefiniteValidity(layout, definition);
   const candidates = [...endDates, ...durations, ...years].filter(({ date }) => date);
 
-  const [best] = [endDates, durations, years].flat();
+  const [best] = [
+    endDates.toSorted((first, second) => second.date.localeCompare(first.date)),
+    durations,
+    years,
+  ].flat();
   if (!best && indefinite) return { hasNoExpiry: true, source: indefinite.source };
   if (!best) return suggestEndDate(layout, allDurations, { labelledDates, issueDate, definition });
   if (best.problem) return { ...best, candidates };

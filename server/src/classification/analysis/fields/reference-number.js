@@ -2,7 +2,7 @@ import { getLineAt } from '../layout/build-layout.js';
 import { findLabel, quoteSpans } from '../layout/labels.js';
 import { findDates } from '../parsers/dates.js';
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
-import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, isOverlapping, removeOverlaps } from '../parsers/phrases.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
 const SEARCH_LENGTH = 6000;
@@ -22,8 +22,10 @@ const IDENTIFIER_PATTERN = new RegExp(
   String.raw`(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:${SERIES})?(?:${LETTER_GROUP}){0,5}${DIGIT_GROUPS}(?![a-z%]| ?m[23])`,
   'g',
 );
-// A year, an amount, a page number or a count.
-const NOT_IDENTIFIER_PATTERN = /^20\d\d(?:-20\d\d)?$|\.\d\d$|^\d\/\d\d?$|^.{1,2}$|.{61}/;
+// Spaces belong to a number only when it fills its cell: "H3 0048 2217".
+const SPACED_IDENTIFIER_PATTERN = /(?<=^|: )[A-Z\d]{1,4}(?: \d{2,8}){2,4}$/gm;
+// A year, an amount, a page number, a count or the serial number of a digital signature.
+const NOT_IDENTIFIER_PATTERN = /^20\d\d(?:-20\d\d)?$|\.\d\d$|^\d\/\d\d?$|^.{1,2}$|^\d{20}|.{61}/;
 
 /** Returns `{ value, source }` for the document's own number, or undefined. */
 export function findReferenceNumber(layout, { definition, title }) {
@@ -38,7 +40,8 @@ export function findReferenceNumber(layout, { definition, title }) {
   if (spelledOut && (!labelled || spelledOut.end < labelled.label.start)) return spelledOut;
 
   const span =
-    labelled?.span ?? identifiers.find((identifier) => isInHeader(layout, identifier, title));
+    labelled?.span ??
+    identifiers.find((identifier) => isUnlabelledNumber(layout, identifier, title));
   if (!span) return undefined;
   return {
     value: getSeries(layout, span) + span.text,
@@ -48,7 +51,12 @@ export function findReferenceNumber(layout, { definition, title }) {
 
 function findIdentifiers(layout) {
   const dates = findDates(layout.folded.slice(0, SEARCH_LENGTH));
-  return findMatches(layout.text.slice(0, SEARCH_LENGTH), IDENTIFIER_PATTERN)
+  const searchedText = layout.text.slice(0, SEARCH_LENGTH);
+  return removeOverlaps(
+    [SPACED_IDENTIFIER_PATTERN, IDENTIFIER_PATTERN].flatMap((pattern) =>
+      findMatches(searchedText, pattern),
+    ),
+  )
     .filter(({ text }) => !NOT_IDENTIFIER_PATTERN.test(text))
     .filter((span) => !dates.some((date) => date.start <= span.start && isOverlapping(date, span)));
 }
@@ -93,17 +101,17 @@ function findSpelledOutNumber(layout, label) {
   );
 }
 
-/** An unlabelled code near the top of the first page, alone on its line or after the title. */
-function isInHeader(layout, span, title) {
+/** A code alone on its line, or a number that ends a title near the top of the first page. */
+function isUnlabelledNumber(layout, span, title) {
   const line = getLineAt(layout, span.start);
   const { page, y, height } = title?.line ?? layout.lines[0];
-  const isAlone =
-    span.end === line.end &&
-    (span.start === line.start || line === title?.line || line.size >= MIN_TITLE_SIZE);
+  if (span.end !== line.end || line.page !== page) return false;
+  const isInHeader = line.y < y + HEADER_ROW_COUNT * height;
+  if (span.start === line.start)
+    return isInHeader ? /[-/]/.test(span.text) : /^[A-Z]{2,}[-/].*[-/]/.test(span.text);
   return (
-    isAlone &&
-    (/[-/]/.test(span.text) || span.start > line.start) &&
-    line.page === page &&
-    line.y < y + HEADER_ROW_COUNT * height
+    isInHeader &&
+    line.block.at(-1) === line &&
+    (line === title?.line || line.size >= MIN_TITLE_SIZE)
   );
 }

@@ -8,7 +8,9 @@ const MAX_FIELD_LABEL_LENGTH = 45;
 const MIN_WRAPPED_LINE_LENGTH = 28;
 const UNFINISHED_LINE_PATTERN =
   /(?:,|\S-|\b(?:de|del|la|el|los|las|y|e|en|al|por|para|con|que|su|dia|col\.|no\.))$/;
-const DATELINE_PATTERN = /^(?:[a-z .,]{3,50}[.,] (?:a )?)?\d\d? de [a-z]+ del? \d{4}\.?$/;
+const DATELINE_PATTERN = /^(?:[a-z .]{3,40},[a-z .,]{0,30})?\d\d? de [a-z]+ del? \d{4}\.?$/;
+const STATEMENT_START_PATTERN =
+  /^(?:Expedid[oa]|Emitid[oa]|V.lid[oa]|Vigen(?:te|cia)|Vence|Se expide)\b/;
 const LABEL_START_PATTERN = /^\p{Lu}[^:,\d]{1,40}:|^(?:\d{1,2}|[IVX]{1,4}|[a-z])[.)]-? \p{Lu}/u;
 
 /**
@@ -96,7 +98,7 @@ function startsField(line) {
   const { left, right, above, below } = line;
   const isShort = (cell) => cell !== undefined && cell.text.length < MAX_FIELD_LABEL_LENGTH;
   if (isCaption(line) || LABEL_START_PATTERN.test(line.text)) return true;
-  if (above.block.length === 1 && DATELINE_PATTERN.test(line.folded)) return true;
+  if (STATEMENT_START_PATTERN.test(line.text) || DATELINE_PATTERN.test(line.folded)) return true;
   if (isShort(left) && left.text.length > 2 && left.block?.length === 1) return true;
   if (isShort(right) && /\d/.test(right.text) && above.right && above.right !== right) return true;
   return (

@@ -19,7 +19,7 @@ const CONDITION_BEFORE_PATTERN = compilePhrases(
   /\b(sin|una vez) $|\bsin (el|su|sello|riesgo)\b/,
 );
 const CONDITION_AFTER_PATTERN = compilePhrases(
-  /^.{0,45}\b(si\b|cuando|en caso|mientras|salvo|a menos|sin (el|la|sello|firma|certif))/,
+  /^.{0,45}\b(si\b|cuando|en caso|mientras|salvo (que|en|cuando)|a menos|sin (el|la|sello|firma|certif))/,
 );
 
 export function getFoldedText(layout, { start, end }) {

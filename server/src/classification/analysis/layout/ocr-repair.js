@@ -39,6 +39,7 @@ export function repairOcrText(text) {
       'o',
     )
     .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])/g, 'I')
+    .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
     .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
     .replace(/[a-z\d]{5,}/gi, repairWord)
     .replace(/\b([a-z]+) (?=([a-z]+)\b)/gi, (match, firstPart, secondPart) =>

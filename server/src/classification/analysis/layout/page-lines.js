@@ -6,6 +6,7 @@ import { cleanText, foldText } from './text-folding.js';
 const MAX_LINE_COUNT = 1000;
 const MAX_LINE_LENGTH = 500;
 const MAX_WORD_GAP_IN_HEIGHTS = 0.55;
+const MIN_JUSTIFIED_WORD_COUNT = 4;
 const MIN_HIGHLIGHT_SIZE = 1.25;
 const NOISE_PATTERN = /^[^\p{L}\d]*$|[\w+/=]{45,}(?<=[\d+/=].{0,44})/u;
 
@@ -66,6 +67,11 @@ function groupIntoRows(runs) {
 
 /** Joins the pieces of one printed line. OCR reads a letter twice where two pieces overlap. */
 function joinAdjacentRuns(row) {
+  const isWord = ({ text }) => /^\p{Ll}+[,.;]?$/u.test(text);
+  const isJustified =
+    row.length >= MIN_JUSTIFIED_WORD_COUNT && row.filter(isWord).length >= 0.6 * row.length;
+  if (isJustified) return [joinRuns(row, row.map(({ text }) => text).join(' '))];
+
   const joinedRuns = [];
   for (const run of row) {
     const previous = joinedRuns.at(-1);

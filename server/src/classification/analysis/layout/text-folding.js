@@ -10,8 +10,8 @@ export function cleanText(text) {
     .replace(/[“”«»]/g, '"')
     .replace(/[‘’`]/g, "'")
     .replace(/[\s\p{C}|[\]\u{10000}-\u{10ffff}]+/gu, ' ')
-    .replace(/\.(?: ?\.)+|[-=_]{2,}|_/g, ' ')
-    .replace(/(?<!\S)\p{L}(?: \p{L}){3,}(?!\S)/gu, (letters) => letters.replaceAll(' ', ''))
+    .replace(/\.(?: ?\.)+|[-=_](?: ?[-=_])+|_/g, ' ')
+    .replace(/(?<!\S)\p{L}(?: \p{L}){3,}(?![\p{L}\d])/gu, (letters) => letters.replaceAll(' ', ''))
     .replace(/ +/g, ' ')
     .replace(/^[ .:·•]+/, '')
     .trim();

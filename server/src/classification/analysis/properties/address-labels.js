@@ -20,6 +20,8 @@ const PLACE = phrase`${PLACE_NOUN}\b`;
 const ITEM_START = /^(\w{1,4}[.)] )?/;
 const ADDRESS = /domicilio|\bdom\b|direccion/;
 const LOCATED = /(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b/;
+const GUARANTEE =
+  /\b(en|como) garantia|garantiza|fiadora? (es|declara|senala|acredita|manifiesta)\b/;
 const OF_THE = /del? (la )?/;
 
 /** `owned` is an address "of" whichever noun precedes it, and `plain` has no owner at all. */
@@ -41,7 +43,7 @@ export const ADDRESS_RULES = compileLabelRules([
     phrases: [
       phrase`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ${LOCATED})? en`,
       phrase`(notaria|correduria|modulo|ventanilla|dependencia).{0,50}${LOCATED} en`,
-      phrase`(fiador|garantia|garantiza).{0,90}${LOCATED} en`,
+      phrase`${GUARANTEE}.{0,90}(${LOCATED} en|${PLACE})`,
       /aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz)/,
       /lugar de (expedicion|pago)|vecin[oa] de|comparables?|ofertas?\b|testigo|muestra/,
       /linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$/,
@@ -129,6 +131,10 @@ export const PARTY_CAPTION_PATTERN = phrase`${ITEM_START}((el|la) )?(${PARTY}|so
 export const PLACE_CAPTION_PATTERN = phrase`${ITEM_START}(${PLACE}|(sitio|objeto|propiedad)\b)`;
 export const CONTRACT_PARTY_PATTERN = phrase`^(nombre del )?${CONTRACT_PARTY}a?\b`;
 
+const ISSUER =
+  listWords(`ayuntamiento, tesoreria, secretaria, sistema de, junta, comision, organismo,
+  instituto, registro publico, notaria, correduria`);
+export const ISSUER_PATTERN = phrase`^(h )?${ISSUER}\b`;
 export const LETTER_PATTERN = compilePhrases(
   /\boficio\b|\basunto\b|atentamente|que suscribe|en (atencion|respuesta) a/,
   /resuelve|dictamina|considerando|\ble (autoriza|otorga|concede|informo|comunico)/,

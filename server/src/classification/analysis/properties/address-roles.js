@@ -10,6 +10,7 @@ const MAX_SECTION_GAP_IN_HEIGHTS = 3;
 const MAX_SECTION_CAPTION_LENGTH = 60;
 const MAX_FIELD_PREFIX_LENGTH = 75;
 const LETTERHEAD_LINE_COUNT = 3;
+const MAX_SMALL_PRINT_SIZE = 0.9;
 const CONTACT_REACH = 60;
 const MAX_ADDRESS_COUNT = 60;
 
@@ -78,7 +79,7 @@ function findCaptionRole(layout, span) {
   if (!above || isInSentence(layout, span)) return undefined;
   // The line above can be the party's name, with the caption beside it or over it.
   const captions = isCaption(above) ? [above] : [above, above.left, above.above];
-  return captions.some((line) => isParty(line?.folded)) ? 'party' : undefined;
+  return captions.some((line) => isParty(line?.folded)) ? 'addressee' : undefined;
 }
 
 /** Looks above a field for a caption such as "Datos del propietario". */
@@ -104,10 +105,22 @@ function getUnlabelledRole(layout, span, title) {
   return standsAlone && hasMatch(layout.folded, wording.LETTER_PATTERN) ? 'addressee' : 'neutral';
 }
 
+/** The issuer prints its own address in the letterhead, or in small print at the foot. */
 function isInLetterhead(layout, span, title) {
   const line = getLineAt(layout, span.start);
-  if (title) return title.prominence >= 1 && line.page === title.line.page && line.y < title.line.y;
-  return layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line) && !isInSentence(layout, span);
+  if (title?.prominence >= 1 && line.page === title.line.page && line.y < title.line.y) return true;
+  if (isInSentence(layout, span)) return false;
+  const isFootnote =
+    line.size < MAX_SMALL_PRINT_SIZE && layout.lines.slice(-LETTERHEAD_LINE_COUNT).includes(line);
+  return (
+    isFootnote ||
+    (!title && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line)) ||
+    isUnderIssuer(line)
+  );
+}
+
+function isUnderIssuer({ above }) {
+  return above !== undefined && hasMatch(above.folded, wording.ISSUER_PATTERN);
 }
 
 function isInSentence(layout, span) {

@@ -126,7 +126,7 @@ function isIssuedInTown({ folded }, property) {
   const letterhead = folded
     .slice(0, MAX_LETTERHEAD_LENGTH)
     .split('\n')
-    .filter((block) => !/\d/.test(block));
+    .filter((block) => !/\d/.test(block.replace(/20\d\d/g, '')));
   const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
   const text = [...letterhead, ...authorities, ...(folded.match(DATELINE_PATTERN) ?? [])].join(
     '\n',

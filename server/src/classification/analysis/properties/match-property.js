@@ -47,13 +47,14 @@ const ADDRESS_END_PATTERN = new RegExp(
  * Returns the `property` that the document is about, if exactly one matches, with its `source` and
  * `confidence`; the `candidates`; a `problem` that needs review; and the key and address `fields`.
  */
-export function matchProperty(layout, properties, title) {
+export function matchProperty(layout, properties, { title, definition }) {
   const codes = findKeyCandidates(layout).filter(
     (code) =>
       !NEIGHBOR_PATTERN.test(getFoldedText(layout, getSentenceBefore(layout, code)).slice(-70)),
   );
   const evidence = {
     layout,
+    definition,
     codes,
     keyMatches: matchKeys(codes, properties),
     addressMatches: matchAddresses(layout, properties, title),
@@ -168,7 +169,7 @@ function decideByAddress(evidence) {
     };
   if (fit === 'probable')
     return { ...doubtfulMatch, problem: 'El domicilio está incompleto. Confirma el inmueble' };
-  if (role === 'addressee')
+  if (role === 'addressee' && !evidence.definition.isDeliveredToProperty)
     return {
       ...doubtfulMatch,
       problem: 'El domicilio puede no ser el del inmueble. Confírmalo',

@@ -152,7 +152,7 @@ export function findParts(tokens, foldedText) {
     const suffix = readSuffix(tokens, index, foldedText);
     return {
       kind,
-      value: token.text + (suffix ?? ''),
+      value: (token.text + (suffix ?? '')).replace(/^l(?=\d)/, ''),
       start: marker.start,
       end: tokens[suffix ? index + 1 : index].end,
     };

@@ -36,9 +36,9 @@ export function findContentProblem(layout, { headings, type, dates }) {
 }
 
 /** A request or a reminder has the subject line and the vocabulary of the paper that it is about. */
-function isOnlyAboutType(layout, { documentType, title, nameSpan }) {
+function isOnlyAboutType(layout, { documentType, title, nameSpan, isGranted }) {
   const isSubjectLine =
     title && SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`);
-  if (!documentType || (nameSpan && !isSubjectLine)) return false;
+  if (!documentType || isGranted || (nameSpan && !isSubjectLine)) return false;
   return findMatches(layout.folded, DECISION_PATTERN).every((span) => isConditional(layout, span));
 }

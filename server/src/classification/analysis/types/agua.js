@@ -64,6 +64,7 @@ export default {
     },
   ],
   validity: 'paidPeriod',
+  isDeliveredToProperty: true,
   selfNames: /recibo|boleta|comprobante/,
   issueLabels: PAYMENT_DATE_LABELS,
   alwaysHasAmount: true,

@@ -75,7 +75,7 @@ export function getDefinition({ key, name, keywords }) {
 /** Each town picks its own noun, so any credential that is named after the topic is a title. */
 function completeDefinition(definition) {
   const { titles, topic, isCredential } = definition;
-  const composedTitle = phrase`${CREDENTIAL} ((de|del|para|en) )?((el|la) )?${topic}`;
+  const composedTitle = phrase`${CREDENTIAL} ((de|del|para|en) )?((el|la) |[a-z]+\sy\s)?${topic}`;
   return {
     ...DEFAULT_DEFINITION,
     ...definition,

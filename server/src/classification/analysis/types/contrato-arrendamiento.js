@@ -53,7 +53,7 @@ export default {
     compilePhrases(
       /renta (base |fija |neta |inicial )?(mensual|por mes|al mes)|mensualidad/,
       /(precio|importe|monto|pago) (mensual|de (la )?renta|del arrendamiento)|mensualmente/,
-      /(pension|contraprestacion|alquiler) (rentaria|mensual)/,
+      /(pension|contraprestacion|alquiler) (rent[a-z]+|mensual)/,
     ),
     /renta\b(?! anual)|alquiler|contraprestacion/,
     /pagara|se obliga a pagar/,

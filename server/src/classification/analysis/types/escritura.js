@@ -74,7 +74,7 @@ export default {
   alwaysHasAmount: true,
   amountLabels: [
     compilePhrases(
-      /precio(?! (anterior|por metro|unitario))|contraprestacion/,
+      /precio(?! (anterior|por metro|unitario))|contraprestacion|(venta|operacion) se (hace|realiza|pacta|celebra)/,
       /(valor|monto|importe) de (la |esta )?(operacion|compraventa|transmision|adjudicacion|donacion)/,
     ),
   ],

@@ -99,7 +99,7 @@ export function findTypeEvidence({ layout, headings, issuerText }, definition) {
     // An organization's own type has no issuers or terms, so its name weighs as much as they do.
     titleWeight: namedTitle && definition.key === null ? WEIGHTS.ownTitle : WEIGHTS.title,
     textScore,
-    isGranted: Boolean(grant),
+    isGranted: Boolean(grant ?? (definition.isCredential && declaration)),
     nameSpan: title ?? grant ?? declaration,
     topicSpan: citations[0] ?? topic,
   };
