@@ -14,6 +14,8 @@ const MAX_STANDALONE_BLOCK_LENGTH = 70;
 const ISSUE_LABEL_REACH = 45;
 const MAX_RANGE_CONNECTOR_LENGTH = 60;
 
+// "Cuautlancingo, Pue., " or "Mérida, Yucatán a ": nothing but proper names.
+const TOWN_PATTERN = /^(?=.*,)(?:(?:\p{Lu}\p{L}*|del?|l[ao]s?|a)[ .,]+){1,10}$/u;
 const HOUR = /\d\d(:\d\d)?|h[a-z]*|mediodia/;
 const RANGE_CONNECTOR_PATTERN = phrase`^ ((a las )?(${HOUR} ){1,2})?(y )?(al?|hasta|-|/)( (el|dia|las|del?|${HOUR})){0,8} $`;
 const MONTH = new RegExp(MONTH_SOURCE);
@@ -57,6 +59,9 @@ function findYearlessStart(layout, date) {
 }
 
 function getRole(layout, date, label) {
+  const { start } = getSentenceBefore(layout, date);
+  if (TOWN_PATTERN.test(layout.text.slice(start, date.start)) && !(label?.start >= start))
+    return 'dateline';
   if (label) return label.rule.role;
   const block = getBlockSpan(getLineAt(layout, date.start));
   return block.end - block.start <= MAX_STANDALONE_BLOCK_LENGTH ? 'standalone' : 'unlabelled';

@@ -121,7 +121,7 @@ export const DATE_RULES = compileLabelRules([
     isWeak: true,
     phrases: [
       /(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$/,
-      /^[a-z\s.]{3,40}(,[a-z\s.]{0,25}){1,2}$/,
+
       phrase`(?<!${TERM_VERB_STEM}.{0,40}), (siendo )?el( dia)?$`,
     ],
   },

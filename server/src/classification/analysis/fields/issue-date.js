@@ -1,5 +1,8 @@
+import { countDaysBetween } from '@lindero/domain/calendar-dates';
 import { quoteSpans } from '../layout/labels.js';
 
+// A delivery stamp can be some days later than the paper.
+const MAX_DELIVERY_DAYS = 45;
 const ISSUE_ROLES_BY_PRIORITY = [
   'preferred',
   'issue',
@@ -11,7 +14,7 @@ const ISSUE_ROLES_BY_PRIORITY = [
 
 /**
  * Returns `{ date, source, isCertain }` for the date of issue, signature or payment, or undefined.
- * It is not certain when it is only the one date left, or another has an equal claim.
+ * It is not certain when it is only the one date left, or another has an equal claim or is much later.
  */
 export function findIssueDate(layout, labelledDates, { validity }) {
   for (const role of ISSUE_ROLES_BY_PRIORITY) {
@@ -22,10 +25,15 @@ export function findIssueDate(layout, labelledDates, { validity }) {
       role === 'issue' && validity === 'printed'
         ? dates.toSorted((one, other) => other.date.localeCompare(one.date))
         : dates;
+    const isRival = (other) =>
+      other.role === role
+        ? other.date !== first.date
+        : ISSUE_ROLES_BY_PRIORITY.includes(other.role) &&
+          countDaysBetween(first.date, other.date) > MAX_DELIVERY_DAYS;
     return {
       ...first,
       source: quoteSpans(layout, role === 'dateline' ? undefined : first.label, first),
-      isCertain: role !== 'unlabelled' && dates.every(({ date }) => date === first.date),
+      isCertain: role !== 'unlabelled' && !labelledDates.some(isRival),
     };
   }
   return undefined;

@@ -1,4 +1,5 @@
 import { getLineAt } from '../layout/build-layout.js';
+import { MIN_TITLE_SIZE } from '../layout/headings.js';
 import { findLabel, quoteSpans } from '../layout/labels.js';
 import { findDates } from '../parsers/dates.js';
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
@@ -6,7 +7,6 @@ import { compilePhrases, findMatches, isOverlapping, removeOverlaps } from '../p
 import { isAboutOtherSubject } from './other-subjects.js';
 
 const SEARCH_LENGTH = 6000;
-const MIN_TITLE_SIZE = 1.2;
 const HEADER_ROW_COUNT = 5;
 const GENERIC_LABELS = [
   /folio( unico| de (control|tramite|registro))?/,
@@ -58,6 +58,9 @@ function findIdentifiers(layout) {
     ),
   )
     .filter(({ text }) => !NOT_IDENTIFIER_PATTERN.test(text))
+    .filter(
+      ({ start }) => !/c\.? ?p\.? ?$/.test(layout.folded.slice(Math.max(0, start - 6), start)),
+    )
     .filter((span) => !dates.some((date) => date.start <= span.start && isOverlapping(date, span)));
 }
 

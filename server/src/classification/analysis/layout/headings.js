@@ -2,7 +2,12 @@ import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { getBlockSpan, isMidPhrase } from './build-layout.js';
 import { getBottom, getVerticalGap } from './geometry.js';
 
+export const MIN_TITLE_SIZE = 1.2;
+
 const MAX_HEADING_LENGTH = 160;
+const CITATION_WEIGHT = 0.6;
+// "Licencia de uso de suelo: 1207/13"
+const CITATION_PATTERN = /^[^:]{15,}: ?\S*\d/;
 const PART_SEPARATOR_PATTERN = /\s?[·•(]\s?|\s[-/]\s?|-\s/g;
 const FIELD_PREFIX_PATTERN = compilePhrases(
   /^["*\s-]*((asunto|concepto|(tipo de )?(tramite|documento)|ref)\b )?/,
@@ -20,8 +25,7 @@ export function findHeadings(layout, page) {
   return lines
     .filter((line) => !isMidPhrase(line))
     .flatMap((line) => {
-      const depth = (line.y - top) / extent;
-      const prominence = clamp(line.size, 0.7, 1.6) * clamp(1.3 - 1.5 * depth, 0.45, 1);
+      const prominence = getProminence(line, (line.y - top) / extent);
       const text = getHeadingText(layout, line);
       const partOffsets = findMatches(line.folded, PART_SEPARATOR_PATTERN).map(({ end }) => end);
       const prefixLength = findMatches(text, FIELD_PREFIX_PATTERN)[0].end;
@@ -48,6 +52,13 @@ export function matchHeadings(headings, pattern, prefixPattern = /^$/) {
       };
     })
     .sort((first, second) => second.prominence - first.prominence);
+}
+
+/** `depth` is 0 at the top of the text and 1 at its bottom. */
+function getProminence({ size, folded }, depth) {
+  const prominence = clamp(size, 0.7, 1.6) * clamp(1.3 - 1.5 * depth, 0.45, 1);
+  const isCitation = size < MIN_TITLE_SIZE && CITATION_PATTERN.test(folded);
+  return isCitation ? CITATION_WEIGHT * prominence : prominence;
 }
 
 function getHeadingText(layout, line) {

@@ -18,6 +18,7 @@ const CONFIDENCES = {
   key: 0.95,
   subject: 0.9,
   neutral: 0.8,
+  addressee: 0.8,
 
   doubtful: 0.6,
 };

@@ -5,7 +5,7 @@ export const TOTAL_LABELS = [
   compilePhrases(
     /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]/,
     /(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste/,
-    /abonaste|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
+    /abonaste|^recibimos$|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
   ),
   compilePhrases(
     /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|gran total/,
