@@ -63,7 +63,7 @@ function DeletedDocumentCard({ document }) {
           )
         }
       >
-        <AppText variant="secondaryStrong" color="warning">
+        <AppText variant="secondaryStrong">
           {formatDaysUntilPurge(document, portfolio.today)}
         </AppText>
         {restriction && <AppText variant="secondary">{restriction}</AppText>}

@@ -1,15 +1,13 @@
 import { getDocumentFileName } from '@lindero/domain/file-names';
 import { useMutation } from '@tanstack/react-query';
 import { usePortfolio } from '../../api/portfolio.js';
-import { useIsOnline } from '../../lib/connectivity.js';
 import { useSession } from '../../lib/services.js';
 import { useShareDownload } from '../../lib/useShareDownload.js';
 
-/** Returns a mutation that shares the original or, offline, the JPEG that is stored in its place. */
+/** Returns a mutation that shares the original or, when the server is unreachable, its stored JPEG. */
 export function useShareDocument(document) {
   const { device, downloadStore, sessionDirectory, signal } = useSession();
   const { documentTypesById, propertiesById } = usePortfolio();
-  const isOnline = useIsOnline();
   const shareDownload = useShareDownload();
 
   const getFileName = (mimeType) =>
@@ -37,7 +35,11 @@ export function useShareDocument(document) {
   return useMutation({
     async mutationFn() {
       const file = await downloadStore.loadFile(document);
-      await (file.isOriginal || !isOnline ? shareStoredFile(file) : shareOriginal());
+      if (file.isOriginal) return shareStoredFile(file);
+      return shareOriginal().catch((error) => {
+        if (error.status !== null) throw error;
+        return shareStoredFile(file);
+      });
     },
   });
 }

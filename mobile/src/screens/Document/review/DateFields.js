@@ -1,8 +1,9 @@
 import { formatDate } from '@lindero/domain/date-formatting';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../../components/DateField.js';
 import { Checkbox } from '../../../components/ui/Checkbox.js';
 import { Columns } from '../../../components/ui/Columns.js';
+import { SPACING } from '../../../constants/layout.js';
 import { SourceHint } from './SourceHint.js';
 import { Suggestions } from './Suggestions.js';
 
@@ -13,11 +14,13 @@ export function DateFields({ document, documentType, form }) {
   const needsExpiry = canExpire && !hasNoExpiry;
   const expiresOn = needsExpiry ? form.values.expiresOn : null;
   const unusedDates = document.candidates.dates
-    .filter(({ date }) => date !== issuedOn && date !== expiresOn)
-    .map(({ date }) => ({ value: date, label: formatDate(date) }));
+    .map(({ date }) => date)
+    .filter((date) => date !== issuedOn && date !== expiresOn)
+    .sort()
+    .map((date) => ({ value: date, label: formatDate(date) }));
 
   return (
-    <View>
+    <View style={styles.fields}>
       <Columns>
         <DateField
           label="Expedición"
@@ -60,3 +63,5 @@ function findDateSource(document, fieldName, date) {
   const fieldSource = date === document[fieldName] ? document.sources[fieldName] : undefined;
   return fieldSource ?? document.candidates.dates.find((other) => other.date === date)?.source;
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.xs } });

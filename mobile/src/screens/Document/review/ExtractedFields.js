@@ -1,4 +1,5 @@
 import { EXTRACTED_FIELDS, getAmountLabel } from '@lindero/domain/document-fields';
+import { Fragment } from 'react';
 import { AmountField } from '../../../components/AmountField.js';
 import { DateField } from '../../../components/DateField.js';
 import { OptionSheet } from '../../../components/OptionSheet.js';
@@ -10,12 +11,15 @@ import { isDateInput, listExtractedKeys } from './reviewValues.js';
 import { SourceHint } from './SourceHint.js';
 
 const MAIN_KEYS = ['amountMxn', 'referenceNumber'];
+const MAX_HALF_WIDTH_LENGTH = 14;
 const MAX_SINGLE_LINE_LENGTH = 36;
 
 /** The amount, the folio, every other field that was read, and a way to add one that was not. */
 export function ExtractedFields({ document, documentType, form }) {
   const openOverlay = useOpenOverlay();
   const keys = listExtractedKeys(form.values);
+  const MainFieldsLayout =
+    form.initialValues.referenceNumber.length > MAX_HALF_WIDTH_LENGTH ? Fragment : Columns;
 
   async function addField() {
     const options = Object.entries(EXTRACTED_FIELDS)
@@ -31,10 +35,10 @@ export function ExtractedFields({ document, documentType, form }) {
 
   return (
     <>
-      <Columns>
+      <MainFieldsLayout>
         {renderField('amountMxn', `${getAmountLabel(documentType?.key)} (MXN)`)}
         {renderField('referenceNumber')}
-      </Columns>
+      </MainFieldsLayout>
       {keys.filter((key) => !MAIN_KEYS.includes(key)).map((key) => renderField(key))}
       <Button title="Agregar otro dato" icon="add" size="medium" onPress={addField} />
     </>

@@ -89,10 +89,9 @@ export function ReviewForm({ document, mode, onClose }) {
       {plan.canChooseHistory && (
         <HistoryChoice otherVersion={plan.otherVersion} {...historyProps} />
       )}
-      <SlotFields document={document} form={form} />
+      <SlotFields document={document} form={form} cadastralKeyOffer={cadastralKeyOffer} />
       {isLabelProminent && labelField}
       <DateFields document={document} documentType={documentType} form={form} />
-      {cadastralKeyOffer && <Checkbox {...cadastralKeyOffer} />}
       <ExtractedFields document={document} documentType={documentType} form={form} />
       {!isLabelProminent && labelField}
       {hasLargeText && outcomeNotice}

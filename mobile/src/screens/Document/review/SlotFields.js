@@ -3,14 +3,16 @@ import { formatCity } from '@lindero/domain/properties';
 import { useMemo } from 'react';
 import { usePortfolio } from '../../../api/portfolio.js';
 import { SelectField } from '../../../components/SelectField.js';
+import { Checkbox } from '../../../components/ui/Checkbox.js';
 import { PROPERTY_TYPE_ICONS } from '../../../constants/icons.js';
 import { sortPropertiesByName } from '../../../lib/propertySearch.js';
 import { SourceHint } from './SourceHint.js';
 import { Suggestions } from './Suggestions.js';
 
-export function SlotFields({ document, form }) {
+export function SlotFields({ document, form, cadastralKeyOffer }) {
   const { properties, documentTypes } = usePortfolio();
   const { sources, candidates } = document;
+  const isFiled = document.version !== null;
   const propertyOptions = useMemo(
     () =>
       sortPropertiesByName(properties).map((property) => ({
@@ -34,15 +36,16 @@ export function SlotFields({ document, form }) {
         options={propertyOptions}
         readId={document.propertyId}
         source={sources.propertyId}
-        candidateIds={[document.requestedPropertyId, ...candidates.propertyIds]}
+        candidateIds={isFiled ? [] : [document.requestedPropertyId, ...candidates.propertyIds]}
         {...form.getFieldProps('propertyId')}
       />
+      {cadastralKeyOffer && <Checkbox {...cadastralKeyOffer} />}
       <SuggestingField
         label="Tipo de documento"
         options={typeOptions}
         readId={document.typeId}
         source={sources.typeId}
-        candidateIds={[document.requestedTypeId, ...candidates.typeIds]}
+        candidateIds={isFiled ? [] : [document.requestedTypeId, ...candidates.typeIds]}
         {...form.getFieldProps('typeId')}
       />
     </>

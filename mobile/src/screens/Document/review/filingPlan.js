@@ -7,6 +7,14 @@ import {
 import { isTypeRequired, SLOT_STATUS_LABELS } from '@lindero/domain/slots';
 import { getDocumentHeading, getDocumentStatus, listVersions } from '../documentSummary.js';
 
+const FUTURE_VERBS = {
+  change: 'pasará',
+  remain: 'seguirá',
+  replace: 'Reemplazará',
+  add: 'Se agregará',
+};
+const PAST_VERBS = { change: 'pasó', remain: 'sigue', replace: 'Reemplazó', add: 'Se agregó' };
+
 /**
  * Predicts what confirming `document` with `fields` does. `historyChoice` is the user's answer to
  * "Guardar en el historial", or null before they give one. Returns:
@@ -19,7 +27,7 @@ export function planFiling({ document, fields, historyChoice, portfolio }) {
   const otherVersion = listVersions(fields, portfolio).find(
     (other) => other.id !== document.id && !other.isHistory,
   );
-  const isCorrection = document.version !== null && isSameSeries(document, fields);
+  const isCorrection = document.version !== null && isSameSeries(document, otherVersion ?? fields);
   const isSuperseded = isCorrection && otherVersion?.version > document.version;
   const wasHistory = isCorrection && document.isHistory;
   const isOlder = otherVersion !== undefined && isOlderDocument(fields, otherVersion);
@@ -54,18 +62,22 @@ function describeSlotEffect({ document, fields, otherVersion, isCorrection, port
   const title = formatDocumentTitle(documentType, fields.label);
   const status = getDocumentStatus(fields, portfolio);
   const statusLabel = SLOT_STATUS_LABELS[status].singular;
+  const currentStatus =
+    isCorrection && document.state === 'filed' ? getDocumentStatus(document, portfolio) : null;
+  // The server filed it, and the user has not yet been told what that did.
+  const isAlreadyApplied = currentStatus === status && !document.confirmedAt;
+  const verbs = isAlreadyApplied ? PAST_VERBS : FUTURE_VERBS;
   const describeChange = (previousStatus) =>
     previousStatus === status
-      ? `${title} seguirá ${statusLabel}`
-      : `${title} pasará de ${SLOT_STATUS_LABELS[previousStatus].singular} a ${statusLabel}`;
+      ? `${title} ${verbs.remain} como ${statusLabel}`
+      : `${title} ${verbs.change} de ${SLOT_STATUS_LABELS[previousStatus].singular} a ${statusLabel}`;
 
-  if (isCorrection && document.state === 'filed')
-    return { status, text: describeChange(getDocumentStatus(document, portfolio)) };
+  if (currentStatus && !isAlreadyApplied) return { status, text: describeChange(currentStatus) };
   if (otherVersion) {
     const change = describeChange(getDocumentStatus(otherVersion, portfolio));
-    return { status, text: `Reemplazará la versión ${otherVersion.version}. ${change}` };
+    return { status, text: `${verbs.replace} la versión ${otherVersion.version}. ${change}` };
   }
   if (fields.label === null && isTypeRequired(property, documentType))
     return { status, text: describeChange('faltante') };
-  return { status, text: `Se agregará a «Otros documentos» como ${statusLabel}` };
+  return { status, text: `${verbs.add} a «Otros documentos» como ${statusLabel}` };
 }
