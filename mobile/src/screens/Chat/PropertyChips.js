@@ -1,4 +1,3 @@
-import { formatCity } from '@lindero/domain/properties';
 import { formatInteger } from '@lindero/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { usePortfolio } from '../../api/portfolio.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { Chip } from '../../components/ui/Chip.js';
-import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
+import { buildPropertyOption } from '../../lib/propertyOptions.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 
 const MAX_CHIP_COUNT = 3;
@@ -21,12 +20,7 @@ export function PropertyChips({ propertyIds }) {
   const openProperty = (propertyId) => navigation.navigate('Property', { propertyId });
 
   async function chooseProperty() {
-    const options = properties.map((property) => ({
-      value: property.id,
-      label: property.name,
-      description: formatCity(property),
-      icon: PROPERTY_TYPE_ICONS[property.type],
-    }));
+    const options = properties.map(buildPropertyOption);
     const option = await openOverlay(OptionSheet, { title: 'Inmuebles de la respuesta', options });
     if (option) openProperty(option.value);
   }

@@ -12,13 +12,17 @@ export function useConversation(channel) {
   const historyQuery = useChatHistory(channel);
   const askMutation = useAskQuestion(channel);
   const clearMutation = useClearChatHistory(channel);
-  const { variables: lastQuestion, submittedAt, isPending, error } = askMutation;
+  const { variables: lastQuestion, submittedAt, status, isPending, error } = askMutation;
 
   const answeredExchanges = historyQuery.data ?? [];
+  // The id includes `status`, so the list scrolls again to show a failure.
+  const unansweredExchange = {
+    id: `${submittedAt}/${status}`,
+    questionText: lastQuestion?.text,
+    error,
+  };
   const exchanges =
-    isPending || error
-      ? [...answeredExchanges, { id: String(submittedAt), questionText: lastQuestion.text, error }]
-      : answeredExchanges;
+    isPending || error ? [...answeredExchanges, unansweredExchange] : answeredExchanges;
 
   function sendQuestion(question) {
     if (!isPending) askMutation.mutate(question, { onSuccess: announceAnswer });

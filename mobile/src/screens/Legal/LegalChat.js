@@ -12,10 +12,10 @@ import { LegalDisclaimer } from './LegalDisclaimer.js';
 import { useJurisdiction } from './useJurisdiction.js';
 
 const EXAMPLE_QUESTIONS = [
-  '¿Quién paga las reparaciones de un local rentado?',
-  '¿Qué pasa con el arrendamiento si vendo el inmueble?',
+  '¿Se puede subarrendar sin permiso del dueño?',
+  '¿Quién está obligado a pagar el predial?',
   '¿Cuándo se cancela una hipoteca?',
-  '¿Puede un extranjero comprar en la playa?',
+  '¿Quién paga las reparaciones de un local rentado?',
 ];
 
 /** Waits for the statutes, because the jurisdiction of a question depends on them. */

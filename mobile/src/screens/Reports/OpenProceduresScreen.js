@@ -1,4 +1,3 @@
-import { formatExpiry } from '@lindero/domain/date-formatting';
 import { formatMxn, sumAmounts } from '@lindero/domain/money';
 import { listOpenProcedures } from '@lindero/domain/report-lists';
 import { formatCount } from '@lindero/domain/text';
@@ -7,11 +6,10 @@ import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenList } from '../../components/ScreenList.js';
 import { StackHeader } from '../../components/StackHeader.js';
-import { ListRow } from '../../components/ui/ListRow.js';
-import { RowGroup } from '../../components/ui/RowGroup.js';
+import { ProcedureCard } from '../Procedures/ProcedureCard.js';
 
 /** The procedures behind the report's open cost. */
-export function OpenProceduresScreen({ navigation }) {
+export function OpenProceduresScreen() {
   const portfolio = usePortfolio();
   const procedures = listOpenProcedures(portfolio);
   const costMxn = sumAmounts(procedures.map((procedure) => procedure.costMxn));
@@ -24,13 +22,10 @@ export function OpenProceduresScreen({ navigation }) {
       <ScreenList
         items={procedures}
         renderItem={(procedure) => (
-          <RowGroup>
-            <ListRow
-              title={procedure.title}
-              subtitle={`${formatMxn(procedure.costMxn)} · ${formatExpiry(procedure.dueOn, portfolio.today)}`}
-              onPress={() => navigation.navigate('Procedure', { procedureId: procedure.id })}
-            />
-          </RowGroup>
+          <ProcedureCard
+            procedure={procedure}
+            subtitle={portfolio.propertiesById.get(procedure.propertyId).name}
+          />
         )}
         empty={
           <EmptyState

@@ -1,7 +1,6 @@
 import { getLocalTime } from '@lindero/domain/calendar-dates';
 import { formatShortDate } from '@lindero/domain/date-formatting';
 import { getDocumentTypeIcon } from '@lindero/domain/document-type-icons';
-import { formatDocumentTitle } from '@lindero/domain/documents';
 import { REVIEW_FLAG_LABELS } from '@lindero/domain/reviews';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -15,11 +14,13 @@ import { Badge } from '../../components/ui/Badge.js';
 import { Card } from '../../components/ui/Card.js';
 import { Checkbox } from '../../components/ui/Checkbox.js';
 import { Chip } from '../../components/ui/Chip.js';
+import { Icon } from '../../components/ui/Icon.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { useRunAction } from '../../components/useRunAction.js';
 import { SPACING } from '../../constants/layout.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
+import { getDocumentHeading } from '../Document/documentSummary.js';
 import { useItemActions } from './useItemActions.js';
 
 // Memoized, so that a toggle renders one item instead of the whole checklist.
@@ -30,32 +31,13 @@ export const ChecklistItem = memo(function ChecklistItem({
   isReadOnly,
 }) {
   const styles = useStyles();
-  const openOverlay = useOpenOverlay();
-  const runAction = useRunAction();
-  const toggleItem = useToggleReviewItem(reviewId);
-  const actions = useItemActions({ reviewId, propertyId, item });
-
   return (
     <Card style={styles.card}>
-      <View style={layoutStyles.row}>
-        <View style={layoutStyles.fill}>
-          <Checkbox
-            label={item.label}
-            value={item.done}
-            disabled={isReadOnly}
-            onChange={(done) => runAction(() => toggleItem.mutateAsync({ itemId: item.id, done }))}
-            textStyle={item.done && styles.doneLabel}
-          />
-        </View>
-        {!isReadOnly && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={`Opciones de ${item.label}`}
-            variant="plain"
-            onPress={() => openOverlay(MenuSheet, { title: item.label, actions })}
-          />
-        )}
-      </View>
+      {isReadOnly ? (
+        <ReadOnlyLabel item={item} />
+      ) : (
+        <ItemControls reviewId={reviewId} propertyId={propertyId} item={item} />
+      )}
       <View style={styles.details}>
         {item.documentId && <LinkedDocumentChip documentId={item.documentId} />}
         {item.flag && (
@@ -72,15 +54,54 @@ export const ChecklistItem = memo(function ChecklistItem({
   );
 });
 
+function ItemControls({ reviewId, propertyId, item }) {
+  const styles = useStyles();
+  const openOverlay = useOpenOverlay();
+  const runAction = useRunAction();
+  const toggleItem = useToggleReviewItem(reviewId);
+  const actions = useItemActions({ reviewId, propertyId, item });
+  return (
+    <View style={layoutStyles.row}>
+      <View style={layoutStyles.fill}>
+        <Checkbox
+          label={item.label}
+          value={item.done}
+          onChange={(done) => runAction(() => toggleItem.mutateAsync({ itemId: item.id, done }))}
+          textStyle={item.done && styles.doneLabel}
+        />
+      </View>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={`Opciones de ${item.label}`}
+        variant="plain"
+        onPress={() => openOverlay(MenuSheet, { title: item.label, actions })}
+      />
+    </View>
+  );
+}
+
+/** A disabled Checkbox would have too little contrast to read. */
+function ReadOnlyLabel({ item: { label, done } }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${done ? 'revisado' : 'pendiente'}`}
+      style={[layoutStyles.row, styles.readOnlyLabel]}
+    >
+      <Icon name={done ? 'checkmark-circle' : 'ellipse-outline'} size={24} color="textSecondary" />
+      <AppText style={layoutStyles.fill}>{label}</AppText>
+    </View>
+  );
+}
+
 /** The document can be an upload without a type yet, or newer than the snapshot. */
 function LinkedDocumentChip({ documentId }) {
   const navigation = useNavigation();
-  const { documentsById, documentTypesById } = usePortfolio();
-  const document = documentsById.get(documentId);
-  const documentType = documentTypesById.get(document?.typeId);
-  const title = documentType
-    ? formatDocumentTitle(documentType, document.label)
-    : (document?.fileName ?? 'Documento');
+  const portfolio = usePortfolio();
+  const document = portfolio.documentsById.get(documentId);
+  const documentType = portfolio.documentTypesById.get(document?.typeId);
+  const title = document ? getDocumentHeading(document, portfolio).title : 'Documento';
   return (
     <Chip
       text={title}
@@ -105,6 +126,7 @@ function CompletionNote({ item, style }) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, paddingVertical: 6, paddingLeft: 14, paddingRight: SPACING.xs },
+  readOnlyLabel: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   doneLabel: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   details: { alignItems: 'flex-start', paddingLeft: SPACING.xxxl, paddingRight: SPACING.md },
   detail: { maxWidth: '100%', marginBottom: 6 },

@@ -1,15 +1,11 @@
-import { formatCity } from '@lindero/domain/properties';
 import { REVIEW_CHECKLISTS } from '@lindero/domain/review-checklists';
 import { newReviewSchema } from '@lindero/domain/reviews';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { usePortfolio } from '../../api/portfolio.js';
 import { useCreateReview } from '../../api/reviews.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { SelectField } from '../../components/SelectField.js';
 import { AppText } from '../../components/ui/AppText.js';
-import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
-import { sortPropertiesByName } from '../../lib/propertySearch.js';
+import { usePropertyOptions } from '../../lib/propertyOptions.js';
 import { useForm } from '../../lib/useForm.js';
 import { ReviewFields } from './ReviewFields.js';
 
@@ -90,16 +86,5 @@ export function NewReviewSheet({ property, onClose }) {
 }
 
 function PropertyField(fieldProps) {
-  const { properties } = usePortfolio();
-  const options = useMemo(
-    () =>
-      sortPropertiesByName(properties).map((property) => ({
-        value: property.id,
-        label: property.name,
-        description: formatCity(property),
-        icon: PROPERTY_TYPE_ICONS[property.type],
-      })),
-    [properties],
-  );
-  return <SelectField label="Inmueble" options={options} {...fieldProps} />;
+  return <SelectField label="Inmueble" options={usePropertyOptions()} {...fieldProps} />;
 }

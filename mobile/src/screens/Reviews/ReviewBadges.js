@@ -1,4 +1,3 @@
-import { formatShortDate } from '@lindero/domain/date-formatting';
 import { formatDelay } from '@lindero/domain/procedures';
 import { isReviewOverdue } from '@lindero/domain/reviews';
 import { formatCount } from '@lindero/domain/text';
@@ -8,12 +7,16 @@ import { Badge } from '../../components/ui/Badge.js';
 import { SPACING } from '../../constants/layout.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 
+/** What needs attention in `review`: its delay and its flagged items. */
 export function ReviewBadges({ review }) {
-  const scheduleBadge = describeSchedule(review, usePortfolio().today);
-  if (!scheduleBadge && review.flaggedCount === 0) return null;
+  const { today } = usePortfolio();
+  const isOverdue = isReviewOverdue(review, today);
+  if (!isOverdue && review.flaggedCount === 0) return null;
   return (
     <View style={[layoutStyles.wrappingRow, styles.badges]}>
-      {scheduleBadge && <Badge {...scheduleBadge} />}
+      {isOverdue && (
+        <Badge tone="danger" icon="alert-circle" text={formatDelay(review.dueOn, today)} />
+      )}
       {review.flaggedCount > 0 && (
         <Badge
           tone="warning"
@@ -23,15 +26,6 @@ export function ReviewBadges({ review }) {
       )}
     </View>
   );
-}
-
-function describeSchedule(review, today) {
-  if (review.progress === 100)
-    return { tone: 'success', icon: 'checkmark-circle', text: 'Completa' };
-  if (review.dueOn === null) return null;
-  if (isReviewOverdue(review, today))
-    return { tone: 'danger', icon: 'alert-circle', text: formatDelay(review.dueOn, today) };
-  return { icon: 'calendar-outline', text: `Para el ${formatShortDate(review.dueOn, today)}` };
 }
 
 const styles = StyleSheet.create({ badges: { rowGap: SPACING.xs } });

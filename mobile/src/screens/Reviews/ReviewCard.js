@@ -8,7 +8,7 @@ export function ReviewCard({ review }) {
     <ReviewProgressCard
       review={review}
       title={review.name}
-      subtitle={`${review.propertyName} · ${review.doneCount} de ${review.totalCount}`}
+      subtitle={`${review.propertyName} · ${review.doneCount}\u00a0de\u00a0${review.totalCount}`}
       onPress={() => navigation.navigate('Review', { reviewId: review.id })}
     />
   );
