@@ -82,6 +82,17 @@ describe('the inbox', () => {
     expect(await listAlertGroups(admin)).toMatchObject([{ isRead: true }]);
   });
 
+  test('marking all as read clears the bell', async () => {
+    await fileExpiringLicence();
+    await renderSignedInApp(admin);
+    await pressControl('Alertas, 1 sin leer');
+
+    await pressControl('Marcar todas como leídas');
+    await pressControl('Regresar');
+
+    expect(await screen.findByLabelText('Alertas')).toBeOnTheScreen();
+  });
+
   test('a group offers the renewal of each of its documents', async () => {
     const otherProperty = await createProperty(admin, { name: 'Torre Niza' });
     await fileExpiringLicence();
@@ -189,6 +200,21 @@ describe('with push enabled', () => {
     await device.notifications.emitTap(await createProcedurePush(admin.user.id));
 
     expect(await screen.findByRole('heading', { name: 'Refrendo de licencia' })).toBeOnTheScreen();
+  });
+
+  test('a tap marks its alert as read', async () => {
+    const { id } = await fileExpiringLicence();
+    await renderSignedInApp(admin, { device });
+
+    await device.notifications.emitTap({
+      userId: admin.user.id,
+      targetType: 'document',
+      targetId: id,
+    });
+
+    await waitFor(async () =>
+      expect(await listAlertGroups(admin)).toMatchObject([{ isRead: true }]),
+    );
   });
 
   test("a tap on another user's push opens nothing", async () => {

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useApi } from '../lib/services.js';
 import { POLL_INTERVAL_MS } from './polling.js';
 import { usePortfolio } from './portfolio.js';
@@ -8,8 +9,9 @@ import { useApiMutation } from './queries.js';
 const MUTATION_OPTIONS = { invalidatedKeys: [['procedures'], ['approvals']] };
 
 /**
- * `detailQuery` loads the timeline, expenses, comments and latest request. `procedure` is the newer
- * of its data and the snapshot's row, so it is available offline, or undefined without either.
+ * `detailQuery` loads the timeline, expenses, comments and latest request. `procedure` is its data,
+ * or the snapshot's row when that data is missing or is outdated and cannot be refetched. Without
+ * either, it is undefined.
  */
 export function useProcedure(procedureId) {
   const api = useApi();
@@ -19,10 +21,17 @@ export function useProcedure(procedureId) {
     queryFn: () => api.get(`/procedures/${procedureId}`),
     refetchInterval: POLL_INTERVAL_MS,
   });
-  const detail = detailQuery.data;
-  const isDetailCurrent =
-    detail && (!snapshotRow || Date.parse(detail.updatedAt) >= Date.parse(snapshotRow.updatedAt));
-  return { procedure: isDetailCurrent ? detail : snapshotRow, detailQuery };
+  const { data: detail, isPaused, isError, refetch } = detailQuery;
+  const isOutdated =
+    Boolean(detail && snapshotRow) &&
+    Date.parse(detail.updatedAt) < Date.parse(snapshotRow.updatedAt);
+
+  useEffect(() => {
+    if (isOutdated) refetch({ cancelRefetch: false });
+  }, [isOutdated, refetch]);
+
+  const usesSnapshot = !detail || (isOutdated && (isPaused || isError));
+  return { procedure: usesSnapshot ? snapshotRow : detail, detailQuery };
 }
 
 export function useCreateProcedure() {

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useMarkGroupRead } from '../../api/alerts.js';
 import { usePortfolio } from '../../api/portfolio.js';
+import { AppText } from '../../components/ui/AppText.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { createStyles } from '../../styles/createStyles.js';
-import { openAlertTarget } from './openAlertTarget.js';
+import { getTargetRoute } from './alertTargets.js';
 import { RenewalButton } from './RenewalButton.js';
 
 const APPROVAL_ICONS_BY_TONE = {
@@ -30,21 +31,27 @@ export function AlertRow({ group }) {
     if (!isRead) markGroupRead.mutate(groupKey);
   }
 
+  function openTarget() {
+    const { name, params } = getTargetRoute(target);
+    markRead();
+    navigation.navigate(name, params);
+  }
+
   return (
     <View>
       <ListRow
         icon={getIconName(group)}
         tone={tone === 'info' ? 'accent' : tone}
         title={title}
-        subtitle={subtitle}
         label={`${title}, ${subtitle}${isRead ? '' : ', sin leer'}`}
         trailing={!isRead && <View style={styles.unreadDot} />}
         hasChevron={isRead}
-        onPress={() => {
-          markRead();
-          openAlertTarget(navigation, target);
-        }}
-      />
+        onPress={openTarget}
+      >
+        <AppText variant="secondary" numberOfLines={3}>
+          {subtitle}
+        </AppText>
+      </ListRow>
       {expiringDocument?.state === 'filed' && (
         <View style={styles.action}>
           <RenewalButton document={expiringDocument} onPress={markRead} />

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useMarkTargetRead } from '../../api/alerts.js';
 import { invalidateAfterWrite } from '../../api/queries.js';
 import { useSession } from '../../lib/services.js';
-import { openAlertTarget } from './openAlertTarget.js';
+import { getTargetRoute } from './alertTargets.js';
 import { usePushTokenSync } from './usePushTokenSync.js';
 
 /** Handles push for the whole session. It never asks for the permission. */
@@ -16,7 +16,9 @@ export function usePushNotifications() {
   const openTappedPush = useEffectEvent(({ userId, targetType, targetId }) => {
     // The notification centre can still hold pushes for this phone's previous user.
     if (userId !== user.id) return;
-    openAlertTarget(navigation, { type: targetType, id: targetId });
+    const { name, params } = getTargetRoute({ type: targetType, id: targetId });
+    // `navigate` would replace an open screen of the same route, and lose its unsent comment.
+    navigation.push(name, params);
     if (targetId) markTargetRead.mutate(targetId);
   });
 

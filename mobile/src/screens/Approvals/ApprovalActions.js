@@ -16,9 +16,11 @@ import { ApprovalStateBadge } from './ApprovalStateBadge.js';
 import { RejectionSheet } from './RejectionSheet.js';
 
 /** What the user can do with a pending `approval`. A member gets no decision buttons. */
-export function ApprovalActions({ approval }) {
+export function ApprovalActions({ approval, isInSubject }) {
   const isApprover = hasRole(useCurrentUser(), 'approver');
-  const withdrawButton = approval.canWithdraw && <WithdrawButton approval={approval} />;
+  // An admin can withdraw any request; beside a decision, that is offered only on its subject.
+  const offersWithdrawal = approval.canWithdraw && (isInSubject || !approval.canDecide);
+  const withdrawButton = offersWithdrawal && <WithdrawButton approval={approval} />;
   if (isApprover)
     return (
       <>

@@ -38,7 +38,7 @@ export function ApprovalCard({ approval, isInSubject = false }) {
       {approval.lacksDecider && <NoDeciderNotice approverRole={approval.approverRole} />}
       {/* The key keeps a recycled row from inheriting another request's pending mutation. */}
       {isPending ? (
-        <ApprovalActions key={approval.id} approval={approval} />
+        <ApprovalActions key={approval.id} approval={approval} isInSubject={isInSubject} />
       ) : (
         <Resolution approval={approval} />
       )}

@@ -52,7 +52,7 @@ export function ApprovalsScreen() {
     <Screen>
       <TabHeader title="Aprobaciones" caption={formatCaption(summary)} />
       <ScreenList
-        items={query.data ?? []}
+        items={sortDecidableFirst(query.data ?? [])}
         renderItem={(approval) => <ApprovalCard approval={approval} />}
         header={
           isApprover ? (
@@ -76,6 +76,13 @@ export function ApprovalsScreen() {
       />
     </Screen>
   );
+}
+
+function sortDecidableFirst(approvals) {
+  return [
+    ...approvals.filter(({ canDecide }) => canDecide),
+    ...approvals.filter(({ canDecide }) => !canDecide),
+  ];
 }
 
 /** "2 pendientes · $30,950.00" */

@@ -1,13 +1,10 @@
 import { newProcedureSchema } from '@lindero/domain/procedures';
-import { formatCity } from '@lindero/domain/properties';
-import { useMemo } from 'react';
 import { usePortfolio } from '../../api/portfolio.js';
 import { useCreateProcedure } from '../../api/procedures.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { SelectField } from '../../components/SelectField.js';
 import { useShowToast } from '../../components/ToastProvider.js';
-import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
-import { sortPropertiesByName } from '../../lib/propertySearch.js';
+import { usePropertyOptions } from '../../lib/propertyOptions.js';
 import { useForm } from '../../lib/useForm.js';
 import { buildFormValues, ProcedureFields } from './ProcedureFields.js';
 
@@ -41,16 +38,6 @@ export function NewProcedureSheet({ initialFields, onClose }) {
 }
 
 function PropertyField(fieldProps) {
-  const { properties } = usePortfolio();
-  const options = useMemo(
-    () =>
-      sortPropertiesByName(properties).map((property) => ({
-        value: property.id,
-        label: property.name,
-        description: formatCity(property),
-        icon: PROPERTY_TYPE_ICONS[property.type],
-      })),
-    [properties],
-  );
+  const options = usePropertyOptions();
   return <SelectField label="Inmueble" options={options} {...fieldProps} />;
 }

@@ -3,17 +3,22 @@ import { formatMxn } from '@lindero/domain/money';
 import { hasDifferentApprovedAmount } from '@lindero/domain/procedures';
 import { StyleSheet, View } from 'react-native';
 import { usePortfolio } from '../../api/portfolio.js';
+import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { Divider } from '../../components/ui/Divider.js';
 import { LabeledValue } from '../../components/ui/LabeledValue.js';
 import { SPACING } from '../../constants/layout.js';
 import { formatShortName } from './personNames.js';
 
+// On a small phone, the header truncates a longer title.
+const MAX_HEADER_TITLE_LENGTH = 40;
+
 export function ProcedureSummary({ procedure }) {
   const owner = usePortfolio().usersById.get(procedure.ownerId);
-  const { dueOn, costMxn, approvedAmountMxn, authority, referenceNumber } = procedure;
+  const { title, dueOn, costMxn, approvedAmountMxn, authority, referenceNumber } = procedure;
   return (
     <Card>
+      {title.length > MAX_HEADER_TITLE_LENGTH && <AppText variant="rowTitle">{title}</AppText>}
       <View style={styles.values}>
         <LabeledValue
           label="Responsable"

@@ -5,9 +5,8 @@ const TARGET_ROUTES = {
   group: { name: 'AlertGroup', idParameter: 'groupKey' },
 };
 
-/** Opens the subject of an inbox row or of a push. Any other `type` opens the inbox. */
-export function openAlertTarget(navigation, { type, id }) {
+/** Returns the route `{ name, params }` of an alert's target. Any other `type` leads to the inbox. */
+export function getTargetRoute({ type, id }) {
   const route = TARGET_ROUTES[type];
-  if (route) navigation.navigate(route.name, { [route.idParameter]: id });
-  else navigation.navigate('Alerts');
+  return route ? { name: route.name, params: { [route.idParameter]: id } } : { name: 'Alerts' };
 }
