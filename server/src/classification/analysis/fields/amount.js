@@ -1,4 +1,4 @@
-import { findLabel, quoteSpans } from '../layout/labels.js';
+import { findLabel, findLastLabel, quoteSpans } from '../layout/labels.js';
 import { findAmounts } from '../parsers/amounts.js';
 import { compilePhrases, hasMatch } from '../parsers/phrases.js';
 
@@ -6,6 +6,7 @@ const MAX_AMOUNT_COUNT = 400;
 const LABEL_REACH = 110;
 
 const OTHER_AMOUNT_LABELS = [
+  /\b(hasta( por)?|al menos)$|(avaluo|contrato|poliza|licencia) anterior.{0,60}|\bpena de|cobranza/,
   /sub total|descuento.{0,30}|bonificacion.{0,30}|reduccion.{0,30}|subsidio|recargos?|multa/,
   /sancion|\bi v a\b(?=[\d\s%]*$)(?<!(mas|sin|con|incluye|de)\s.{3,6})|saldo|anticipo/,
   /enganche|\bcambio|ultimo pago|pago anterior|adeudo anterior/,
@@ -35,7 +36,12 @@ export function findLabelledAmount(
       ({ end }) =>
         !hasMatch(layout.folded.slice(end, end + LABEL_REACH), compilePhrases(...otherSuffixes)),
     )
-    .map((span) => ({ span, label: findLabel(layout, span, { rules, peers: amounts }) }));
+    .map((span) => ({
+      span,
+      label:
+        findTrailingLabel(layout, span, rules) ??
+        findLabel(layout, span, { rules, peers: amounts }),
+    }));
   const [labelled] = candidates
     .filter(({ label }) => label?.rule.rank !== undefined)
     .sort((first, second) => first.label.rule.rank - second.label.rule.rank);
@@ -43,6 +49,16 @@ export function findLabelledAmount(
   const hasSingleAmount = new Set(unlabelled.map(({ span }) => span.amount)).size === 1;
   const best = labelled ?? (isRequired && hasSingleAmount ? unlabelled[0] : undefined);
   return best && { value: best.span.amount, source: quoteSpans(layout, best.label, best.span) };
+}
+
+/** Finds the "renta" of "$18,750.00 de renta". */
+function findTrailingLabel(layout, { end }, rules) {
+  const match = /^ (?:por concepto de|de|por) [a-z]+/.exec(
+    layout.folded.slice(end, end + LABEL_REACH),
+  );
+  return match
+    ? findLastLabel(layout, { start: end, end: end + match[0].length }, rules)
+    : undefined;
 }
 
 /** OCR can read the "$" of "-$463.92" as "S". */

@@ -6,7 +6,7 @@ import {
   getSentenceBefore,
 } from '../layout/labels.js';
 import { MONTH_SOURCE } from '../parsers/dates.js';
-import { findMatches, hasMatch, phrase } from '../parsers/phrases.js';
+import { findMatches, hasMatch, isOverlapping, phrase } from '../parsers/phrases.js';
 import { DATE_RULES } from './date-rules.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
@@ -14,8 +14,10 @@ const MAX_STANDALONE_BLOCK_LENGTH = 70;
 const ISSUE_LABEL_REACH = 45;
 const MAX_RANGE_CONNECTOR_LENGTH = 60;
 
-// "Cuautlancingo, Pue., " or "Mérida, Yucatán a ": nothing but proper names.
-const TOWN_PATTERN = /^(?=.*,)(?:(?:\p{Lu}\p{L}*|del?|l[ao]s?|a)[ .,]+){1,10}$/u;
+// "Cuautlancingo, Pue., " or "… en Mérida, Yucatán, el "
+const TOWN_PATTERN =
+  /^(?=.*,)(?:(?:\p{Lu}\p{L}*|del?|l[ao]s?|a)[ .,]+){1,10}$|\p{Lu}[\p{L}.]+, ?(?:siendo )?el (?:d.a )?$/u;
+const END_ROLES = ['expiry', 'until', 'validity'];
 const HOUR = /\d\d(:\d\d)?|h[a-z]*|mediodia/;
 const RANGE_CONNECTOR_PATTERN = phrase`^ ((a las )?(${HOUR} ){1,2})?(y )?(al?|hasta|-|/)( (el|dia|las|del?|${HOUR})){0,8} $`;
 const MONTH = new RegExp(MONTH_SOURCE);
@@ -59,10 +61,16 @@ function findYearlessStart(layout, date) {
 }
 
 function getRole(layout, date, label) {
-  const { start } = getSentenceBefore(layout, date);
-  if (TOWN_PATTERN.test(layout.text.slice(start, date.start)) && !(label?.start >= start))
-    return 'dateline';
-  if (label) return label.rule.role;
+  const sentence = getSentenceBefore(layout, date);
+  const prefix = layout.text.slice(sentence.start, date.start);
+  if (label && isOverlapping(label, sentence)) return label.rule.role;
+  if (TOWN_PATTERN.test(prefix)) return 'dateline';
+  // The caption of a cell says nothing about a date in the middle of a sentence.
+  if (
+    label &&
+    !(END_ROLES.includes(label.rule.role) && /\p{L}{6}/u.test(prefix.replace(/^.*\d.* al? $/, '')))
+  )
+    return label.rule.role;
   const block = getBlockSpan(getLineAt(layout, date.start));
   return block.end - block.start <= MAX_STANDALONE_BLOCK_LENGTH ? 'standalone' : 'unlabelled';
 }

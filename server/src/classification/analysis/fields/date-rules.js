@@ -17,7 +17,6 @@ const END_VERB =
 const ISSUE_NOUN = /expedicion|emision|elaboracion|otorgamiento|autorizacion|aprobacion|generacion/;
 const OWN_ACT = listWords(`firma, resolucion, dictamen, certificado, constancia,
   licencia, oficio, informe, documento, refrendo, revalidacion, renovacion, contrato, facturacion, exp`);
-const TERM_VERB_STEM = /conclu|termin|venc|fenec|caduc|expir|inici|hasta/;
 
 export const VALIDITY_PHRASE = compilePhrases(
   /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|en vigor|\bvale\b|\b(rigen?|regira)\b/,
@@ -70,7 +69,7 @@ export const DATE_RULES = compileLabelRules([
   {
     role: 'until',
     reach: 34,
-    phrases: [/((valid[oa]|vigente|vigencia) )?(hasta|\bal( dia)?$)|^a$/],
+    phrases: [/((valid[oa]|vigente|vigencia) )?(hasta|\bal( dia)?$)/],
   },
   {
     role: 'start',
@@ -119,10 +118,6 @@ export const DATE_RULES = compileLabelRules([
     role: 'dateline',
     reach: 4,
     isWeak: true,
-    phrases: [
-      /(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$/,
-
-      phrase`(?<!${TERM_VERB_STEM}.{0,40}), (siendo )?el( dia)?$`,
-    ],
+    phrases: [/(lugar y )?fecha( y hora)?$|[,.] (a|a los|al)$|\ba los$/],
   },
 ]);

@@ -1,6 +1,13 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { getFoldedText, getRowTextBefore, getSentenceBefore } from '../layout/labels.js';
-import { compilePhrases, findMatches } from '../parsers/phrases.js';
+import {
+  compilePhrases,
+  findMatches,
+  hasMatch,
+  isOverlapping,
+  phrase,
+} from '../parsers/phrases.js';
+import { NUMBER_WORDS_SOURCE } from '../parsers/number-words.js';
 import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
 
 const SUBJECT_REACH = 130;
@@ -8,6 +15,10 @@ const MAX_CELL_LINE_COUNT = 2;
 
 /** Things with dates of their own that a document cites. */
 const OTHER_SUBJECTS = [
+  /\bcuy[oa]\s(?!vigencia|validez|plazo|termino|duracion|vencimiento)[a-z]+\s\w/,
+  /\b(ing|arq|lic|dr|mtr[oa])\b.{0,60}\b(registro|licencia|cedula)\s\w/,
+  /credito|hipoteca|beneficiario|(opcion|derecho|podra|puede)\b.{0,30}(prorrog|renov)[a-z]*\s\w/,
+  /deja sin efectos?.{0,30}|pago anterior.{0,30}/,
   /credencial|carnet|pasaporte|cedula profesional|identificacion oficial|\bine\b/,
   /poder notarial|nombramiento/,
   /\b(d r o|c se|c s e)\b/,
@@ -26,7 +37,18 @@ const OTHER_SUBJECTS = [
 const OTHER_SECTION_PATTERN =
   /^datos del? (?:perito|director|d\.?r\.?o|corresponsable|responsable|valuador)/;
 const SELF_REFERENCE =
-  /\b(el|la) presente|este documento|se (expide|extiende|emite|otorga|concede|autoriza|firma)/;
+  /\b(el|la) presente|este documento|se (expide|extiende|emite|otorga|concede|autoriza|firma|dictamina|aprueba|libra)/;
+
+const TIME_NOUN = compilePhrases(
+  /vigen|valid|venc|duracion|periodo|plazo|termino|fecha|efectos|informacion|ejercicio|inicio/,
+  /mediodia|ultimo|primero|expedicion|emision/,
+  new RegExp(NUMBER_WORDS_SOURCE),
+);
+// A noun after an article, or a caption, other than the words in which a validity is stated.
+const SUBJECT_PATTERN = compilePhrases(
+  phrase`\b(el|la|los|las|del|sus?|una?)\s(?!${TIME_NOUN})[a-z]{4,}`,
+  phrase`^(?!${TIME_NOUN})[a-z\s]{4,40}:`,
+);
 
 /** Whether the value at `span` belongs to a cited paper: "con carnet vigente al 4 de mayo". */
 export function isAboutOtherSubject(layout, span, { label, definition }) {
@@ -52,6 +74,22 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
     getLastEnd([definition.selfNames, SELF_REFERENCE]),
   );
   return Math.max(getLastEnd(OTHER_SUBJECTS), getLastEnd(otherTitles)) > ownEnd;
+}
+
+/**
+ * Whether the sentence of a validity names the document itself, or has no subject at all. No list
+ * of other subjects is complete, so a sentence about anything else must not decide a filing.
+ */
+export function isAboutItself(layout, span, { label, definition }) {
+  const sentence = getSentenceBefore(layout, span);
+  const end = label && isOverlapping(label, sentence) ? label.start : span.start;
+  if (!hasMatch(layout.folded.slice(sentence.start, end), SUBJECT_PATTERN)) return true;
+  const selfPattern = compilePhrases(
+    SELF_REFERENCE,
+    definition.selfNames,
+    ...definition.durationLabels,
+  );
+  return hasMatch(getFoldedText(layout, sentence), selfPattern);
 }
 
 function isInOtherSection({ above }) {

@@ -21,6 +21,12 @@ const MAX_MENTION_COUNT = 150;
 
 export const PERIOD_UNIT_PATTERN = compilePhrases(/(bi|tri|cuatri|se)mestres?|\bbims?\b/);
 
+const PERIOD_UNITS = [
+  { monthCount: 1, pattern: /\bmes(?:es)?\b|mensual/g },
+  { monthCount: 2, pattern: /\bbim|20\d\d-b\d/g },
+  { monthCount: 3, pattern: /\btrim/g },
+  { monthCount: 6, pattern: /semestr/g },
+];
 const PERIOD_NOUN =
   /(periodo|bimestre|\bbim|semestre|mes|pago|lectura|consumo|ejercicio|recibo)e?s?/;
 
@@ -78,7 +84,9 @@ const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en cu
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
-const UNPAID_PATTERN = /pendiente|por pagar|no pagado|por vencer|\b(?:vence|debe)\b|adeud/;
+const UNPAID_PATTERN =
+  /pendiente|\b(?:por|sin|no) (?:pag|venc|cubr|cubiert|cobr|liquid)|futuro|\b(?:vence|debe)\b|adeud/;
+const CHARGE_PATTERN = /[1-9][\d,]*\.\d\d|\$ ?[1-9]/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
 
@@ -160,19 +168,31 @@ function addLabels(layout, spans) {
   return labelledSpans.filter(
     (span) =>
       span.role !== 'other' &&
-      !isUnpaid(layout, span) &&
+      !isUnpaid(layout, span, peers) &&
       !isColumnHeader(layout, span, peers) &&
       (span.label ? !isAdvice(layout, span) : isInCell(layout, span)),
   );
 }
 
-function isUnpaid(layout, span) {
+/** A table of periods marks the unpaid ones with a status, or leaves their amount empty. */
+function isUnpaid(layout, span, peers) {
   const line = getLineAt(layout, span.end - 1);
-  let rowText = layout.folded.slice(span.end, line.end).split(/[.;] /)[0];
-  for (let cell = line.right; cell; cell = cell.right) rowText += ` ${cell.folded}`;
-  return span.role !== 'period'
-    ? UNPAID_PATTERN.test(rowText)
-    : /(?:pendiente|por pagar|no pagado)$/.test(rowText);
+  const rowText = layout.folded.slice(span.end, line.end).split(/[.;] /)[0] + getRowTextAfter(line);
+  const hasPeer = (cell) => cell && peers.some((peer) => isOverlapping(peer, cell));
+  const column = [];
+  for (let cell = line.above; hasPeer(cell) && cell.block !== line.block; cell = cell.above)
+    column.push(cell);
+  // Beside the only period of a receipt, "Vence" is the deadline for this payment.
+  if (span.role === 'period' && column.length === 0)
+    return /(?:pendiente|por pagar|no pagado)$/.test(rowText);
+  const lacksAmount =
+    !CHARGE_PATTERN.test(rowText) &&
+    column.some((cell) => CHARGE_PATTERN.test(getRowTextAfter(cell)));
+  return lacksAmount || UNPAID_PATTERN.test(rowText);
+}
+
+function getRowTextAfter(line) {
+  return line.right ? ` ${line.right.folded}${getRowTextAfter(line.right)}` : '';
 }
 
 /** Periods side by side are the axis of a chart or the boxes of a form, not what was paid. */
@@ -198,27 +218,24 @@ function findIndexCells(layout) {
 }
 
 /**
- * "06/2026" is a bimester or a month, by the words on the receipt. Without them it is ambiguous,
- * except that a tax counts bimesters as "6/2026" and that water is not paid months in advance.
+ * "06/2026" is a bimester, a month or a quarter, by the unit that the receipt names. Without one,
+ * a tax counts bimesters, and water counts months if a bimester would lie in the future.
  */
 function findUnitlessPeriods(layout, foldedText, { issueDate, definition }) {
-  const namesMonths = findMatches(foldedText, /\bmes(?:es)?\b|mensual/g).some((span) =>
-    isInCell(layout, span),
+  const namedUnits = PERIOD_UNITS.filter(({ pattern }) =>
+    findMatches(foldedText, pattern).some((span) => isInCell(layout, span)),
   );
-  const namesBimesters = /\bbim|20\d\d-b\d/.test(foldedText);
-  const namesOtherUnit = /(?:se|tri)mestr/.test(foldedText);
-  const getMonthCount = ({ start, end, year, index }) => {
+  const getMonthCount = ({ year, index }) => {
     if (index > 6) return 1;
-    if (namesOtherUnit) return undefined;
+    if (namedUnits.length > 1) return undefined;
+    const monthCount = namedUnits[0]?.monthCount;
     // A tax receipt also counts its surcharges in months.
-    if (namesMonths && !namesBimesters) return definition.isAnnualByDefault ? undefined : 1;
-    if (namesBimesters && !namesMonths) return 2;
     if (definition.isAnnualByDefault)
-      return /\b[1-6]\b/.test(foldedText.slice(start, end)) ? 2 : undefined;
-    return buildCalendarDate({ year, month: 2 * index - 1, day: 1 }) > issueDate?.date &&
-      !/anual/.test(foldedText)
-      ? 1
-      : undefined;
+      return monthCount === 1 || monthCount * index > 12 ? undefined : (monthCount ?? 2);
+    const isFutureBimester =
+      buildCalendarDate({ year, month: 2 * index - 1, day: 1 }) > issueDate?.date;
+    if (monthCount <= 2) return monthCount;
+    return isFutureBimester && !/anual/.test(foldedText) ? 1 : undefined;
   };
   return findNumberedPeriods(foldedText)
     .slice(0, MAX_MENTION_COUNT)

@@ -4,11 +4,13 @@ import { findCurrentYearDates } from '../parsers/dates.js';
 import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
 import { labelDates } from './date-labels.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
-import { isAboutOtherSubject } from './other-subjects.js';
+import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 import { findValidityDurations } from './validity-durations.js';
 
 // An office counts "one year" to the anniversary, the day before or the day after.
 const MAX_ROUNDING_DAYS = 2;
+const MAX_START_DELAY_DAYS = 120;
+const UNCONFIRMED_REASON = 'Confirma la fecha de vencimiento';
 const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
 
 const TERM_PATTERN = compilePhrases(
@@ -44,33 +46,40 @@ const NO_EXPIRY_PATTERN = compilePhrases(
  * Returns the validity that the document prints for itself: `{ date, source, span }`,
  * `{ hasNoExpiry, source }`, `{ problem }` with a reason for review, or an empty object.
  */
-export function findPrintedValidity(layout, { labelledDates, issueDate, definition }) {
-  const endDates = findEndDates(layout, { labelledDates, issueDate, definition });
-  const allDurations = findValidityDurations(layout, { labelledDates, issueDate, definition });
-  const durations = allDurations.filter(({ isLabelled }) => isLabelled);
-  const years = findValidityYears(layout, { labelledDates, issueDate, definition });
-  const indefinite = findIndefiniteValidity(layout, definition);
-  const candidates = [...endDates, ...durations, ...years].filter(({ date }) => date);
+export function findPrintedValidity(layout, context) {
+  const durations = findValidityDurations(layout, context);
+  const claims = [
+    ...findEndDates(layout, context),
+    ...durations.filter(({ isLabelled }) => isLabelled),
+    ...findValidityYears(layout, context),
+  ];
+  const indefinite = findIndefiniteValidity(layout, context.definition);
+  if (claims.length === 0)
+    return indefinite
+      ? { hasNoExpiry: true, source: indefinite.source }
+      : suggestEndDate(layout, durations, context);
 
-  const [best] = [
-    endDates.toSorted((first, second) => second.date.localeCompare(first.date)),
-    durations,
-    years,
-  ].flat();
-  if (!best && indefinite) return { hasNoExpiry: true, source: indefinite.source };
-  if (!best) return suggestEndDate(layout, allDurations, { labelledDates, issueDate, definition });
+  const ownClaims = claims.filter(({ isOwn }) => isOwn);
+  const [best] = [...ownClaims, ...claims];
+  const candidates = claims.filter(({ date }) => date);
   if (best.problem) return { ...best, candidates };
+  if (!best.isOwn) return { ...best, candidates, problem: UNCONFIRMED_REASON };
+  // An end date near the computed one is the same term, counted from another day.
+  const rivals = claims.filter(
+    (claim) =>
+      claim.isOwn ||
+      (claim.isEndDate &&
+        Math.abs(countDaysBetween(best.date, claim.date)) <= MAX_START_DELAY_DAYS),
+  );
+  const hasConflict = indefinite?.isLabelled || rivals.some((rival) => contradicts(rival, best));
+  return { ...best, candidates, problem: hasConflict ? CONFLICT_REASON : undefined };
+}
+
+function contradicts(rival, best) {
+  if (rival.isEndDate) return rival.date !== best.date;
   // A printed range outranks a duration, which often starts later than the date of issue.
-  const rivals = endDates.length > 0 && hasStart(labelledDates) ? endDates : candidates;
-  const hasConflict = rivals.some((rival) => {
-    const dayCount = Math.abs(countDaysBetween(best.date, rival.date));
-    return dayCount > (endDates.includes(rival) ? 0 : MAX_ROUNDING_DAYS);
-  });
-  return {
-    ...best,
-    candidates,
-    problem: hasConflict || indefinite?.isLabelled ? CONFLICT_REASON : undefined,
-  };
+  if (best.hasStart) return false;
+  return !rival.date || Math.abs(countDaysBetween(best.date, rival.date)) > MAX_ROUNDING_DAYS;
 }
 
 /** The only plausible date or duration that is not a deadline or another paper's is offered. */
@@ -90,11 +99,7 @@ function suggestEndDate(layout, durations, { labelledDates, issueDate, definitio
     ...durations.filter(isBetween(6)),
   ];
   if (!suggestion || others.some(({ date }) => date !== suggestion.date)) return {};
-  return { ...suggestion, problem: 'Confirma la fecha de vencimiento' };
-}
-
-function hasStart(labelledDates) {
-  return labelledDates.some(({ role }) => role === 'start');
+  return { ...suggestion, problem: UNCONFIRMED_REASON };
 }
 
 function findEndDates(layout, { labelledDates, issueDate, definition }) {
@@ -107,7 +112,14 @@ function findEndDates(layout, { labelledDates, issueDate, definition }) {
       date: date.date,
       span: date,
       source: quoteSpans(layout, date.rangeStart ?? date.label, date),
-    }));
+      isEndDate: true,
+      hasStart: Boolean(date.rangeStart) || labelledDates.some(({ role }) => role === 'start'),
+      isOwn: isAboutItself(layout, date.rangeStart ?? date, {
+        label: date.rangeStart?.label ?? date.label,
+        definition,
+      }),
+    }))
+    .sort((first, second) => second.date.localeCompare(first.date));
 }
 
 /** "Hasta" ends the validity in a cell, or in a sentence that is about the validity. */
@@ -128,7 +140,12 @@ function findValidityYears(layout, { labelledDates, issueDate, definition }) {
     const sentence = getSentenceBefore(layout, span);
     const start = isOverlapping(label, sentence) ? label.end : sentence.start;
     if (!hasMatch(layout.folded.slice(start, span.start), YEAR_PREFIX_PATTERN)) return [];
-    return { date: `${year}-12-31`, span, source: quoteSpans(layout, label, span) };
+    return {
+      date: `${year}-12-31`,
+      span,
+      source: quoteSpans(layout, label, span),
+      isOwn: isAboutItself(layout, span, { label, definition }),
+    };
   });
 }
 
@@ -141,7 +158,8 @@ function findIndefiniteValidity(layout, definition) {
     const sentence = getFoldedText(layout, getSentenceBefore(layout, span));
     return (
       !/\b(no|ni|si|sin|ningun|tacita|continu[a-z]+)\b/.test(sentence) &&
-      !isAboutOtherSubject(layout, span, { label, definition })
+      !isAboutOtherSubject(layout, span, { label, definition }) &&
+      isAboutItself(layout, span, { label, definition })
     );
   });
   return (

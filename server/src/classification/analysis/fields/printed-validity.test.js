@@ -124,6 +124,24 @@ test.each([
   });
 });
 
+test('does not file by the validity of an unknown subject', () => {
+  expect(analyzeLicense('La concesión del pozo vence el 30/06/2026.').reviewReason).toMatch(
+    /Confirma/,
+  );
+});
+
+test('prefers its own validity to that of an unknown subject', () => {
+  const body = 'La concesión del pozo vence el 30/06/2026.\nLa presente es válida por un año.';
+
+  expect(analyzeLicense(body)).toMatchObject({ expiresOn: '2027-03-15', reviewReason: null });
+});
+
+test('asks for review when a printed date is near the end of a duration', () => {
+  const clause = 'La vigencia es de un año. La ocupación concluye el 28 de febrero de 2027.';
+
+  expect(analyzeLease(clause).reviewReason).toMatch(/más de una fecha/);
+});
+
 test('only suggests a later date that has no label of validity', () => {
   expect(analyzeLicense('Próxima revalidación: 14/03/2027')).toMatchObject({
     expiresOn: '2027-03-14',

@@ -15,7 +15,7 @@ const GENERIC_LABELS = [
   /expediente|\bexp\b|registro|control|referencia|\bref\b|tramite/,
 ];
 const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio))?/;
-const SERIES = String.raw`(?<![A-Za-z])(?!NO|DE|EL|AL)[A-Z]{1,2} (?=\d{4})`;
+const SERIES = String.raw`(?<![A-Za-z])(?!NO|DE|EL|AL|NUM|REF|EXP|POR)[A-Z]{1,3} (?=\d{4})`;
 const LETTER_GROUP = String.raw`[A-Z][A-Za-z]{0,9}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)`;
 const DIGIT_GROUPS = String.raw`\d[A-Z\d]*(?:(?:[-/]|\.(?=\d)|,(?=\d{3}))[A-Z\d]+)*`;
 const IDENTIFIER_PATTERN = new RegExp(

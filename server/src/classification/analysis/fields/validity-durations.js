@@ -14,13 +14,13 @@ import {
   phrase,
 } from '../parsers/phrases.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
-import { isAboutOtherSubject } from './other-subjects.js';
+import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 
 const MAX_START_DATE_DISTANCE = 45;
 
 const GRANT_VERB = compilePhrases(
   /otorg([ao]|uese|ad[oa])|conced([eo]|ase|id[oa])|expid[eo]|expedid[oa]|emit[eo]|extiend[eo]/,
-  /autoriza|aprueba|celebra|pacta|renueva|refrenda|arrienda/,
+  /autoriza|aprueba|dictamina|celebra|pacta|renueva|refrenda|arrienda/,
 );
 const DURATION_LABELS = [
   VALIDITY_PHRASE,
@@ -32,7 +32,7 @@ const DURATION_LABELS = [
 ];
 const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
 const DEADLINE_WORD = compilePhrases(
-  /dentro de|\bprorrog|(renov|revalid)(?!arse (a los|al c|despues))|anticipacion|gracia|aviso/,
+  /dentro de|\bprorrog|(renov|revalid)(ar(?!se (a los|al c|despues))|able)|automatica|anticipacion|gracia|aviso/,
   /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
   /\bcada|ultimos|primeros|vida util|antiguedad|\bedad|conserve/,
 );
@@ -76,6 +76,7 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
     isLabelled:
       Boolean(duration.label) ||
       TRAILING_LABEL_PATTERN.test(getFoldedText(layout, getSentenceAfter(layout, duration))),
+    isOwn: isAboutItself(layout, duration, { label: duration.label, definition }),
     source: quoteSpans(layout, duration.label, duration),
     ...computeEndDate(layout, duration, { labelledDates, issueDate }),
   }));

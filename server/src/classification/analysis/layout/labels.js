@@ -4,6 +4,7 @@ import { getBlockSpan, getLineAt } from './build-layout.js';
 import { getVerticalGap } from './geometry.js';
 
 const MAX_SENTENCE_LENGTH = 400;
+const MAX_CLAUSE_CAPTION_LENGTH = 24;
 const MAX_CELL_PREFIX_LENGTH = 32;
 const MAX_CELL_LABEL_LENGTH = 70;
 const MAX_LABEL_GAP_IN_HEIGHTS = 2.5;
@@ -33,7 +34,12 @@ export function getSentenceBefore(layout, span) {
   const lastEnd = findMatches(layout.folded.slice(start, span.start + 1), SENTENCE_END_PATTERN).at(
     -1,
   );
-  return { start: start + (lastEnd?.end ?? 0), end: span.start };
+  // "DURACIÓN." is the caption of its clause.
+  const isCaptionEnd =
+    start === block.start &&
+    lastEnd?.end <= MAX_CLAUSE_CAPTION_LENGTH &&
+    !/\d/.test(layout.folded.slice(start + 3, start + lastEnd.end));
+  return { start: start + (isCaptionEnd ? 0 : (lastEnd?.end ?? 0)), end: span.start };
 }
 
 /** Returns the span from `span` to the end of its sentence. */
@@ -76,8 +82,14 @@ export function findLabel(layout, span, { rules, peers }) {
   const sentence = getSentenceBefore(layout, span);
   const previousPeer = peers.findLast((peer) => peer.end <= span.start);
   const start = Math.max(sentence.start, previousPeer?.end ?? 0);
-  const inlineLabel = findLastLabel(layout, { start, end: span.start }, rules);
-  if (inlineLabel && !inlineLabel.rule.isWeak) return inlineLabel;
+  const findInlineLabel = (isWeak) =>
+    findLastLabel(
+      layout,
+      { start, end: span.start },
+      rules.filter((rule) => Boolean(rule.isWeak) === isWeak),
+    );
+  const inlineLabel = findInlineLabel(false);
+  if (inlineLabel) return inlineLabel;
 
   // A neighbouring value can read like a label ("VIGENTE"), so the more specific match wins.
   const [cellLabel] = getLabelCells(layout, span, peers).flatMap((cells) =>
@@ -85,7 +97,7 @@ export function findLabel(layout, span, { rules, peers }) {
       .flatMap((cell) => findLastLabel(layout, cell, rules) ?? [])
       .sort((first, second) => getSpecificity(second) - getSpecificity(first)),
   );
-  return cellLabel ?? inlineLabel;
+  return cellLabel ?? findInlineLabel(true);
 }
 
 /** Returns the match of `rules` that ends last in `span`; of two, the longer, then the first rule. */

@@ -38,7 +38,8 @@ export function repairOcrText(text) {
       /(?<=[a-z]{2})[06](?=[a-z]+\b|[ ,]|$)(?<!(?:lote|piso|local|nave|casa|bim|bimestre)6)/g,
       'o',
     )
-    .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])/g, 'I')
+    .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])|(?<=\b[A-Z])l(?=-\d)/g, 'I')
+    .replace(/\bN0\. ?/g, 'No. ')
     .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
     .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
     .replace(/[a-z\d]{5,}/gi, repairWord)

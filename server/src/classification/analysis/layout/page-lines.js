@@ -69,7 +69,9 @@ function groupIntoRows(runs) {
 function joinAdjacentRuns(row) {
   const isWord = ({ text }) => /^\p{Ll}+[,.;]?$/u.test(text);
   const isJustified =
-    row.length >= MIN_JUSTIFIED_WORD_COUNT && row.filter(isWord).length >= 0.6 * row.length;
+    row.length >= MIN_JUSTIFIED_WORD_COUNT &&
+    row.filter(isWord).length >=
+      (row.some(({ text }) => text.includes(' ')) ? 0.6 * row.length : MIN_JUSTIFIED_WORD_COUNT);
   if (isJustified) return [joinRuns(row, row.map(({ text }) => text).join(' '))];
 
   const joinedRuns = [];

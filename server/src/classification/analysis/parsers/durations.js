@@ -18,7 +18,8 @@ const DURATION_PATTERN = new RegExp(
   'g',
 );
 // Without a first day, "vigencia anual" can also mean the calendar year.
-const ANNUAL_PATTERN = /\b(?<twice>bi)?anual(?=,? ?(?:contad[oa] ?)?(?:a ?partir|desde))/g;
+const ANNUAL_PATTERN =
+  /\b(?<twice>bi)?anual(?=,? ?(?:contad[oa] ?)?(?:a ?partir|desde))|(?<=\bal )ano(?= de (?:su|la fecha))/g;
 
 /**
  * Returns `{ start, end, monthCount, dayCount, isExact }` for each duration in `foldedText`.

@@ -139,7 +139,7 @@ export const LETTER_PATTERN = compilePhrases(
   /\boficio\b|\basunto\b|atentamente|que suscribe|en (atencion|respuesta) a/,
   /resuelve|dictamina|considerando|\ble (autoriza|otorga|concede|informo|comunico)/,
 );
-export const CONTACT_PATTERN = phrase`^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente\b|www|@)`;
+export const CONTACT_PATTERN = phrase`^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente (\n|$)|www|@)`;
 
 const STREET_TYPE = listWords(`calle, avenida, av, ave, blvd, boulevard, bulevar, calzada, calz,
   carretera, carr, camino, privada, priv, cerrada, cda, circuito, cto, paseo, prolongacion, prol,

@@ -114,7 +114,7 @@ function isInLetterhead(layout, span, title) {
     line.size < MAX_SMALL_PRINT_SIZE && layout.lines.slice(-LETTERHEAD_LINE_COUNT).includes(line);
   return (
     isFootnote ||
-    (!title && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line)) ||
+    (!(title?.line.y < line.y) && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line)) ||
     isUnderIssuer(line)
   );
 }

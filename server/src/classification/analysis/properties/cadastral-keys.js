@@ -15,7 +15,7 @@ const CODE_PATTERN = new RegExp(
 const KEY_RULES = [
   /(clave|cve|cuenta|cta|expediente|exp|numero|no|registro|identificador|referencia|codigo)( unica)? (catastral|cat\b)( (numero|no|municipal|estatal))?/,
   /(cuenta|cta|clave) (de |del )?(predial|predio)( (numero|no))?/,
-  /\b(clave|cuenta|cta|expediente)( (numero|no))?/,
+  /\b(clave|cve|cuenta|cta|expediente)( (numero|no))?/,
 ].map((phrase, rank) => ({ pattern: compilePhrases(phrase), reach: 3, rank }));
 const GENERIC_LABEL_RANK = 2;
 

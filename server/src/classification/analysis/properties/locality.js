@@ -12,6 +12,8 @@ const GENERIC_WORD_PATTERN = /^(?:centro|ciudad|parque|sant[oa]|nuev[oa])$/;
 const MUNICIPALITY_MARKER_PATTERN = /\b(?:municipio|mpio|alcaldia|demarcacion|delegacion)\b/;
 const LOCAL_REFERENCE_PATTERN =
   /\best[ae] (?:mism[oa] )?(?:ciudad|municipio|municipalidad|localidad|demarcacion|alcaldia)/;
+const MUNICIPAL_AUTHORITY_PATTERN =
+  /(?<!\d.{0,150})(?:municipio|ayuntamiento)(?: constitucional)? de[^\n,]{0,40}/g;
 const AUTHORITY_PATTERN =
   /(?:municipio|ayuntamiento|alcaldia|gobierno|municipal|ciudad de)[^\n,]{0,50}/g;
 const DATELINE_PATTERN =
@@ -45,7 +47,9 @@ export function compareLocality(layout, mention, { property, address }) {
   const town = compareTown(layout, mention, property, neighborhood === 'same');
   if (neighborhood === 'same' && (town === 'same' || (town === 'unknown' && !postalCode)))
     return 'exact';
-  if (postalCode || town === 'other' || neighborhood === 'other') return 'conflict';
+  if (postalCode || town === 'otherState' || neighborhood === 'other') return 'conflict';
+  // A municipality's offices serve only its towns, whose names can differ from its own.
+  if (town === 'other') return isMunicipalPaper(layout, property) ? 'municipality' : 'conflict';
   const isInTown =
     town === 'same' || neighborhood === 'shortened' || isIssuedInTown(layout, property);
   return isInTown ? 'municipality' : 'unknown';
@@ -94,7 +98,7 @@ function compareTown(layout, mention, property, hasNeighborhood) {
     Math.min(blockEnd, mention.end + MAX_ADDRESS_LENGTH),
   );
   const state = findMatches(text, STATE_PATTERN).at(-1);
-  if (state && findStateName(state.groups.name) !== property.state) return 'other';
+  if (state && findStateName(state.groups.name) !== property.state) return 'otherState';
 
   const tokens = mention.tail.filter(({ end }) => !state || end <= mention.end + state.end);
   if (namesMunicipality(tokens, property, hasNeighborhood)) return 'same';
@@ -121,17 +125,32 @@ function namesMunicipality(tokens, { municipality, state }, isTownExpected) {
   ].some((phrase) => text.includes(phrase));
 }
 
+function isMunicipalPaper({ folded }, property) {
+  const authorities =
+    folded.slice(0, MAX_LETTERHEAD_LENGTH).match(MUNICIPAL_AUTHORITY_PATTERN) ?? [];
+  return namesMunicipality(tokenizeAddress(authorities.join(' ')), property);
+}
+
 /** An address with no town is in the town of the letterhead or the dateline. */
-function isIssuedInTown({ folded }, property) {
-  const letterhead = folded
-    .slice(0, MAX_LETTERHEAD_LENGTH)
-    .split('\n')
-    .filter((block) => !/\d/.test(block.replace(/20\d\d/g, '')));
-  const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
-  const text = [...letterhead, ...authorities, ...(folded.match(DATELINE_PATTERN) ?? [])].join(
-    '\n',
+function isIssuedInTown({ folded, lines }, property) {
+  const letterhead = lines.filter(
+    ({ start, folded: text }) =>
+      start < MAX_LETTERHEAD_LENGTH && !/\d/.test(text.replace(/20\d\d/g, '')),
   );
+  const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
+  const texts = [
+    ...letterhead.map((line) => line.folded),
+    ...authorities,
+    ...(folded.match(DATELINE_PATTERN) ?? []),
+  ];
   // In "JMAS Chihuahua" the name is the city's; after another town or "Estado de", the state's.
-  const namesOnlyTown = !/,|municipio|ayuntamiento|estado|estatal|gobierno|secretaria/.test(text);
-  return namesMunicipality(tokenizeAddress(text), property, namesOnlyTown);
+  const namesOtherTown =
+    folded.slice(0, MAX_LETTERHEAD_LENGTH).search(MUNICIPAL_AUTHORITY_PATTERN) >= 0;
+  return texts.some((text) =>
+    namesMunicipality(
+      tokenizeAddress(text),
+      property,
+      !namesOtherTown && !/,|estado|estatal|gobierno|secretaria|instituto/.test(text),
+    ),
+  );
 }

@@ -21,11 +21,11 @@ const MAX_PART_CELL_LENGTH = 6;
 const NUMBER_FILLER_PATTERN =
   /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|y|costilla|pavon)$/;
 const HEAD_BOUNDARY_PATTERN = /\n|;|domicilio|colonia|col\./;
-const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|linderos|notificacion|comparable/;
+const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|colind|linderos|notificacion|comparable/;
 const NAME_AND_NUMBER_PATTERN =
   /^[a-z][a-z\d., ]{3,60}[a-z.,] (?:#|no\.? ?)?(?:\d{1,4}\b(?![/-]\d\d|\.\d| ?m2)|s\/n)/;
 const LEADING_NUMBER_PATTERN =
-  /(?:numero (?:oficial |exterior )?|finca )(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:de|en|sobre|la|las|calles))*$/;
+  /(?:numero (?:oficial |exterior )?|finca )(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:del?|en|sobre|el|las?|calles))*$/;
 
 /**
  * Reads the address around one occurrence of a street name: its span, the same properties as
@@ -54,7 +54,11 @@ export function readMention(layout, tokens, { firstIndex, lastIndex }) {
       ...findParts(head, folded).reverse(),
     ],
     tail,
-    ...readHouseNumber(folded, head, tail),
+    ...readHouseNumber(
+      folded,
+      head,
+      tail.filter((token) => !isFormerNumber(layout, token)),
+    ),
   };
 }
 
@@ -90,6 +94,14 @@ function readHouseNumber(foldedText, head, tail) {
   };
 }
 
+function isFormerNumber(layout, { start }) {
+  const { left, above, text } = getLineAt(layout, start);
+  return (
+    text.length <= MAX_PART_CELL_LENGTH &&
+    [left, above].some((caption) => /^(?:numero|no\.?) anterior:?$/.test(caption?.folded))
+  );
+}
+
 /** Finds a value such as "12" in a cell under the caption "LOTE". */
 function findCellParts(layout, tail) {
   return [...new Set(tail.map(({ start }) => getLineAt(layout, start)))]
@@ -107,8 +119,8 @@ function isStreetPrefix(token, nextToken, foldedText) {
   const { text } = token;
   if (foldedText.slice(token.end, nextToken.start).includes('\n')) return text === 'calle';
   if (/[,"]/.test(foldedText.slice(token.end, nextToken.start))) return false;
-  const isInitial =
-    /^[a-z]$/.test(text) && !STREET_TYPES.has(nextToken.text) && !isConnector(nextToken);
+  if (STREET_TYPES.has(nextToken.text) && !STREET_TYPES.has(text)) return false;
+  const isInitial = /^[a-z]$/.test(text) && !isConnector(nextToken);
   return isInitial || isConnector(token) || STREET_TYPES.has(text) || HONORIFICS.has(text);
 }
 

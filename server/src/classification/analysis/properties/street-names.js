@@ -24,7 +24,8 @@ export function findStreetNames(tokens, names) {
     for (const name of isExact ? [text] : findSimilarNames(text))
       occurrences.push({ name, firstIndex, lastIndex, isExact });
   }
-  return groupRows(occurrences, ({ name }) => name);
+  const exactFirst = occurrences.toSorted((first, second) => second.isExact - first.isExact);
+  return groupRows(exactFirst, ({ name }) => name);
 }
 
 /** Yields the compact text of every short run of tokens that starts and ends with a full word. */

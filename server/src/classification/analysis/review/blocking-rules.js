@@ -58,6 +58,7 @@ export const STATUS_RULES = [
     statements: [
       /(su|tu) (solicitud|tramite|peticion) (fue|ha sido|quedo|sera) (recibid|registrad|ingresad|turnad|evaluad|revisad|atendid|resuelt)/,
       /(recibira|fecha (estimada|probable|compromiso) de) (la |su )?(respuesta|resolucion)/,
+      /quien puede (tramitar|solicitar)|(tiempo|plazo) (maximo )?de respuesta/,
       /(solicitud|tramite|expediente) (se encuentra|esta|sigue|continua) en (tramite|revision|proceso)/,
       phrase`\b(solicito|solicitamos|(vengo a|me permito) solicitar)\b.{0,40}(expid|otorg|autori|${GRANTED_PAPER})`,
     ],

@@ -86,7 +86,13 @@ function outranksTitle({ line, prominence }, title) {
 function hasStamp(layout, { stamps = [], largeStamps = [] }) {
   const patterns = [compilePhrases(...stamps), compilePhrases(...stamps, ...largeStamps)];
   return layout.lines.some((line) => {
-    if (/^\p{Ll}/u.test(line.text)) return false;
+    // A status after a date is a row of the document's history.
+    if (
+      /^\p{Ll}/u.test(line.text) ||
+      (/^[\d/-]{8,10}$/.test(line.left?.text) &&
+        line.below?.left?.text.length === line.left.text.length)
+    )
+      return false;
     const text = line.folded.replace(STAMP_AFFIX_PATTERN, '');
     const pattern = patterns[line.size >= MIN_LARGE_STAMP_SIZE ? 1 : 0];
     return findMatches(text, pattern)[0]?.text === text;

@@ -39,7 +39,10 @@ export default {
   validity: 'printed',
   maxValidityYears: 2,
   selfNames: /avaluo|dictamen|informe|reporte|valor|valuacion/,
-  issueLabels: [/fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/],
+  issueLabels: [
+    /valor (comercial|de mercado|concluido)(?!.*(vigen|valid)).{0,30}\bal$/,
+    /fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/,
+  ],
   alwaysHasAmount: true,
   amountLabels: [
     compilePhrases(

@@ -16,6 +16,7 @@ export default {
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
   declarations: [
+    /(certifica|hace constar) que.{0,350}valor catastral/,
     /padron( catastral| municipal)? (aparece|figura|obra|se encuentra|consta|esta)/,
     /(inscrit|registrad|empadronad)[oa] en (el|este|nuestro) (padron catastral|catastro)/,
   ],
@@ -30,7 +31,7 @@ export default {
   ],
   validity: 'printed',
   maxValidityYears: 5,
-  selfNames: /cedula|constancia|certificado|certificacion/,
+  selfNames: /valor|cedula|constancia|certificado|certificacion/,
   amountLabels: [
     /valor (catastral )?total|total (del )?valor|valor catastral del (predio|inmueble)/,
     /valor catastral(?! del? (la )?(terreno|suelo|constru)| anterior)|avaluo catastral/,

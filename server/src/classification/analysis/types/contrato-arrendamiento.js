@@ -46,7 +46,7 @@ export default {
   durationLabels: [/plazo|termino/],
   issueLabels: [
     /fecha de (firma|celebracion)|firma(n|do|ron)?\b|suscri(ben?|to)|se celebra/,
-    /^contrato de arrendamiento.{0,40}(de|con) fecha/,
+    /^(este |el presente )?contrato.{0,55}(de|con) fecha/,
   ],
   alwaysHasAmount: true,
   amountLabels: [

@@ -26,7 +26,8 @@ export default {
   ],
   validity: 'printed',
   maxValidityYears: 5,
-  selfNames: /licencia|permiso|manifestacion|registro|prorroga/,
+  selfNames:
+    /(la obra|los trabajos)(?!.{0,30}(registro|responsable))|licencia|permiso|manifestacion|registro|prorroga/,
   durationLabels: [
     /plazo( de ejecucion| autorizado)?(?=:|$| de$)|tiempo (de ejecucion|autorizado)/,
   ],

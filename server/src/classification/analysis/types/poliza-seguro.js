@@ -49,7 +49,7 @@ export default {
   hasAnnexes: true,
   validity: 'printed',
   maxValidityYears: 5,
-  selfNames: /poliza|seguro|cobertura|contrato|proteccion|certificado/,
+  selfNames: /poliza|seguro|cobertura|contrato|proteccion|protegid|certificado/,
   amountLabels: [
     /prima (anual )?total|total de (la )?prima|(costo|precio) (total|anual|del seguro)/,
     ...TOTAL_LABELS.slice(0, 3),

@@ -16,6 +16,7 @@ export default {
     /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,
   ],
   declarations: [
+    /ha(ce|go) constar que.{0,350}(seguridad|estabilidad) estructural/,
     /estructuralmente (segur|estable|apt)|estructura (es|se encuentra) (segura|estable)/,
     /condiciones de (seguridad estructural|(seguridad y )?estabilidad)/,
   ],

@@ -30,7 +30,7 @@ export const FEE_LABELS = [
   ...TOTAL_LABELS.slice(0, 3),
   compilePhrases(
     /derechos|costo(?! (total )?(estimado|aproximado|de (la )?(obra|repar|constr)))|cuota/,
-    /tarifa|arancel|cubrio|\bpago\b|pag(ad[oa]|aron)|entero|cubiert[oa]/,
+    /tarifa|arancel|cubrio|\bpago\b|pag(ad[oa]|aron)|entero|cubiert[oa]|^importe$|^recibo$|recibo\b.{0,20}\bpor$/,
   ),
   /importe/,
 ];

@@ -31,7 +31,7 @@ const TITLE_PREFIX_PATTERN = phrase`^(\d{1,8} )?${WRAPPER}{0,2}$`;
 const GRANT_VERB =
   listWords(`otorga, otorgo, otorguese, concede, concedo, concedase, expide, expido,
   expidase, emite, emito, extiende, extiendo, autoriza, autorizo, autoricese, aprueba, apruebo,
-  refrenda, revalida, renueva`);
+  refrenda, revalida, renueva, presentamos, rindo`);
 const GRANT_INFINITIVE =
   /(otorgar|expedir|conceder|emitir|autorizar|aprobar|extender|renovar)(le|se)?/;
 const GRANT = compilePhrases(
