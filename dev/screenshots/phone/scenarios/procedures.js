@@ -105,6 +105,7 @@ export const SCENARIOS = [
       await phone.capture('approval-withdrawal-dialog');
       await phone.press('Retirar');
       await phone.waitForText('Avanzar etapa');
+      await phone.scrollToText('Costo (MXN)');
       await phone.capture('procedure-small');
       await phone.scrollToText('Total');
       await phone.capture('procedure-expenses-small');
