@@ -8,6 +8,9 @@ import { browserDevice } from './device/index.js';
 const apiUrl =
   new URLSearchParams(window.location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
 
+// A multiline input grows with its text on a phone, and has a fixed height in a browser.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 /** The phone app in a phone-sized frame, with browser stand-ins for the native adapters. */
 function Preview() {
   return (

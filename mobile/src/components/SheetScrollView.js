@@ -32,5 +32,10 @@ export function SheetScrollView({ children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });

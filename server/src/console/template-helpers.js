@@ -18,7 +18,7 @@ export {
   formatList,
   getInitials,
 } from '@lindero/domain/text';
-export { formatLeadDays } from '../modules/audit/change-descriptions.js';
+export { formatLeadDays } from '@lindero/domain/alerts';
 
 const { icons } = createRequire(import.meta.url)('@iconify-json/ion/icons.json');
 

@@ -13,7 +13,7 @@ import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout.js';
 import { useDevice } from '../../lib/services.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { formatShortName } from '../Procedures/personNames.js';
+import { formatShortName } from '../../lib/personNames.js';
 import { ApprovalActions } from './ApprovalActions.js';
 import { ApprovalStateBadge } from './ApprovalStateBadge.js';
 import { NoDeciderNotice } from './NoDeciderNotice.js';

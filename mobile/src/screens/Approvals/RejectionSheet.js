@@ -3,8 +3,8 @@ import { useDecideApproval } from '../../api/approvals.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { useShowToast } from '../../components/ToastProvider.js';
 import { useForm } from '../../lib/useForm.js';
-import { NoteField } from '../Procedures/NoteField.js';
-import { getFirstName } from '../Procedures/personNames.js';
+import { NoteField } from '../../components/ui/NoteField.js';
+import { getFirstName } from '../../lib/personNames.js';
 
 export function RejectionSheet({ approval, onClose }) {
   const showToast = useShowToast();

@@ -7,8 +7,8 @@ import { EditorSheet } from '../../components/EditorSheet.js';
 import { useShowToast } from '../../components/ToastProvider.js';
 import { LabeledValue } from '../../components/ui/LabeledValue.js';
 import { useForm } from '../../lib/useForm.js';
-import { ChoiceField } from '../Procedures/ChoiceField.js';
-import { NoteField } from '../Procedures/NoteField.js';
+import { ChoiceField } from '../../components/ui/ChoiceField.js';
+import { NoteField } from '../../components/ui/NoteField.js';
 import { NoDeciderNotice } from './NoDeciderNotice.js';
 
 const TARGET_STAGE_OPTIONS = [

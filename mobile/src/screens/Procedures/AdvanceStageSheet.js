@@ -11,8 +11,8 @@ import { useShowToast } from '../../components/ToastProvider.js';
 import { Checkbox } from '../../components/ui/Checkbox.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { useForm } from '../../lib/useForm.js';
-import { ChoiceField } from './ChoiceField.js';
-import { NoteField } from './NoteField.js';
+import { ChoiceField } from '../../components/ui/ChoiceField.js';
+import { NoteField } from '../../components/ui/NoteField.js';
 import { useRenewalUpload } from './useRenewalUpload.js';
 
 export function AdvanceStageSheet({ procedureId, onClose }) {

@@ -4,7 +4,7 @@ import { EditorSheet } from '../../components/EditorSheet.js';
 import { useShowToast } from '../../components/ToastProvider.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { useForm } from '../../lib/useForm.js';
-import { NoteField } from './NoteField.js';
+import { NoteField } from '../../components/ui/NoteField.js';
 
 export function CancelProcedureSheet({ procedureId, onClose }) {
   const { procedure } = useProcedure(procedureId);

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { SLOT_STATUS_TONES } from '../../constants/slotStatuses.js';
 import { getDocumentHeading, getDocumentStatus } from '../Document/documentSummary.js';
 import { LinkDocumentsSheet } from './LinkDocumentsSheet.js';
-import { SectionButton } from './SectionButton.js';
+import { SectionButton } from '../../components/ui/SectionButton.js';
 
 export function LinkedDocuments({ procedure, property, canEdit }) {
   const navigation = useNavigation();

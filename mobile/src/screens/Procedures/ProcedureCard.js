@@ -17,7 +17,7 @@ import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { getFirstName } from './personNames.js';
+import { getFirstName } from '../../lib/personNames.js';
 
 const STAGE_TONES = {
   borrador: 'neutral',

@@ -14,7 +14,7 @@ import { SPACING } from '../../constants/layout.js';
 import { useDevice } from '../../lib/services.js';
 import { useForm } from '../../lib/useForm.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { formatShortName } from './personNames.js';
+import { formatShortName } from '../../lib/personNames.js';
 
 const DISCARD_QUESTION = {
   title: '¿Descartar el comentario?',

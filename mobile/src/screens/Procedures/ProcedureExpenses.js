@@ -11,8 +11,8 @@ import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { useDevice } from '../../lib/services.js';
 import { ApprovalStateBadge } from '../Approvals/ApprovalStateBadge.js';
 import { ExpenseSheet } from './ExpenseSheet.js';
-import { formatShortName } from './personNames.js';
-import { SectionButton } from './SectionButton.js';
+import { formatShortName } from '../../lib/personNames.js';
+import { SectionButton } from '../../components/ui/SectionButton.js';
 import { useExpenseActions } from './useExpenseActions.js';
 
 const EXPENSE_STATE_LABELS = {

@@ -8,7 +8,7 @@ import { AppText } from '../../components/ui/AppText.js';
 import { Columns } from '../../components/ui/Columns.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { TextField } from '../../components/ui/TextField.js';
-import { ChoiceField } from './ChoiceField.js';
+import { ChoiceField } from '../../components/ui/ChoiceField.js';
 import { useOwnerOptions } from './useOwnerOptions.js';
 
 const KIND_OPTIONS = PROCEDURE_KINDS.map((kind) => ({

@@ -2,7 +2,7 @@ import { formatMxn } from '@lindero/domain/money';
 import { formatDelay, isProcedureOpen, isProcedureOverdue } from '@lindero/domain/procedures';
 import { usePortfolio } from '../../api/portfolio.js';
 import { Notice } from '../../components/ui/Notice.js';
-import { formatShortName } from './personNames.js';
+import { formatShortName } from '../../lib/personNames.js';
 import { useRenewalUpload } from './useRenewalUpload.js';
 
 export function ProcedureNotices({ procedure, property, canEdit }) {

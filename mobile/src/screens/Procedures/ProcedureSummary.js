@@ -8,7 +8,7 @@ import { Card } from '../../components/ui/Card.js';
 import { Divider } from '../../components/ui/Divider.js';
 import { LabeledValue } from '../../components/ui/LabeledValue.js';
 import { SPACING } from '../../constants/layout.js';
-import { formatShortName } from './personNames.js';
+import { formatShortName } from '../../lib/personNames.js';
 
 // On a small phone, the header truncates a longer title.
 const MAX_HEADER_TITLE_LENGTH = 40;

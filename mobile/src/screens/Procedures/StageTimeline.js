@@ -9,7 +9,7 @@ import { Icon } from '../../components/ui/Icon.js';
 import { SPACING } from '../../constants/layout.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { formatShortName } from './personNames.js';
+import { formatShortName } from '../../lib/personNames.js';
 
 const MARKER_SIZE = 22;
 

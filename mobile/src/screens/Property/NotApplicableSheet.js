@@ -2,7 +2,7 @@ import { slotOverrideSchema } from '@lindero/domain/properties';
 import { useSetSlotOverride } from '../../api/properties.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { AppText } from '../../components/ui/AppText.js';
-import { TextField } from '../../components/ui/TextField.js';
+import { NoteField } from '../../components/ui/NoteField.js';
 import { useForm } from '../../lib/useForm.js';
 
 export function NotApplicableSheet({ property, documentType, onClose }) {
@@ -24,10 +24,9 @@ export function NotApplicableSheet({ property, documentType, onClose }) {
       onClose={onClose}
     >
       <AppText color="textSecondary">Dejará de contar como requerido en este inmueble.</AppText>
-      <TextField
+      <NoteField
         label="Motivo"
         placeholder="Por ejemplo: lo tramita el arrendatario"
-        multiline
         {...form.getTextFieldProps('reason')}
       />
     </EditorSheet>

@@ -4,19 +4,21 @@ import {
   PROPERTY_TYPE_LABELS,
   PROPERTY_TYPES,
 } from '@lindero/domain/properties';
-import { View } from 'react-native';
 import { useCreateProperty, useEditProperty } from '../../api/properties.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { SelectField } from '../../components/SelectField.js';
 import { useShowToast } from '../../components/ToastProvider.js';
-import { Chip } from '../../components/ui/Chip.js';
+import { ChoiceField } from '../../components/ui/ChoiceField.js';
 import { Columns } from '../../components/ui/Columns.js';
-import { FieldFrame } from '../../components/ui/FieldFrame.js';
 import { TextField } from '../../components/ui/TextField.js';
 import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
 import { useForm } from '../../lib/useForm.js';
-import { layoutStyles } from '../../styles/layoutStyles.js';
 
+const TYPE_OPTIONS = PROPERTY_TYPES.map((type) => ({
+  value: type,
+  label: PROPERTY_TYPE_LABELS[type],
+  icon: PROPERTY_TYPE_ICONS[type],
+}));
 const STATE_OPTIONS = STATE_NAMES.map((name) => ({ value: name, label: name }));
 
 /** Edits `property` or, without one, creates a property. */
@@ -49,7 +51,7 @@ export function PropertyFormSheet({ property, onClose }) {
         autoCapitalize="words"
         {...form.getTextFieldProps('name', 'street')}
       />
-      <PropertyTypeField {...form.getFieldProps('type')} />
+      <ChoiceField label="Tipo" options={TYPE_OPTIONS} {...form.getFieldProps('type')} />
       <TextField
         label="Calle, número y colonia"
         autoCapitalize="words"
@@ -77,23 +79,5 @@ export function PropertyFormSheet({ property, onClose }) {
         {...form.getTextFieldProps('cadastralKey')}
       />
     </EditorSheet>
-  );
-}
-
-function PropertyTypeField({ value, error, onChange }) {
-  return (
-    <FieldFrame label="Tipo" error={error}>
-      <View style={layoutStyles.wrappingRow}>
-        {PROPERTY_TYPES.map((type) => (
-          <Chip
-            key={type}
-            text={PROPERTY_TYPE_LABELS[type]}
-            icon={PROPERTY_TYPE_ICONS[type]}
-            isSelected={type === value}
-            onPress={() => onChange(type)}
-          />
-        ))}
-      </View>
-    </FieldFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { ZIP_MIME_TYPE } from '@lindero/domain/file-names';
 import { getToday } from '@lindero/domain/calendar-dates';
 import { groupRows } from '@lindero/domain/collections';
 import {
@@ -10,7 +11,6 @@ import { z } from 'zod';
 import { createOptionalParameterSchema, pageQuerySchema } from '../../http/schemas.js';
 import { listActivity } from '../../modules/audit/activity-service.js';
 import { exportOrganization } from '../../modules/exports/organization-service.js';
-import { ZIP_MIME_TYPE } from '../../modules/exports/zip-stream.js';
 import { listUsers } from '../../modules/users/service.js';
 import { renderAdminPage } from '../rendering.js';
 

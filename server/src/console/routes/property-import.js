@@ -1,10 +1,10 @@
+import { WORKBOOK_MIME_TYPE } from '@lindero/domain/file-names';
 import { groupRows } from '@lindero/domain/collections';
 import { formatFileSize } from '@lindero/domain/text';
 import contentDisposition from 'content-disposition';
 import { z } from 'zod';
 import { createValidationError, RequestError } from '../../errors.js';
 import { describeChanges } from '../../modules/audit/change-descriptions.js';
-import { WORKBOOK_MIME_TYPE } from '../../modules/exports/workbook.js';
 import { MAX_PROPERTY_ROW_COUNT, MAX_SPREADSHEET_BYTES } from '../../modules/imports/limits.js';
 import {
   importProperties,

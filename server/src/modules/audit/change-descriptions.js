@@ -1,3 +1,4 @@
+import { formatLeadDays } from '@lindero/domain/alerts';
 import { formatDate } from '@lindero/domain/date-formatting';
 import { EXTRACTED_FIELDS, formatExtractedValue } from '@lindero/domain/document-fields';
 import { formatMxn } from '@lindero/domain/money';
@@ -61,12 +62,6 @@ const AUDITED_FIELDS = {
   },
   done: { label: 'Revisado', format: formatBoolean },
 };
-
-/** "60, 30 y 7 días antes" */
-export function formatLeadDays(leadDays) {
-  const unit = Math.max(...leadDays) === 1 ? 'día' : 'días';
-  return `${formatList(leadDays.map(String))} ${unit} antes`;
-}
 
 /**
  * Returns audited `changes` in Spanish as `{ label, oldText, newText }`; an empty value is ''.

@@ -1,4 +1,5 @@
 /** Each export resolves to `{ fileName, mimeType, body }`, where `body` is a Buffer or a stream. */
+import { WORKBOOK_MIME_TYPE, ZIP_MIME_TYPE } from '@lindero/domain/file-names';
 import { indexById } from '@lindero/domain/collections';
 import {
   getPropertyZipFileName,
@@ -15,8 +16,6 @@ import { createPropertyZip, createReviewZip } from './document-zips.js';
 import { createPortfolioWorkbook } from './portfolio-workbook.js';
 import { renderInThread } from './render-pool.js';
 import { buildReportTables } from './report-pdf/table-content.js';
-import { WORKBOOK_MIME_TYPE } from './workbook.js';
-import { ZIP_MIME_TYPE } from './zip-stream.js';
 
 const PDF_RENDERER_URL = new URL('report-pdf/renderer.js', import.meta.url);
 

@@ -1,8 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { renderInThread } from './render-pool.js';
 
-export { WORKBOOK_MIME_TYPE } from '@lindero/domain/file-names';
-
 const RENDERER_URL = new URL('workbook-renderer.js', import.meta.url);
 const DEFAULT_COLUMN_WIDTH = 16;
 const ROW_BATCH_SIZE = 5000;

@@ -3,8 +3,6 @@ import { addAbortSignal } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import yazl from 'yazl';
 
-export { ZIP_MIME_TYPE } from '@lindero/domain/file-names';
-
 /**
  * Returns a readable stream of a ZIP file. It opens one stored file at a time, and destroying the
  * stream closes that file.

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { TextField } from '../../components/ui/TextField.js';
+import { TextField } from './TextField.js';
 
 export function NoteField(props) {
   return <TextField multiline style={styles.input} {...props} />;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/ui/Button.js';
+import { Button } from './Button.js';
 import { SPACING } from '../../constants/layout.js';
 
 /** The text action of a SectionHeader. Its margins keep the header as low as one without an action. */

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import { Chip } from '../../components/ui/Chip.js';
-import { FieldFrame } from '../../components/ui/FieldFrame.js';
+import { Chip } from './Chip.js';
+import { FieldFrame } from './FieldFrame.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 
-/** A field with few `options` (`{ value, label }`), all visible as chips. */
+/** A field with few `options` (`{ value, label, icon? }`), all visible as chips. */
 export function ChoiceField({ label, options, value, error, onChange }) {
   return (
     <FieldFrame label={label} error={error}>
@@ -12,6 +12,7 @@ export function ChoiceField({ label, options, value, error, onChange }) {
           <Chip
             key={option.value}
             text={option.label}
+            icon={option.icon}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
