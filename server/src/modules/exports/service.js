@@ -1,11 +1,12 @@
 /** Each export resolves to `{ fileName, mimeType, body }`, where `body` is a Buffer or a stream. */
-import { WORKBOOK_MIME_TYPE, ZIP_MIME_TYPE } from '@lindero/domain/file-names';
 import { indexById } from '@lindero/domain/collections';
 import {
   getPropertyZipFileName,
   getReportFileName,
   getReviewZipFileName,
   getSlotWorkbookFileName,
+  WORKBOOK_MIME_TYPE,
+  ZIP_MIME_TYPE,
 } from '@lindero/domain/file-names';
 import { fetchDocumentTypes } from '../document-types/repository.js';
 import { getProperty } from '../properties/service.js';
