@@ -1,10 +1,9 @@
-import { findSummary } from './annotations.js';
 import { areNearIdentical } from './search/embedding.js';
 import { splitPassages } from './search/passages.js';
 
 const MAX_CITATION_COUNT = 3;
 
-/** Returns the first of the ranked `sources`, without those that repeat another code's wording. */
+/** Returns the first of the ranked `sources`, without those that repeat another code's rule. */
 export function selectDistinctSources(sources) {
   const selectedSources = [];
   for (const source of sources) {
@@ -15,7 +14,7 @@ export function selectDistinctSources(sources) {
   return selectedSources.slice(0, MAX_CITATION_COUNT);
 }
 
-export function buildCitation(source, annotations) {
+export function buildCitation(source) {
   const { id, statuteSlug, article, title, jurisdiction, publishedOn, text, passageIndex } = source;
   const { start, end } = splitPassages(text)[passageIndex];
   return {
@@ -27,13 +26,12 @@ export function buildCitation(source, annotations) {
     title,
     jurisdiction,
     publishedOn,
-    summary: findSummary(annotations, source),
+    summary: source.summary,
   };
 }
 
 function isSameRule(first, second) {
-  return (
-    first.statuteSlug !== second.statuteSlug &&
-    areNearIdentical(first.chunkEmbedding, second.chunkEmbedding)
-  );
+  if (first.statuteSlug === second.statuteSlug) return false;
+  const hasSameSummary = first.summary !== null && first.summary === second.summary;
+  return hasSameSummary || areNearIdentical(first.chunkEmbedding, second.chunkEmbedding);
 }

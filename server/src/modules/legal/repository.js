@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 
+const SLICE_BYTES = 32_768;
+
 /** Returns a string that changes at each import, and is empty when nothing is imported. */
 export async function fetchCorpusRevision(directory) {
   const statutes = await directory
@@ -64,12 +66,14 @@ export function findSourceLink(directory, statuteSlug, filter) {
     .executeTakeFirst();
 }
 
-export function findSearchIndex(directory, releaseHash) {
-  return directory
-    .selectFrom('legalSearchIndexes')
-    .select('content')
-    .where('releaseHash', '=', releaseHash)
-    .executeTakeFirst();
+/** Reads the bytes in slices, because `pg` needs many times the size of a value to decode it. */
+export async function findSearchIndexContent(directory, releaseHash) {
+  const { rows } = await sql`
+    select substring(content from start for ${SLICE_BYTES}) as slice
+    from legal_search_indexes, generate_series(1, length(content), ${SLICE_BYTES}) as start
+    where release_hash = ${releaseHash}
+    order by start`.execute(directory);
+  return rows.length > 0 ? Buffer.concat(rows.map((row) => row.slice)) : undefined;
 }
 
 export async function replaceSearchIndex(transaction, searchIndex) {

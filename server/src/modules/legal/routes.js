@@ -33,11 +33,18 @@ export function registerLegalRoutes(server, context) {
     handler: () => listStatutes(context),
   });
 
-  const stopIndexRefresh = startPeriodicTask({
-    name: 'refresh-legal-index',
-    intervalMs: INDEX_REFRESH_INTERVAL_MS,
-    logger: context.logger,
-    task: context.legalIndex.refreshIndex,
+  refreshIndexWhileListening(server, context);
+}
+
+function refreshIndexWhileListening(server, { legalIndex, logger }) {
+  let stopRefresh;
+  server.addHook('onListen', async () => {
+    stopRefresh = startPeriodicTask({
+      name: 'refresh-legal-index',
+      intervalMs: INDEX_REFRESH_INTERVAL_MS,
+      logger,
+      task: legalIndex.refreshIndex,
+    });
   });
-  server.addHook('onClose', stopIndexRefresh);
+  server.addHook('onClose', async () => stopRefresh?.());
 }

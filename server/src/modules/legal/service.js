@@ -7,15 +7,9 @@ import { buildCitation, selectDistinctSources } from './citations.js';
 import { fetchSource, fetchSources, fetchStatutes, findSourceLink } from './repository.js';
 
 export async function answerLegalQuestion(context, actor, question) {
-  const { database, legalIndex } = context;
-  const result = await legalIndex.searchArticles(question);
-  const sources = selectDistinctSources(await fetchMatchedSources(database, result?.matches ?? []));
-  const annotations = await legalIndex.getAnnotations();
-  const answer = composeAnswer({
-    citations: sources.map((source) => buildCitation(source, annotations)),
-    sources,
-    result,
-  });
+  const result = await context.legalIndex.searchArticles(question);
+  const sources = selectDistinctSources(await fetchMatchedSources(context, result?.matches ?? []));
+  const answer = composeAnswer({ citations: sources.map(buildCitation), sources, result });
   return recordExchange(context, actor, { channel: 'legal', question: question.text, answer });
 }
 
@@ -45,10 +39,14 @@ export async function listStatutes({ database }) {
   return { items: statutes, nextCursor: null };
 }
 
-async function fetchMatchedSources({ directory }, matches) {
+async function fetchMatchedSources({ database, legalIndex }, matches) {
   const sourceIds = matches.map((match) => match.sourceId);
-  const sourcesById = indexById(await fetchSources(directory, sourceIds));
-  return matches.map((match) => ({ ...sourcesById.get(match.sourceId), ...match }));
+  const sourcesById = indexById(await fetchSources(database.directory, sourceIds));
+  const annotations = await legalIndex.getAnnotations();
+  return matches.map((match) => {
+    const source = sourcesById.get(match.sourceId);
+    return { ...source, ...match, summary: findSummary(annotations, source) };
+  });
 }
 
 async function findAdjacentSources(directory, statuteSlug, position) {

@@ -68,7 +68,7 @@ function addArticle(builders, source) {
   return {
     sourceId: id,
     label: article,
-    embedding: new Float32Array(chunkEmbedding),
+    embedding: new Int16Array(chunkEmbedding),
     passageIds: addPassages(builders, source),
     annotationId: builders.annotations.addDocument(annotationSentences.flat()),
     annotationPairs: annotationSentences.flatMap(getTermPairs),

@@ -8,7 +8,7 @@ import { lockStatutes } from '../import/repository.js';
 import {
   fetchCurrentSources,
   fetchStatutes,
-  findSearchIndex,
+  findSearchIndexContent,
   replaceSearchIndex,
 } from '../repository.js';
 import { buildArticleIndex } from './article-index.js';
@@ -18,8 +18,8 @@ const MODULE_DIRECTORY = new URL('../', import.meta.url);
 
 /** Returns the stored index, after rebuilding it if another release of Lindero built it. */
 export async function loadArticleIndex(directory) {
-  const storedIndex = await findSearchIndex(directory, await computeReleaseHash());
-  if (storedIndex) return deserialize(storedIndex.content);
+  const content = await findSearchIndexContent(directory, await computeReleaseHash());
+  if (content) return deserialize(content);
   return directory.transaction().execute(async (transaction) => {
     await lockStatutes(transaction);
     return rebuildArticleIndex(transaction);
