@@ -46,6 +46,7 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
     best === year
       ? !hasUndatedPeriod && isWholeYear(layout, definition)
       : !best.isAmbiguous &&
+        best.status !== 'unclear' &&
         (best === labelledRange || !isOutlasted(otherPeriod)) &&
         !years.some(
           (other) => isOutlasted(other) && isPaidYear(layout, other, { best, definition }),

@@ -21,7 +21,7 @@ test.each([
   ['Periodo: 2026/1 - 2026/6\nSi requiere factura, pídala este mes.', '2026-12-31'],
   ['Periodo: 01/2026 a 12/2026', '2026-12-31'],
   [
-    'Bimestre | Situación | Cobro\nEne-Feb 2026 | Se paga | $90.00\nMar-Abr 2026 | Corriente |',
+    'Bimestre | Situación | Cobro\nEne-Feb 2026 | Se paga | $90.00\nMar-Abr 2026 | Por vencer |',
     '2026-02-28',
   ],
   ['Trimestre | Neto\n2026-1 | $90.00\n2026-2 | $90.00', '2026-06-30'],
@@ -70,6 +70,7 @@ test.each([
 
 test.each([
   'Ejercicio: 2026\nPeriodo: 1-3',
+  'Bimestre | Cobro\nEne-Feb 2026 | $90.00\nMar-Abr 2026 |',
   'Periodo: 01/2026 a 06/2026\nMeses: 6',
   'Año | Bimestre\n2026 | 1\n2026 | 2\n2026 |',
   'Ejercicio: 2026\nBim 1 | Bim 2 | Bim 3 | Bim 4 | Bim 5 | Bim 6\nX | X | | | |',

@@ -157,38 +157,56 @@ function addLabels(layout, spans) {
   const labelledSpans = [];
   for (const span of peers) {
     const previous = labelledSpans.at(-1);
-    const isRangeEnd =
-      previous && RANGE_CONNECTOR_PATTERN.test(layout.folded.slice(previous.end, span.start));
+    const isRangeEnd = previous && isRange(layout, previous, span);
     const label = isRangeEnd
       ? previous.label
       : findLabel(layout, span, { rules: PERIOD_RULES, peers });
     const range = isRangeEnd && { start: previous.start, isSingleMonth: false };
     labelledSpans.push({ ...span, ...range, label, role: label?.rule.role });
   }
-  return labelledSpans.filter(
-    (span) =>
-      span.role !== 'other' &&
-      !isUnpaid(layout, span, peers) &&
-      !isColumnHeader(layout, span, peers) &&
-      (span.label ? !isAdvice(layout, span) : isInCell(layout, span)),
+  return labelledSpans
+    .map((span) => ({ ...span, status: getRowStatus(layout, span, peers) }))
+    .filter(
+      (span) =>
+        span.role !== 'other' &&
+        span.status !== 'unpaid' &&
+        !isColumnHeader(layout, span, peers) &&
+        (span.label ? !isAdvice(layout, span) : isInCell(layout, span)),
+    );
+}
+
+function isRange(layout, first, second) {
+  const connector = layout.folded.slice(first.end, second.start);
+  const isNextCell =
+    connector === '\n' && getLineAt(layout, second.start).left === getLineAt(layout, first.end - 1);
+  return (
+    RANGE_CONNECTOR_PATTERN.test(connector) ||
+    (isNextCell &&
+      first.isSingleMonth &&
+      second.isSingleMonth &&
+      second.year !== null &&
+      first.role !== 'other')
   );
 }
 
-/** A table of periods marks the unpaid ones with a status, or leaves their amount empty. */
-function isUnpaid(layout, span, peers) {
+/**
+ * Returns `unpaid` for a row with that status, `unclear` for one that lacks the charge that the
+ * rows above it have, and otherwise `paid`.
+ */
+function getRowStatus(layout, span, peers) {
   const line = getLineAt(layout, span.end - 1);
   const rowText = layout.folded.slice(span.end, line.end).split(/[.;] /)[0] + getRowTextAfter(line);
-  const hasPeer = (cell) => cell && peers.some((peer) => isOverlapping(peer, cell));
+  const isPeerCell = (cell) =>
+    cell && cell.block !== line.block && peers.some((peer) => isOverlapping(peer, cell));
   const column = [];
-  for (let cell = line.above; hasPeer(cell) && cell.block !== line.block; cell = cell.above)
-    column.push(cell);
+  for (let cell = line.above; isPeerCell(cell); cell = cell.above) column.push(cell);
+
   // Beside the only period of a receipt, "Vence" is the deadline for this payment.
-  if (span.role === 'period' && column.length === 0)
-    return /(?:pendiente|por pagar|no pagado)$/.test(rowText);
-  const lacksAmount =
-    !CHARGE_PATTERN.test(rowText) &&
-    column.some((cell) => CHARGE_PATTERN.test(getRowTextAfter(cell)));
-  return lacksAmount || UNPAID_PATTERN.test(rowText);
+  const isOnlyPeriod = span.role === 'period' && column.length === 0;
+  if ((isOnlyPeriod ? /(?:pendiente|por pagar|no pagado)$/ : UNPAID_PATTERN).test(rowText))
+    return 'unpaid';
+  const isColumnCharged = column.some((cell) => CHARGE_PATTERN.test(getRowTextAfter(cell)));
+  return isColumnCharged && !CHARGE_PATTERN.test(rowText) ? 'unclear' : 'paid';
 }
 
 function getRowTextAfter(line) {

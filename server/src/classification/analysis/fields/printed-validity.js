@@ -1,7 +1,13 @@
 import { addMonths, countDaysBetween, splitCalendarDate } from '@lindero/domain/calendar-dates';
 import { findLabel, getFoldedText, getSentenceBefore, quoteSpans } from '../layout/labels.js';
 import { findCurrentYearDates } from '../parsers/dates.js';
-import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
+import {
+  compilePhrases,
+  findMatches,
+  hasMatch,
+  isOverlapping,
+  phrase,
+} from '../parsers/phrases.js';
 import { labelDates } from './date-labels.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
@@ -29,7 +35,7 @@ const YEAR_PATTERN = compilePhrases(
   /(ejercicio|ano)( fiscal| calendario)? (en curso|actual|en que se (expid|emit)|de su (expedicion|emision))/,
 );
 const YEAR_PREFIX_PATTERN = compilePhrases(
-  /^( (unicamente|solo|exclusivamente|durante|para|por|todo|hasta|al|el|la|esta|presente|licencia|del?|en|sera|es|corresponde|cierre|termino|fin|ejercicio|fiscal|ano|anual|calendario))* $/,
+  /^( (unicamente|solo|exclusivamente|durante|para|por|todo|hasta|al|el|la|esta|presente|licencia|operacion|funcionamiento|giro|del?|en|sera|es|corresponde|cierre|termino|fin|ejercicio|fiscal|ano|anual|calendario))* $/,
 );
 const INDEFINITE_VALUE_PATTERN = compilePhrases(
   /indefinid[oa]|indeterminad[oa]|permanente|ilimitad[oa]/,
@@ -76,7 +82,12 @@ export function findPrintedValidity(layout, context) {
 }
 
 function contradicts(rival, best) {
-  if (rival.isEndDate) return rival.date !== best.date;
+  // An instalment or a step in the rent covers a part of the term.
+  const isPartOfTerm =
+    best.isWholeTerm &&
+    !rival.isWholeTerm &&
+    rival.span?.rangeStart?.date >= best.span.rangeStart.date;
+  if (rival.isEndDate) return rival.date !== best.date && !isPartOfTerm;
   // A printed range outranks a duration, which often starts later than the date of issue.
   if (best.hasStart) return false;
   return !rival.date || Math.abs(countDaysBetween(best.date, rival.date)) > MAX_ROUNDING_DAYS;
@@ -107,12 +118,18 @@ function findEndDates(layout, { labelledDates, issueDate, definition }) {
     ? findCurrentYearDates(layout.folded, splitCalendarDate(issueDate.date).year)
     : [];
   return [...labelledDates, ...labelDates(layout, currentYearDates, definition)]
-    .filter((date) => ['expiry', 'validity'].includes(date.role) || isEndOfTerm(layout, date))
+    .filter(
+      (date) =>
+        ['expiry', 'validity'].includes(date.role) ||
+        isEndOfTerm(layout, date, definition) ||
+        isCurrentYearRange(layout, date, issueDate),
+    )
     .map((date) => ({
       date: date.date,
       span: date,
       source: quoteSpans(layout, date.rangeStart ?? date.label, date),
       isEndDate: true,
+      isWholeTerm: date.rangeStart?.label?.rule.role === 'validity',
       hasStart: Boolean(date.rangeStart) || labelledDates.some(({ role }) => role === 'start'),
       isOwn: isAboutItself(layout, date.rangeStart ?? date, {
         label: date.rangeStart?.label ?? date.label,
@@ -122,11 +139,27 @@ function findEndDates(layout, { labelledDates, issueDate, definition }) {
     .sort((first, second) => second.date.localeCompare(first.date));
 }
 
+/** "Del 1 de enero al 31 de diciembre" of the year of issue needs no label. */
+function isCurrentYearRange(layout, { role, date, rangeStart }, issueDate) {
+  const isYearEnd = role === 'until' && date === `${issueDate?.date.slice(0, 4)}-12-31`;
+  return (
+    isYearEnd &&
+    rangeStart !== undefined &&
+    /ene|^0?1\W0?1\W/.test(getFoldedText(layout, rangeStart))
+  );
+}
+
 /** "Hasta" ends the validity in a cell, or in a sentence that is about the validity. */
-function isEndOfTerm(layout, date) {
+function isEndOfTerm(layout, date, { selfNames }) {
   if (date.role !== 'until') return false;
   const prefix = getFoldedText(layout, getSentenceBefore(layout, date.rangeStart ?? date));
-  return date.rangeStart?.label?.rule.role === 'validity' || hasMatch(prefix, TERM_PATTERN);
+  return (
+    date.rangeStart?.label?.rule.role === 'validity' ||
+    hasMatch(
+      prefix,
+      compilePhrases(TERM_PATTERN, phrase`\b(el|la|este|esta) ${selfNames}(\s[a-z]+){1,3}\shasta`),
+    )
+  );
 }
 
 /** Finds "vigente durante el ejercicio fiscal 2026". */

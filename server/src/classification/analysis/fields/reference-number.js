@@ -22,8 +22,9 @@ const IDENTIFIER_PATTERN = new RegExp(
   String.raw`(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:${SERIES})?(?:${LETTER_GROUP}){0,5}${DIGIT_GROUPS}(?![a-z%]| ?m[23])`,
   'g',
 );
-// Spaces belong to a number only when it fills its cell: "H3 0048 2217".
-const SPACED_IDENTIFIER_PATTERN = /(?<=^|: )[A-Z\d]{1,4}(?: \d{2,8}){2,4}$/gm;
+// Spaces and lower case belong to a number only when it fills its cell: "H3 0048 2217".
+const SPACED_IDENTIFIER_PATTERN =
+  /(?<=^|: )[A-Z\d]{1,4}(?: \d{2,8}){2,4}$|^[a-z]{1,5}-\d[\w-]{2,30}$/gm;
 // A year, an amount, a page number, a count or the serial number of a digital signature.
 const NOT_IDENTIFIER_PATTERN = /^20\d\d(?:-20\d\d)?$|\.\d\d$|^\d\/\d\d?$|^.{1,2}$|^\d{20}|.{61}/;
 

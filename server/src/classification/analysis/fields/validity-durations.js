@@ -27,14 +27,15 @@ const DURATION_LABELS = [
   /^\spor( (un|el) (periodo|plazo|termino|lapso) de)?$/,
   phrase`${GRANT_VERB}\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)`,
   /\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
-  /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)/,
+  /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)|(renovar(a|se)|revalidar(a|se)) cada/,
   /^(tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
 ];
 const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
+const OWN_DATE_PATTERN = phrase`^.{0,25}(desde|a partir de) (su|esta) (fecha|expedicion|emision)`;
 const DEADLINE_WORD = compilePhrases(
-  /dentro de|\bprorrog|(renov|revalid)(ar(?!se (a los|al c|despues))|able)|automatica|anticipacion|gracia|aviso/,
+  /dentro de|\bprorrog|(renov|revalid)(ar(?!(a|se) (a los|al c|despues|cada))|able)|automatica|anticipacion|gracia|aviso/,
   /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
-  /\bcada|ultimos|primeros|vida util|antiguedad|\bedad|conserve/,
+  /(?<!(renov|revalid)ar(a|se)\s)\bcada|ultimos|primeros|vida util|antiguedad|\bedad|conserve/,
 );
 const DEADLINE_BEFORE_PATTERN = phrase`${DEADLINE_WORD}[^,;]{0,40}$`;
 const DEADLINE_SUFFIX = compilePhrases(
@@ -73,13 +74,20 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
       (duration) => !isAboutOtherSubject(layout, duration, { label: duration.label, definition }),
     );
   return candidates.map((duration) => ({
-    isLabelled:
-      Boolean(duration.label) ||
-      TRAILING_LABEL_PATTERN.test(getFoldedText(layout, getSentenceAfter(layout, duration))),
+    isLabelled: Boolean(duration.label) || hasTrailingLabel(layout, duration),
     isOwn: isAboutItself(layout, duration, { label: duration.label, definition }),
     source: quoteSpans(layout, duration.label, duration),
     ...computeEndDate(layout, duration, { labelledDates, issueDate }),
   }));
+}
+
+/** "Doce meses de vigencia", or "un año desde su fecha" in a sentence that imposes no duty. */
+function hasTrailingLabel(layout, duration) {
+  const after = getFoldedText(layout, getSentenceAfter(layout, duration));
+  const isDuty = /\bdebe|obliga|\bpara\b|\bsi\b/.test(
+    getFoldedText(layout, getSentenceBefore(layout, duration)) + after,
+  );
+  return TRAILING_LABEL_PATTERN.test(after) || (!isDuty && hasMatch(after, OWN_DATE_PATTERN));
 }
 
 function computeEndDate(layout, duration, dates) {

@@ -79,6 +79,7 @@ function isWrappedLine(upper, lower) {
     upper.right &&
     lower.right !== upper.right &&
     (isCaption(lower) ||
+      /^(?:al?|hasta):?$/.test(lower.folded) ||
       (upper.text.length < MIN_WRAPPED_LINE_LENGTH &&
         /^\p{Lu}\p{Ll}/u.test(lower.text) &&
         !lower.left));

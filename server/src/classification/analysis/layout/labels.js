@@ -4,7 +4,7 @@ import { getBlockSpan, getLineAt } from './build-layout.js';
 import { getVerticalGap } from './geometry.js';
 
 const MAX_SENTENCE_LENGTH = 400;
-const MAX_CLAUSE_CAPTION_LENGTH = 24;
+const MAX_CLAUSE_CAPTION_LENGTH = 32;
 const MAX_CELL_PREFIX_LENGTH = 32;
 const MAX_CELL_LABEL_LENGTH = 70;
 const MAX_LABEL_GAP_IN_HEIGHTS = 2.5;
@@ -38,7 +38,7 @@ export function getSentenceBefore(layout, span) {
   const isCaptionEnd =
     start === block.start &&
     lastEnd?.end <= MAX_CLAUSE_CAPTION_LENGTH &&
-    !/\d/.test(layout.folded.slice(start + 3, start + lastEnd.end));
+    !/\d| \p{Ll}{3}/u.test(layout.text.slice(start + 3, start + lastEnd.end));
   return { start: start + (isCaptionEnd ? 0 : (lastEnd?.end ?? 0)), end: span.start };
 }
 

@@ -34,7 +34,7 @@ export const ADDRESS_RULES = compileLabelRules([
       phrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
       phrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
       phrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
-      /notificacion(es)?|(senala|designa).{0,60}domicilio/,
+      /\bnotif(icacion(es)?)?\b|(senala|designa).{0,60}domicilio/,
     ].map((label) => phrase`${label}(.{0,50}${LOCATED} en)?`),
   },
   {
@@ -43,8 +43,11 @@ export const ADDRESS_RULES = compileLabelRules([
     phrases: [
       phrase`(con|sus|nuestras|las) (despacho|oficinas?|sede|residencia)( ${LOCATED})? en`,
       phrase`(notaria|correduria|modulo|ventanilla|dependencia).{0,50}${LOCATED} en`,
+      phrase`(comparable|\boferta|referencia de mercado).{0,60}(${LOCATED} en|${PLACE})`,
+      phrase`${PLACE} (vecin[oa]|colindante|contigu[oa])(.{0,20}${LOCATED})?|condusef`,
+      /pagaran?\b.{0,80}\ben$/,
       phrase`${GUARANTEE}.{0,90}(${LOCATED} en|${PLACE})`,
-      /aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz)/,
+      /unidad (especializada )?de atencion.{0,30}|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz)/,
       /lugar de (expedicion|pago)|vecin[oa] de|comparables?|ofertas?\b|testigo|muestra/,
       /linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$/,
       /(?<!con\s)\bfrente al?$|a un costado del?$/,

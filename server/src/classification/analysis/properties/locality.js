@@ -20,6 +20,19 @@ const DATELINE_PATTERN =
   /(?:^|\ben )[a-z .,]{3,60}(?=(?:,| a| el):? (?:los|dia|(?:\d\d?|primero|[a-z]+(?: y uno)?) de [a-z]+ del? (?:\d{4}|dos mil))\b)/gm;
 const MUNICIPALITY_EPITHET_PATTERN = /^(?:ciudad|heroica|santiago de) |(?<=.{4}) de .*$/gi;
 
+/** Large towns that are printed in place of their municipality, as compact names. */
+const TOWNS_BY_MUNICIPALITY = new Map([
+  ['benitojuarez', ['cancun']],
+  ['solidaridad', ['playacarmen', 'playadelcarmen']],
+  ['othonpblanco', ['chetumal']],
+  ['ahome', ['mochis']],
+  ['cajeme', ['ciudadobregon']],
+  ['centro', ['villahermosa']],
+  ['cabos', ['cabosanlucas', 'sanjosecabo']],
+  ['zapotlangrande', ['ciudadguzman']],
+  ['bahiabanderas', ['nuevovallarta', 'nuevonayarit']],
+]);
+
 const STATE_SOURCE = Object.entries(STATE_ALIASES)
   .flat(2)
   .filter((name) => name !== 'México')
@@ -112,6 +125,7 @@ function namesMunicipality(tokens, { municipality, state }, isTownExpected) {
   const fullName = compactName(municipality);
   const shortName = compactName(municipality.replace(MUNICIPALITY_EPITHET_PATTERN, ''));
   const text = compactTokens(tokens).replaceAll(`colonia${shortName}`, '');
+  if (TOWNS_BY_MUNICIPALITY.get(fullName)?.some((town) => text.includes(town))) return true;
   if (shortName !== compactName(state) || isTownExpected)
     return text.includes(shortName) || tokens.some((token) => isMisspelling(token.text, shortName));
   // "San Juan del Río, Querétaro" names the state, not the city of the same name.
@@ -150,7 +164,8 @@ function isIssuedInTown({ folded, lines }, property) {
     namesMunicipality(
       tokenizeAddress(text),
       property,
-      !namesOtherTown && !/,|estado|estatal|gobierno|secretaria|instituto/.test(text),
+      /\bcapital\b/.test(text) ||
+        (!namesOtherTown && !/,|estado|estatal|gobierno|secretaria|instituto/.test(text)),
     ),
   );
 }

@@ -3,7 +3,7 @@ import { isOverlapping } from '../parsers/phrases.js';
 import { getAddressRole } from './address-roles.js';
 import { tokenizeAddress } from './address-tokens.js';
 import { compareLocality } from './locality.js';
-import { parseStreetAddress } from './street-address.js';
+import { isAddressMarker, parseStreetAddress } from './street-address.js';
 import { readMention } from './street-mentions.js';
 import { findStreetNames } from './street-names.js';
 
@@ -74,7 +74,7 @@ function isStreet(mention) {
   if (mention.hasStreetType) return true;
   const isBareCode = /^(?:\d+|.{1,2})$/.test(mention.name) && !mention.direction;
   if (mention.isNeighborhood || isBareCode) return false;
-  return mention.number !== undefined || mention.hasNoNumber || mention.parts.length > 0;
+  return mention.number !== undefined || mention.hasNoNumber || isAddressMarker(mention.tail[0]);
 }
 
 function getFit(layout, mention, entry) {

@@ -12,6 +12,7 @@ import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral
 import { matchAddresses } from './match-addresses.js';
 
 const MAX_CANDIDATE_COUNT = 4;
+const SMALL_PRINT_RATIO = 0.8;
 const MAX_ADDRESS_TAIL_LENGTH = 45;
 const CONFIDENCES = {
   keyAndAddress: 0.99,
@@ -190,14 +191,25 @@ function hasOtherAddress({ layout, addressMatches, addresses }, { property, ment
   );
   // The pattern for any address needs a street type, which a portfolio match does not.
   const portfolioAddresses = addressMatches.map((match) => match.mention).filter(isSpecific);
-  const others = [...addresses, ...new Set(portfolioAddresses)].filter(
-    (address) => !ownMatches.some((match) => isOverlapping(match.mention, address)),
-  );
+  const getLine = (span) => getLineAt(layout, span.start);
+  const others = [...addresses, ...new Set(portfolioAddresses)]
+    .filter((address) => !ownMatches.some((match) => isPartOf(address, match.mention)))
+    .filter((address) => getLine(address).size >= SMALL_PRINT_RATIO * getLine(mention).size);
   const hasOther = (...roles) => others.some((address) => roles.includes(address.role));
   if (role !== 'subject')
     return hasOther('subject', 'neutral', role) || describesOtherPlace(layout, mention);
   if (!hasExplicitLabel(layout, mention)) return hasOther('subject');
   return others.some((address) => address.role === 'subject' && address.start < mention.start);
+}
+
+/** A town or a district after the house number can share its name with a street. */
+function isPartOf(address, mention) {
+  const isTrailingName =
+    address.tail &&
+    !address.hasStreetType &&
+    address.start >= mention.end &&
+    address.start - mention.end <= MAX_ADDRESS_TAIL_LENGTH;
+  return isTrailingName || isOverlapping(mention, address);
 }
 
 /** A rural lot has no street, so only its label shows that the document is about it. */

@@ -95,6 +95,7 @@ test.each([
   `Comparece Grupo Altiplano, representada por Ana Ruiz, con domicilio en ${ADDRESS}`,
   `Señala como domicilio convencional el inmueble ubicado en ${ADDRESS}`,
   `El fiador señala como garantía la finca de ${ADDRESS}`,
+  `Como comparable se consideró el local de ${ADDRESS}`,
   `Ante la Notaría 4, ubicada en ${ADDRESS}`,
   `GRUPO ALTIPLANO\n${ADDRESS}\nPRESENTE`,
   `Domicilio: ${ADDRESS}\nUbicación del predio: Parcela 14 del ejido La Luz`,

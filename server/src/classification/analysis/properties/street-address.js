@@ -173,7 +173,7 @@ export function readSuffix(tokens, index, foldedText) {
   return isAttached || isLoneLetter || next.text === 'bis' ? next.text : undefined;
 }
 
-export function isAddressMarker({ text }) {
+export function isAddressMarker({ text } = {}) {
   return (
     PART_KINDS_BY_MARKER.has(text) || NUMBER_MARKERS.has(text) || NEIGHBORHOOD_MARKERS.has(text)
   );

@@ -1,4 +1,4 @@
-import { getLineAt } from '../layout/build-layout.js';
+import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isSameRow } from '../layout/geometry.js';
 import { isConnector, isNumber, NO_NUMBER, tokenizeAddress } from './address-tokens.js';
 import {
@@ -14,12 +14,13 @@ import {
 
 const MAX_HEAD_LENGTH = 130;
 const MAX_TAIL_LENGTH = 220;
+const MIN_PARAGRAPH_LENGTH = 130;
 const MAX_PART_DISTANCE = 75;
 const MAX_PART_CELL_LENGTH = 6;
 
 // Streets named after Hidalgo or Morelos may add the second surname.
 const NUMBER_FILLER_PATTERN =
-  /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|y|costilla|pavon)$/;
+  /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|avenida|y|costilla|pavon)$/;
 const HEAD_BOUNDARY_PATTERN = /\n|;|domicilio|colonia|col\./;
 const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|colind|linderos|notificacion|comparable/;
 const NAME_AND_NUMBER_PATTERN =
@@ -68,7 +69,7 @@ function readHouseNumber(foldedText, head, tail) {
   );
   const findDirection = (count) =>
     tail.slice(0, count).find(({ text }) => DIRECTIONS.has(text))?.text;
-  if (isNumber(tail[index]) && !['con', 'el', 'y'].includes(tail[index - 1]?.text)) {
+  if (isNumber(tail[index]) && !['con', 'el', 'y', 'avenida'].includes(tail[index - 1]?.text)) {
     return {
       number: tail[index].text,
       suffix: readSuffix(tail, index, foldedText),
@@ -145,7 +146,13 @@ function getHead(foldedText, tokens, startIndex) {
 function getTail(layout, tokens, lastIndex) {
   const { end } = tokens[lastIndex];
   const streetLine = getLineAt(layout, end - 1);
-  const [text] = layout.folded.slice(end, end + MAX_TAIL_LENGTH).split(TAIL_BOUNDARY_PATTERN);
+  // An address in a form goes on in the next cells; one in a paragraph ends with it.
+  const block = getBlockSpan(streetLine);
+  const isParagraph =
+    block.end - block.start >= MIN_PARAGRAPH_LENGTH &&
+    /[a-z]{4}\.$/.test(streetLine.block.at(-1).text);
+  const limit = Math.min(end + MAX_TAIL_LENGTH, isParagraph ? block.end : Infinity);
+  const [text] = layout.folded.slice(end, limit).split(TAIL_BOUNDARY_PATTERN);
   return tokens
     .slice(lastIndex + 1, lastIndex + MAX_TAIL_LENGTH)
     .filter((token) => token.end <= end + text.length)

@@ -5,6 +5,7 @@ import { findBlockingRule } from './find-blocking-rule.js';
 import { findPaymentProblem } from './payment-evidence.js';
 import { hasSeveralDocuments } from './several-documents.js';
 
+const MIN_TITLE_PROMINENCE = 0.8;
 const SUBJECT_LINE_PATTERN = /^(?:asunto|concepto|(?:tipo de )?tramite|ref)\b/m;
 const DECISION_PATTERN = compilePhrases(
   /(?<!\bno\s(se\s)?)\b(se|le) (otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
@@ -39,6 +40,7 @@ export function findContentProblem(layout, { headings, type, dates }) {
 function isOnlyAboutType(layout, { documentType, title, nameSpan, isGranted }) {
   const isSubjectLine =
     title && SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`);
-  if (!documentType || isGranted || (nameSpan && !isSubjectLine)) return false;
+  const isTableRow = title?.prominence < MIN_TITLE_PROMINENCE && /\d/.test(title.line.right?.text);
+  if (!documentType || isGranted || (nameSpan && !isSubjectLine && !isTableRow)) return false;
   return findMatches(layout.folded, DECISION_PATTERN).every((span) => isConditional(layout, span));
 }

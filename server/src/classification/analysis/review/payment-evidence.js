@@ -1,6 +1,7 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { matchHeadings } from '../layout/headings.js';
 import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
+import { findAmounts } from '../parsers/amounts.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 
 const MIN_BILL_HEADING_PROMINENCE = 0.9;
@@ -46,7 +47,7 @@ const NOT_THIS_PAYMENT_PATTERN = compilePhrases(
 export function findPaymentProblem(layout, headings, issueDate) {
   const issueLabel = issueDate?.label ? getFoldedText(layout, issueDate.label) : '';
   const hasPaymentDate =
-    /pag|cobr|liquid|operacion|transaccion/.test(issueLabel) &&
+    /pag|cobr|liquid|operacion|transaccion|aplicacion/.test(issueLabel) &&
     isThisPayment(layout, issueDate.label);
   const isPaid = hasPaymentDate || hasEvidence(layout, PAID_PATTERN);
   const isDisclaimed = findMatches(layout.folded, DISCLAIMER_PATTERN).some(
@@ -57,7 +58,9 @@ export function findPaymentProblem(layout, headings, issueDate) {
   if (isDisclaimed || (hasBillHeading && !hasPaymentDate))
     return { reason: 'Parece un cobro sin pagar, no el comprobante de pago', keepsType: isPaid };
   const isBill = hasMatch(layout.folded, BILL_PATTERN);
-  if (isPaid || (!isBill && issueDate && hasEvidence(layout, RECEIPT_PATTERN))) return undefined;
+  const isReceipt =
+    issueDate && findAmounts(layout.folded).length > 0 && hasEvidence(layout, RECEIPT_PATTERN);
+  if (isPaid || (isReceipt && !isBill)) return undefined;
   // OCR can miss a stamp, whereas a digital bill has none.
   const keepsType =
     !isBill || (layout.lines[0].page.source === 'ocr' && !/vencido|inmediato/.test(layout.folded));

@@ -38,7 +38,7 @@ export default {
   hasAnnexes: true,
   validity: 'printed',
   maxValidityYears: 2,
-  selfNames: /avaluo|dictamen|informe|reporte|valor|valuacion/,
+  selfNames: /cifras|avaluo|dictamen|informe|reporte|valor|valuacion/,
   issueLabels: [
     /valor (comercial|de mercado|concluido)(?!.*(vigen|valid)).{0,30}\bal$/,
     /fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/,
@@ -49,7 +49,7 @@ export default {
       /valor (comercial )?(concluido|conclusivo|dictaminado|final)|conclusion de(l)? valor/,
       /numeros redondos|se concluye|concluy[oe]/,
     ),
-    /valor comercial|conclusion|resultado final/,
+    /valor comercial|conclusion|resultado final|dictamin[oa] que.{0,40}\bvale/,
     /valor (de mercado|del (inmueble|avaluo|bien))/,
   ],
   otherAmountLabels: [

@@ -2,7 +2,7 @@ import { phrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, LAND_AREA_LABEL, OWNER_LABEL } from './shared-labels.js';
 import { CREDENTIAL, QUALIFIERS } from './title-words.js';
 
-const RECORD = phrase`${CREDENTIAL}|(ficha|informe|manifestacion|manifiesto|notificacion)${QUALIFIERS}`;
+const RECORD = phrase`${CREDENTIAL}|(ficha|informe|manifestacion|manifiesto|notificacion|plano(?= catastral (y|cert)))${QUALIFIERS}`;
 const CONTENT =
   /datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion/;
 

@@ -45,7 +45,7 @@ export default {
         /contrato de (arrendamiento|comodato)/,
       ],
       // A mortgage recalls the purchase by which the debtor acquired the property.
-      unless: new RegExp(`(?<!adquiri(o|do|eron).{0,60})(${TRANSFER_ACT.source})`),
+      unless: new RegExp(`(?<!adquiri(o|do|eron).{0,60})(${TRANSFER_ACT.source}|\\bvende\\b)`),
     },
     {
       reason: 'Parece un contrato privado o un aviso, no la escritura',

@@ -5,10 +5,10 @@ import { findTypeEvidence, getIssuerText } from './type-evidence.js';
 
 const MIN_CANDIDATE_SCORE = 2;
 const MIN_SUGGESTION_SCORE = 3.5;
-const MIN_FILING_SCORE = 6.5;
-const MIN_UNNAMED_FILING_SCORE = 7.5;
+const MIN_FILING_SCORES = { title: 5, nameSpan: 6.5, unnamed: 7.5 };
 const MIN_FILING_MARGIN = 2.5;
-const UNNAMED_RIVAL_WEIGHT = 0.65;
+const CITED_RIVAL_WEIGHT = 0.65;
+const CITED_TITLE_RATIO = 0.75;
 const MAX_CANDIDATE_COUNT = 3;
 
 /**
@@ -27,10 +27,9 @@ export function identifyType(layout, headings, documentTypes) {
     return { definition: DEFAULT_DEFINITION, confidence: 0, candidates };
 
   // Reaches CONFIDENCE_THRESHOLD when both the score and the margin reach their minimum.
-  const getRivalScore = ({ score, nameSpan, title }) =>
-    (best.title ? !title : best.nameSpan && !nameSpan) ? UNNAMED_RIVAL_WEIGHT * score : score;
-  const margin = best.score - Math.max(0, ...rivals.map(getRivalScore));
-  const minScore = best.nameSpan ? MIN_FILING_SCORE : MIN_UNNAMED_FILING_SCORE;
+  const margin = best.score - Math.max(0, ...rivals.map((rival) => getRivalScore(rival, best)));
+  const minScore =
+    MIN_FILING_SCORES[['title', 'nameSpan'].find((evidence) => best[evidence]) ?? 'unnamed'];
   const strength = Math.min(best.score / minScore, margin / MIN_FILING_MARGIN);
   const span = best.nameSpan ?? best.topicSpan;
   return {
@@ -40,6 +39,14 @@ export function identifyType(layout, headings, documentTypes) {
     source: span && quoteSpans(layout, span),
     problem: strength < 1 ? 'No queda claro qué documento es. Confirma el tipo' : undefined,
   };
+}
+
+/** A type that is only cited counts for less against the one that the document calls itself. */
+function getRivalScore(rival, best) {
+  const isOnlyCited = best.title
+    ? (rival.title?.prominence ?? 0) < CITED_TITLE_RATIO * best.title.prominence
+    : best.nameSpan && !rival.nameSpan;
+  return isOnlyCited ? CITED_RIVAL_WEIGHT * rival.score : rival.score;
 }
 
 function rankTypes(layout, headings, documentTypes) {

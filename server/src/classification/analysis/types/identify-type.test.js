@@ -25,7 +25,7 @@ test.each([
   ],
   [
     'agua',
-    '# JUNTA MUNICIPAL DE AGUA Y SANEAMIENTO\nComprobante de pago\nMedidor | Consumo\n4471 | 18 m3',
+    '# JUNTA MUNICIPAL DE AGUA Y SANEAMIENTO\nComprobante de pago\nMedidor | Consumo\n4471 | 18 m3\nTotal: $310.00',
   ],
   ['agua', '# INTERAPAS\nRecibo de caja\nAgua | $300.00\nDrenaje | $45.00\nSaneamiento | $60.00'],
   [

@@ -17,11 +17,12 @@ export default {
     /(aviso|permiso) de (establecimiento mercantil|impacto (vecinal|zonal))/,
     /(refrendo|revalidacion)( anual)? de (la )?(licencia(?! (de|para)\b)|giro)/,
   ],
+  issuerTitles: [/(licencia|cedula|refrendo|revalidacion)( [a-z]{6,14})?(?= (no )?\S*\d|$)/],
   declarations: [
     /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |el |la )?(funcionamiento|funcionar|operar|operacion|apertura)/,
   ],
   issuers: [
-    /(desarrollo|fomento|promocion) economic|padron y licencias|de comercio|reglamentos/,
+    /(desarrollo|fomento|promocion) economic|padron y licencias|(de|y) comercio|reglamentos/,
     /establecimientos mercantiles|\bsare\b|normatividad|fiscalizacion|inspeccion y vigilancia/,
     /gobernacion/,
   ],

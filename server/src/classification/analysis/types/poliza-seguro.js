@@ -51,7 +51,7 @@ export default {
   maxValidityYears: 5,
   selfNames: /poliza|seguro|cobertura|contrato|proteccion|protegid|certificado/,
   amountLabels: [
-    /prima (anual )?total|total de (la )?prima|(costo|precio) (total|anual|del seguro)/,
+    /prima (anual )?total|total de (la )?prima|(costo|precio|pago) (total|anual|del seguro)/,
     ...TOTAL_LABELS.slice(0, 3),
     /prima(?! neta)/,
   ],

@@ -4,7 +4,7 @@ import { compilePhrases } from '../parsers/phrases.js';
 export const TOTAL_LABELS = [
   compilePhrases(
     /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]/,
-    /(total|importe|monto) del? (pago|cobro|la operacion)|pago (total|recibido)|pagaste/,
+    /(total|importe|monto) del? (pago|cobro|recibo|la operacion)|pago (total|recibido)|pagaste/,
     /abonaste|^recibimos$|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
   ),
   compilePhrases(

@@ -22,7 +22,7 @@ const GRANT_REACH = 60;
 
 const WRAPPER_NOUN = listWords(`renovacion, refrendo, revalidacion, prorroga, registro, constancia,
   certificado, cedula, caratula, dictamen, autorizacion, resolucion, resolutivo, oficio, expedicion,
-  otorgamiento, tarjeton, asignacion, testimonio, copia certificada, resumen`);
+  otorgamiento, tarjeta, tarjeton, asignacion, testimonio, copia certificada, resumen`);
 /** What may precede a title and leave it the same document. "Solicitud de" may not. */
 const WRAPPER = phrase`${WRAPPER_NOUN}( anual| municipal| oficial| favorable| 20\d\d){0,2} (del? )?(la )?`;
 const TITLE_PREFIX_PATTERN = phrase`^(\d{1,8} )?${WRAPPER}{0,2}$`;

@@ -20,6 +20,7 @@ export default {
     /(dictamen|constancia|licencia) de (uso de edificacion|factibilidad de (uso|giro))/,
   ],
   declarations: [
+    /uso del? suelo.{0,400}se (emite|otorga) (el )?dictamen (positivo|favorable|procedente)/,
     /(dictamina|considera|declara|determina) (factible|procedente|compatible) el uso/,
     /(?<!\bno\s)se autoriza el uso del? suelo/,
     /\buso del? suelo\b[^.\n]{0,70}\b(es|resulta|se considera|como) (procedente|factible|compatible|permitido)/,
