@@ -5,7 +5,7 @@ import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
 const DATE_OF = /(lugar y )?fecha( y hora)? (del? (la )?)?/;
 const UNRELATED_EVENT = listWords(`impresion, impreso, impresa, consulta, descarga, nacimiento,
   publicacion, publicado, publicada, reforma, reformado, reformada, dof, sesion, cabildo, alta, apertura, inicio de operaciones,
-  inicio de actividades, antiguedad, modificacion, constitucion, entregado, entregada, notificado,
+  inicio de actividades, inicio de obra, antiguedad, modificacion, constitucion, entregado, entregada, notificado,
   hora de certificacion, timbrado`);
 const EARLIER_STEP = listWords(`solicitud, solicitado, solicitada, ingreso, recepcion, visita,
   inspeccion, verificacion, revision, recorrido, prelacion, levantamiento, inscripcion, inscrito,

@@ -1,4 +1,5 @@
 import { getLineAt } from '../layout/build-layout.js';
+import { isCaption } from '../layout/captions.js';
 import { getFoldedText, getRowTextBefore, getSentenceBefore } from '../layout/labels.js';
 import {
   compilePhrases,
@@ -13,8 +14,13 @@ import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
 const SUBJECT_REACH = 130;
 const MAX_CELL_LINE_COUNT = 2;
 
+const PAPER = /(?<!(presente|este|esta)\s)(licencia|permiso|dictamen|constancia|anuencia)/;
+const NOT_A_SUBJECT = new RegExp(`fecha|merito|referencia|manera|forma|${NUMBER_WORDS_SOURCE}`);
+
 /** Things with dates of their own that a document cites. */
 const OTHER_SUBJECTS = [
+  phrase`${PAPER}\s(de\s(?!${NOT_A_SUBJECT})[a-z]{4,}|sanitari[oa]|ambiental|vecinal)`,
+  /horario (extendido|extraordinario|ampliado)|horas extra/,
   /\bcuy[oa]\s(?!vigencia|validez|plazo|termino|duracion|vencimiento)[a-z]+\s\w/,
   /\b(ing|arq|lic|dr|mtr[oa])\b.{0,60}\b(registro|licencia|cedula)\s\w/,
   /credito|hipoteca|beneficiario|(opcion|derecho|podra|puede)\b.{0,30}(prorrog|renov)[a-z]*\s\w/,
@@ -81,6 +87,7 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
  * of other subjects is complete, so a sentence about anything else must not decide a filing.
  */
 export function isAboutItself(layout, span, { label, definition }) {
+  if (isInListOfPapers(getLineAt(layout, span.start))) return false;
   const sentence = getSentenceBefore(layout, span);
   const end = label && isOverlapping(label, sentence) ? label.start : span.start;
   if (!hasMatch(layout.folded.slice(sentence.start, end), SUBJECT_PATTERN)) return true;
@@ -90,6 +97,20 @@ export function isAboutItself(layout, span, { label, definition }) {
     ...definition.durationLabels,
   );
   return hasMatch(getFoldedText(layout, sentence), selfPattern);
+}
+
+/** Whether the first column of the line's table is headed "Documento" or "Requisito". */
+function isInListOfPapers(line) {
+  let cell = line;
+  while (cell.left) cell = cell.left;
+  if (cell === line) return false;
+  for (cell = cell.above; cell?.right; cell = cell.above)
+    if (
+      /^(?:documento|requisito|anexo)s?\b[^:\d]*$/.test(cell.folded) &&
+      !/\d/.test(cell.right.text)
+    )
+      return !isCaption(line.left);
+  return false;
 }
 
 function isInOtherSection({ above }) {

@@ -10,7 +10,7 @@ const ANNUAL_PATTERN = compilePhrases(
 );
 const PARTIAL_YEAR_PATTERN = compilePhrases(
   PERIOD_UNIT_PATTERN,
-  /pago (bimestral|semestral|trimestral|mensual)|parcialidad/,
+  /pago (bimestral|semestral|trimestral|mensual)|parcialidad|pago \d (de|\/) [2-9]|mitad|\b([1-4][st]|[st][1-4])\b/,
 );
 const PERIOD_CAPTION_PATTERN = compilePhrases(
   /periodos?( (pagados?|cubiertos?|de pago|que (ampara|cubre|se paga)))?/,
@@ -44,7 +44,7 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
     rival !== undefined && rival.date.slice(0, 7) > best.date.slice(0, 7);
   const isClear =
     best === year
-      ? !hasUndatedPeriod && isWholeYear(layout, definition)
+      ? !hasUndatedPeriod && !paysOnlyArrears(layout, years) && isWholeYear(layout, definition)
       : !best.isAmbiguous &&
         best.status !== 'unclear' &&
         (best === labelledRange || !isOutlasted(otherPeriod)) &&
@@ -90,6 +90,16 @@ function hasUnreadRow(layout, years, periods) {
       (above?.text === text && [above.left, above.right].some(hasPeriod))
     );
   });
+}
+
+/** The letterhead names the current fiscal year even when every charge is for an earlier one. */
+function paysOnlyArrears(layout, years) {
+  const charges = years.filter(({ role }) => role === 'concept');
+  return (
+    charges.length > 0 &&
+    findLatest(charges).date < findLatest(years).date &&
+    !/corriente|actual/.test(layout.folded)
+  );
 }
 
 function isWholeYear(layout, { isAnnualByDefault }) {

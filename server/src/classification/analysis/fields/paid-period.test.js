@@ -70,6 +70,8 @@ test.each([
 
 test.each([
   'Ejercicio: 2026\nPeriodo: 1-3',
+  'Ejercicio: 2026\nPago 1 de 2',
+  'Ejercicio: 2026\nConcepto: Rezago predial 2024',
   'Bimestre | Cobro\nEne-Feb 2026 | $90.00\nMar-Abr 2026 |',
   'Periodo: 01/2026 a 06/2026\nMeses: 6',
   'Año | Bimestre\n2026 | 1\n2026 | 2\n2026 |',

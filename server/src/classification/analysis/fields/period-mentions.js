@@ -86,6 +86,7 @@ const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
 const UNPAID_PATTERN =
   /pendiente|\b(?:por|sin|no) (?:pag|venc|cubr|cubiert|cobr|liquid)|futuro|\b(?:vence|debe)\b|adeud/;
+const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$/;
 const CHARGE_PATTERN = /[1-9][\d,]*\.\d\d|\$ ?[1-9]/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
@@ -98,10 +99,12 @@ const INDEX_CELL_PATTERN =
 export function findPeriodMentions(layout, { labelledDates, issueDate, definition }) {
   const isOutside = (spans) => (span) => !spans.some((other) => isOverlapping(other, span));
   const undatedText = maskSpans(layout.folded, labelledDates);
-  const named = [...findPeriods(undatedText), ...findIndexCells(layout)].slice(
-    0,
-    MAX_MENTION_COUNT,
-  );
+  const followsDay = ({ start, isSingleMonth }) =>
+    isSingleMonth && DAY_PREFIX_PATTERN.test(undatedText.slice(Math.max(0, start - 8), start));
+  const named = [
+    ...findPeriods(undatedText).filter((period) => !followsDay(period)),
+    ...findIndexCells(layout),
+  ].slice(0, MAX_MENTION_COUNT);
   const numbered = findUnitlessPeriods(layout, undatedText, { issueDate, definition }).filter(
     isOutside(named),
   );

@@ -88,9 +88,10 @@ function contradicts(rival, best) {
     !rival.isWholeTerm &&
     rival.span?.rangeStart?.date >= best.span.rangeStart.date;
   if (rival.isEndDate) return rival.date !== best.date && !isPartOfTerm;
+  if (!rival.date) return !best.hasStart;
   // A printed range outranks a duration, which often starts later than the date of issue.
-  if (best.hasStart) return false;
-  return !rival.date || Math.abs(countDaysBetween(best.date, rival.date)) > MAX_ROUNDING_DAYS;
+  const toleranceDays = best.hasStart ? MAX_START_DELAY_DAYS : MAX_ROUNDING_DAYS;
+  return Math.abs(countDaysBetween(best.date, rival.date)) > toleranceDays;
 }
 
 /** The only plausible date or duration that is not a deadline or another paper's is offered. */

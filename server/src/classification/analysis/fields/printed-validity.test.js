@@ -55,6 +55,7 @@ test.each([
   'Dictamen de protección civil | PC-114 | Vence 30/06/2026',
   'Director responsable: Ing. Luis Mora, registro DRO-114, vigente al 30/06/2026',
   'Sustituye a la licencia anterior, con vencimiento el 30/06/2026.',
+  'Licencia de alcoholes No. 412, vence 30/06/2026',
   'Fecha límite de pago: 30/06/2026',
   'Vigencia de la línea de captura: 30/06/2026',
   'Deberá instalar el letrero a más tardar el 30 de junio de 2026.',
@@ -88,9 +89,10 @@ test.each([
 test.each([
   'Vence: 31/12/2026\nVigente hasta el 15/03/2027',
   'Vence: 31/12/2026\nLa presente tiene vigencia de dos años.',
+  'Documento | Vigencia\nFumigación | 30/06/2026',
   'Vence: 31/12/2025',
   'Vence: 31/12/2076',
-])('asks for review of the inconsistent dates in "%s"', (body) => {
+])('asks for review of the doubtful dates in "%s"', (body) => {
   expect(analyzeLicense(body).reviewReason).toMatch(/vencimiento/);
 });
 

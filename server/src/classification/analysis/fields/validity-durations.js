@@ -39,7 +39,7 @@ const DEADLINE_WORD = compilePhrases(
 );
 const DEADLINE_BEFORE_PATTERN = phrase`${DEADLINE_WORD}[^,;]{0,40}$`;
 const DEADLINE_SUFFIX = compilePhrases(
-  /antes|previos|anteriores|de (anticipacion|antelacion|renta|gracia|deposito|antiguedad|edad)/,
+  /antes|previos|anteriores|de\s(?!vigencia|validez|duracion|plazo|acuerdo|conformidad|manera|forma|calendario|arrendamiento)[a-z]{4}/,
   /adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil))/,
 );
 const DEADLINE_AFTER_PATTERN = phrase`^ (naturales |calendario )?${DEADLINE_SUFFIX}`;
@@ -122,6 +122,7 @@ function findStartDate(layout, duration, { labelledDates, issueDate }) {
     ({ start }) =>
       start >= offset && start - offset < Math.min(MAX_START_DATE_DISTANCE, reference.length),
   );
-  if (printedStart) return printedStart;
+  if (printedStart)
+    return { ...printedStart, isCertain: !/previst|estimad|tentativ|probable/.test(reference) };
   return hasMatch(reference, ISSUE_REFERENCE_PATTERN) ? issueDate : labelledStart;
 }
