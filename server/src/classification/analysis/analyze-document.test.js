@@ -1,7 +1,8 @@
-import { analyzeText, PROPERTY } from '@lindero/dev/testing/text-analysis';
+import { analyzeText, DOCUMENT_TYPES, PROPERTY } from '@lindero/dev/testing/text-analysis';
 import { CONFIDENCE_THRESHOLD } from '@lindero/domain/documents';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { analyzeDocument } from './analyze-document.js';
 
 const RECEIPT = `TESORERÍA MUNICIPAL DE MATEHUALA
   # RECIBO DEL IMPUESTO PREDIAL
@@ -110,5 +111,32 @@ test('returns short, well-formed strings for any mixture of rows and noise', () 
         }
       },
     ),
+  );
+});
+
+test('returns a confidence from 0 to 1 for lines that overlap or repeat anywhere', () => {
+  const coordinate = fc.integer({ min: 0, max: 8 }).map((step) => step * 7);
+  const lineArbitrary = fc.record({
+    text: fc.constantFrom(...RECEIPT.split(/[\n|#]/)),
+    x: coordinate,
+    y: coordinate,
+    width: coordinate,
+    height: coordinate,
+    confidence: fc.constant(1),
+  });
+  fc.assert(
+    fc.property(fc.array(lineArbitrary, { maxLength: 40, size: 'max' }), (lines) => {
+      const pages = [{ number: 1, width: 120, height: 120, source: 'text', lines }];
+
+      const { confidence } = analyzeDocument({
+        pages,
+        documentTypes: DOCUMENT_TYPES,
+        properties: [PROPERTY],
+        today: '2027-01-08',
+      });
+
+      expect(confidence).toBeGreaterThanOrEqual(0);
+      expect(confidence).toBeLessThanOrEqual(1);
+    }),
   );
 });

@@ -4,7 +4,8 @@ import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
 
 const DATE_OF = /(lugar y )?fecha( y hora)? (del? (la )?)?/;
 const UNRELATED_EVENT = listWords(`impresion, impreso, impresa, consulta, descarga, nacimiento,
-  publicacion, publicado, publicada, reforma, reformado, reformada, dof, sesion, cabildo, alta, apertura, inicio de operaciones,
+  publicacion, publicado, publicada, reforma, reformado, reformada, dof, sesion, cabildo, sismo, huracan, sorteo,
+  alta, apertura, inicio de operaciones,
   inicio de actividades, inicio de obra, antiguedad, modificacion, constitucion, entregado, entregada, notificado,
   hora de certificacion, timbrado`);
 const EARLIER_STEP = listWords(`solicitud, solicitado, solicitada, ingreso, recepcion, visita,
@@ -19,7 +20,7 @@ const OWN_ACT = listWords(`firma, resolucion, dictamen, certificado, constancia,
   licencia, oficio, informe, documento, refrendo, revalidacion, renovacion, contrato, facturacion, exp`);
 
 export const VALIDITY_PHRASE = compilePhrases(
-  /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|en vigor|\bvale\b|\b(rigen?|regira)\b/,
+  /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|abarca|en vigor|\bvale\b|\b(rigen?|regira)\b/,
   /(surt[a-z]+|conserva(ra)?|produce) (sus? )?(efectos|valor)|buen[oa] (por|hasta)/,
 );
 
@@ -95,7 +96,7 @@ export const DATE_RULES = compileLabelRules([
     reach: 70,
     phrases: [
       /\b(expedid|emitid|elaborad|generad|otorgad|firmad|suscrit|extendid|dad)[oa]\b/,
-      /emitimos|quedo registrad[oa]|(ha(ce|go) constar|certific[ao])(?= el$)/,
+      /\bhoy,?$|emitimos|quedo registrad[oa]|(ha(ce|go) constar|certific[ao])(?= el$)/,
       /se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)/,
     ],
   },

@@ -14,6 +14,7 @@ import {
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
 import { findNumberedPeriods, findPeriods } from '../parsers/periods.js';
 import { compilePhrases, findMatches, isOverlapping, phrase } from '../parsers/phrases.js';
+import { getRowStatus, isColumnHeader } from './period-tables.js';
 
 const MAX_CELL_LENGTH = 90;
 const ADVICE_REACH = 14;
@@ -58,7 +59,7 @@ const PERIOD_RULES = compileLabelRules([
     reach: 30,
     phrases: [
       /periodos?|\bper\b|\bmes(es)?\b|(bi|se|tri)mestres?|\bbim\b|vigencia|ciclo|lecturas/,
-      /ampara|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|correspondientes? al?|^hasta$|^al$/,
+      /ampara|abarca|comprende|\bcubre|cubiert[oa]s?|pagad[oa]s? hasta|correspondientes? al?|^hasta$|^al$/,
     ],
   },
   {
@@ -84,10 +85,7 @@ const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en cu
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
-const UNPAID_PATTERN =
-  /pendiente|\b(?:por|sin|no) (?:pag|venc|cubr|cubiert|cobr|liquid)|futuro|\b(?:vence|debe)\b|adeud/;
 const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$/;
-const CHARGE_PATTERN = /[1-9][\d,]*\.\d\d|\$ ?[1-9]/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
 
@@ -190,37 +188,6 @@ function isRange(layout, first, second) {
       second.year !== null &&
       first.role !== 'other')
   );
-}
-
-/**
- * Returns `unpaid` for a row with that status, `unclear` for one that lacks the charge that the
- * rows above it have, and otherwise `paid`.
- */
-function getRowStatus(layout, span, peers) {
-  const line = getLineAt(layout, span.end - 1);
-  const rowText = layout.folded.slice(span.end, line.end).split(/[.;] /)[0] + getRowTextAfter(line);
-  const isPeerCell = (cell) =>
-    cell && cell.block !== line.block && peers.some((peer) => isOverlapping(peer, cell));
-  const column = [];
-  for (let cell = line.above; isPeerCell(cell); cell = cell.above) column.push(cell);
-
-  // Beside the only period of a receipt, "Vence" is the deadline for this payment.
-  const isOnlyPeriod = span.role === 'period' && column.length === 0;
-  if ((isOnlyPeriod ? /(?:pendiente|por pagar|no pagado)$/ : UNPAID_PATTERN).test(rowText))
-    return 'unpaid';
-  const isColumnCharged = column.some((cell) => CHARGE_PATTERN.test(getRowTextAfter(cell)));
-  return isColumnCharged && !CHARGE_PATTERN.test(rowText) ? 'unclear' : 'paid';
-}
-
-function getRowTextAfter(line) {
-  return line.right ? ` ${line.right.folded}${getRowTextAfter(line.right)}` : '';
-}
-
-/** Periods side by side are the axis of a chart or the boxes of a form, not what was paid. */
-function isColumnHeader(layout, span, peers) {
-  const { left, right } = getLineAt(layout, span.start);
-  const hasPeer = (cell) => cell && peers.some((peer) => isOverlapping(peer, cell));
-  return [left?.left, left, right, right?.right].filter(hasPeer).length >= 2;
 }
 
 /** Finds a cell such as "1 a 6" whose unit is in its label. */

@@ -6,10 +6,12 @@ import {
   findMatches,
   hasMatch,
   isOverlapping,
+  listWords,
   phrase,
 } from '../parsers/phrases.js';
 import { labelDates } from './date-labels.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
+import { findIndefiniteValidity } from './indefinite-validity.js';
 import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 import { findValidityDurations } from './validity-durations.js';
 
@@ -26,27 +28,17 @@ const TERM_PATTERN = compilePhrases(
   /\bcubre|\b(el|la) presente/,
   /^( (del?|desde|hasta|al?|el|dia|las|fecha|\d\d(:\d\d)?|h[a-z]{0,4})\b){0,12} $/,
 );
-const VALIDITY_RULES = [
-  { pattern: compilePhrases(VALIDITY_PHRASE, /vencimiento|vence/), reach: 24 },
-];
 const YEAR_PATTERN = compilePhrases(
   /(?<![\d/-]|\d\s?al?\s?)(?<year>20\d\d)(?![\d/]|\s?(-|al?)\s?\d)/,
   /(presente|actual) (ejercicio|ano)/,
   /(ejercicio|ano)( fiscal| calendario)? (en curso|actual|en que se (expid|emit)|de su (expedicion|emision))/,
 );
-const YEAR_PREFIX_PATTERN = compilePhrases(
-  /^( (unicamente|solo|exclusivamente|durante|para|por|todo|hasta|al|el|la|esta|presente|licencia|operacion|funcionamiento|giro|del?|en|sera|es|corresponde|cierre|termino|fin|ejercicio|fiscal|ano|anual|calendario))* $/,
-);
-const INDEFINITE_VALUE_PATTERN = compilePhrases(
-  /indefinid[oa]|indeterminad[oa]|permanente|ilimitad[oa]/,
-);
-const NO_EXPIRY_PATTERN = compilePhrases(
-  /sin (fecha de )?(vencimiento|caducidad)/,
-  /no (tiene|tendra|esta sujet[oa] a) (fecha de |plazo de )?(vencimiento|caducidad)/,
-  /\bno (vence|caduca|expira)\b|(por|a) (tiempo|plazo) (indefinido|indeterminado)/,
-  /no (perdera|pierde) (su )?vigencia/,
-  /(vigente|vigencia|validez|valid[oa]|efectos) (mientras|en tanto|hasta en tanto|hasta que) (no )?(se )?(modifi|cambi|varie|actuali|subsist|prevale|manteng)/,
-);
+const YEAR_RULES = [{ pattern: compilePhrases(VALIDITY_PHRASE, /vencimiento|vence/), reach: 60 }];
+const YEAR_FILLER =
+  listWords(`unicamente, solo, exclusivamente, durante, para, por, todo, hasta, al,
+  el, la, esta, presente, licencia, operacion, funcionamiento, giro, de, del, en, sera, es,
+  corresponde, cierre, termino, fin, ejercicio, fiscal, ano, anual, calendario`);
+const YEAR_PREFIX_PATTERN = phrase`^( ${YEAR_FILLER}){0,12} $`;
 
 /**
  * Returns the validity that the document prints for itself: `{ date, source, span }`,
@@ -168,8 +160,7 @@ function findValidityYears(layout, { labelledDates, issueDate, definition }) {
   return findMatches(layout.folded, YEAR_PATTERN).flatMap((span) => {
     const year = span.groups.year ?? (issueDate && splitCalendarDate(issueDate.date).year);
     if (!year || labelledDates.some((date) => isOverlapping(date, span))) return [];
-    const rules = [{ ...VALIDITY_RULES[0], reach: 60 }];
-    const label = findLabel(layout, span, { rules, peers: labelledDates });
+    const label = findLabel(layout, span, { rules: YEAR_RULES, peers: labelledDates });
     if (!label || isAboutOtherSubject(layout, span, { label, definition })) return [];
     const sentence = getSentenceBefore(layout, span);
     const start = isOverlapping(label, sentence) ? label.end : sentence.start;
@@ -181,25 +172,4 @@ function findValidityYears(layout, { labelledDates, issueDate, definition }) {
       isOwn: isAboutItself(layout, span, { label, definition }),
     };
   });
-}
-
-function findIndefiniteValidity(layout, definition) {
-  const labelledValues = findMatches(layout.folded, INDEFINITE_VALUE_PATTERN)
-    .map((span) => ({ span, label: findLabel(layout, span, { rules: VALIDITY_RULES, peers: [] }) }))
-    .filter(({ label }) => label);
-  const statements = findMatches(layout.folded, NO_EXPIRY_PATTERN).map((span) => ({ span }));
-  const match = [...labelledValues, ...statements].find(({ span, label }) => {
-    const sentence = getFoldedText(layout, getSentenceBefore(layout, span));
-    return (
-      !/\b(no|ni|si|sin|ningun|tacita|continu[a-z]+)\b/.test(sentence) &&
-      !isAboutOtherSubject(layout, span, { label, definition }) &&
-      isAboutItself(layout, span, { label, definition })
-    );
-  });
-  return (
-    match && {
-      source: quoteSpans(layout, match.label, match.span),
-      isLabelled: Boolean(match.label),
-    }
-  );
 }

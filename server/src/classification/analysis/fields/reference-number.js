@@ -14,7 +14,7 @@ const GENERIC_LABELS = [
   /^(no?|num|numero|n°|registro)/,
   /expediente|\bexp\b|registro|control|referencia|\bref\b|tramite/,
 ];
-const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio))?/;
+const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio|es))?/;
 const SERIES = String.raw`(?<![A-Za-z])(?!NO|DE|EL|AL|NUM|REF|EXP|POR)[A-Z]{1,3} (?=\d{4})`;
 const LETTER_GROUP = String.raw`[A-Z][A-Za-z]{0,9}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)`;
 const DIGIT_GROUPS = String.raw`\d[A-Z\d]*(?:(?:[-/]|\.(?=\d)|,(?=\d{3}))[A-Z\d]+)*`;

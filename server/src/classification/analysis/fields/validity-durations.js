@@ -35,7 +35,7 @@ const OWN_DATE_PATTERN = phrase`^.{0,25}(desde|a partir de) (su|esta) (fecha|exp
 const DEADLINE_WORD = compilePhrases(
   /dentro de|\bprorrog|(renov|revalid)(ar(?!(a|se) (a los|al c|despues|cada))|able)|automatica|anticipacion|gracia|aviso/,
   /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
-  /(?<!(renov|revalid)ar(a|se)\s)\bcada|ultimos|primeros|vida util|antiguedad|\bedad|conserve/,
+  /(?<!(renov|revalid)ar(a|se)\s)\bcada|ultimos|primeros|vida util|estimad|antiguedad|\bedad|conserve/,
 );
 const DEADLINE_BEFORE_PATTERN = phrase`${DEADLINE_WORD}[^,;]{0,40}$`;
 const DEADLINE_SUFFIX = compilePhrases(

@@ -34,7 +34,9 @@ export function findNeighbors(box, boxes) {
   for (const other of boxes) {
     if (other === box) continue;
     if (isSameRow(box, other)) {
-      keepNearest(other.x < box.x ? 'left' : 'right', other, Math.abs(other.x - box.x));
+      // Text that is drawn twice must not make a cycle of neighbours.
+      if (other.x !== box.x)
+        keepNearest(other.x < box.x ? 'left' : 'right', other, Math.abs(other.x - box.x));
       continue;
     }
     // A centred header and its right-aligned value can miss each other by a few characters.

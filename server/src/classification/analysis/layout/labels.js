@@ -38,7 +38,7 @@ export function getSentenceBefore(layout, span) {
   const isCaptionEnd =
     start === block.start &&
     lastEnd?.end <= MAX_CLAUSE_CAPTION_LENGTH &&
-    !/\d| \p{Ll}{3}/u.test(layout.text.slice(start + 3, start + lastEnd.end));
+    !/[\d:]| \p{Ll}{3}/u.test(layout.text.slice(start + 3, start + lastEnd.end));
   return { start: start + (isCaptionEnd ? 0 : (lastEnd?.end ?? 0)), end: span.start };
 }
 

@@ -15,7 +15,7 @@ const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendado
   seguridad solicitante solicitud terminacion termina testimonio ubicacion vencimiento vigencia
   vigente zonificacion dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
   veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta fecha limite hasta
-  valido valida suelo total folio interior bonificacion proyeccion`
+  valido valida suelo total folio interior bonificacion proyeccion tres cuatro siete sesenta noventa ciento`
   .split(/\s+/)
   .concat(MONTH_NAMES);
 
@@ -42,7 +42,7 @@ export function repairOcrText(text) {
     .replace(/\bN0\. ?/g, 'No. ')
     .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
     .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
-    .replace(/[a-z\d]{5,}/gi, repairWord)
+    .replace(/[a-z\d]{4,}/gi, repairWord)
     .replace(/\b([a-z]+) (?=([a-z]+)\b)/gi, (match, firstPart, secondPart) =>
       KEY_WORDS_BY_SHAPE.has(getWordShape(firstPart + secondPart)) ? firstPart : match,
     );

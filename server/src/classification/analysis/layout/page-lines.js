@@ -8,7 +8,7 @@ const MAX_LINE_LENGTH = 500;
 const MAX_WORD_GAP_IN_HEIGHTS = 0.55;
 const MIN_JUSTIFIED_WORD_COUNT = 4;
 const MIN_HIGHLIGHT_SIZE = 1.25;
-const NOISE_PATTERN = /^[^\p{L}\d]*$|[\w+/=]{45,}(?<=[\d+/=].{0,44})/u;
+const MIN_SIGNATURE_LENGTH = 45;
 
 /**
  * Returns the lines of `page` in reading order. Each has its cleaned `text`, its `folded` text,
@@ -18,7 +18,7 @@ export function buildPageLines(page) {
   const runs = page.lines
     .slice(0, MAX_LINE_COUNT)
     .map((run) => ({ ...run, text: cleanText(run.text.slice(0, MAX_LINE_LENGTH)) }))
-    .filter((run) => run.width > 0 && run.height > 0 && !NOISE_PATTERN.test(run.text));
+    .filter((run) => run.width > 0 && run.height > 0 && !isNoise(run.text));
   const bodyHeight = getMedian(runs.map((run) => run.height));
   const bodyCharacterWidth = getMedian(runs.map(getCharacterWidth));
   // The box of a diagonal watermark covers many rows, so it belongs to none.
@@ -41,13 +41,21 @@ export function buildPageLines(page) {
 /** A right-aligned or centred value may not lie under its left-aligned header. */
 function alignColumns(upperRow, row) {
   const isInColumn = (cell, index) =>
-    cell.x < (upperRow[index + 1]?.x ?? Infinity) && getRight(cell) > upperRow[index].x;
+    cell.y > upperRow[index].y &&
+    cell.x < (upperRow[index + 1]?.x ?? Infinity) &&
+    getRight(cell) > upperRow[index].x;
   const isTabular = row.length > 1 || row[0]?.size >= MIN_HIGHLIGHT_SIZE;
   if (!isTabular || row.length !== upperRow.length || !row.every(isInColumn)) return;
   row.forEach((cell, index) => {
     cell.above = upperRow[index];
     upperRow[index].below = cell;
   });
+}
+
+/** Bare punctuation, or the Base64 of a digital signature. */
+function isNoise(text) {
+  const isSignature = (word) => word.length >= MIN_SIGNATURE_LENGTH && /[\d+/=]/.test(word);
+  return !/[\p{L}\d]/u.test(text) || text.split(/[^\w+/=]/).some(isSignature);
 }
 
 function getCharacterWidth(run) {

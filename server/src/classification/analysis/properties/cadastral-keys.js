@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { findLabel } from '../layout/labels.js';
+import { findLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
 import { compilePhrases, findMatches } from '../parsers/phrases.js';
 
 const MIN_KEY_LENGTH = 5;
@@ -18,6 +18,8 @@ const KEY_RULES = [
   /\b(clave|cve|cuenta|cta|expediente)( (numero|no))?/,
 ].map((phrase, rank) => ({ pattern: compilePhrases(phrase), reach: 3, rank }));
 const GENERIC_LABEL_RANK = 2;
+const OTHER_LOT_PATTERN =
+  /(?:linda|al (?:norte|sur|oriente|poniente)\b|comparable|anterior|de origen|matriz).{0,65}$/;
 
 /**
  * Removes punctuation and the leading zeros that a spreadsheet drops, and maps the letters that OCR
@@ -34,14 +36,17 @@ export function normalizeKey(key) {
 
 /**
  * Returns the codes that could be a cadastral key, as `{ text, key, label, isLabelled }`.
- * Those labelled as one come first.
+ * Those labelled as one come first, and those of a neighbouring or former lot are left out.
  */
 export function findKeyCandidates(layout) {
   const codes = findMatches(layout.text, CODE_PATTERN)
     .flatMap(splitAtSpaces)
     .map((span) => ({ ...span, key: normalizeKey(span.text) }))
     .filter(({ key }) => key.length >= MIN_KEY_LENGTH)
-    .slice(0, MAX_CODE_COUNT);
+    .slice(0, MAX_CODE_COUNT)
+    .filter(
+      (code) => !OTHER_LOT_PATTERN.test(getFoldedText(layout, getSentenceBefore(layout, code))),
+    );
   return codes
     .map((code) => {
       const label = findLabel(layout, code, { rules: KEY_RULES, peers: codes });

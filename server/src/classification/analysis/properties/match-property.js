@@ -1,26 +1,19 @@
-import { getValueText } from '../fields/text-fields.js';
+import { describeAddress } from '../fields/address.js';
 import { getLineAt } from '../layout/build-layout.js';
-import {
-  getFoldedText,
-  getSentenceAfter,
-  getSentenceBefore,
-  quoteSpans,
-} from '../layout/labels.js';
-import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
-import { findAddresses, hasExplicitLabel } from './address-roles.js';
+import { quoteSpans } from '../layout/labels.js';
+import { isOverlapping } from '../parsers/phrases.js';
+import { findAddresses } from './address-roles.js';
 import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
+import { hasOtherAddress, isSpecific } from './competing-addresses.js';
 import { matchAddresses } from './match-addresses.js';
 
 const MAX_CANDIDATE_COUNT = 4;
-const SMALL_PRINT_RATIO = 0.8;
-const MAX_ADDRESS_TAIL_LENGTH = 45;
 const CONFIDENCES = {
   keyAndAddress: 0.99,
   key: 0.95,
   subject: 0.9,
   neutral: 0.8,
   addressee: 0.8,
-
   doubtful: 0.6,
 };
 const MATCHING_FITS = ['full', 'probable', 'partial'];
@@ -28,32 +21,13 @@ const ADDRESS_PRIORITIES = ['subject', 'neutral', 'addressee'].flatMap((role) =>
   MATCHING_FITS.map((fit) => ({ role, fit })),
 );
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
-const SUBJECT_LABEL_PATTERN = compilePhrases(
-  /\n(respecto|por) del? (el )?(predio|inmueble)/,
-  /(^|\n)(ubicacion|localizacion|(predio|inmueble):)/,
-  /\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d/,
-  /(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
-  /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
-);
-const NEIGHBOR_PATTERN =
-  /linda|al (?:norte|sur|oriente|poniente)\b|comparable|anterior|de origen|matriz/;
-const ADDRESS_WORDS =
-  'del?|el|l[ao]s?|en|x|sin|n[uú]m\\w*|col\\w*|frac\\S*|municipio|demarcaci.n|alcald.a|lote|manzana|local|oficina|piso|nave|bodega|casa|despacho|dep\\w*|int\\w*|km|regi.n|bis';
-// An address ends where its sentence goes on.
-const ADDRESS_END_PATTERN = new RegExp(
-  `,? (?:(?!(?:${ADDRESS_WORDS})(?!\\p{L}))\\p{Ll}|(?:CON|CUY[OA]|QUE) |\\()|;`,
-  'u',
-);
 
 /**
  * Returns the `property` that the document is about, if exactly one matches, with its `source` and
  * `confidence`; the `candidates`; a `problem` that needs review; and the key and address `fields`.
  */
 export function matchProperty(layout, properties, { title, definition }) {
-  const codes = findKeyCandidates(layout).filter(
-    (code) =>
-      !NEIGHBOR_PATTERN.test(getFoldedText(layout, getSentenceBefore(layout, code)).slice(-70)),
-  );
+  const codes = findKeyCandidates(layout);
   const evidence = {
     layout,
     definition,
@@ -179,47 +153,6 @@ function decideByAddress(evidence) {
   return { ...match, confidence: CONFIDENCES[role] };
 }
 
-/** A street name alone, as on a site sketch, points to no property. */
-function isSpecific({ number, hasNoNumber, parts }) {
-  return number !== undefined || hasNoNumber || parts.length > 0;
-}
-
-/** Whether another address has as good a claim as that of `property`. */
-function hasOtherAddress({ layout, addressMatches, addresses }, { property, mention, role }) {
-  const ownMatches = addressMatches.filter(
-    (match) => match.property === property && match.fit !== 'different',
-  );
-  // The pattern for any address needs a street type, which a portfolio match does not.
-  const portfolioAddresses = addressMatches.map((match) => match.mention).filter(isSpecific);
-  const getLine = (span) => getLineAt(layout, span.start);
-  const others = [...addresses, ...new Set(portfolioAddresses)]
-    .filter((address) => !ownMatches.some((match) => isPartOf(address, match.mention)))
-    .filter((address) => getLine(address).size >= SMALL_PRINT_RATIO * getLine(mention).size);
-  const hasOther = (...roles) => others.some((address) => roles.includes(address.role));
-  if (role !== 'subject')
-    return hasOther('subject', 'neutral', role) || describesOtherPlace(layout, mention);
-  if (!hasExplicitLabel(layout, mention)) return hasOther('subject');
-  return others.some((address) => address.role === 'subject' && address.start < mention.start);
-}
-
-/** A town or a district after the house number can share its name with a street. */
-function isPartOf(address, mention) {
-  const isTrailingName =
-    address.tail &&
-    !address.hasStreetType &&
-    address.start >= mention.end &&
-    address.start - mention.end <= MAX_ADDRESS_TAIL_LENGTH;
-  return isTrailingName || isOverlapping(mention, address);
-}
-
-/** A rural lot has no street, so only its label shows that the document is about it. */
-function describesOtherPlace(layout, mention) {
-  const sentence = getSentenceBefore(layout, mention);
-  return findMatches(layout.folded, SUBJECT_LABEL_PATTERN).some(
-    (span) => span.end < sentence.start || span.start > mention.end + MAX_ADDRESS_TAIL_LENGTH,
-  );
-}
-
 function listCandidates({ property }, { keyMatches, addressMatches }) {
   const rankedMatches = [
     ...ADDRESS_PRIORITIES,
@@ -233,14 +166,4 @@ function listCandidates({ property }, { keyMatches, addressMatches }) {
     ...[...keyMatches, ...rankedMatches].map((match) => match.property),
   ];
   return [...new Set(candidates.filter(Boolean))].slice(0, MAX_CANDIDATE_COUNT);
-}
-
-function describeAddress(layout, span) {
-  const [rest] = layout.text
-    .slice(span.end, getSentenceAfter(layout, span).end)
-    .split(ADDRESS_END_PATTERN);
-  return {
-    value: getValueText(layout, { start: span.start, end: span.end + rest.length }),
-    source: quoteSpans(layout, span),
-  };
 }

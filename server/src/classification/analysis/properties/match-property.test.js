@@ -77,6 +77,20 @@ test('never matches another number on the same street', () => {
   );
 });
 
+test('finds the property whatever the other rows of the portfolio hold', () => {
+  const textArbitrary = fc.oneof(
+    fc.string(),
+    fc.constantFrom('S/N', 'Calle', 'Local 4', 'Col.', '#'),
+  );
+  fc.assert(
+    fc.property(textArbitrary, textArbitrary, (street, municipality) => {
+      const other = { id: 'other', street, municipality, cadastralKey: street };
+
+      expect(analyzeBody(`Ubicación: ${ADDRESS}`, [other, {}]).propertyId).toBe(PROPERTY.id);
+    }),
+  );
+});
+
 test('does not take the name of a state for its capital', () => {
   const property = { street: 'Calle Juárez 10', municipality: 'Puebla', state: 'Puebla' };
 

@@ -1,4 +1,5 @@
 import { foldText } from '../layout/text-folding.js';
+import { findParts, isPartMarker, readSuffix } from './address-parts.js';
 import {
   compactTokens,
   isConnector,
@@ -33,46 +34,6 @@ const STREET_END_WORDS = new Set([
   'esquina',
   'cp',
 ]);
-const PART_FILLERS = new Set([
-  'numero',
-  'n',
-  'comercial',
-  'industrial',
-  'privativa',
-  'catastral',
-  'letra',
-  'marcado',
-  'marcada',
-  'identificado',
-  'con',
-  'como',
-  'el',
-  'la',
-  'terreno',
-]);
-const PART_KINDS_BY_MARKER = new Map([
-  ...'interior oficina local departamento despacho nave bodega casa unidad suite consultorio'
-    .split(' ')
-    .map((marker) => [marker, 'unit']),
-  ...Object.entries({
-    piso: 'floor',
-    nivel: 'floor',
-    torre: 'tower',
-    edificio: 'tower',
-    p: 'floor',
-    lote: 'lot',
-    tablaje: 'lot',
-    parcela: 'lot',
-    l: 'lot',
-    m: 'block',
-    manzana: 'block',
-    supermanzana: 'superblock',
-    kilometro: 'kilometer',
-    fraccion: 'fraction',
-    fraccionamiento: 'fraction',
-  }),
-]);
-
 /**
  * Parses a property's street ("Av. Juárez 120-A Pte., Local 4, Col. Centro") into `nameWords`,
  * `streetType`, `number`, `suffix`, `direction`, `parts` (see `findParts`) and `neighborhood`.
@@ -106,77 +67,8 @@ export function parseStreetAddress(street) {
   };
 }
 
-/** Returns `{ kind, value, start, end }` for each "Local 4-B", "Piso 8", "Lote 12" or "Km 3.5". */
-export function findParts(tokens, foldedText) {
-  return tokens.flatMap((marker, markerIndex) => {
-    const kind = PART_KINDS_BY_MARKER.get(marker.text);
-    // One letter is a marker only in "M-3" or right after the house number; "120 m2" is an area.
-    const isInitial =
-      foldedText[marker.end] === '-' || (marker.text !== 'm' && isNumber(tokens[markerIndex - 1]));
-    if (!kind || (marker.text.length === 1 && !isInitial)) return [];
-    const previous = tokens[markerIndex - 1];
-    const isOrdinalFloor =
-      kind === 'floor' &&
-      isNumber(previous) &&
-      /\D/.test(
-        foldedText
-          .slice(previous.start, previous.end + 1)
-          .trim()
-          .replace(',', ''),
-      );
-    if (isOrdinalFloor && !isNumber(tokens[markerIndex + 1]))
-      return { kind, value: previous.text, start: previous.start, end: marker.end };
-    let index = markerIndex + 1;
-    while (
-      PART_FILLERS.has(tokens[index]?.text) ||
-      (tokens[index]?.text === 'de' && tokens[index + 1]?.text === 'terreno')
-    )
-      index += 1;
-    const token = tokens[index];
-    const isCode = isNumber(token)
-      ? token.text.length <= 4 || kind === 'kilometer'
-      : /^[a-v]$|^p[bh]$/.test(token?.text);
-    if (
-      !isCode ||
-      (marker.text === 'p' && /^\.[i1]\./.test(foldedText.slice(marker.end))) ||
-      /^c\.? ?p\b/.test(foldedText.slice(token.start, token.start + 5))
-    )
-      return [];
-    if (tokens[index + 1]?.text === 'punto' && isNumber(tokens[index + 2]))
-      return {
-        kind,
-        value: `${token.text}.${tokens[index + 2].text}`,
-        start: marker.start,
-        end: tokens[index + 2].end,
-      };
-    const suffix = readSuffix(tokens, index, foldedText);
-    return {
-      kind,
-      value: (token.text + (suffix ?? '')).replace(/^l(?=\d)/, ''),
-      start: marker.start,
-      end: tokens[suffix ? index + 1 : index].end,
-    };
-  });
-}
-
-/** Returns the "a" of "214-A" or "214 A", the "2" of "214-2" or the "bis" of "214 bis". */
-export function readSuffix(tokens, index, foldedText) {
-  const next = tokens[index + 1];
-  if (!next) return undefined;
-  const gap = foldedText.slice(tokens[index].end, next.start);
-  const isAttached =
-    /^(?: ?- ?)?$/.test(gap) &&
-    (next.text.length === 1 || (isNumber(next) && next.text.length <= 4));
-  const isLoneLetter =
-    /^ "?$/.test(gap) &&
-    /^[a-h](?:[",\n]|$| col)/.test(foldedText.slice(next.start, next.start + 5));
-  return isAttached || isLoneLetter || next.text === 'bis' ? next.text : undefined;
-}
-
 export function isAddressMarker({ text } = {}) {
-  return (
-    PART_KINDS_BY_MARKER.has(text) || NUMBER_MARKERS.has(text) || NEIGHBORHOOD_MARKERS.has(text)
-  );
+  return isPartMarker(text) || NUMBER_MARKERS.has(text) || NEIGHBORHOOD_MARKERS.has(text);
 }
 
 function splitSections(tokens, parts, foldedText) {

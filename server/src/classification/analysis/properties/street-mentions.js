@@ -1,14 +1,13 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isSameRow } from '../layout/geometry.js';
+import { findParts, readSuffix } from './address-parts.js';
 import { isConnector, isNumber, NO_NUMBER, tokenizeAddress } from './address-tokens.js';
 import {
   DIRECTIONS,
   DISTINCT_STREET_TYPES,
-  findParts,
   HONORIFICS,
   isAddressMarker,
   NEIGHBORHOOD_MARKERS,
-  readSuffix,
   STREET_TYPES,
 } from './street-address.js';
 

@@ -14,7 +14,7 @@ export default {
   topic: /escritura|testimonio|protocolo/,
   titles: [
     /escritura (publica|numero|num\b|no\b|n°|de (compra|donac|adjud|propied)|\d)/,
-    /(primer|segundo|tercer|ulterior) testimonio/,
+    /^testimonio$|(primer|segundo|tercer|ulterior) testimonio/,
     /testimonio (de (la )?escritura|notarial|del instrumento)/,
     /instrumento (publico|notarial|numero|num\b|no\b|\d)|acta (notarial|numero)/,
     /titulo de propiedad/,

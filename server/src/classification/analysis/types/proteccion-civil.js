@@ -44,7 +44,7 @@ export default {
     phrase: compilePhrases(
       /(direccion|coordinacion|unidad(?! interna)|secretaria|instituto|departamento|sistema)\b.{0,50}(proteccion civil|riesgos)/,
       /proteccion civil (municipal|estatal|y bomberos)|bomberos|ayuntamiento|gobierno|alcaldia/,
-      /municipio|visto bueno/,
+      /municipio|visto bueno|\n(dictamen|constancia)/,
     ),
     reason: 'No encontramos la autoridad que lo expide',
   },

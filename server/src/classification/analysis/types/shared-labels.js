@@ -8,7 +8,7 @@ export const TOTAL_LABELS = [
     /abonaste|^recibimos$|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
   ),
   compilePhrases(
-    /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|gran total/,
+    /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|^a pagar$|gran total/,
     /total (neto|general)|(importe|monto|cargo|costo) (total|neto)/,
   ),
   compilePhrases(
