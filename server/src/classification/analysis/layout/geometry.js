@@ -8,7 +8,7 @@ export function getBottom(box) {
   return box.y + box.height;
 }
 
-export function getHorizontalOverlap(first, second) {
+function getHorizontalOverlap(first, second) {
   return Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);
 }
 

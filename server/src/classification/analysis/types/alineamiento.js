@@ -3,16 +3,16 @@ import { FEE_LABELS } from './shared-labels.js';
 export default {
   key: 'alineamiento',
   noun: 'la constancia',
-  topic: /alineamiento|numero oficial|nomenclatura/,
+  topic: /alineamiento(?! y compatibilidad)|(numero|no|num|numeracion) oficial|nomenclatura/,
   isCredential: true,
   titles: [
-    /(constancia|certificado|licencia|dictamen|certificacion|cedula|permiso)( oficial)? de alineamiento(?! y compatibilidad)/,
     /alineamiento (vial|oficial|y (asignacion de )?(numero|no|num) oficial)/,
-    /(constancia|certificado|asignacion|certificacion|designacion|licencia|cedula|oficio|boleta) de (nomenclatura|(numero|no|num|numeracion) oficial)/,
+    /(asignacion|designacion|oficio) de (nomenclatura|(numero|no|num|numeracion) oficial)/,
     /numero oficial y alineamiento/,
   ],
   declarations: [
-    /(asigna|ratifica|otorga|corresponde|asigno|asignado) (el |como )?(siguiente )?(numero oficial|alineamiento)/,
+    /(asign[ao](do)?|ratifica|otorga|corresponde) (el |como )?(siguiente )?numero oficial/,
+    /(otorga|corresponde) el (siguiente )?alineamiento/,
   ],
   issuers: [/desarrollo urbano|obras publicas|nomenclatura|planeacion|ordenamiento/],
   terms: [
