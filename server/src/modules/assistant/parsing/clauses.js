@@ -131,7 +131,10 @@ function completeDocumentClauses(clauses) {
 
 /** True for a clause with no verb or preposition of its own: "…o seguro", "…ni seguro". */
 function continuesList({ terms }) {
-  return hasText(terms[0], 'ni') || !hasTerm(terms, 'with', 'negation', 'which');
+  // Words after the clause's content belong to the whole question: "…, ¿en qué inmuebles?".
+  const endIndex = terms.findLastIndex((term) => isTerm(term, ...CONTENT_SELECTORS, 'negation'));
+  const ownTerms = terms.slice(0, endIndex + 1);
+  return hasText(terms[0], 'ni') || !hasTerm(ownTerms, 'with', 'negation', 'which');
 }
 
 /** "Sin escritura o seguro" */

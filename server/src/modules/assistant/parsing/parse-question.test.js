@@ -66,6 +66,7 @@ const CHIPS_BY_TOPIC = {
   'several conditions': {
     'inmuebles con predial y seguro vencidos': 'apodaca',
     'inmuebles con predial o seguro vencido': 'apodaca fresnos',
+    'seguro o predial vencido, ¿en qué inmuebles?': 'apodaca fresnos',
     'inmuebles con faltantes y sin trámites': 'huinala',
     'cuáles tienen faltantes pero ningún trámite': 'huinala',
     'licencias por vencer sin renovación': 'paz',
