@@ -7,6 +7,9 @@ export class RequestError extends Error {
   }
 }
 
+/** A failure that a retry cannot change. The job queue logs it and does not retry the job. */
+export class PermanentError extends Error {}
+
 export function createForbiddenError(message = 'No tienes permiso para hacer esto') {
   return new RequestError(403, 'forbidden', message);
 }
@@ -17,4 +20,8 @@ export function createNotFoundError(message) {
 
 export function createValidationError(message) {
   return new RequestError(400, 'invalid_request', message);
+}
+
+export function createUnauthenticatedError() {
+  return new RequestError(401, 'unauthenticated', 'Tu sesión terminó. Inicia sesión de nuevo');
 }

@@ -13,6 +13,7 @@ import {
 } from '@lindero/dev/testing/workflow-fixtures';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { PermanentError } from '../src/errors.js';
 import { runDailyAlerts } from '../src/modules/alerts/daily-run.js';
 import { MS_PER_DAY, setUpServer } from './set-up-server.js';
 
@@ -150,6 +151,15 @@ describe('a failed delivery', () => {
 
     expect(listEmails()).toHaveLength(1);
     expect(listPushes()).toHaveLength(1);
+  });
+
+  test('is not retried after a permanent refusal', async () => {
+    vi.spyOn(mailer, 'sendMail').mockRejectedValueOnce(new PermanentError('No such mailbox'));
+    await runAndDeliver();
+
+    await runRetries();
+
+    expect(listEmails()).toEqual([]);
   });
 
   test('is dropped when its document is replaced before the retry', async () => {

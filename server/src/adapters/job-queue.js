@@ -1,5 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
+import { PermanentError } from '../errors.js';
 
 const POLLING_INTERVAL_SECONDS = 0.5;
 const MAINTENANCE_INTERVAL_SECONDS = 15;
@@ -9,6 +10,8 @@ const DEFAULT_JOB_OPTIONS = {
   retryDelay: 5,
   retryBackoff: true,
   expireInSeconds: 120,
+  // pg-boss discards a job that has waited this long. Its default is 14 days.
+  retentionDays: 365,
 };
 
 /**
@@ -35,14 +38,21 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
     for (const workerId of queues.get(name).workerIds) boss.notifyWorker(workerId);
   }
 
+  /** Rejects when `job` should be retried. */
+  async function attemptJob(handleJob, context, job) {
+    try {
+      await handleJob(context, job.data);
+    } catch (error) {
+      logger.error({ err: error, queue: job.name, jobId: job.id }, 'Job failed');
+      if (!(error instanceof PermanentError)) throw error;
+    }
+  }
+
   async function startQueueWorkers({ name, handleJob, concurrency = 1, schedule }, context) {
     const queue = queues.get(name);
     async function runJob([job]) {
       try {
-        await handleJob(context, job.data);
-      } catch (error) {
-        logger.error({ err: error, queue: name, jobId: job.id }, 'Job failed');
-        throw error;
+        await attemptJob(handleJob, context, job);
       } finally {
         // pg-boss otherwise waits for the polling interval after every job.
         notifyWorkers(name);
@@ -79,7 +89,7 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
         const [job] = await boss.fetch(name);
         if (!job) continue;
         try {
-          await handleJob(context, job.data);
+          await attemptJob(handleJob, context, job);
         } catch (error) {
           await boss.fail(name, job.id, error);
           throw error;

@@ -16,6 +16,14 @@ export function createLogger(level, destination) {
   return pino({ level, serializers }, destination);
 }
 
-function serializeError({ name, code, message, stack, cause }) {
-  return { name, code, message, stack, cause: cause ? serializeError(cause) : undefined };
+/** `errors` are those of an AggregateError. */
+function serializeError({ name, code, message, stack, cause, errors }) {
+  return {
+    name,
+    code,
+    message,
+    stack,
+    cause: cause ? serializeError(cause) : undefined,
+    errors: Array.isArray(errors) ? errors.map(serializeError) : undefined,
+  };
 }

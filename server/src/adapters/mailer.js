@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import { PermanentError } from '../errors.js';
 
 // Shorter than the app's 15 s request timeout, so that a sign-in gets the server's own error.
 const SMTP_TIMEOUT_MS = 10_000;
@@ -15,8 +16,14 @@ export function createMailer({ smtpUrl, from }) {
     { from },
   );
   return {
-    async sendMail({ to, subject, text, html }) {
-      await transport.sendMail({ to, subject, text, html });
+    async sendMail({ to, subject, text }) {
+      try {
+        await transport.sendMail({ to, subject, text });
+      } catch (error) {
+        // A 4xx reply is temporary, and an operator can correct a refused login or sender.
+        const isRecipientRefused = error.command === 'RCPT TO' && error.responseCode >= 500;
+        throw isRecipientRefused ? new PermanentError(error.message, { cause: error }) : error;
+      }
     },
   };
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
+import { PermanentError } from '../errors.js';
 import { createMailer } from './mailer.js';
 
 const MESSAGE = { to: 'mariana@example.com', subject: 'Tu enlace', text: 'Escribe 48201937' };
@@ -42,10 +43,16 @@ test('delivers a message from the configured sender', async () => {
   ]);
 });
 
-test('rejects when the server refuses the recipient', async () => {
+test.each([
+  [550, true],
+  [451, false],
+])('the reply %i to the recipient is permanent: %s', async (responseCode, isPermanent) => {
+  const refusal = Object.assign(new Error('Mailbox unavailable'), { responseCode });
   const { mailer } = await startSmtpServer({
-    onRcptTo: (address, session, callback) => callback(new Error('No such mailbox')),
+    onRcptTo: (address, session, callback) => callback(refusal),
   });
 
-  await expect(mailer.sendMail(MESSAGE)).rejects.toThrow('No such mailbox');
+  await expect(mailer.sendMail(MESSAGE)).rejects.toSatisfy(
+    (error) => error instanceof PermanentError === isPermanent,
+  );
 });

@@ -1,10 +1,12 @@
 import http2 from 'node:http2';
 import { importPKCS8, SignJWT } from 'jose';
 import { ConfigError } from '../../config.js';
+import { PermanentError } from '../../errors.js';
 import { createBearerTokenCache, readCredentialFile } from './credentials.js';
 
 const VARIABLE_NAMES = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TOPIC'];
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
+const PERMANENT_REASONS = ['DeviceTokenNotForTopic', 'Forbidden', 'PayloadTooLarge'];
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** Returns a client of Apple's HTTP/2 provider API, or null when `config` has no APNs settings. */
@@ -40,16 +42,13 @@ export async function createApnsGateway({ config, clock, logger }) {
       const payload = { aps: { alert: { title, body }, sound: 'default' }, body: data };
       const { status, responseText } = await sendRequest(headers, JSON.stringify(payload), signal);
       if (status === 200) return 'sent';
-      if (isInvalidTokenResponse(status, responseText)) return 'invalid_token';
-      throw new Error(`APNs responded with status ${status}: ${responseText}`);
+      const { reason } = status < 500 ? JSON.parse(responseText) : {};
+      if (INVALID_TOKEN_REASONS.includes(reason)) return 'invalid_token';
+      if (reason === 'ExpiredProviderToken') tokenCache.invalidateToken();
+      const ErrorClass = PERMANENT_REASONS.includes(reason) ? PermanentError : Error;
+      throw new ErrorClass(`APNs responded with status ${status}: ${responseText}`);
     },
   };
-}
-
-function isInvalidTokenResponse(status, responseText) {
-  return (
-    [400, 410].includes(status) && INVALID_TOKEN_REASONS.includes(JSON.parse(responseText).reason)
-  );
 }
 
 /** Reuses one connection, as Apple requires, and opens another once it closes or a request fails. */

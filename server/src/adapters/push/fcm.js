@@ -1,6 +1,7 @@
 import { PUSH_CHANNEL_ID } from '@lindero/domain/alerts';
 import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
+import { PermanentError } from '../../errors.js';
 import { createBearerTokenCache, readCredentialFile } from './credentials.js';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -44,7 +45,9 @@ export async function createFcmGateway({ config, clock }) {
       if (response.ok) return 'sent';
       if (isInvalidTokenResponse(response.status, responseText)) return 'invalid_token';
       if (response.status === 401) tokenCache.invalidateToken();
-      throw new Error(`FCM responded with status ${response.status}: ${responseText}`);
+      const isPermanent = response.status === 400 || responseText.includes('SENDER_ID_MISMATCH');
+      const ErrorClass = isPermanent ? PermanentError : Error;
+      throw new ErrorClass(`FCM responded with status ${response.status}: ${responseText}`);
     },
   };
 }

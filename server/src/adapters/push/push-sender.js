@@ -12,7 +12,7 @@ export async function createPushSender(dependencies) {
   return {
     /**
      * `push` is `{ platform, token, title, body, data }`. Resolves to `sent`, `invalid_token` or
-     * `not_configured`, and rejects when the push should be retried.
+     * `not_configured`, and otherwise rejects: with a PermanentError if it must not be retried.
      */
     async sendPush(push) {
       const gateway = gatewaysByPlatform[push.platform];

@@ -2,6 +2,7 @@ import { createManualClock } from '@lindero/dev/stand-ins/manual-clock';
 import { startMockApns, startMockFcm } from '@lindero/dev/stand-ins/push-gateways';
 import { waitUntil } from '@lindero/dev/testing/wait-until';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { PermanentError } from '../../errors.js';
 import { createLogger } from '../logger.js';
 import { createPushSender } from './push-sender.js';
 
@@ -72,11 +73,24 @@ test.each([
   ['ios', 503, { reason: 'ServiceUnavailable' }],
   ['ios', 400, { reason: 'BadTopic' }],
   ['android', 500, { error: { details: [{ errorCode: 'INTERNAL' }] } }],
-  ['android', 400, { error: { message: 'Request contains an invalid argument.' } }],
-])('rejects, keeping the %s token, for the response %i %j', async (platform, status, body) => {
+  ['android', 429, { error: { details: [{ errorCode: 'QUOTA_EXCEEDED' }] } }],
+])('allows a retry on %s after the response %i %j', async (platform, status, body) => {
   gateways[platform].queuedResponses.push({ status, body });
 
-  await expect(sendPush(platform)).rejects.toThrow(`status ${status}`);
+  await expect(sendPush(platform)).rejects.toSatisfy(
+    (error) => error.message.includes(`status ${status}`) && !(error instanceof PermanentError),
+  );
+});
+
+test.each([
+  ['ios', 400, { reason: 'DeviceTokenNotForTopic' }],
+  ['ios', 413, { reason: 'PayloadTooLarge' }],
+  ['android', 400, { error: { message: 'Request contains an invalid argument.' } }],
+  ['android', 403, { error: { details: [{ errorCode: 'SENDER_ID_MISMATCH' }] } }],
+])('fails permanently on %s for the response %i %j', async (platform, status, body) => {
+  gateways[platform].queuedResponses.push({ status, body });
+
+  await expect(sendPush(platform)).rejects.toThrow(PermanentError);
 });
 
 describe.each(['ios', 'android'])('the %s gateway client', (platform) => {

@@ -6,7 +6,9 @@ import { sendAlertEmail, sendAlertPush } from './delivery-service.js';
 
 const DAILY_RUN_OPTIONS = { expireInSeconds: 1800 };
 // The delay doubles with each retry, so the last one is more than a day after the first failure.
-const DELIVERY_OPTIONS = { retryLimit: 15, retryDelay: 5 };
+const EMAIL_OPTIONS = { retryLimit: 15, retryDelay: 5 };
+// APNs asks for 15 minutes before a retry.
+const PUSH_OPTIONS = { retryLimit: 7, retryDelay: 15 * 60 };
 
 export const ALERT_JOBS = [
   {
@@ -22,6 +24,6 @@ export const ALERT_JOBS = [
     options: DAILY_RUN_OPTIONS,
     handleJob: runDailyAlerts,
   },
-  { name: PUSH_JOB_NAME, options: DELIVERY_OPTIONS, concurrency: 2, handleJob: sendAlertPush },
-  { name: EMAIL_JOB_NAME, options: DELIVERY_OPTIONS, handleJob: sendAlertEmail },
+  { name: PUSH_JOB_NAME, options: PUSH_OPTIONS, concurrency: 2, handleJob: sendAlertPush },
+  { name: EMAIL_JOB_NAME, options: EMAIL_OPTIONS, handleJob: sendAlertEmail },
 ];
