@@ -1,7 +1,10 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import { createKeyedLimiter } from './keyed-limiter.js';
 
 const POOL_SIZE = 10;
+// Otherwise the writes that wait behind one organization's import would take the whole pool.
+const MAX_WRITER_COUNT_PER_ORGANIZATION = 3;
 const CONNECTION_TIMEOUT_MS = 15_000;
 const RESTRICTED_ROLE = 'lindero_tenant';
 
@@ -19,6 +22,7 @@ export async function createDatabase(databaseUrl, logger) {
   const reader = createQueryBuilder(databaseUrl, logger);
   const writer = createQueryBuilder(databaseUrl, logger);
   const role = await selectTenantRole(writer);
+  const runLimited = createKeyedLimiter(MAX_WRITER_COUNT_PER_ORGANIZATION);
 
   const runInOrganization = (transactionBuilder, orgId, callback) =>
     transactionBuilder.execute(async (transaction) => {
@@ -38,12 +42,14 @@ export async function createDatabase(databaseUrl, logger) {
      * `change_version` follows commit order. Do no slow I/O in `callback`, and do not nest calls.
      */
     withOrgTransaction: (orgId, callback) =>
-      runInOrganization(writer.transaction(), orgId, async (transaction) => {
-        await sql`update organizations set change_version = change_version + 1 where id = ${orgId}`.execute(
-          transaction,
-        );
-        return callback(transaction);
-      }),
+      runLimited(orgId, () =>
+        runInOrganization(writer.transaction(), orgId, async (transaction) => {
+          await sql`update organizations set change_version = change_version + 1 where id = ${orgId}`.execute(
+            transaction,
+          );
+          return callback(transaction);
+        }),
+      ),
 
     /** Like `withOrgTransaction`, but read-only, on one consistent view, and without waiting. */
     withOrgReadTransaction: (orgId, callback) =>
