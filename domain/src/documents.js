@@ -7,6 +7,7 @@ import {
   idSchema,
 } from './field-schemas.js';
 import { hasRole } from './roles.js';
+import { normalizeText } from './text.js';
 
 export const DOCUMENT_STATES = ['processing', 'needs_review', 'filed', 'failed', 'superseded'];
 export const CONFIDENCE_THRESHOLD = 0.75;
@@ -30,9 +31,9 @@ export const documentConfirmationSchema = z.object({
   label: createOptionalTextSchema(60),
   issuedOn: calendarDateSchema.nullish(),
   expiresOn: calendarDateSchema.nullish(),
-  hasNoExpiry: z.boolean().optional(),
-  isHistory: z.boolean().optional(),
-  extracted: extractedChangesSchema.optional(),
+  hasNoExpiry: z.boolean().nullish(),
+  isHistory: z.boolean().nullish(),
+  extracted: extractedChangesSchema.nullish(),
 });
 
 /**
@@ -66,12 +67,12 @@ export function isOlderDocument(document, currentDocument) {
   return field !== undefined && document[field] < currentDocument[field];
 }
 
-/** Versions form a series by property, type and label. */
+/** Versions form a series by property, type and label. "local 4" and "Local 4" are one label. */
 export function isSameSeries(first, second) {
   return (
     first.propertyId === second.propertyId &&
     first.typeId === second.typeId &&
-    first.label === second.label
+    normalizeText(first.label ?? '') === normalizeText(second.label ?? '')
   );
 }
 

@@ -68,6 +68,14 @@ describe('expiry alerts', () => {
     },
   );
 
+  test('a new admin gets the current alerts at once', async () => {
+    await fileLicence(IN_20_DAYS);
+
+    const newAdmin = await createColleague(admin, 'admin');
+
+    expect(await listAlerts(newAdmin)).toHaveLength(1);
+  });
+
   test('a document that fills no required slot alerts too', async () => {
     await fileLicence(IN_20_DAYS, { typeKey: 'otro', label: 'Permiso de anuncio' });
 

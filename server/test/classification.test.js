@@ -109,6 +109,17 @@ describe('a document needs review', () => {
     );
   });
 
+  test('when it is older than a document whose label differs only in letter case', async () => {
+    await createFiledDocument(admin, {
+      propertyId,
+      typeKey: 'predial',
+      label: 'Local 4',
+      expiresOn: '2028-12-31',
+    });
+
+    expect((await uploadAnalyzedAs({}, { label: 'local 4' })).state).toBe('needs_review');
+  });
+
   test('when it is a lease and another is in force', async () => {
     const lease = await createFiledDocument(admin, {
       propertyId,
@@ -217,6 +228,18 @@ describe('an upload reaches needs_review with empty fields', () => {
     );
     await recordWorkerHeartbeat(context.database.directory, '2027-01-08T18:01:00Z');
     clock.advanceTime(60_001);
+
+    await releaseStalledDocuments(context);
+
+    expect(await getDocument(admin, documentId)).toMatchObject(EMPTY_REVIEW);
+  });
+
+  test('60 s after the first attempt, even when a retry has started', async () => {
+    const job = { orgId: admin.user.orgId, documentId };
+    await markClassificationStarted(context.database.directory, job, clock.now());
+    clock.advanceTime(60_001);
+    await markClassificationStarted(context.database.directory, job, clock.now());
+    await recordWorkerHeartbeat(context.database.directory, clock.now());
 
     await releaseStalledDocuments(context);
 

@@ -108,6 +108,14 @@ describe('versions', () => {
 });
 
 describe('correcting a filed document', () => {
+  test('treats a null hasNoExpiry or extracted as omitted', async () => {
+    const deed = await fileDeed({ extracted: { referenceNumber: '4821' } });
+
+    const { body } = await sendConfirmation(deed, { hasNoExpiry: null, extracted: null });
+
+    expect(body).toMatchObject({ hasNoExpiry: true, extracted: { referenceNumber: '4821' } });
+  });
+
   test('keeps its version and the omitted fields', async () => {
     const deed = await fileDeed({
       issuedOn: '2019-03-15',

@@ -3,6 +3,7 @@ import {
   createColleague,
   createFiledDocument,
   createProperty,
+  getTypeId,
 } from '@lindero/dev/testing/fixtures';
 import {
   createExpense,
@@ -165,6 +166,23 @@ describe('linked documents', () => {
     const replacement = await createFiledDocument(admin, { propertyId, typeKey: 'escritura' });
 
     expect((await getProcedure(admin, procedure.id)).documentIds).toContain(replacement.id);
+  });
+
+  test('a new version leaves the procedure when its type is corrected', async () => {
+    const replacement = await createFiledDocument(admin, { propertyId, typeKey: 'escritura' });
+    const typeId = await getTypeId(admin, 'avaluo');
+
+    await admin.post(`/documents/${replacement.id}/confirm`, { typeId });
+
+    expect((await getProcedure(admin, procedure.id)).documentIds).toEqual([document.id]);
+  });
+
+  test('a document that a user linked stays linked when its type is corrected', async () => {
+    const typeId = await getTypeId(admin, 'avaluo');
+
+    await admin.post(`/documents/${document.id}/confirm`, { typeId });
+
+    expect((await getProcedure(admin, procedure.id)).documentIds).toEqual([document.id]);
   });
 
   test('a document that moves to another property is unlinked', async () => {

@@ -4,11 +4,14 @@ import {
   isSameSeries,
   needsManualSelection,
 } from '@lindero/domain/documents';
-import { normalizeText } from '@lindero/domain/text';
 import { createValidationError, RequestError } from '../../errors.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { fetchDocumentType } from '../document-types/repository.js';
-import { linkReplacement, unlinkDocument } from '../procedures/document-links.js';
+import {
+  linkReplacement,
+  unlinkDocument,
+  unlinkReplacement,
+} from '../procedures/document-links.js';
 import { fetchWritableProperty } from '../properties/service.js';
 import { fetchDocument, fetchVersions, updateDocument } from './repository.js';
 import { reconcileDocumentWorkflow } from './workflow-effects.js';
@@ -48,17 +51,16 @@ export async function fileDocument(
   { document, documentType, fields },
 ) {
   const { orgId } = actor;
-  const versions = await fetchVersions(transaction, orgId, fields);
-  const values = {
-    ...fields,
-    label: findExistingLabel(versions, document.id, fields.label) ?? fields.label,
-  };
+  const versions = await fetchSeriesVersions(transaction, orgId, fields);
+  // A series keeps one spelling of its label.
+  const { label } = versions.find(({ id }) => id !== document.id) ?? fields;
+  const values = { ...fields, label };
   const wasFiled = document.version !== null;
   const isCorrection = wasFiled && isSameSeries(document, values);
   const changes = listFieldChanges(document, values);
   if (isCorrection && changes.length === 0) return;
 
-  const latestVersion = versions.find((other) => isSameSeries(other, values))?.version ?? 0;
+  const latestVersion = versions[0]?.version ?? 0;
   const version = isCorrection ? document.version : latestVersion + 1;
   await updateDocument(transaction, orgId, document.id, {
     ...values,
@@ -67,20 +69,12 @@ export async function fileDocument(
     reviewReason: null,
   });
   const hasChangedProperty = wasFiled && document.propertyId !== values.propertyId;
-  if (hasChangedProperty) await unlinkDocument(context, transaction, document);
+  if (wasFiled && !isCorrection)
+    await leaveSeries(context, transaction, actor, { document, hasChangedProperty });
   const replacedDocument = await recomputeCurrentVersion(transaction, orgId, values);
   if (replacedDocument) await linkReplacement(context, transaction, document, replacedDocument.id);
 
   const title = formatDocumentTitle(documentType, values.label);
-  if (wasFiled && !isCorrection) {
-    await recomputeCurrentVersion(transaction, orgId, document);
-    await recordAuditEvent(context, transaction, actor, {
-      action: 'document.moved',
-      subjectId: document.id,
-      propertyId: document.propertyId,
-      summary: `Reclasificó ${document.fileName}`,
-    });
-  }
   await recordAuditEvent(context, transaction, actor, {
     action: isCorrection ? 'document.updated' : 'document.filed',
     subjectId: document.id,
@@ -101,9 +95,7 @@ export async function fileDocument(
  * document that it supersedes, or undefined.
  */
 export async function recomputeCurrentVersion(transaction, orgId, series) {
-  const versions = (await fetchVersions(transaction, orgId, series)).filter((other) =>
-    isSameSeries(other, series),
-  );
+  const versions = await fetchSeriesVersions(transaction, orgId, series);
   const previousDocument = versions.find(({ state }) => state === 'filed');
   const currentDocument = versions.find(({ deletedAt, isHistory }) => !deletedAt && !isHistory);
   if (previousDocument === currentDocument) return undefined;
@@ -136,13 +128,26 @@ function mergeConfirmation(document, input) {
   };
 }
 
-/** "local 4" continues the series "Local 4" instead of starting another. */
-function findExistingLabel(versions, documentId, label) {
-  if (label === null) return undefined;
-  return versions.find(
-    (other) =>
-      other.id !== documentId &&
-      other.label !== null &&
-      normalizeText(other.label) === normalizeText(label),
-  )?.label;
+/** Restores the slot and the procedures of the series that `document` belonged to. */
+async function leaveSeries(context, transaction, actor, { document, hasChangedProperty }) {
+  const { orgId } = actor;
+  if (hasChangedProperty) {
+    await unlinkDocument(context, transaction, document);
+  } else {
+    const formerVersions = await fetchSeriesVersions(transaction, orgId, document);
+    await unlinkReplacement(context, transaction, document, formerVersions);
+  }
+  await recomputeCurrentVersion(transaction, orgId, document);
+  await recordAuditEvent(context, transaction, actor, {
+    action: 'document.moved',
+    subjectId: document.id,
+    propertyId: document.propertyId,
+    summary: `Reclasificó ${document.fileName}`,
+  });
+}
+
+/** Returns the highest version first. */
+async function fetchSeriesVersions(transaction, orgId, series) {
+  const versions = await fetchVersions(transaction, orgId, series);
+  return versions.filter((other) => isSameSeries(other, series));
 }

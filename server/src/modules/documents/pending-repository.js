@@ -2,12 +2,14 @@ export async function insertPendingClassification(transaction, values) {
   await transaction.insertInto('pendingClassifications').values(values).execute();
 }
 
+/** Keeps the start of the first attempt, so that retries do not extend the timeout. */
 export async function markClassificationStarted(directory, { orgId, documentId }, startedAt) {
   await directory
     .updateTable('pendingClassifications')
     .set({ startedAt })
     .where('orgId', '=', orgId)
     .where('documentId', '=', documentId)
+    .where('startedAt', 'is', null)
     .execute();
 }
 

@@ -1,6 +1,5 @@
 import { indexById } from '@lindero/domain/collections';
 import { isOlderDocument, isSameSeries } from '@lindero/domain/documents';
-import { normalizeText } from '@lindero/domain/text';
 import { RequestError } from '../../errors.js';
 import { fetchDocumentTypes } from '../document-types/repository.js';
 import { confirmDocument } from '../documents/filing-service.js';
@@ -103,10 +102,8 @@ async function loadCatalog(transaction, orgId) {
 }
 
 async function hasNewerVersion(transaction, orgId, fields) {
-  const normalizeLabel = (series) => ({ ...series, label: normalizeText(series.label ?? '') });
   const filedDocuments = await fetchFiledDocuments(transaction, orgId, [fields.propertyId]);
   return filedDocuments.some(
-    (other) =>
-      isSameSeries(normalizeLabel(other), normalizeLabel(fields)) && isOlderDocument(fields, other),
+    (other) => isSameSeries(other, fields) && isOlderDocument(fields, other),
   );
 }

@@ -26,9 +26,23 @@ export async function linkReplacement(context, transaction, document, replacedDo
   }
 }
 
+/** Undoes `linkReplacement` once `document` has left the series that has `formerVersions`. */
+export async function unlinkReplacement(context, transaction, document, formerVersions) {
+  const procedures = await fetchLinkedProcedures(transaction, document.orgId, document.id);
+  const joinedProcedures = procedures.filter(({ documentIds }) =>
+    formerVersions.some(({ id }) => documentIds.includes(id)),
+  );
+  await removeLinks(context, transaction, document, joinedProcedures);
+}
+
 /** Removes `document` from every procedure. */
 export async function unlinkDocument(context, transaction, document) {
-  for (const procedure of await fetchLinkedProcedures(transaction, document.orgId, document.id)) {
+  const procedures = await fetchLinkedProcedures(transaction, document.orgId, document.id);
+  await removeLinks(context, transaction, document, procedures);
+}
+
+async function removeLinks(context, transaction, document, procedures) {
+  for (const procedure of procedures) {
     const documentIds = procedure.documentIds.filter((documentId) => documentId !== document.id);
     await saveLinks(context, transaction, procedure, documentIds);
   }

@@ -1,4 +1,5 @@
 import { RequestError } from '../../errors.js';
+import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { recordAuditEvent } from '../audit/service.js';
 import { fetchOrganization } from '../organizations/repository.js';
 import { fetchUsers, insertUser } from './repository.js';
@@ -13,7 +14,9 @@ export function listUsers({ database }, actor) {
 export function createUser(context, actor, fields) {
   return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
     await fetchOrganization(transaction, actor.orgId);
-    return addUser(context, transaction, actor, fields);
+    const user = await addUser(context, transaction, actor, fields);
+    await reconcileAlerts(context, transaction, actor.orgId);
+    return user;
   });
 }
 
