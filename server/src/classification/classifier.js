@@ -70,7 +70,8 @@ function forkBackgroundChild() {
 
 function forkChild(settings) {
   return fork(new URL('./classification-process.js', import.meta.url), [JSON.stringify(settings)], {
-    env: { ...process.env, ...CHILD_ENVIRONMENT },
+    // The child parses untrusted files, so it does not inherit the server's secrets.
+    env: CHILD_ENVIRONMENT,
     execArgv: [],
     serialization: 'advanced',
   });

@@ -1,11 +1,11 @@
 /** A bitmap is `{ data, width, height, channels }`, with interleaved 8-bit channels. */
+import { MAX_PHOTO_EDGE_PIXELS } from '@lindero/domain/uploads';
 import sharp from 'sharp';
 
 // Every image is processed once, so the operation cache would only retain memory.
 sharp.cache(false);
 
 export const THUMBNAIL_EDGE_PIXELS = 900;
-export const PREVIEW_EDGE_PIXELS = 2400;
 // A limit on the area, unlike one on the long edge, keeps a long receipt or screenshot legible.
 const MAX_PAGE_PIXEL_COUNT = 2400 * 1800;
 
@@ -32,7 +32,7 @@ export function createThumbnail(bitmap, rotationDegrees) {
 }
 
 export function createPreview(bitmap) {
-  return limitLongEdge(bitmap, PREVIEW_EDGE_PIXELS).jpeg().toBuffer();
+  return limitLongEdge(bitmap, MAX_PHOTO_EDGE_PIXELS).jpeg().toBuffer();
 }
 
 function limitLongEdge(bitmap, edgePixels) {

@@ -1,6 +1,7 @@
+import { MAX_PHOTO_EDGE_PIXELS } from '@lindero/domain/uploads';
 import sharp from 'sharp';
 import { Tinypool } from 'tinypool';
-import { PREVIEW_EDGE_PIXELS, renderPageBitmap } from './bitmaps.js';
+import { renderPageBitmap } from './bitmaps.js';
 import { assertPixelCount, MAX_HEIC_PIXEL_COUNT, UnreadableFileError } from './limits.js';
 
 /**
@@ -21,7 +22,7 @@ async function decodeJpegOrPng(bytes) {
   const pipeline = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
   const { format, space, autoOrient: size } = await pipeline.metadata();
   assertPixelCount(size);
-  const isWithinPreviewSize = Math.max(size.width, size.height) <= PREVIEW_EDGE_PIXELS;
+  const isWithinPreviewSize = Math.max(size.width, size.height) <= MAX_PHOTO_EDGE_PIXELS;
   return {
     bitmap: await renderPageBitmap(pipeline, size),
     isDisplayable: format === 'jpeg' && space !== 'cmyk' && isWithinPreviewSize,

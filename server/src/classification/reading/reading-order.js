@@ -1,13 +1,13 @@
 /** Returns `lines` by rows from top to bottom, and from left to right within a row. */
 export function sortLines(lines) {
-  return groupRows(lines).flat();
+  return groupLinesByRow(lines).flat();
 }
 
 /** Returns the text of `pages`, with one row per line and a blank line between pages. */
 export function joinPageText(pages) {
   return pages
     .filter((page) => page.lines.length > 0)
-    .map((page) => groupRows(page.lines).map(joinRowText).join('\n'))
+    .map((page) => groupLinesByRow(page.lines).map(joinRowText).join('\n'))
     .join('\n\n');
 }
 
@@ -15,7 +15,7 @@ function joinRowText(row) {
   return row.map((line) => line.text).join(' ');
 }
 
-function groupRows(lines) {
+function groupLinesByRow(lines) {
   const rows = [];
   for (const line of lines.toSorted((first, second) => getCenterY(first) - getCenterY(second))) {
     const row = rows.at(-1);
