@@ -9,7 +9,11 @@ const INVALID_AMOUNT_MESSAGE = 'Escribe un importe de 0 o más, como 12,500.00';
 const INVALID_DATE_MESSAGE = 'Elige una fecha válida';
 const INVALID_LEAD_DAYS_MESSAGE = `Los avisos van de 1 a ${MAX_LEAD_DAYS} días antes`;
 
-z.config(z.locales.es());
+// The message of a rule that has none. Those of zod's Spanish locale name types and enum values.
+z.config({
+  customError: ({ path }) =>
+    path?.length > 0 ? `El dato «${path.join('.')}» no es válido` : 'La solicitud no es válida',
+});
 
 export const idSchema = z.guid('El identificador no es válido').toLowerCase();
 
@@ -34,6 +38,11 @@ export const leadDaysSchema = z
   .min(1, 'Elige al menos un aviso')
   .max(MAX_LEAD_DAY_COUNT, `Elige hasta ${MAX_LEAD_DAY_COUNT} avisos`)
   .transform((leadDays) => [...new Set(leadDays)].sort((first, second) => second - first));
+
+/** The id of a row that a form selects. An unselected field holds an empty string. */
+export function createSelectionSchema(requiredMessage) {
+  return z.string(requiredMessage).min(1, requiredMessage).pipe(idSchema);
+}
 
 export function createRequiredTextSchema(maxLength, requiredMessage) {
   return createTextSchema(maxLength, requiredMessage).min(1, requiredMessage);

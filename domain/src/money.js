@@ -30,11 +30,6 @@ export function sumAmounts(amounts) {
   return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-/** Comparator for ascending order. */
-export function compareAmounts(firstAmount, secondAmount) {
-  return Number(convertToCents(firstAmount) - convertToCents(secondAmount));
-}
-
 function convertToCents(amount) {
   return BigInt(amount.replace('.', ''));
 }

@@ -6,6 +6,7 @@ import {
   calendarDateSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
+  createSelectionSchema,
   idSchema,
 } from './field-schemas.js';
 import { hasRole } from './roles.js';
@@ -43,8 +44,6 @@ const MIN_TITLE_LENGTH = 3;
 const MAX_TITLE_LENGTH = 120;
 const MAX_LINKED_DOCUMENT_COUNT = 100;
 const INVALID_TITLE_MESSAGE = `Escribe un título de ${MIN_TITLE_LENGTH} a ${MAX_TITLE_LENGTH} caracteres`;
-
-const createSelectionSchema = (message) => z.string(message).min(1, message).pipe(idSchema);
 
 /** The `updatedAt` that a write is based on. Without it, the write is unconditional. */
 const updatedAtSchema = z.iso

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { calendarDateSchema, createRequiredTextSchema, idSchema } from './field-schemas.js';
+import {
+  calendarDateSchema,
+  createRequiredTextSchema,
+  createSelectionSchema,
+  idSchema,
+} from './field-schemas.js';
 import { REVIEW_CHECKLIST_KEYS } from './review-checklists.js';
 import { hasRole } from './roles.js';
 
@@ -39,7 +44,7 @@ export const reviewChangesSchema = z.object({
 /** `checklistKey` supplies the default name, and its items precede `items`. */
 export const newReviewSchema = reviewChangesSchema
   .extend({
-    propertyId: z.string('Elige el inmueble').min(1, 'Elige el inmueble').pipe(idSchema),
+    propertyId: createSelectionSchema('Elige el inmueble'),
     checklistKey: z.enum(REVIEW_CHECKLIST_KEYS, 'Elige una lista de revisión').nullish(),
     items: z
       .array(newReviewItemSchema)

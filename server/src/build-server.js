@@ -7,6 +7,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { registerConsole } from './console/console-plugin.js';
 import { registerApiRoutes } from './http/api-routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
+import { acceptEmptyBodies } from './http/json-body.js';
 import { registerOpenApi } from './http/openapi.js';
 import { monitorStalledClassifications } from './modules/documents/stall-monitor.js';
 
@@ -40,6 +41,7 @@ export async function buildServer(context) {
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.decorateRequest('actor', null);
+  acceptEmptyBodies(server);
 
   await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   await server.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });

@@ -49,6 +49,15 @@ test('quotes the passage around the match', async () => {
   expect(snippet).toBe('…antes antes antes antes antes servidumbre de paso');
 });
 
+test('quotes an accented match from the middle of a long text', async () => {
+  const filler = 'texto '.repeat(5000);
+  await uploadWithResult(server, admin, { text: `${filler}CLÁUSULA penal ${filler}` });
+
+  const [{ snippet }] = await searchDocuments('clausula');
+
+  expect(snippet).toMatch(/^…(texto ){5}CLÁUSULA penal( texto)+…$/);
+});
+
 test('finds text on the pages that classification skipped', async () => {
   vi.spyOn(server.context.classifier, 'readFullText').mockResolvedValue('portada usufructo');
   const { id } = await uploadWithResult(server, admin, { text: 'portada', isTextComplete: false });

@@ -1,5 +1,6 @@
 import { createApiClient } from '@lindero/dev/testing/api-client';
-import { expect, test, vi } from 'vitest';
+import { createAdmin, createProperty } from '@lindero/dev/testing/fixtures';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { setUpServer } from './set-up-server.js';
 
 const server = await setUpServer();
@@ -48,4 +49,38 @@ test('malformed JSON gets a Spanish message', async () => {
 
 test('a JSON body above 256 kB gets 413', async () => {
   expect((await anonymous.post('/auth/login', { email: 'a'.repeat(300_000) })).status).toBe(413);
+});
+
+describe('a signed-in request', () => {
+  let admin;
+
+  beforeEach(async () => {
+    admin = await createAdmin(server);
+  });
+
+  test('can be a DELETE with a JSON content type and no body', async () => {
+    const headers = { 'content-type': 'application/json' };
+
+    expect((await admin.sendRequest('DELETE', '/chat/copilot', { headers })).status).toBe(204);
+  });
+
+  test('without a body gets the message of its first missing field', async () => {
+    expect((await admin.post('/properties')).body.message).toBe('Escribe el nombre del inmueble');
+  });
+
+  test('with a body that is not an object gets a Spanish message', async () => {
+    expect((await admin.post('/properties', [])).body.message).toBe('La solicitud no es válida');
+  });
+
+  test('with an invalid parameter gets a message that names it', async () => {
+    expect((await admin.get('/documents?state=x')).body.message).toBe(
+      'El dato «state» no es válido',
+    );
+  });
+
+  test('uses the defaults of empty parameters', async () => {
+    await createProperty(admin);
+
+    expect((await admin.get('/properties?archived=&limit=')).body.items).toHaveLength(1);
+  });
 });

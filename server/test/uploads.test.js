@@ -105,6 +105,16 @@ describe('a refused upload', () => {
     expect(await countStoredFiles()).toBe(0);
   });
 
+  test('gets 400 for two files', async () => {
+    const form = new FormData();
+    for (const name of ['a.pdf', 'b.pdf']) form.append('file', new Blob([createPdfBytes()]), name);
+
+    expect(await admin.post('/documents', form)).toMatchObject({
+      status: 400,
+      body: { message: 'Adjunta un solo archivo' },
+    });
+  });
+
   test('gets 400 when the body ends in the middle of the file', async () => {
     const response = await server.server.inject({
       method: 'POST',

@@ -1,5 +1,5 @@
 import { hasRole } from '@lindero/domain/roles';
-import { createForbiddenError, RequestError } from '../errors.js';
+import { createForbiddenError, createUnauthenticatedError } from '../errors.js';
 import { createSession, endSession, findActor } from '../modules/auth/session-service.js';
 import { SESSION_COOKIE } from './cookies.js';
 import { isScriptRequest } from './rendering.js';
@@ -16,8 +16,7 @@ export function createSessionHook(context) {
 
 export async function requireAdmin(request, reply) {
   if (request.actor) return undefined;
-  if (isScriptRequest(request))
-    throw new RequestError(401, 'unauthenticated', 'Tu sesión terminó. Inicia sesión de nuevo');
+  if (isScriptRequest(request)) throw createUnauthenticatedError();
   const query = request.method === 'GET' ? `?${new URLSearchParams({ next: request.url })}` : '';
   return reply.redirect(`/console${query}`, 303);
 }

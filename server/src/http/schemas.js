@@ -8,13 +8,19 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const noContentResponse = { 204: z.undefined().describe('No content') };
 
 /** An empty query or form value, as in `?state=`, counts as omitted. */
+const omitEmptyValue = (value) => (value === '' ? undefined : value);
+
 export function createOptionalParameterSchema(schema) {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
+  return z.preprocess(omitEmptyValue, schema.optional()).optional();
+}
+
+export function createDefaultParameterSchema(schema, defaultValue) {
+  return z.preprocess(omitEmptyValue, schema.default(defaultValue)).default(defaultValue);
 }
 
 export const pageQuerySchema = z.object({
   cursor: createOptionalParameterSchema(idSchema),
-  limit: z.coerce.number().int().min(1).max(500).default(100),
+  limit: createDefaultParameterSchema(z.coerce.number().int().min(1).max(500), 100),
 });
 
 export function createPageSchema(itemSchema) {

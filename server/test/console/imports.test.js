@@ -63,6 +63,13 @@ describe('property import', () => {
     expect(response.body.message).toBe('No hay inmuebles debajo de los encabezados');
   });
 
+  test('asks for a file when the request is not multipart', async () => {
+    expect(await consoleClient.post('/import/preview', {})).toMatchObject({
+      status: 400,
+      body: { message: 'Adjunta un archivo' },
+    });
+  });
+
   test('refuses a file above 10 MB', async () => {
     const response = await previewImport(consoleClient, Buffer.alloc(10 * 1024 ** 2 + 1));
 

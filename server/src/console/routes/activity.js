@@ -1,4 +1,3 @@
-import { ZIP_MIME_TYPE } from '@lindero/domain/file-names';
 import { getToday } from '@lindero/domain/calendar-dates';
 import { groupRows } from '@lindero/domain/collections';
 import {
@@ -6,8 +5,8 @@ import {
   createOptionalTextSchema,
   idSchema,
 } from '@lindero/domain/field-schemas';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
+import { sendDownload } from '../../http/downloads.js';
 import { createOptionalParameterSchema, pageQuerySchema } from '../../http/schemas.js';
 import { listActivity } from '../../modules/audit/activity-service.js';
 import { exportOrganization } from '../../modules/exports/organization-service.js';
@@ -62,11 +61,7 @@ export function registerActivityRoutes(server, context) {
     });
   });
 
-  server.post('/export', async ({ actor }, reply) => {
-    const { fileName, stream } = await exportOrganization(context, actor);
-    return reply
-      .type(ZIP_MIME_TYPE)
-      .header('content-disposition', contentDisposition(fileName))
-      .send(stream);
-  });
+  server.post('/export', async ({ actor }, reply) =>
+    sendDownload(reply, await exportOrganization(context, actor)),
+  );
 }

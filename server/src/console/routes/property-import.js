@@ -1,9 +1,7 @@
 import { WORKBOOK_MIME_TYPE } from '@lindero/domain/file-names';
 import { groupRows } from '@lindero/domain/collections';
-import { formatFileSize } from '@lindero/domain/text';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
-import { createValidationError, RequestError } from '../../errors.js';
+import { sendDownload } from '../../http/downloads.js';
 import { describeChanges } from '../../modules/audit/change-descriptions.js';
 import { MAX_PROPERTY_ROW_COUNT, MAX_SPREADSHEET_BYTES } from '../../modules/imports/limits.js';
 import {
@@ -14,6 +12,7 @@ import {
   createPropertyTemplate,
   TEMPLATE_COLUMNS,
 } from '../../modules/imports/property-template.js';
+import { receiveSpreadsheet } from '../../modules/imports/spreadsheet-receiver.js';
 import { renderAdminPage, renderFragment } from '../rendering.js';
 
 /** How many rows of each action the preview lists. */
@@ -31,13 +30,13 @@ export function registerPropertyImportRoutes(server, context) {
     }),
   );
 
-  server.get('/import/template', async (request, reply) => {
-    const bytes = await createPropertyTemplate();
-    return reply
-      .type(WORKBOOK_MIME_TYPE)
-      .header('content-disposition', contentDisposition('Plantilla de inmuebles.xlsx'))
-      .send(bytes);
-  });
+  server.get('/import/template', async (request, reply) =>
+    sendDownload(reply, {
+      fileName: 'Plantilla de inmuebles.xlsx',
+      mimeType: WORKBOOK_MIME_TYPE,
+      body: await createPropertyTemplate(),
+    }),
+  );
 
   server.post('/import/preview', async (request, reply) => {
     const { rows, ...preview } = await previewPropertyImport(
@@ -59,23 +58,6 @@ export function registerPropertyImportRoutes(server, context) {
       return renderFragment(reply, 'import-result', { groups: summarizeRows(rows) });
     },
   );
-}
-
-async function receiveSpreadsheet(request) {
-  const part = await request.file({
-    limits: { fileSize: MAX_SPREADSHEET_BYTES, files: 1 },
-    throwFileSizeLimit: false,
-  });
-  if (!part) throw createValidationError('Adjunta un archivo');
-  const bytes = await part.toBuffer();
-  if (part.file.truncated) {
-    throw new RequestError(
-      413,
-      'file_too_large',
-      `El archivo pesa más de ${formatFileSize(MAX_SPREADSHEET_BYTES)}. Deja solo la tabla de inmuebles`,
-    );
-  }
-  return bytes;
 }
 
 /** Returns `{ count, rows }` for each action. */

@@ -1,14 +1,14 @@
 import { formatDocumentTitle } from '@lindero/domain/documents';
 import { createOptionalTextSchema, idSchema } from '@lindero/domain/field-schemas';
 import { formatCount } from '@lindero/domain/text';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
+import { sendDownload } from '../../http/downloads.js';
 import {
   createOptionalParameterSchema,
   idParamsSchema,
   pageQuerySchema,
 } from '../../http/schemas.js';
-import { getDocument } from '../../modules/documents/service.js';
+import { openOriginal } from '../../modules/documents/service.js';
 import { deleteDocument } from '../../modules/documents/trash-service.js';
 import { getPageImage } from '../../modules/imports/page-image-service.js';
 import {
@@ -134,14 +134,8 @@ function registerFileRoutes(server, context) {
   server.get(
     '/documents/:id/file',
     { schema: { params: idParamsSchema } },
-    async ({ actor, params }, reply) => {
-      const { storageKey, mimeType, fileName } = await getDocument(context, actor, params.id);
-      const stream = await context.storage.openReadStream(storageKey);
-      return reply
-        .type(mimeType)
-        .header('content-disposition', contentDisposition(fileName))
-        .send(stream);
-    },
+    async ({ actor, params }, reply) =>
+      sendDownload(reply, await openOriginal(context, actor, params.id)),
   );
 }
 

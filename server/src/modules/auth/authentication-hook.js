@@ -1,5 +1,5 @@
 import { hasRole } from '@lindero/domain/roles';
-import { createForbiddenError, RequestError } from '../../errors.js';
+import { createForbiddenError, createUnauthenticatedError } from '../../errors.js';
 import { findActor } from './session-service.js';
 
 /** Sets `request.actor` from the Bearer token, and enforces the route's `config.minimumRole`. */
@@ -7,8 +7,7 @@ export function createAuthenticationHook(context) {
   return async function authenticateRequest(request, reply) {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const actor = token ? await findActor(context, token, 'phone') : null;
-    if (!actor)
-      throw new RequestError(401, 'unauthenticated', 'Tu sesión terminó. Inicia sesión de nuevo');
+    if (!actor) throw createUnauthenticatedError();
     if (!hasRole(actor, request.routeOptions.config.minimumRole ?? 'member'))
       throw createForbiddenError();
     request.actor = actor;

@@ -1,10 +1,10 @@
 import { documentConfirmationSchema } from '@lindero/domain/documents';
 import { idSchema } from '@lindero/domain/field-schemas';
-import contentDisposition from 'content-disposition';
 import { z } from 'zod';
+import { sendDownload } from '../../http/downloads.js';
 import { createOptionalParameterSchema, idParamsSchema } from '../../http/schemas.js';
 import { documentDetailSchema } from './schemas.js';
-import { getDocument, openRendition } from './service.js';
+import { openOriginal, openRendition } from './service.js';
 import { receiveUpload } from './upload-receiver.js';
 import { createDocument } from './upload-service.js';
 
@@ -46,13 +46,8 @@ export function registerDocumentFileRoutes(server, context) {
   server.get('/documents/:id/file', {
     schema: { summary: 'Download the original bytes', params: idParamsSchema },
     handler: async ({ actor, params }, reply) => {
-      const document = await getDocument(context, actor, params.id);
-      const stream = await context.storage.openReadStream(document.storageKey);
-      return reply
-        .type(document.mimeType)
-        .header('content-length', document.sizeBytes)
-        .header('content-disposition', contentDisposition(document.fileName))
-        .send(stream);
+      const original = await openOriginal(context, actor, params.id);
+      return sendDownload(reply.header('content-length', original.sizeBytes), original);
     },
   });
 

@@ -77,6 +77,14 @@ export function fetchVersions(transaction, orgId, { propertyId, typeId }) {
     .execute();
 }
 
+/** Returns the documents of `documentIds`, deleted ones too, each with its `storageKey`. */
+export function fetchStoredDocuments(transaction, orgId, documentIds) {
+  return selectDocumentSummaries(transaction, orgId)
+    .select('storageKey')
+    .where('id', '=', sql`any(${documentIds})`)
+    .execute();
+}
+
 export function fetchStoredFileRecords(transaction, orgId) {
   return transaction
     .selectFrom('documents')

@@ -2,6 +2,7 @@ import { DOCUMENT_STATES, documentConfirmationSchema } from '@lindero/domain/doc
 import { createOptionalTextSchema, idSchema } from '@lindero/domain/field-schemas';
 import { z } from 'zod';
 import {
+  createDefaultParameterSchema,
   createOptionalParameterSchema,
   createPageSchema,
   idParamsSchema,
@@ -17,7 +18,7 @@ const documentFiltersSchema = pageQuerySchema.extend({
   propertyId: createOptionalParameterSchema(idSchema),
   typeId: createOptionalParameterSchema(idSchema),
   state: createOptionalParameterSchema(z.enum(DOCUMENT_STATES)),
-  deleted: z.stringbool().default(false),
+  deleted: createDefaultParameterSchema(z.stringbool(), false),
   q: createOptionalTextSchema(200),
 });
 

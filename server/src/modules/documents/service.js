@@ -2,8 +2,8 @@ import { createNotFoundError } from '../../errors.js';
 import { fetchProperty } from '../properties/repository.js';
 import { fetchDocument, fetchDocumentPage } from './repository.js';
 import { getRenditionKey } from './storage-keys.js';
-import { fetchDocumentTexts } from './text-repository.js';
-import { findSnippet, splitSearchWords } from './text-search.js';
+import { fetchDocumentExcerpts } from './text-repository.js';
+import { findSnippet, listSnippetPatterns, splitSearchWords } from './text-search.js';
 
 export function getDocument({ database }, actor, documentId) {
   return database.withOrgReadTransaction(actor.orgId, (transaction) =>
@@ -19,17 +19,28 @@ export function listDocuments({ database }, actor, { q: searchText, ...filters }
 
     const searchWords = splitSearchWords(searchText);
     const page = await fetchDocumentPage(transaction, actor.orgId, { ...filters, searchWords });
-    const textsById = await fetchDocumentTexts(
+    const excerptsById = await fetchDocumentExcerpts(
       transaction,
       actor.orgId,
       page.items.map(({ id }) => id),
+      listSnippetPatterns(searchWords),
     );
     const items = page.items.map((document) => ({
       ...document,
-      snippet: findSnippet(textsById.get(document.id), searchWords),
+      snippet: findSnippet(excerptsById.get(document.id), searchWords),
     }));
     return { ...page, items };
   });
+}
+
+/** Returns `{ fileName, mimeType, sizeBytes, body }`, where `body` streams the uploaded bytes. */
+export async function openOriginal(context, actor, documentId) {
+  const { fileName, mimeType, sizeBytes, storageKey } = await getDocument(
+    context,
+    actor,
+    documentId,
+  );
+  return { fileName, mimeType, sizeBytes, body: await context.storage.openReadStream(storageKey) };
 }
 
 /** Returns a JPEG stream. `rendition` is `thumbnail` or `preview`. */

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 // Keeps the generated tsvector under PostgreSQL's limit of 1 MB.
 const MAX_INDEXED_CHARACTERS = 400_000;
+const EXCERPT_LENGTH = 800;
+const EXCERPT_LENGTH_BEFORE_MATCH = 200;
 
 export async function saveDocumentText(transaction, orgId, documentId, text) {
   const content = text.slice(0, MAX_INDEXED_CHARACTERS).replaceAll('\0', '');
@@ -22,6 +24,24 @@ export function selectMatchingDocumentIds(transaction, orgId, words) {
     .select('documentId')
     .where('orgId', '=', orgId)
     .where('searchVector', '@@', sql`to_tsquery('spanish_unaccent', ${textQuery})`);
+}
+
+/**
+ * Returns a Map from document id to the text around the first of `patterns` that it matches. The
+ * whole texts of a page of deeds would be tens of megabytes.
+ */
+export async function fetchDocumentExcerpts(transaction, orgId, documentIds, patterns) {
+  const positions = patterns.map(
+    (pattern) => sql`nullif(regexp_instr(content, ${`(?i)${pattern}`}), 0)`,
+  );
+  const start = sql`coalesce(${sql.join([...positions, sql`1`])}) - ${EXCERPT_LENGTH_BEFORE_MATCH}`;
+  const rows = await transaction
+    .selectFrom('documentTexts')
+    .select(['documentId', sql`substr(content, ${start}, ${EXCERPT_LENGTH})`.as('excerpt')])
+    .where('orgId', '=', orgId)
+    .where('documentId', '=', sql`any(${documentIds})`)
+    .execute();
+  return new Map(rows.map((row) => [row.documentId, row.excerpt]));
 }
 
 /** Returns a Map from document id to text. */

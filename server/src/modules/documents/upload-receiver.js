@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { formatFileSize } from '@lindero/domain/text';
 import {
   ACCEPTED_MIME_TYPES,
+  EMPTY_FILE_MESSAGE,
   formatOversizeMessage,
   MAX_UPLOAD_BYTES,
+  UNSUPPORTED_FILE_MESSAGE,
 } from '@lindero/domain/uploads';
 import { fileTypeFromFile } from 'file-type';
-import { createValidationError, RequestError } from '../../errors.js';
+import { RequestError } from '../../errors.js';
+import { createMissingFileError, translateMultipartError } from '../../http/multipart-errors.js';
 import { buildStorageKey } from './storage-keys.js';
 
 const MAX_FORM_OVERHEAD_BYTES = 64 * 1024;
@@ -26,7 +29,6 @@ export async function receiveUpload({ storage }, request, fieldsSchema) {
       formatOversizeMessage(contentLength - MAX_FORM_OVERHEAD_BYTES),
     );
   }
-  if (!request.isMultipart()) throw createMissingFileError();
 
   const id = randomUUID();
   const storageKey = buildStorageKey(request.actor.orgId, id);
@@ -58,16 +60,12 @@ export async function receiveUpload({ storage }, request, fieldsSchema) {
 }
 
 async function detectMimeType(storage, { storageKey, sizeBytes }) {
-  if (sizeBytes === 0) throw new RequestError(415, 'empty_file', 'El archivo está vacío');
+  if (sizeBytes === 0) throw new RequestError(415, 'empty_file', EMPTY_FILE_MESSAGE);
   const fileType = await fileTypeFromFile(storage.getPath(storageKey));
   // Some cameras write HEIC photos with the generic HEIF brand.
   const mimeType = fileType?.mime.replace('image/heif', 'image/heic');
   if (!ACCEPTED_MIME_TYPES.includes(mimeType)) {
-    throw new RequestError(
-      415,
-      'unsupported_file',
-      'El archivo no es un PDF ni una imagen JPEG, PNG o HEIC',
-    );
+    throw new RequestError(415, 'unsupported_file', UNSUPPORTED_FILE_MESSAGE);
   }
   return mimeType;
 }
@@ -81,15 +79,7 @@ function translateUploadError(error) {
       { cause: error },
     );
   }
-  // The multipart parser reports an interrupted or malformed body only in its message.
-  if (/multipart|premature close|aborted/i.test(error.message)) {
-    return createValidationError('El archivo llegó incompleto. Súbelo de nuevo');
-  }
-  return error;
-}
-
-function createMissingFileError() {
-  return createValidationError('Adjunta un archivo');
+  return translateMultipartError(error);
 }
 
 function createTruncationError() {

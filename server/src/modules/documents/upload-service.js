@@ -45,7 +45,7 @@ async function addDocument(context, transaction, actor, { file, fields }) {
     ...file,
     ...fields,
     orgId,
-    fileName: sanitizeFileName(fields.fileName ?? file.fileName, file.mimeType),
+    fileName: normalizeUploadName(fields.fileName ?? file.fileName, file.mimeType),
     requestedPropertyId: propertyId,
     requestedTypeId: typeId,
     state: 'processing',
@@ -67,7 +67,7 @@ async function addDocument(context, transaction, actor, { file, fields }) {
 }
 
 /** Keeps the end of a long name, where its extension is. */
-function sanitizeFileName(fileName, mimeType) {
+function normalizeUploadName(fileName, mimeType) {
   const printableName = (fileName ?? '').normalize('NFC').replace(/\p{C}/gu, '').trim();
   return (
     printableName.slice(-MAX_FILE_NAME_LENGTH) ||

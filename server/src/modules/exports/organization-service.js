@@ -1,14 +1,19 @@
 import { getToday } from '@lindero/domain/calendar-dates';
 import { groupRows, indexById } from '@lindero/domain/collections';
 import { formatDate } from '@lindero/domain/date-formatting';
-import { buildFileName, getDocumentFileName, sanitizeFileName } from '@lindero/domain/file-names';
+import {
+  buildFileName,
+  getDocumentFileName,
+  sanitizeFileName,
+  ZIP_MIME_TYPE,
+} from '@lindero/domain/file-names';
 import { recordAuditEvent } from '../audit/service.js';
 import { fetchOrganizationTables } from './organization-repository.js';
 import { buildOrganizationSheets } from './organization-sheets.js';
 import { createWorkbook } from './workbook.js';
 import { createZipStream } from './zip-stream.js';
 
-/** Returns `{ fileName, stream }` of a ZIP with every file, a workbook and each table as JSON. */
+/** Returns `{ fileName, mimeType, body }` of a ZIP with every file, a workbook and JSON tables. */
 export async function exportOrganization(context, actor) {
   const { database, clock } = context;
   const { orgId } = actor;
@@ -28,7 +33,8 @@ export async function exportOrganization(context, actor) {
       ['Lindero', organization.name, formatDate(getToday(clock.now()))],
       'zip',
     ),
-    stream: createZipStream(context, {
+    mimeType: ZIP_MIME_TYPE,
+    body: createZipStream(context, {
       storedFiles: listStoredFiles(tables),
       createIndexFiles: (entryPathsByStorageKey) => createDataFiles(tables, entryPathsByStorageKey),
     }),

@@ -1,4 +1,4 @@
-import contentDisposition from 'content-disposition';
+import { sendDownload } from '../../http/downloads.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import {
   exportPropertyZip,
@@ -13,13 +13,8 @@ export function registerExportRoutes(server, context) {
       schema,
       // Fastify would answer HEAD by generating the whole file and discarding it.
       exposeHeadRoute: false,
-      handler: async ({ actor, params }, reply) => {
-        const { fileName, mimeType, body } = await createExport(context, actor, params.id);
-        return reply
-          .type(mimeType)
-          .header('content-disposition', contentDisposition(fileName))
-          .send(body);
-      },
+      handler: async ({ actor, params }, reply) =>
+        sendDownload(reply, await createExport(context, actor, params.id)),
     });
   }
 

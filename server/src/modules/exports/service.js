@@ -9,9 +9,9 @@ import {
   ZIP_MIME_TYPE,
 } from '@lindero/domain/file-names';
 import { fetchDocumentTypes } from '../document-types/repository.js';
+import { fetchStoredDocuments } from '../documents/repository.js';
 import { getProperty } from '../properties/service.js';
 import { loadPortfolioReport } from '../reports/service.js';
-import { fetchStoredDocuments } from '../reviews/repository.js';
 import { getReview } from '../reviews/service.js';
 import { createPropertyZip, createReviewZip } from './document-zips.js';
 import { createPortfolioWorkbook } from './portfolio-workbook.js';

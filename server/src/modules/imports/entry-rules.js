@@ -1,4 +1,9 @@
-import { formatOversizeMessage, MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
+import {
+  EMPTY_FILE_MESSAGE,
+  formatOversizeMessage,
+  MAX_UPLOAD_BYTES,
+  UNSUPPORTED_FILE_MESSAGE,
+} from '@lindero/domain/uploads';
 
 // Any other name is uploaded, because the server identifies a file by its content.
 const UNSUPPORTED_EXTENSION_PATTERN =
@@ -25,9 +30,8 @@ export function decideEntryState(entry, copies) {
 }
 
 function findRejectionReason({ path, sizeBytes, sha256 }) {
-  if (UNSUPPORTED_EXTENSION_PATTERN.test(path))
-    return 'El archivo no es un PDF ni una imagen JPEG, PNG o HEIC';
+  if (UNSUPPORTED_EXTENSION_PATTERN.test(path)) return UNSUPPORTED_FILE_MESSAGE;
   if (sizeBytes > MAX_UPLOAD_BYTES) return formatOversizeMessage(sizeBytes);
   if (sha256 === null) return 'El navegador no pudo abrir el archivo';
-  return sizeBytes === 0 ? 'El archivo está vacío' : null;
+  return sizeBytes === 0 ? EMPTY_FILE_MESSAGE : null;
 }

@@ -5,7 +5,12 @@ import {
   slotOverrideSchema,
 } from '@lindero/domain/properties';
 import { z } from 'zod';
-import { createPageSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
+import {
+  createDefaultParameterSchema,
+  createPageSchema,
+  idParamsSchema,
+  pageQuerySchema,
+} from '../../http/schemas.js';
 import { propertyDetailSchema, propertySchema } from './schemas.js';
 import {
   createProperty,
@@ -21,7 +26,9 @@ export function registerPropertyRoutes(server, context) {
   server.get('/properties', {
     schema: {
       summary: 'List properties by name',
-      querystring: pageQuerySchema.extend({ archived: z.stringbool().default(false) }),
+      querystring: pageQuerySchema.extend({
+        archived: createDefaultParameterSchema(z.stringbool(), false),
+      }),
       response: { 200: createPageSchema(propertySchema) },
     },
     handler: ({ actor, query }) => listProperties(context, actor, query),

@@ -2,7 +2,8 @@ import { getToday } from '@lindero/domain/calendar-dates';
 import { groupRows, indexById } from '@lindero/domain/collections';
 import { getLinkFlag, summarizeReviewItems } from '@lindero/domain/reviews';
 import { fetchDocumentTypes } from '../document-types/repository.js';
-import { fetchReview, fetchReviewItems, fetchStoredDocuments } from './repository.js';
+import { fetchStoredDocuments } from '../documents/repository.js';
+import { fetchReview, fetchReviewItems } from './repository.js';
 
 /**
  * Returns `reviews` with their counts and `items`. Each item has its linked `document`, that

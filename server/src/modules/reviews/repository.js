@@ -2,7 +2,6 @@ import { getReviewProgress } from '@lindero/domain/reviews';
 import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 import { fetchPage } from '../../pagination.js';
-import { selectDocumentSummaries } from '../documents/repository.js';
 
 /**
  * Returns the reviews of the active properties, newest first, each with `propertyName`,
@@ -95,14 +94,6 @@ export async function deleteReviewItem(transaction, orgId, itemId) {
     .deleteFrom('reviewItems')
     .where('orgId', '=', orgId)
     .where('id', '=', itemId)
-    .execute();
-}
-
-/** Returns the documents of `documentIds`, deleted ones too, each with its `storageKey`. */
-export function fetchStoredDocuments(transaction, orgId, documentIds) {
-  return selectDocumentSummaries(transaction, orgId)
-    .select('storageKey')
-    .where('id', '=', sql`any(${documentIds})`)
     .execute();
 }
 
