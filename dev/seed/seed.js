@@ -19,8 +19,22 @@ export async function seedDatabase(context) {
   await seedReviews({ timeline, users, properties });
 
   const { orgId } = users.admin;
-  await context.database.withOrgTransaction(orgId, (transaction) =>
-    reconcileAlerts(context, transaction, orgId),
-  );
+  await context.database.withOrgTransaction(orgId, async (transaction) => {
+    await reconcileAlerts(context, transaction, orgId);
+    await sortAuditEvents(transaction);
+  });
   await loadFixedLegalSources(context);
+}
+
+/** The activity is listed in insertion order, and the seed does not write its history in order. */
+async function sortAuditEvents(transaction) {
+  const events = await transaction.deleteFrom('auditEvents').returningAll().execute();
+  const sortedEvents = events
+    .sort(
+      (first, second) =>
+        first.createdAt.localeCompare(second.createdAt) ||
+        first.sequenceNumber - second.sequenceNumber,
+    )
+    .map(({ sequenceNumber, ...event }) => ({ ...event, changes: JSON.stringify(event.changes) }));
+  await transaction.insertInto('auditEvents').values(sortedEvents).execute();
 }

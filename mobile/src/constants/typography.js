@@ -11,7 +11,7 @@ export const FONT_ASSETS = {
   Inter_800ExtraBold,
 };
 
-export const FONTS = {
+const FONTS = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
