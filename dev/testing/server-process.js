@@ -101,8 +101,8 @@ export async function runVendorCommand(script, { args = [], environment, input }
   return (await execution).stdout;
 }
 
-/** Creates an organization by command, and returns an API client signed in as its admin. */
-export async function createAdminByCommand({ baseUrl, environment }) {
+/** Creates an organization by command, and returns its admin as `{ id, orgId, email }`. */
+export async function createOrganizationByCommand(environment) {
   const email = `${randomUUID()}@example.com`;
   const args = [
     '--name',
@@ -113,7 +113,15 @@ export async function createAdminByCommand({ baseUrl, environment }) {
     'Mariana Ríos',
     '--password-stdin',
   ];
-  await runVendorCommand('create-organization.js', { args, environment, input: TEST_PASSWORD });
+  const { orgId, userId } = JSON.parse(
+    await runVendorCommand('create-organization.js', { args, environment, input: TEST_PASSWORD }),
+  );
+  return { id: userId, orgId, email };
+}
+
+/** Like `createOrganizationByCommand`, but returns an API client signed in as the admin. */
+export async function createAdminByCommand({ baseUrl, environment }) {
+  const { email } = await createOrganizationByCommand(environment);
   return signIn(baseUrl, email);
 }
 
