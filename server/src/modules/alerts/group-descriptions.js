@@ -1,22 +1,9 @@
 import { formatExpiry, formatRelativeDate, formatShortDate } from '@lindero/domain/date-formatting';
-import { DEFAULT_DOCUMENT_TYPES } from '@lindero/domain/document-types';
+import { DEFAULT_DOCUMENT_TYPES, OTHER_TYPE_KEY } from '@lindero/domain/document-types';
 import { formatDocumentTitle } from '@lindero/domain/documents';
 import { formatMxn } from '@lindero/domain/money';
 import { formatInteger } from '@lindero/domain/text';
-
-const PLURAL_NOUNS_BY_TYPE_KEY = {
-  escritura: 'escrituras',
-  predial: 'prediales',
-  agua: 'recibos de agua',
-  libertad_gravamen: 'certificados de libertad de gravamen',
-  licencia_funcionamiento: 'licencias de funcionamiento',
-  poliza_seguro: 'pólizas de seguro',
-  contrato_arrendamiento: 'contratos de arrendamiento',
-  avaluo: 'avalúos',
-  licencia_construccion: 'licencias de construcción',
-  cedula_catastral: 'cédulas catastrales',
-  otro: 'documentos',
-};
+import { DOCUMENT_NOUNS } from '../document-types/nouns.js';
 
 const APPROVAL_HEADINGS = {
   pending: { title: 'Solicitud por aprobar', tone: 'info' },
@@ -87,8 +74,9 @@ function getApprovalTarget({ approvalState, approvalId, procedureId, documentId 
 }
 
 function getPluralNoun({ typeKey, typeName }) {
+  if (typeKey === OTHER_TYPE_KEY) return 'documentos';
   const hasDefaultName = DEFAULT_DOCUMENT_TYPES.some(
     ({ key, name }) => key === typeKey && name === typeName,
   );
-  return (hasDefaultName && PLURAL_NOUNS_BY_TYPE_KEY[typeKey]) || `documentos de ${typeName}`;
+  return hasDefaultName ? DOCUMENT_NOUNS[typeKey].plural : `documentos de ${typeName}`;
 }

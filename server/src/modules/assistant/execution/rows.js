@@ -5,6 +5,7 @@
 import { findDecisionRefusal } from '@lindero/domain/approvals';
 import { addDays, getLocalTime } from '@lindero/domain/calendar-dates';
 import { isProcedureOverdue } from '@lindero/domain/procedures';
+import { getSlotExpiry } from '@lindero/domain/report-lists';
 import { isReviewOverdue } from '@lindero/domain/reviews';
 import { FILED_STATUSES } from '../parsing/document-conditions.js';
 import { getTitleWords, listMentionedTypeIds } from '../parsing/portfolio-vocabulary.js';
@@ -30,7 +31,7 @@ export function createSlotRow(slot, portfolio) {
     propertyId: slot.propertyId,
     record: slot,
     amount,
-    date: getExpiry(slot, portfolio),
+    date: getSlotExpiry(portfolio, slot),
   };
 }
 
@@ -70,12 +71,8 @@ function matchesSlot(condition, slot, portfolio) {
     (uploaderIds.length === 0 || uploaderIds.includes(slot.document?.uploadedBy)) &&
     (!dateRange || matchesDate(getSlotDate(slot, dateField, portfolio), dateRange)) &&
     (!amountRange || matchesAmount(slot.document?.extracted.amountMxn, amountRange)) &&
-    (!hasNoExpiry || getExpiry(slot, portfolio) === null)
+    (!hasNoExpiry || getSlotExpiry(portfolio, slot) === null)
   );
-}
-
-function getExpiry({ document, typeId }, { documentTypesById }) {
-  return document && documentTypesById.get(typeId).expires ? document.expiresOn : null;
 }
 
 // Converting a time zone is slow, and every instant of one hour has the same local date.
@@ -88,7 +85,7 @@ export function getLocalDate(instant) {
 }
 
 function getSlotDate(slot, dateField, portfolio) {
-  if (dateField === 'expiresOn' || !slot.document) return getExpiry(slot, portfolio);
+  if (dateField === 'expiresOn' || !slot.document) return getSlotExpiry(portfolio, slot);
   return dateField === 'issuedOn' ? slot.document.issuedOn : getLocalDate(slot.document.uploadedAt);
 }
 

@@ -1,8 +1,10 @@
-/** Spanish agreement and sentences. A noun is `{ singular, plural, isFeminine }`. */
+/** Spanish agreement and sentences. */
 import { capitalizeText, formatCount } from '@lindero/domain/text';
-
-const createMasculineNoun = (singular, plural) => ({ singular, plural, isFeminine: false });
-const createFeminineNoun = (singular, plural) => ({ singular, plural, isFeminine: true });
+import {
+  createFeminineNoun,
+  createMasculineNoun,
+  DOCUMENT_NOUNS,
+} from '../../document-types/nouns.js';
 
 export const SUBJECT_NOUNS = {
   property: createMasculineNoun('inmueble', 'inmuebles'),
@@ -13,41 +15,6 @@ export const SUBJECT_NOUNS = {
 };
 
 export const RENEWAL_NOUN = createFeminineNoun('renovación', 'renovaciones');
-
-const DOCUMENT_NOUNS = {
-  escritura: createFeminineNoun('escritura', 'escrituras'),
-  predial: createMasculineNoun('predial', 'prediales'),
-  agua: createMasculineNoun('recibo de agua', 'recibos de agua'),
-  libertad_gravamen: createMasculineNoun(
-    'certificado de libertad de gravamen',
-    'certificados de libertad de gravamen',
-  ),
-  uso_suelo: createMasculineNoun('uso de suelo', 'usos de suelo'),
-  licencia_funcionamiento: createFeminineNoun(
-    'licencia de funcionamiento',
-    'licencias de funcionamiento',
-  ),
-  proteccion_civil: createMasculineNoun(
-    'documento de protección civil',
-    'documentos de protección civil',
-  ),
-  seguridad_estructural: createFeminineNoun(
-    'constancia de seguridad estructural',
-    'constancias de seguridad estructural',
-  ),
-  poliza_seguro: createFeminineNoun('póliza de seguro', 'pólizas de seguro'),
-  contrato_arrendamiento: createMasculineNoun(
-    'contrato de arrendamiento',
-    'contratos de arrendamiento',
-  ),
-  avaluo: createMasculineNoun('avalúo', 'avalúos'),
-  licencia_construccion: createFeminineNoun(
-    'licencia de construcción',
-    'licencias de construcción',
-  ),
-  alineamiento: createMasculineNoun('alineamiento', 'alineamientos'),
-  cedula_catastral: createFeminineNoun('cédula catastral', 'cédulas catastrales'),
-};
 
 export function getDocumentNoun({ key, name }) {
   return DOCUMENT_NOUNS[key] ?? createMasculineNoun(`documento «${name}»`, `documentos «${name}»`);
