@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+// `Paths.join` can leave these in a URI, and Android's `URI.create` rejects them.
+const UNESCAPED_CHARACTER_PATTERN = /[[\]^|]/g;
+
 /**
  * Files in the app's document directory, which the system never purges. Callers hold relative
  * paths, because the iOS container path changes between app updates.
@@ -28,7 +31,9 @@ export const files = {
 };
 
 export function resolveFile(path) {
-  return new File(Paths.document, path);
+  return new File(
+    Paths.join(Paths.document, path).replace(UNESCAPED_CHARACTER_PATTERN, encodeURIComponent),
+  );
 }
 
 /** Calls `write(temporaryFile)`, then moves the result to `path`, so no partial file is ever there. */

@@ -19,3 +19,7 @@ test('writing replaces an existing file', async () => {
 test('a directory that does not exist is listed as empty', async () => {
   expect(await files.listDirectory('session')).toEqual([]);
 });
+
+test('a URI escapes the characters that Android rejects', () => {
+  expect(files.getUri('session/Bodega [Ñ^2].zip')).toMatch(/\/Bodega%20%5B%C3%91%5E2%5D\.zip$/);
+});
