@@ -47,6 +47,8 @@ export function useForm({ initialValues, schema, validate, onSubmit }) {
         inputsRef.current[name] = input;
       },
       returnKeyType: nextName ? 'next' : 'done',
+      // An iOS number pad has no return key, and React Native titles its substitute in English.
+      inputAccessoryViewButtonLabel: nextName ? 'Siguiente' : 'Listo',
       submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: () => inputsRef.current[nextName]?.focus(),
     };
