@@ -8,8 +8,12 @@ import { browserDevice } from './device/index.js';
 const apiUrl =
   new URLSearchParams(window.location.search).get('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL;
 
-// A multiline input grows with its text on a phone, and has a fixed height in a browser.
-document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+// As on a phone, a multiline input grows with its text, and the thumb of a switch is always white.
+const STYLE_SHEET = `
+  textarea { field-sizing: content }
+  div:has(+ input[role='switch']) { background-color: ${THEMES.light.colors.paper} !important }
+`;
+document.head.insertAdjacentHTML('beforeend', `<style>${STYLE_SHEET}</style>`);
 
 /** The phone app in a phone-sized frame, with browser stand-ins for the native adapters. */
 function Preview() {

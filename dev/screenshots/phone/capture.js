@@ -9,10 +9,12 @@ import { waitUntil } from '../../testing/wait-until.js';
 import { openPhone } from './phone.js';
 
 const SCENARIOS_DIRECTORY = new URL('scenarios/', import.meta.url);
+const CONCURRENT_SCENARIO_COUNT = 3;
 
 /**
  * Each file in `scenarios/` exports `SCENARIOS`: `{ name, login?, viewport?, run(phone) }`. They
- * share the seed, so one that changes data passes a `login(server)` that creates its own account.
+ * run concurrently on one seed, so one that changes data passes a `login(server)` that creates its
+ * own account.
  */
 export async function capturePhoneScreenshots({ pattern, previewPort, ...phoneOptions }) {
   const scenarios = (await loadScenarios()).filter(({ name }) => pattern.test(name));
@@ -29,8 +31,7 @@ export async function capturePhoneScreenshots({ pattern, previewPort, ...phoneOp
   try {
     await seedDatabase(server.context);
     await waitUntil(`${previewUrl} answers`, () => isReachable(previewUrl));
-    for (const scenario of scenarios)
-      await runScenario(scenario, { ...phoneOptions, server, previewUrl });
+    await runScenarios(scenarios, { ...phoneOptions, server, previewUrl });
   } finally {
     bundler?.kill();
     await server.close();
@@ -49,6 +50,15 @@ async function loadScenarios() {
     );
   }
   return scenarios;
+}
+
+/** The runners share one iterator, so each takes the next scenario that has not started. */
+async function runScenarios(scenarios, environment) {
+  const iterator = scenarios.values();
+  async function runRemainingScenarios() {
+    for (const scenario of iterator) await runScenario(scenario, environment);
+  }
+  await Promise.all(Array.from({ length: CONCURRENT_SCENARIO_COUNT }, runRemainingScenarios));
 }
 
 /** A failure is reported with a picture of its screen, and the remaining scenarios still run. */

@@ -72,7 +72,10 @@ export async function openPhone({
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(REPAINT_DELAY_MS);
-        await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
+        await page.screenshot({
+          path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
+          animations: 'disabled',
+        });
       }
     },
     close: () => browserContext.close(),
