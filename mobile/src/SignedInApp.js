@@ -1,15 +1,15 @@
 import { buildPortfolio } from '@lindero/domain/portfolio';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { POLL_INTERVAL_MS } from './api/polling.js';
 import { PortfolioContext, useSnapshotQuery } from './api/portfolio.js';
+import { OverlayProvider } from './components/OverlayProvider.js';
 import { ToastProvider } from './components/ToastProvider.js';
 import { SessionContext } from './lib/services.js';
 import { useToday } from './lib/useToday.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { LockGate } from './screens/Lock/LockGate.js';
 import { FirstSyncScreen } from './screens/Portfolio/FirstSyncScreen.js';
-
-const SYNC_INTERVAL_MS = 30_000;
 
 export function SignedInApp({ session }) {
   return (
@@ -30,10 +30,15 @@ function PortfolioGate() {
   const today = useToday();
   const { data: snapshot } = useSnapshotQuery({
     refetchOnMount: 'always',
-    refetchInterval: SYNC_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
   const portfolio = useMemo(() => snapshot && buildPortfolio(snapshot, today), [snapshot, today]);
-  if (!portfolio) return <FirstSyncScreen />;
+  if (!portfolio)
+    return (
+      <OverlayProvider>
+        <FirstSyncScreen />
+      </OverlayProvider>
+    );
   return (
     <PortfolioContext value={portfolio}>
       <RootNavigator />

@@ -6,11 +6,15 @@ import {
   createProperty,
   getTypeId,
 } from '@lindero/dev/testing/fixtures';
-import { createProcedure, listAlertGroups } from '@lindero/dev/testing/workflow-fixtures';
+import {
+  createProcedure,
+  listAlertGroups,
+  requestApproval,
+} from '@lindero/dev/testing/workflow-fixtures';
 import { addDays, getToday } from '@lindero/domain/calendar-dates';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice } from './support/device/index.js';
-import { pressControl, waitUntilTextDisappears } from './support/interactions.js';
+import { pressControl, typeText, waitUntilTextDisappears } from './support/interactions.js';
 import { renderSignedInApp } from './support/renderApp.js';
 import { server } from './support/servers.js';
 
@@ -91,6 +95,21 @@ describe('the inbox', () => {
     await pressControl('Regresar');
 
     expect(await screen.findByLabelText('Alertas')).toBeOnTheScreen();
+  });
+
+  test('the kind filter hides the other kinds', async () => {
+    const member = await createColleague(admin, 'member');
+    const { id: subjectId } = await createProcedure(member, { propertyId });
+    await requestApproval(member, { subjectId });
+    await fileExpiringLicence();
+    await renderSignedInApp(admin);
+    await pressControl('Alertas, 2 sin leer');
+    await screen.findByText(LICENCE_ALERT_TITLE);
+
+    await pressControl('Aprobaciones');
+
+    expect(await screen.findByText(/Refrendo de licencia/)).toBeOnTheScreen();
+    expect(screen.queryByText(LICENCE_ALERT_TITLE)).not.toBeOnTheScreen();
   });
 
   test('a group offers the renewal of each of its documents', async () => {
@@ -200,6 +219,25 @@ describe('with push enabled', () => {
     await device.notifications.emitTap(await createProcedurePush(admin.user.id));
 
     expect(await screen.findByRole('heading', { name: 'Refrendo de licencia' })).toBeOnTheScreen();
+  });
+
+  test('a tap closes an open sheet', async () => {
+    await renderSignedInApp(admin, { device });
+    await pressControl('Subir documento');
+
+    await device.notifications.emitTap(await createProcedurePush(admin.user.id));
+
+    expect(await screen.findByRole('heading', { name: 'Refrendo de licencia' })).toBeOnTheScreen();
+  });
+
+  test('a tap asks before closing a form with unsaved input', async () => {
+    await renderSignedInApp(admin, { device });
+    await pressControl('Nuevo inmueble');
+    await typeText('Nombre', 'Torre Niza');
+
+    await device.notifications.emitTap(await createProcedurePush(admin.user.id));
+
+    expect(await screen.findByText('¿Descartar los cambios?')).toBeOnTheScreen();
   });
 
   test('a tap marks its alert as read', async () => {

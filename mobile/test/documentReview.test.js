@@ -61,7 +61,9 @@ describe('a document read with low confidence', () => {
 
     await acceptSuggestions();
 
-    expect(await screen.findByText('Escritura pasará de faltante a vigente')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('El estado de Escritura pasará de faltante a vigente'),
+    ).toBeOnTheScreen();
   });
 
   test('is filed with the typed values, and gives haptic feedback', async () => {
@@ -89,7 +91,7 @@ describe('a document read with low confidence', () => {
     expect(await screen.findByText('Escribe una etiqueta para identificarlo')).toBeOnTheScreen();
   });
 
-  test('accepts "Sin vencimiento" in place of an expiry date', async () => {
+  test('accepts "Sin vencimiento" instead of an expiry date', async () => {
     const { documentId } = await openReviewSheet();
     await pressControl('Usar Plaza Los Fresnos');
     await selectOption('Tipo de documento', 'Uso de suelo');

@@ -160,18 +160,42 @@ describe('an item', () => {
 
     expect(await screen.findByText('El documento venció')).toBeOnTheScreen();
   });
+});
 
-  test('is linked to the document that is uploaded from it', async () => {
-    const { device } = await openReview();
-    device.capture.provideFiles({ 'poder.pdf': createPdfBytes() });
+describe('an upload from an item', () => {
+  let review;
 
+  beforeEach(async () => {
+    const openedReview = await openReview();
+    review = openedReview.review;
+    openedReview.device.capture.provideFiles({ 'escritura.pdf': createPdfBytes() });
     await pressControl('Opciones de Punto 1');
     await pressControl('Subir documento');
+  });
+
+  test('is linked once it is filed', async () => {
+    await pressControl('Elegir archivo');
+    await pressControl('Usar Plaza Los Fresnos');
+    await pressControl('Usar Escritura');
+    await pressControl('Guardar en el expediente');
+
+    expect(await screen.findByRole('button', { name: 'Abrir Escritura' })).toBeOnTheScreen();
+  });
+
+  test('is flagged until it is filed', async () => {
     await pressControl('Elegir archivo');
     await screen.findByText('Revisa los datos');
     await pressControl('Cerrar');
 
     expect(await screen.findByText('El documento aún no está en el expediente')).toBeOnTheScreen();
+  });
+
+  test('reports that it was not linked when a colleague removed the item', async () => {
+    await admin.delete(`/reviews/${review.id}/items/${review.items[0].id}`);
+
+    await pressControl('Elegir archivo');
+
+    expect(await screen.findByText(/no se pudo vincular/)).toBeOnTheScreen();
   });
 });
 

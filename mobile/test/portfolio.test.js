@@ -3,11 +3,15 @@ import {
   createColleague,
   createFiledDocument,
   createProperty,
+  getDocument,
+  uploadDocument,
 } from '@lindero/dev/testing/fixtures';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTextPdfBytes } from './support/documents.js';
 import { pressControl, selectOption, typeText } from './support/interactions.js';
+import { interceptRequests } from './support/interceptRequests.js';
 import { renderSignedInApp } from './support/renderApp.js';
-import { server } from './support/servers.js';
+import { readingServer, server } from './support/servers.js';
 
 let admin;
 
@@ -77,6 +81,19 @@ describe('the property form', () => {
     expect(screen.getByLabelText('Nombre')).toHaveDisplayValue('Torre Niza');
   });
 
+  test('reports a save whose refetch loses the connection', async () => {
+    const device = await renderSignedInApp(admin);
+    await fillPropertyForm();
+    interceptRequests(device, /^GET \/sync/, async () => {
+      await device.network.setIsConnected(false);
+      throw new Error('Connection lost');
+    });
+
+    await pressControl('Guardar inmueble');
+
+    expect(await screen.findByText('Inmueble agregado')).toBeOnTheScreen();
+  });
+
   test('asks before discarding changes', async () => {
     await renderSignedInApp(admin);
     await pressControl('Nuevo inmueble');
@@ -118,4 +135,23 @@ describe('the property list', () => {
     await screen.findByText('Inmuebles parecidos');
     expect(getListedNames()).toEqual(['Local Chapalita']);
   });
+});
+
+test("a search shows the passage of a document's text that matches", async () => {
+  const account = await createAdmin(readingServer);
+  await createProperty(account);
+  const bytes = createTextPdfBytes([
+    'Convenio entre los propietarios de los predios colindantes',
+    'Se constituye una servidumbre de paso en el lindero norte',
+    'Las partes firman de conformidad ante dos testigos',
+  ]);
+  const { id } = await uploadDocument(account, { bytes, fileName: 'convenio.pdf' });
+  await waitFor(async () => expect((await getDocument(account, id)).state).toBe('needs_review'));
+  await renderSignedInApp(account);
+
+  await typeText('Buscar inmueble o documento', 'servidumbre');
+
+  expect(await screen.findByRole('button', { name: /^convenio\.pdf/ })).toHaveTextContent(
+    /una servidumbre de paso/,
+  );
 });

@@ -168,6 +168,31 @@ describe('the detail', () => {
     expect(await screen.findByText('$1,080.50')).toBeOnTheScreen();
   });
 
+  describe('an expense', () => {
+    beforeEach(async () => {
+      await createExpense(admin, procedureId);
+      await openProcedure(admin);
+      await pressControl(/^Honorarios del avalúo/);
+    });
+
+    test('is deleted after a confirmation', async () => {
+      await pressControl('Eliminar gasto');
+      await pressControl('Eliminar');
+
+      await screen.findByText('Gasto eliminado');
+      expect(screen.queryByText('Honorarios del avalúo')).not.toBeOnTheScreen();
+    });
+
+    test('is sent for approval with its own amount', async () => {
+      await pressControl('Solicitar aprobación');
+      await pressControl('Enviar solicitud');
+
+      await screen.findByText('Solicitud enviada');
+      const { expenses } = await getProcedure(admin, procedureId);
+      expect(expenses).toMatchObject([{ approval: { state: 'pending', amountMxn: '22000.00' } }]);
+    });
+  });
+
   test('links a document of the property', async () => {
     const deed = await createFiledDocument(admin, { propertyId, typeKey: 'escritura' });
     await openProcedure(admin);
@@ -286,7 +311,7 @@ describe('a renewal', () => {
     await pressControl('Cambiar etapa');
 
     expect(
-      await screen.findByText('Falta subir la nueva versión de Licencia de funcionamiento'),
+      await screen.findByText('Falta subir la nueva versión de «Licencia de funcionamiento»'),
     ).toBeOnTheScreen();
   });
 });

@@ -111,6 +111,14 @@ describe('the biometric lock', () => {
     expect(screen.getByText('Mariana Ríos')).toBeOnTheScreen();
   });
 
+  test('asks before signing out', async () => {
+    await stayInBackground(30_000);
+
+    await pressControl('Cerrar sesión');
+
+    expect(await screen.findByText('¿Cerrar sesión?')).toBeOnTheScreen();
+  });
+
   test('returns to the same screen once passed', async () => {
     await stayInBackground(30_000);
     device.biometrics.authenticate.mockResolvedValue(true);

@@ -20,6 +20,7 @@ export const capture = {
   },
 
   takePendingPhotos: async () => [],
+  deleteResult() {},
 
   async pickFiles({ allowsMultiple }) {
     const chosenFiles = await chooseFiles({ multiple: allowsMultiple });

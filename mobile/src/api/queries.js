@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  onlineManager,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useApi } from '../lib/services.js';
 import { SNAPSHOT_QUERY_KEY } from './queryClient.js';
 
@@ -33,7 +38,8 @@ export function useApiMutation(sendRequest, { invalidatedKeys = [], ...mutationO
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
     async onSettled(data, error) {
-      if (!error || error.status === 409) await invalidateAfterWrite(queryClient, invalidatedKeys);
+      if (!error || error.status === 409)
+        await waitWhileOnline(invalidateAfterWrite(queryClient, invalidatedKeys));
     },
     ...mutationOptions,
   });
@@ -42,6 +48,16 @@ export function useApiMutation(sendRequest, { invalidatedKeys = [], ...mutationO
 export function invalidateAfterWrite(queryClient, invalidatedKeys = []) {
   const queryKeys = [SNAPSHOT_QUERY_KEY, ACTIVITY_QUERY_KEY, ALERTS_QUERY_KEY, ...invalidatedKeys];
   return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** A refetch that loses the connection pauses until it returns, and a saved form must still close. */
+async function waitWhileOnline(refetches) {
+  let unsubscribe;
+  const disconnection = new Promise((resolve) => {
+    unsubscribe = onlineManager.subscribe((isOnline) => !isOnline && resolve());
+  });
+  await Promise.race([refetches, disconnection]);
+  unsubscribe();
 }
 
 function selectItems({ pages }) {

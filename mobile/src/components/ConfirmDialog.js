@@ -16,6 +16,18 @@ export function useConfirm() {
   return (props) => openOverlay(ConfirmDialog, props);
 }
 
+/** Like `useConfirm`, for leaving with unsaved input. Its argument is `{ title, message }`. */
+export function useConfirmDiscard() {
+  const confirm = useConfirm();
+  return (question) =>
+    confirm({
+      tone: 'danger',
+      confirmTitle: 'Descartar',
+      cancelTitle: 'Seguir editando',
+      ...question,
+    });
+}
+
 function ConfirmDialog({
   title,
   message,

@@ -3,7 +3,7 @@ import { EmptyState } from './EmptyState.js';
 import { Screen } from './Screen.js';
 import { Button } from './ui/Button.js';
 
-/** Replaces a crashed tree with a way back. The stores live above it, so they keep their data. */
+/** Replaces a crashed tree with a retry screen. The stores live above it, so they keep their data. */
 export class ErrorBoundary extends Component {
   state = { hasError: false };
 

@@ -1,8 +1,18 @@
-import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useBackButton } from '../lib/useBackButton.js';
 import { layoutStyles } from '../styles/layoutStyles.js';
 
 const OverlayContext = createContext(null);
+const DismissHandlersContext = createContext(null);
 
 /**
  * Stacks sheets and dialogs above the navigator. They are ordinary views, not native modals: iOS
@@ -10,6 +20,7 @@ const OverlayContext = createContext(null);
  */
 export function OverlayProvider({ children }) {
   const [overlays, setOverlays] = useState([]);
+  const [dismissHandlers] = useState(() => new Set());
   const nextKeyRef = useRef(0);
 
   const openOverlay = useCallback((Component, props) => {
@@ -29,19 +40,21 @@ export function OverlayProvider({ children }) {
 
   return (
     <OverlayContext value={openOverlay}>
-      <View aria-hidden={overlays.length > 0} collapsable={false} style={layoutStyles.fill}>
-        {children}
-      </View>
-      {overlays.map(({ key, element }, index) => (
-        <View
-          key={key}
-          aria-hidden={index < overlays.length - 1}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        >
-          {element}
+      <DismissHandlersContext value={dismissHandlers}>
+        <View aria-hidden={overlays.length > 0} collapsable={false} style={layoutStyles.fill}>
+          {children}
         </View>
-      ))}
+        {overlays.map(({ key, element }, index) => (
+          <View
+            key={key}
+            aria-hidden={index < overlays.length - 1}
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+          >
+            {element}
+          </View>
+        ))}
+      </DismissHandlersContext>
     </OverlayContext>
   );
 }
@@ -52,4 +65,26 @@ export function OverlayProvider({ children }) {
  */
 export function useOpenOverlay() {
   return useContext(OverlayContext);
+}
+
+/** For an overlay: calls `onDismiss` for Android's back button and for `useDismissOverlays`. */
+export function useDismissHandler(onDismiss) {
+  const dismissHandlers = useContext(DismissHandlersContext);
+  const dismissOverlay = useEffectEvent(onDismiss);
+
+  useBackButton(onDismiss);
+  useEffect(() => {
+    const handleDismissal = () => dismissOverlay();
+    dismissHandlers.add(handleDismissal);
+    return () => dismissHandlers.delete(handleDismissal);
+  }, [dismissHandlers]);
+}
+
+/**
+ * Returns a function to call before a navigation that an open overlay would cover. An overlay with
+ * unsaved input asks before it closes.
+ */
+export function useDismissOverlays() {
+  const dismissHandlers = useContext(DismissHandlersContext);
+  return () => dismissHandlers.forEach((handleDismissal) => handleDismissal());
 }

@@ -1,15 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useBackButton } from '../lib/useBackButton.js';
 import { createStyles } from '../styles/createStyles.js';
 import { layoutStyles } from '../styles/layoutStyles.js';
+import { useDismissHandler } from './OverlayProvider.js';
 
 export const OVERLAY_ANIMATION_MS = 220;
 
 /** The dimmed area behind an overlay. A tap on it, or Android's back button, calls `onDismiss`. */
 export function Scrim({ onDismiss }) {
   const styles = useStyles();
-  useBackButton(onDismiss);
+  useDismissHandler(onDismiss);
   return (
     <Animated.View
       aria-hidden

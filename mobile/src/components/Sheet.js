@@ -12,11 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../constants/layout.js';
 import { createStyles } from '../styles/createStyles.js';
 import { layoutStyles } from '../styles/layoutStyles.js';
-import { useConfirm } from './ConfirmDialog.js';
-import { HEADER_FONT_SCALE } from './HeaderBar.js';
+import { useConfirmDiscard } from './ConfirmDialog.js';
+import { HeaderTitle } from './HeaderTitle.js';
 import { OVERLAY_ANIMATION_MS, Scrim } from './Scrim.js';
 import { SheetScrollView } from './SheetScrollView.js';
-import { AppText } from './ui/AppText.js';
 import { IconButton } from './ui/IconButton.js';
 
 const DISMISS_DRAG_DISTANCE = 50;
@@ -24,9 +23,6 @@ const DISMISS_DRAG_DISTANCE = 50;
 const DISCARD_QUESTION = {
   title: '¿Descartar los cambios?',
   message: 'Lo que capturaste no se guardará.',
-  tone: 'danger',
-  confirmTitle: 'Descartar',
-  cancelTitle: 'Seguir editando',
 };
 
 /**
@@ -46,12 +42,12 @@ export function Sheet({
 }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
 
   async function dismissSheet() {
-    if (!hasUnsavedChanges || (await confirm(DISCARD_QUESTION))) onClose();
+    if (!hasUnsavedChanges || (await confirmDiscard(DISCARD_QUESTION))) onClose();
   }
 
   const dragGesture = Gesture.Pan()
@@ -89,26 +85,9 @@ export function Sheet({
                 <View style={styles.handle} />
                 <View style={styles.header}>
                   {leading}
-                  <View style={styles.titles}>
-                    <AppText
-                      variant="title"
-                      role="heading"
-                      numberOfLines={2}
-                      maxFontSizeMultiplier={HEADER_FONT_SCALE}
-                    >
-                      {title}
-                    </AppText>
-                    {Boolean(subtitle) && (
-                      <AppText
-                        variant="secondary"
-                        numberOfLines={2}
-                        maxFontSizeMultiplier={HEADER_FONT_SCALE}
-                      >
-                        {subtitle}
-                      </AppText>
-                    )}
+                  <HeaderTitle title={title} subtitle={subtitle} subtitleLineCount={2}>
                     {headerDetail}
-                  </View>
+                  </HeaderTitle>
                   <IconButton
                     icon="close"
                     label="Cerrar"
@@ -155,7 +134,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
     paddingRight: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
-  titles: { flex: 1, alignItems: 'flex-start', gap: 2 },
   closeButton: { alignSelf: 'flex-start' },
   footer: {
     gap: SPACING.sm,

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { layoutStyles } from '../styles/layoutStyles.js';
-import { HeaderBar, HEADER_FONT_SCALE } from './HeaderBar.js';
-import { AppText } from './ui/AppText.js';
+import { HeaderBar } from './HeaderBar.js';
+import { HeaderTitle } from './HeaderTitle.js';
 import { IconButton } from './ui/IconButton.js';
 
 /** `action` is an IconButton at the right. */
@@ -11,21 +9,7 @@ export function StackHeader({ title, subtitle, action }) {
   return (
     <HeaderBar>
       <IconButton icon="chevron-back" label="Regresar" onPress={() => navigation.goBack()} />
-      <View style={layoutStyles.fill}>
-        <AppText
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={HEADER_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={HEADER_FONT_SCALE}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
+      <HeaderTitle title={title} subtitle={subtitle} />
       {action}
     </HeaderBar>
   );

@@ -1,4 +1,3 @@
-import { authenticateAsync } from 'expo-local-authentication';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { appState } from './appState.js';

@@ -62,6 +62,9 @@ export const capture = {
     image.release();
     return result.uri;
   },
+
+  /** Deletes the file at a `uri` that another method returned. The user's original stays. */
+  deleteResult: (uri) => new File(uri).delete(),
 };
 
 async function openCamera() {

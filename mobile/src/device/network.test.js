@@ -12,7 +12,7 @@ test('a network without internet access counts as connected', async () => {
   expect(await network.getIsConnected()).toBe(true);
 });
 
-test('a listener hears of a lost connection', () => {
+test('a listener is notified of a lost connection', () => {
   const listener = jest.fn();
   network.subscribe(listener);
 

@@ -19,7 +19,7 @@ export function useDevice() {
 export function usePreference(name) {
   const { preferenceStore } = useServices();
   const value = useStore(preferenceStore, (preferences) => preferences[name]);
-  return [value, (newValue) => preferenceStore.setPreference(name, newValue)];
+  return [value, (newValue) => preferenceStore.saveState({ [name]: newValue })];
 }
 
 export function useSession() {

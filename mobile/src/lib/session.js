@@ -57,5 +57,7 @@ async function restoreQueryClient({ getItem, setItem, removeItem }, user, signal
   // An unreadable cache is deleted by the persister, and the app starts without it.
   await Promise.allSettled([persistQueryClientRestore(options)]);
   signal.addEventListener('abort', persistQueryClientSubscribe(options));
+  // Nothing would resume a paused query, so a mutation that awaits it would keep its timer forever.
+  signal.addEventListener('abort', () => options.queryClient.cancelQueries());
   return options.queryClient;
 }

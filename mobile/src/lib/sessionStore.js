@@ -32,7 +32,7 @@ export function createSessionStore({ device, apiUrl }) {
     await eraseSessionData(device);
   }
 
-  /** The server keeps sending push messages until it hears of a sign-out, so a failure is retried. */
+  /** The server keeps sending push messages until it receives the sign-out, so a failure is retried. */
   async function revokePreviousToken() {
     const token = await secureStore.getItem(UNREVOKED_TOKEN_KEY);
     if (!token) return;

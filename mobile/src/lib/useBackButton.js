@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Calls `onPress` for Android's back button, in place of whatever was mounted earlier. */
+/** Calls `onPress` for Android's back button, and overrides the handlers mounted earlier. */
 export function useBackButton(onPress) {
   const handlePress = useEffectEvent(onPress);
 

@@ -8,6 +8,7 @@ import { PortfolioScreen } from '../screens/Portfolio/PortfolioScreen.js';
 import { ProceduresScreen } from '../screens/Procedures/ProceduresScreen.js';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen.js';
 import { useCaptureRecovery } from '../screens/Upload/useCaptureRecovery.js';
+import { useLinkRefusalToast } from '../screens/Upload/useLinkRefusalToast.js';
 import { TabBar } from './TabBar.js';
 
 const Tab = createBottomTabNavigator();
@@ -16,6 +17,7 @@ export function TabNavigator() {
   // This screen is mounted for the whole session and can navigate, which these effects need.
   usePushNotifications();
   useCaptureRecovery();
+  useLinkRefusalToast();
   useDownloadUpdates();
   useBiometricOffer();
 

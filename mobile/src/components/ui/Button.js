@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 import { useTheme } from '../../styles/ThemeProvider.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Touchable } from './Touchable.js';
 
 const SMALL_HEIGHT = 36;
@@ -25,7 +26,7 @@ export function Button({
   onPress,
   style,
 }) {
-  const { colors, tones, gradients } = useTheme();
+  const { tones, gradients } = useTheme();
   const color = variant === 'filled' ? 'onDark' : tone;
   const tint = { backgroundColor: tones[tone].fill, borderColor: tones[tone].border };
   return (
@@ -40,7 +41,7 @@ export function Button({
       {variant === 'filled' && (
         <LinearGradient colors={gradients.button} style={StyleSheet.absoluteFill} />
       )}
-      {isLoading && <ActivityIndicator size="small" color={colors[color]} />}
+      {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon name={icon} size={size === 'large' ? 19 : 16} color={color} />}
       <AppText
         variant={size === 'large' ? 'rowTitle' : 'control'}

@@ -14,10 +14,14 @@ export const TONE_ICONS = {
   neutral: 'information-circle',
 };
 
+// The fills of these tones nearly match the screen's backdrop.
+const LOW_CONTRAST_TONES = ['accent', 'neutral'];
+
 /** A tinted message. With `onPress`, it is a banner that leads somewhere. */
 export function Notice({ text, tone = 'accent', icon = TONE_ICONS[tone], onPress }) {
-  const { tones } = useTheme();
-  const style = [styles.notice, { backgroundColor: tones[tone].fill }];
+  const { fill, border } = useTheme().tones[tone];
+  const hasBorder = Boolean(onPress) || LOW_CONTRAST_TONES.includes(tone);
+  const style = [styles.notice, { backgroundColor: fill, borderColor: hasBorder ? border : fill }];
   const content = (
     <>
       <Icon name={icon} size={18} color={tone} />
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
+    borderWidth: 1,
   },
 });

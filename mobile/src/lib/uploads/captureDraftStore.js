@@ -1,6 +1,6 @@
+import { createPersistedStore } from '../persistedStore.js';
 import { FULL_CROP, rotateCrop } from './cropGeometry.js';
-import { copyFromCache } from './localFiles.js';
-import { createPersistedStore } from './persistedStore.js';
+import { moveFromCache } from './localFiles.js';
 
 const EMPTY_DRAFT = { source: null, target: null, pages: [] };
 
@@ -24,7 +24,7 @@ export async function createCaptureDraftStore({ device, user }) {
     const id = device.generateId();
     // Image decoders detect the format from the content, which can also be HEIC or PNG.
     const filePath = `${directory}/${id}.jpg`;
-    await copyFromCache(device.files, uri, filePath);
+    await moveFromCache(device, uri, filePath);
     return { id, filePath, rotationDegrees: 0, crop: FULL_CROP };
   }
 

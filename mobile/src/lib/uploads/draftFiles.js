@@ -4,7 +4,7 @@ import { formatDayAndMonth, formatTime } from '@lindero/domain/date-formatting';
 import { PDFDocument } from 'pdf-lib/cjs/index.js';
 import { ApiError } from '../../api/errors.js';
 import { fitSize } from './cropGeometry.js';
-import { copyFromCache, findSizeProblem } from './localFiles.js';
+import { findSizeProblem, moveFromCache } from './localFiles.js';
 
 const JPEG_QUALITY = 0.8;
 // A long document is compressed further, to stay under the upload limit.
@@ -53,7 +53,7 @@ async function renderPages({ capture, files }, { pages, directory, quality }) {
         throw Object.assign(new ApiError({ code: 'unreadable_photo', message }), { cause });
       });
     const jpegPath = `${directory}/output-${index}.jpg`;
-    await copyFromCache(files, uri, jpegPath);
+    await moveFromCache({ capture, files }, uri, jpegPath);
     jpegPaths.push(jpegPath);
   }
   return jpegPaths;

@@ -7,12 +7,13 @@ export function findSizeProblem(sizeBytes) {
   return sizeBytes > MAX_UPLOAD_BYTES ? formatOversizeMessage(sizeBytes) : null;
 }
 
-/** Copies a picker's result at `uri` to `path`, because the system can purge the picker's cache. */
-export async function copyFromCache(files, uri, path) {
+/** Moves a picker's result at `uri` to `path`: the system can purge the cache, and a sign-out does not. */
+export async function moveFromCache({ files, capture }, uri, path) {
   try {
     await files.copyFrom(uri, path);
   } catch (cause) {
     const message = 'No pudimos guardar el archivo. Revisa que tu teléfono tenga espacio';
     throw Object.assign(new ApiError({ code: 'copy_failed', message }), { cause });
   }
+  capture.deleteResult(uri);
 }

@@ -1,5 +1,5 @@
 import { FILE_EXTENSIONS_BY_MIME_TYPE } from '@lindero/domain/uploads';
-import { createPersistedStore } from './persistedStore.js';
+import { createPersistedStore } from '../persistedStore.js';
 
 /** Whether the server does not have the upload's file. */
 export function isUnsent({ status }) {
@@ -10,8 +10,8 @@ export function isUnsent({ status }) {
  * The uploads of `user`, oldest first, and their files. Both outlive a sign-out.
  *
  * An upload is `{ id, fileName, mimeType, sizeBytes, target, status, hasFile, failureCount,
- * errorMessage?, canRetry?, documentId? }`. Its status goes from `queued` to `refused` or
- * `processing`, and from `processing` to `finished` once the snapshot has the server's outcome.
+ * errorMessage?, canRetry?, documentId?, isLinkRefused? }`. Its status goes from `queued` to
+ * `refused` or `processing`, and from `processing` to `finished` once the snapshot has the outcome.
  */
 export async function restoreUploadList({ storage, files }, user) {
   const directory = `uploads/${user.id}/queue`;

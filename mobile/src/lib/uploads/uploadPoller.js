@@ -8,9 +8,9 @@ export async function pollSentUploads({ api, queryClient, signal }, list) {
   for (const upload of list.listUploads('processing')) {
     const { reviewItem, ...target } = upload.target;
     if (!reviewItem) continue;
-    await linkReviewItem(api, reviewItem, upload.documentId);
+    const isLinked = await linkReviewItem(api, reviewItem, upload.documentId);
     if (signal.aborted) return null;
-    await list.updateUpload(upload.id, { target });
+    await list.updateUpload(upload.id, { target, isLinkRefused: !isLinked });
     queryClient.invalidateQueries({ queryKey: ['reviews'] });
   }
 
@@ -27,12 +27,14 @@ export async function pollSentUploads({ api, queryClient, signal }, list) {
   return null;
 }
 
-/** A refusal is final, as for an item that was removed. The document is kept without the link. */
+/** Resolves to false after a refusal, which is final, as for an item that was removed. */
 async function linkReviewItem(api, { reviewId, itemId }, documentId) {
   try {
     await api.patch(`/reviews/${reviewId}/items/${itemId}`, { documentId });
+    return true;
   } catch (error) {
     if (!isRefusal(error) || error.status === 401) throw error;
+    return false;
   }
 }
 

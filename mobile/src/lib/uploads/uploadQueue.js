@@ -1,5 +1,5 @@
 import { startBackgroundTask } from './backgroundTask.js';
-import { copyFromCache, findSizeProblem } from './localFiles.js';
+import { findSizeProblem, moveFromCache } from './localFiles.js';
 import { isUnsent, restoreUploadList } from './uploadList.js';
 import { pollSentUploads } from './uploadPoller.js';
 import { createUploadSender } from './uploadSender.js';
@@ -15,8 +15,11 @@ export async function createUploadQueue(dependencies) {
   async function createUpload({ uri, ...file }, target) {
     const upload = { ...file, id: device.generateId(), target, failureCount: 0 };
     const errorMessage = findSizeProblem(file.sizeBytes);
-    if (errorMessage) return { ...upload, status: 'refused', errorMessage, hasFile: false };
-    await copyFromCache(device.files, uri, list.getFilePath(upload));
+    if (errorMessage) {
+      device.capture.deleteResult(uri);
+      return { ...upload, status: 'refused', errorMessage, hasFile: false };
+    }
+    await moveFromCache(device, uri, list.getFilePath(upload));
     return { ...upload, status: 'queued', hasFile: true };
   }
 

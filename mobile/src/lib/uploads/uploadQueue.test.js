@@ -24,6 +24,7 @@ beforeEach(async () => {
   device = {
     generateId: randomUUID,
     storage: createMemoryStorage(),
+    capture: { deleteResult: jest.fn() },
     ...createFileStandIns({ createUri: () => randomUUID() }),
   };
   await openQueue();
@@ -109,6 +110,12 @@ test('keeps a refused file across a restart', async () => {
 
   expect(getStatuses()).toEqual(['refused']);
   expect(device.files.exists(queue.getFilePath(upload))).toBe(true);
+});
+
+test("deletes the picker's copy of a queued file", async () => {
+  await enqueueFile();
+
+  expect(device.capture.deleteResult).toHaveBeenCalledTimes(1);
 });
 
 test('deletes its copy once the server has the file', async () => {

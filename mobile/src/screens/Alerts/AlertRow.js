@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { useMarkGroupRead } from '../../api/alerts.js';
 import { usePortfolio } from '../../api/portfolio.js';
 import { AppText } from '../../components/ui/AppText.js';
+import { Badge } from '../../components/ui/Badge.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { getTargetRoute } from './alertTargets.js';
 import { RenewalButton } from './RenewalButton.js';
@@ -44,7 +46,7 @@ export function AlertRow({ group }) {
         tone={tone === 'info' ? 'accent' : tone}
         title={title}
         label={`${title}, ${subtitle}${isRead ? '' : ', sin leer'}`}
-        trailing={!isRead && <View style={styles.unreadDot} />}
+        trailing={!isRead && <UnreadMark />}
         hasChevron={isRead}
         onPress={openTarget}
       >
@@ -58,6 +60,16 @@ export function AlertRow({ group }) {
         </View>
       )}
     </View>
+  );
+}
+
+/** With large text, the mark goes under the row's text, where a dot would mean nothing. */
+function UnreadMark() {
+  const styles = useStyles();
+  return useHasLargeText() ? (
+    <Badge text="Sin leer" tone="accent" />
+  ) : (
+    <View style={styles.unreadDot} />
   );
 }
 

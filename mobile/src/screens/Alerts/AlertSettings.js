@@ -31,7 +31,7 @@ export function AlertSettings() {
           subtitle={
             isEnabled
               ? 'Vencimientos, trámites y aprobaciones'
-              : 'Tus alertas siguen llegando a la campana'
+              : 'Seguirás viendo tus alertas dentro de la app'
           }
           value={isEnabled}
           onChange={(value) => runAction(() => setIsEnabled(value))}

@@ -92,5 +92,5 @@ function Inbox({ kind }) {
 function getSectionTitle(createdAt, today) {
   const ageInDays = countDaysBetween(getLocalTime(createdAt).date, today);
   if (ageInDays <= 0) return 'Hoy';
-  return ageInDays < DAYS_PER_WEEK ? 'Esta semana' : 'Anteriores';
+  return ageInDays < DAYS_PER_WEEK ? 'Últimos 7 días' : 'Anteriores';
 }

@@ -61,7 +61,7 @@ export function LeadDaysSheet({ onClose }) {
           ))}
         </View>
       </FieldFrame>
-      <Notice text="Un documento queda «por vencer» desde su primer aviso. Los tipos con avisos propios los conservan" />
+      <Notice text="Un documento queda «por vencer» desde su primer aviso. Los tipos de documento con avisos propios no cambian." />
     </EditorSheet>
   );
 }

@@ -2,6 +2,7 @@ import { formatDocumentTitle } from '@lindero/domain/documents';
 import { useDocumentApprovals } from '../../api/approvals.js';
 import { usePortfolio } from '../../api/portfolio.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
+import { QueryPlaceholderRow } from '../../components/QueryPlaceholderRow.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
@@ -22,7 +23,11 @@ export function DocumentApproval({ document }) {
       {latestApproval && <ApprovalCard approval={latestApproval} isInSubject />}
       {canRequest && (
         <RowGroup>
-          {query.data ? <RequestRow document={document} /> : <PlaceholderRow query={query} />}
+          {query.data ? (
+            <RequestRow document={document} />
+          ) : (
+            <QueryPlaceholderRow query={query} title="Visto bueno" />
+          )}
         </RowGroup>
       )}
     </>
@@ -44,36 +49,6 @@ function RequestRow({ document }) {
       subtitle="Pide el visto bueno de esta versión"
       label="Solicitar aprobación"
       onPress={() => openOverlay(RequestApprovalSheet, { subject })}
-    />
-  );
-}
-
-function PlaceholderRow({ query }) {
-  if (query.isPaused)
-    return (
-      <ListRow
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title="Visto bueno"
-        subtitle="Requiere conexión"
-      />
-    );
-  if (query.isError)
-    return (
-      <ListRow
-        icon="alert-circle-outline"
-        tone="danger"
-        title="Visto bueno"
-        subtitle="No se pudo consultar. Toca para reintentar"
-        onPress={query.refetch}
-      />
-    );
-  return (
-    <ListRow
-      icon="checkmark-done-outline"
-      tone="neutral"
-      title="Visto bueno"
-      subtitle="Consultando…"
     />
   );
 }

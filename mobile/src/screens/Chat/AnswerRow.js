@@ -30,6 +30,6 @@ function openSubject(navigation, { kind, id, propertyId }) {
   if (kind === 'document' && id) navigation.navigate('Document', { documentId: id });
   else if (kind === 'procedure') navigation.navigate('Procedure', { procedureId: id });
   else if (kind === 'review') navigation.navigate('Review', { reviewId: id });
-  else if (kind === 'approval') navigation.navigate('Tabs', { screen: 'Approvals' }, { pop: true });
+  else if (kind === 'approval') navigation.navigate('Approval', { approvalId: id });
   else navigation.navigate('Property', { propertyId });
 }

@@ -2,11 +2,11 @@ import { formatInteger } from '@lindero/domain/text';
 import { useRecyclingState } from '@shopify/flash-list';
 import { Fragment } from 'react';
 import { View } from 'react-native';
+import { EmphasizedText } from '../../components/EmphasizedText.js';
+import { ExpandButton } from '../../components/ExpandButton.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Divider } from '../../components/ui/Divider.js';
-import { ExpandButton } from '../Reports/ExpandButton.js';
 import { AnswerRow } from './AnswerRow.js';
-import { EmphasizedText } from './EmphasizedText.js';
 import { PropertyChips } from './PropertyChips.js';
 
 const COLLAPSED_ROW_COUNT = 4;

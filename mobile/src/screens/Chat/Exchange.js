@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { Notice } from '../../components/ui/Notice.js';
+import { Spinner } from '../../components/ui/Spinner.js';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 import { useTheme } from '../../styles/ThemeProvider.js';
@@ -19,7 +20,7 @@ export function Exchange({
   onRetry,
   children,
 }) {
-  const { colors, gradients } = useTheme();
+  const { gradients } = useTheme();
   return (
     <View style={styles.exchange}>
       {dateHeading && (
@@ -42,7 +43,7 @@ export function Exchange({
         )}
         {!answer && !error && (
           <View aria-live="polite" style={layoutStyles.row}>
-            <ActivityIndicator aria-hidden color={colors.accent} />
+            <Spinner />
             <AppText color="textSecondary">Buscando…</AppText>
           </View>
         )}

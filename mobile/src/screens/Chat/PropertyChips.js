@@ -1,5 +1,6 @@
 import { formatInteger } from '@lindero/domain/text';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { usePortfolio } from '../../api/portfolio.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
@@ -15,7 +16,10 @@ export function PropertyChips({ propertyIds }) {
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const { propertiesById } = usePortfolio();
-  const properties = propertyIds.flatMap((propertyId) => propertiesById.get(propertyId) ?? []);
+  const properties = useMemo(
+    () => propertyIds.flatMap((propertyId) => propertiesById.get(propertyId) ?? []),
+    [propertyIds, propertiesById],
+  );
   const hiddenCount = properties.length - MAX_CHIP_COUNT;
   const openProperty = (propertyId) => navigation.navigate('Property', { propertyId });
 

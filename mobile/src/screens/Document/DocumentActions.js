@@ -26,7 +26,7 @@ const DOWNLOAD_BUTTONS = {
   downloaded: { title: 'Descargado', icon: 'cloud-done-outline', tone: 'success' },
 };
 
-/** `onReplaced` receives the id of the document that the user filed in place of this one. */
+/** `onReplaced` receives the id of the document that the user filed to replace this one. */
 export function DocumentActions({ document, onReplaced }) {
   const openOverlay = useOpenOverlay();
   const startUpload = useStartUpload();

@@ -14,9 +14,9 @@ import { Divider } from '../../components/ui/Divider.js';
 import { LabeledValue } from '../../components/ui/LabeledValue.js';
 import { SPACING } from '../../constants/layout.js';
 import { SLOT_STATUS_ICONS, SLOT_STATUS_TONES } from '../../constants/slotStatuses.js';
+import { getDocumentStatus } from '../../lib/documentSummary.js';
 import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { getDocumentStatus } from './documentSummary.js';
 
 const MAX_HALF_WIDTH_LENGTH = 16;
 

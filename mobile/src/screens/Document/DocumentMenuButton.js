@@ -4,8 +4,8 @@ import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { IconButton } from '../../components/ui/IconButton.js';
+import { getDocumentHeading, isInArchivedProperty } from '../../lib/documentSummary.js';
 import { useRenewal } from '../Procedures/useRenewal.js';
-import { getDocumentHeading, isInArchivedProperty } from './documentSummary.js';
 import { ReviewSheet } from './ReviewSheet.js';
 import { useTrashActions } from './useTrashActions.js';
 

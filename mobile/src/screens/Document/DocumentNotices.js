@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { usePortfolio } from '../../api/portfolio.js';
 import { Button } from '../../components/ui/Button.js';
 import { Notice } from '../../components/ui/Notice.js';
+import { getDocumentStatus, isInArchivedProperty } from '../../lib/documentSummary.js';
 import { useRenewal } from '../Procedures/useRenewal.js';
-import { getDocumentStatus, isInArchivedProperty } from './documentSummary.js';
 
 /** Says why `document` is not simply the current one of an active property. */
 export function DocumentNotices({ document, versions, onOpenVersion }) {

@@ -5,18 +5,18 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
 import { StackHeader } from '../../components/StackHeader.js';
+import {
+  formatDaysUntilPurge,
+  getDocumentHeading,
+  isInArchivedProperty,
+  listVersions,
+} from '../../lib/documentSummary.js';
 import { DocumentApproval } from '../Approvals/DocumentApproval.js';
 import { DocumentActions } from './DocumentActions.js';
 import { DocumentFieldsCard } from './DocumentFieldsCard.js';
 import { DocumentMenuButton } from './DocumentMenuButton.js';
 import { DocumentNotices, RenewalPrompt } from './DocumentNotices.js';
 import { DocumentPreview } from './DocumentPreview.js';
-import {
-  formatDaysUntilPurge,
-  getDocumentHeading,
-  isInArchivedProperty,
-  listVersions,
-} from './documentSummary.js';
 import { RestoreButton, useRestoreRestriction } from './RestoreButton.js';
 import { FailedState, PROCESSING_POLL_INTERVAL_MS, ProcessingState } from './UnreadStates.js';
 import { VersionHistory } from './VersionHistory.js';

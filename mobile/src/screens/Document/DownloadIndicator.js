@@ -1,6 +1,6 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/ui/Icon.js';
-import { useTheme } from '../../styles/ThemeProvider.js';
+import { Spinner } from '../../components/ui/Spinner.js';
 import { useDownloadStatus } from './useDownloads.js';
 
 const INDICATORS = {
@@ -10,11 +10,9 @@ const INDICATORS = {
 
 /** Shows nothing for a document that the user has not chosen to keep offline. */
 export function DownloadIndicator({ document }) {
-  const { colors } = useTheme();
   const { status } = useDownloadStatus(document);
   if (status === 'none') return null;
-  if (status === 'downloading')
-    return <ActivityIndicator aria-label="Descargando" color={colors.accent} />;
+  if (status === 'downloading') return <Spinner label="Descargando" />;
   const { label, ...iconProps } = INDICATORS[status];
   return (
     <View role="img" aria-label={label}>

@@ -8,9 +8,10 @@ import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { useRunAction } from '../../components/useRunAction.js';
+import { formatCountAndSize } from '../../lib/documentSummary.js';
 import { listPendingDocuments, partitionFiles } from '../../lib/downloads/downloadRules.js';
 import { useSession } from '../../lib/services.js';
-import { formatCountAndSize } from './documentSummary.js';
+import { useDeletedDocuments } from './useDeletedDocuments.js';
 import { useDownloadState } from './useDownloads.js';
 
 const SUCCESS_TEXT = 'Espacio liberado';
@@ -25,7 +26,7 @@ export function DownloadSettings() {
   const filesById = useDownloadState((state) => state.filesById);
   const { downloadedFiles, cachedFiles } = partitionFiles({ selection, filesById }, portfolio);
   const pendingCount = listPendingDocuments({ selection, filesById }, portfolio).length;
-  const deletedCount = portfolio.documents.filter(({ deletedAt }) => deletedAt).length;
+  const deletedCount = useDeletedDocuments().length;
 
   async function removeAllDownloads() {
     const isConfirmed = await confirm({

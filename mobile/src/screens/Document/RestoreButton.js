@@ -1,7 +1,7 @@
 import { canDeleteDocument } from '@lindero/domain/documents';
 import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { Button } from '../../components/ui/Button.js';
-import { isInArchivedProperty } from './documentSummary.js';
+import { isInArchivedProperty } from '../../lib/documentSummary.js';
 import { useTrashActions } from './useTrashActions.js';
 
 /** Returns why the user cannot restore the deleted `document`, or null when they can. */
@@ -9,7 +9,8 @@ export function useRestoreRestriction(document) {
   const portfolio = usePortfolio();
   const user = useCurrentUser();
   if (isInArchivedProperty(document, portfolio)) return 'Su inmueble está archivado';
-  if (!canDeleteDocument(user, document)) return 'Lo restaura quien lo subió o un administrador';
+  if (!canDeleteDocument(user, document))
+    return 'Solo puede restaurarlo quien lo subió o un administrador';
   return null;
 }
 

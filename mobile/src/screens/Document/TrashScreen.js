@@ -8,15 +8,13 @@ import { StackHeader } from '../../components/StackHeader.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
-import { formatDaysUntilPurge, getDocumentHeading } from './documentSummary.js';
+import { formatDaysUntilPurge, getDocumentHeading } from '../../lib/documentSummary.js';
 import { RestoreButton, useRestoreRestriction } from './RestoreButton.js';
+import { useDeletedDocuments } from './useDeletedDocuments.js';
 
 export function TrashScreen() {
   useSnapshotQuery({ refetchOnMount: 'always' });
-  const { documents } = usePortfolio();
-  const deletedDocuments = documents
-    .filter(({ deletedAt }) => deletedAt)
-    .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
+  const deletedDocuments = useDeletedDocuments();
   return (
     <Screen>
       <StackHeader

@@ -1,8 +1,8 @@
 import { useConfirm } from '../../components/ConfirmDialog.js';
 import { useRunAction } from '../../components/useRunAction.js';
+import { formatCountAndSize } from '../../lib/documentSummary.js';
 import { listCurrentDocuments } from '../../lib/downloads/downloadRules.js';
 import { useSession } from '../../lib/services.js';
-import { formatCountAndSize } from './documentSummary.js';
 import { useDownloadState } from './useDownloads.js';
 import { useRunDownload } from './useRunDownload.js';
 

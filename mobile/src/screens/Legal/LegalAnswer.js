@@ -3,6 +3,7 @@ import { NO_SOURCE_MESSAGE } from '@lindero/domain/legal';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { View } from 'react-native';
+import { EmphasizedText } from '../../components/EmphasizedText.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Divider } from '../../components/ui/Divider.js';
 import { Icon } from '../../components/ui/Icon.js';
@@ -12,7 +13,6 @@ import { Touchable } from '../../components/ui/Touchable.js';
 import { FIXED_SHAPE_FONT_SCALE, SPACING } from '../../constants/layout.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { EmphasizedText } from '../Chat/EmphasizedText.js';
 import { AutomaticSummary } from './AutomaticSummary.js';
 
 const NO_SOURCE_HINT = 'Prueba con otras palabras, o indica la ley y el artículo.';

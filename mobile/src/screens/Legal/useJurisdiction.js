@@ -9,7 +9,7 @@ import { findDefaultJurisdiction, listJurisdictionOptions } from './jurisdiction
 export function useJurisdiction(statutes) {
   const { properties } = usePortfolio();
   const openOverlay = useOpenOverlay();
-  const [storedValue, setStoredValue] = usePreference(`jurisdiction.${useCurrentUser().id}`);
+  const [storedValue, setStoredValue] = usePreference(`jurisdiction:${useCurrentUser().id}`);
   const defaultValue = useMemo(
     () => findDefaultJurisdiction(statutes, properties),
     [statutes, properties],

@@ -2,11 +2,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandPanel } from '../../components/BrandPanel.js';
+import { OverlayProvider } from '../../components/OverlayProvider.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Touchable } from '../../components/ui/Touchable.js';
+import { useConfirmSignOut } from '../../components/useConfirmSignOut.js';
 import { SPACING, TOUCH_TARGET } from '../../constants/layout.js';
-import { useServices } from '../../lib/services.js';
 import { useBackButton } from '../../lib/useBackButton.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 import { useLockState } from './useLockState.js';
@@ -21,16 +22,18 @@ export function LockGate({ children }) {
         {children}
       </View>
       {isHidden && (
-        <BrandPanel style={StyleSheet.absoluteFill}>
-          {isLocked && <UnlockActions onUnlock={unlockApp} />}
-        </BrandPanel>
+        <View style={StyleSheet.absoluteFill}>
+          <OverlayProvider>
+            <BrandPanel>{isLocked && <UnlockActions onUnlock={unlockApp} />}</BrandPanel>
+          </OverlayProvider>
+        </View>
       )}
     </>
   );
 }
 
 function UnlockActions({ onUnlock }) {
-  const { sessionStore } = useServices();
+  const confirmSignOut = useConfirmSignOut();
   const { bottom } = useSafeAreaInsets();
   const requestUnlock = useEffectEvent(onUnlock);
   useBackButton(BackHandler.exitApp);
@@ -45,7 +48,7 @@ function UnlockActions({ onUnlock }) {
       <Button title="Desbloquear" icon="finger-print" onPress={onUnlock} />
       <Touchable
         label="Cerrar sesión"
-        onPress={sessionStore.signOut}
+        onPress={confirmSignOut}
         style={[layoutStyles.center, styles.signOut]}
       >
         <AppText variant="control" color="onDark">

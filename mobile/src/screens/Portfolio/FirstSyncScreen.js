@@ -4,13 +4,13 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Screen } from '../../components/Screen.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
+import { useConfirmSignOut } from '../../components/useConfirmSignOut.js';
 import { GUTTER, SPACING } from '../../constants/layout.js';
-import { useServices } from '../../lib/services.js';
 
 /** Shown after a sign-in, until the organization's data is on the phone. */
 export function FirstSyncScreen() {
   const query = useSnapshotQuery();
-  const { sessionStore } = useServices();
+  const confirmSignOut = useConfirmSignOut();
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
@@ -18,12 +18,7 @@ export function FirstSyncScreen() {
           Portafolio
         </AppText>
         <QueryPlaceholder query={query} cardCount={5}>
-          <Button
-            title="Cerrar sesión"
-            variant="text"
-            size="medium"
-            onPress={sessionStore.signOut}
-          />
+          <Button title="Cerrar sesión" variant="text" size="medium" onPress={confirmSignOut} />
         </QueryPlaceholder>
       </ScrollView>
     </Screen>

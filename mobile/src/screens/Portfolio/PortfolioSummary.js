@@ -5,11 +5,14 @@ import { usePortfolio } from '../../api/portfolio.js';
 import { ComplianceHero } from '../../components/ComplianceHero.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { SPACING } from '../../constants/layout.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
+import { layoutStyles } from '../../styles/layoutStyles.js';
 
 const PENDING_STATUSES = ['vencido', 'por_vencer', 'faltante'];
 
 export function PortfolioSummary() {
   const { properties, statusCounts } = usePortfolio();
+  const hasLargeText = useHasLargeText();
   const pendingCount = PENDING_STATUSES.reduce((total, status) => total + statusCounts[status], 0);
   return (
     <ComplianceHero statusCounts={statusCounts}>
@@ -21,9 +24,9 @@ export function PortfolioSummary() {
           {pendingCount === 0 ? 'Todo al corriente' : `${formatInteger(pendingCount)} por atender`}
         </AppText>
       </View>
-      <View style={styles.counters}>
+      <View style={!hasLargeText && styles.counters}>
         {PENDING_STATUSES.map((status) => (
-          <View key={status} accessible>
+          <View key={status} accessible style={hasLargeText && layoutStyles.spreadRow}>
             <AppText variant="caption" color="onDarkSecondary">
               {capitalizeText(SLOT_STATUS_LABELS[status].plural)}
             </AppText>

@@ -11,11 +11,13 @@ import { ListRow } from '../../components/ui/ListRow.js';
 import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
 import { SPACING } from '../../constants/layout.js';
 import { SLOT_STATUS_ICONS } from '../../constants/slotStatuses.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 
 const COUNTER_COLORS = { vigente: 'success', por_vencer: 'warning', faltante: 'text' };
 
 export function PropertyCard({ property }) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { statusCounts } = property;
   const getNoun = (status) =>
     SLOT_STATUS_LABELS[status][statusCounts[status] === 1 ? 'singular' : 'plural'];
@@ -35,7 +37,7 @@ export function PropertyCard({ property }) {
           statusCounts.vencido > 0 ? (
             <Badge tone="danger" icon={SLOT_STATUS_ICONS.vencido} text={formatCounter('vencido')} />
           ) : (
-            <Icon name="chevron-forward" size={18} color="textSecondary" />
+            !hasLargeText && <Icon name="chevron-forward" size={18} color="textSecondary" />
           )
         }
       />

@@ -54,7 +54,7 @@ export function AdvanceStageSheet({ procedureId, onClose }) {
         <View>
           <Notice
             icon="cloud-upload"
-            text={`Sube la nueva versión de ${renewalUpload.documentTitle} para dejar el expediente al día`}
+            text={`Sube la nueva versión de «${renewalUpload.documentTitle}» para dejar el expediente al día`}
           />
           <Checkbox
             label="La subiré después"

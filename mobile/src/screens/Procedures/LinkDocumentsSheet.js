@@ -6,8 +6,8 @@ import { useEditProcedure, useProcedure } from '../../api/procedures.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Checkbox } from '../../components/ui/Checkbox.js';
+import { getDocumentHeading } from '../../lib/documentSummary.js';
 import { useForm } from '../../lib/useForm.js';
-import { getDocumentHeading } from '../Document/documentSummary.js';
 
 export function LinkDocumentsSheet({ procedureId, onClose }) {
   const portfolio = usePortfolio();

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { SLOT_STATUS_TONES } from '../../constants/slotStatuses.js';
-import { getDocumentHeading, getDocumentStatus } from '../Document/documentSummary.js';
+import { getDocumentHeading, getDocumentStatus } from '../../lib/documentSummary.js';
 import { LinkDocumentsSheet } from './LinkDocumentsSheet.js';
 import { SectionButton } from '../../components/ui/SectionButton.js';
 

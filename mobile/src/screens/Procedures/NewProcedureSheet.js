@@ -2,9 +2,8 @@ import { newProcedureSchema } from '@lindero/domain/procedures';
 import { usePortfolio } from '../../api/portfolio.js';
 import { useCreateProcedure } from '../../api/procedures.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
-import { SelectField } from '../../components/SelectField.js';
+import { PropertyField } from '../../components/PropertyField.js';
 import { useShowToast } from '../../components/ToastProvider.js';
-import { usePropertyOptions } from '../../lib/propertyOptions.js';
 import { useForm } from '../../lib/useForm.js';
 import { buildFormValues, ProcedureFields } from './ProcedureFields.js';
 
@@ -35,9 +34,4 @@ export function NewProcedureSheet({ initialFields, onClose }) {
       <ProcedureFields form={form} />
     </EditorSheet>
   );
-}
-
-function PropertyField(fieldProps) {
-  const options = usePropertyOptions();
-  return <SelectField label="Inmueble" options={options} {...fieldProps} />;
 }

@@ -3,7 +3,7 @@ import { newCommentSchema } from '@lindero/domain/procedures';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useAddComment } from '../../api/procedures.js';
-import { useConfirm } from '../../components/ConfirmDialog.js';
+import { useConfirmDiscard } from '../../components/ConfirmDialog.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Avatar } from '../../components/ui/Avatar.js';
 import { Card } from '../../components/ui/Card.js';
@@ -19,9 +19,6 @@ import { formatShortName } from '../../lib/personNames.js';
 const DISCARD_QUESTION = {
   title: '¿Descartar el comentario?',
   message: 'Aún no lo has enviado.',
-  tone: 'danger',
-  confirmTitle: 'Descartar',
-  cancelTitle: 'Seguir editando',
 };
 
 export function ProcedureComments({ detail: { id: procedureId, comments }, canComment }) {
@@ -57,7 +54,7 @@ function CommentEntry({ comment: { authorName, createdAt, text } }) {
 
 function CommentForm({ procedureId }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const addComment = useAddComment(procedureId);
   const form = useForm({
     initialValues: { text: '' },
@@ -71,7 +68,7 @@ function CommentForm({ procedureId }) {
   const { error, ...fieldProps } = form.getFieldProps('text');
 
   usePreventRemove(hasText, async ({ data }) => {
-    if (await confirm(DISCARD_QUESTION)) navigation.dispatch(data.action);
+    if (await confirmDiscard(DISCARD_QUESTION)) navigation.dispatch(data.action);
   });
 
   return (

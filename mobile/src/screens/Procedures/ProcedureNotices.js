@@ -34,7 +34,7 @@ export function ProcedureNotices({ procedure, property, canEdit }) {
         <Notice
           tone="warning"
           icon="cloud-upload"
-          text={`Falta subir la nueva versión de ${renewalUpload.documentTitle}`}
+          text={`Falta subir la nueva versión de «${renewalUpload.documentTitle}»`}
           onPress={renewalUpload.startRenewalUpload}
         />
       )}

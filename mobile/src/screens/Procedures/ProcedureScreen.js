@@ -135,7 +135,7 @@ function DetailPlaceholder({ query }) {
     return (
       <Notice
         tone="danger"
-        text="No se cargaron el historial, los gastos ni los comentarios. Reintentar"
+        text="No pudimos cargar el historial, los gastos ni los comentarios. Reintentar"
         onPress={query.refetch}
       />
     );

@@ -4,8 +4,10 @@ import {
   PROPERTY_TYPE_LABELS,
   PROPERTY_TYPES,
 } from '@lindero/domain/properties';
+import { useNavigation } from '@react-navigation/native';
 import { useCreateProperty, useEditProperty } from '../../api/properties.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
+import { useDismissOverlays } from '../../components/OverlayProvider.js';
 import { SelectField } from '../../components/SelectField.js';
 import { useShowToast } from '../../components/ToastProvider.js';
 import { ChoiceField } from '../../components/ui/ChoiceField.js';
@@ -23,17 +25,28 @@ const STATE_OPTIONS = STATE_NAMES.map((name) => ({ value: name, label: name }));
 
 /** Edits `property` or, without one, creates a property. */
 export function PropertyFormSheet({ property, onClose }) {
+  const navigation = useNavigation();
   const showToast = useShowToast();
   const createProperty = useCreateProperty();
   const editProperty = useEditProperty(property?.id);
+  const dismissOverlays = useDismissOverlays();
+
+  function openProperty(propertyId) {
+    dismissOverlays();
+    navigation.navigate('Property', { propertyId });
+  }
+
   const form = useForm({
     initialValues: Object.fromEntries(
       Object.keys(newPropertySchema.shape).map((field) => [field, property?.[field] ?? '']),
     ),
     schema: newPropertySchema,
     async onSubmit(fields) {
-      await (property ? editProperty : createProperty).mutateAsync(fields);
-      showToast({ text: property ? 'Cambios guardados' : 'Inmueble agregado' });
+      const { id: propertyId } = await (property ? editProperty : createProperty).mutateAsync(
+        fields,
+      );
+      const action = { title: 'Abrir', onPress: () => openProperty(propertyId) };
+      showToast(property ? { text: 'Cambios guardados' } : { text: 'Inmueble agregado', action });
       onClose();
     },
   });

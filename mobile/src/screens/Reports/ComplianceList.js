@@ -1,6 +1,7 @@
 import { formatInteger } from '@lindero/domain/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ExpandButton } from '../../components/ExpandButton.js';
 import { StatusCountsBar } from '../../components/StatusCountsBar.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Icon } from '../../components/ui/Icon.js';
@@ -9,7 +10,6 @@ import { Touchable } from '../../components/ui/Touchable.js';
 import { SPACING } from '../../constants/layout.js';
 import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { ExpandButton } from './ExpandButton.js';
 import { useOpenFigure } from './useOpenFigure.js';
 
 const COLLAPSED_ROW_COUNT = 5;

@@ -1,9 +1,9 @@
+import { describeReportPdf, describeSlotWorkbook } from '../../api/exportFiles.js';
 import { usePortfolio } from '../../api/portfolio.js';
+import { ExportSheet } from '../../components/ExportSheet.js';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { Button } from '../../components/ui/Button.js';
-import { describeReportPdf, describeSlotWorkbook } from './exportFiles.js';
-import { ExportSheet } from './ExportSheet.js';
 
 export function ExportReportButton() {
   const { today } = usePortfolio();

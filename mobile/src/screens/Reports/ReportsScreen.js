@@ -1,6 +1,7 @@
 import { formatLongDate } from '@lindero/domain/date-formatting';
 import { buildReport } from '@lindero/domain/reports';
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { usePortfolio } from '../../api/portfolio.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
@@ -26,7 +27,7 @@ export function ReportsScreen({ navigation }) {
         ) : (
           <EmptyState
             icon="stats-chart-outline"
-            title="Aún no hay qué reportar"
+            title="Aún no hay nada que reportar"
             message="Cuando el portafolio tenga inmuebles, aquí verás su estado, sus vencimientos y sus revisiones."
           >
             <Button title="Ir al portafolio" onPress={() => navigation.navigate('Portfolio')} />
@@ -39,7 +40,7 @@ export function ReportsScreen({ navigation }) {
 
 /** Computed from the snapshot, so it works offline and agrees with the portfolio's counters. */
 function Report() {
-  const portfolio = usePortfolio();
+  const portfolio = useFocusedPortfolio();
   const report = useMemo(() => buildReport(portfolio), [portfolio]);
   return (
     <>
@@ -61,4 +62,14 @@ function Report() {
       )}
     </>
   );
+}
+
+/** Follows the portfolio only while the tab is visible, so a write elsewhere does not rebuild the report. */
+function useFocusedPortfolio() {
+  const portfolio = usePortfolio();
+  const isFocused = useIsFocused();
+  const [focusedPortfolio, setFocusedPortfolio] = useState(portfolio);
+
+  if (isFocused && focusedPortfolio !== portfolio) setFocusedPortfolio(portfolio);
+  return focusedPortfolio;
 }

@@ -17,7 +17,7 @@ export function StatusCard({ total, statuses }) {
   const hasLargeText = useHasLargeText();
   const openFigure = useOpenFigure();
   return (
-    <Card style={styles.card}>
+    <Card style={!hasLargeText && styles.card}>
       <View style={[layoutStyles.spreadRow, styles.header]}>
         <AppText variant="rowTitle" role="heading">
           Estado del portafolio

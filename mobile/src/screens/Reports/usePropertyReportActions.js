@@ -1,7 +1,7 @@
+import { describePropertyZip } from '../../api/exportFiles.js';
+import { ExportSheet } from '../../components/ExportSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { NewReviewSheet } from '../Reviews/NewReviewSheet.js';
-import { describePropertyZip } from './exportFiles.js';
-import { ExportSheet } from './ExportSheet.js';
 
 /** Returns the MenuSheet actions that export the expediente of `property` and start its review. */
 export function usePropertyReportActions(property) {

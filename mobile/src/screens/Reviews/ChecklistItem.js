@@ -18,9 +18,9 @@ import { Icon } from '../../components/ui/Icon.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { useRunAction } from '../../components/useRunAction.js';
 import { SPACING } from '../../constants/layout.js';
+import { getDocumentHeading } from '../../lib/documentSummary.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { getDocumentHeading } from '../Document/documentSummary.js';
 import { useItemActions } from './useItemActions.js';
 
 // Memoized, so that a toggle renders one item instead of the whole checklist.

@@ -3,9 +3,9 @@ import { newReviewSchema } from '@lindero/domain/reviews';
 import { useNavigation } from '@react-navigation/native';
 import { useCreateReview } from '../../api/reviews.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
+import { PropertyField } from '../../components/PropertyField.js';
 import { SelectField } from '../../components/SelectField.js';
 import { AppText } from '../../components/ui/AppText.js';
-import { usePropertyOptions } from '../../lib/propertyOptions.js';
 import { useForm } from '../../lib/useForm.js';
 import { ReviewFields } from './ReviewFields.js';
 
@@ -83,8 +83,4 @@ export function NewReviewSheet({ property, onClose }) {
       <ReviewFields form={form} />
     </EditorSheet>
   );
-}
-
-function PropertyField(fieldProps) {
-  return <SelectField label="Inmueble" options={usePropertyOptions()} {...fieldProps} />;
 }

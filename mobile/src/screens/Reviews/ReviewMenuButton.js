@@ -33,7 +33,7 @@ export function ReviewMenuButton({ review, isReadOnly }) {
 
   const actions = [
     {
-      title: 'Ver inmueble',
+      title: 'Ver el inmueble',
       icon: 'business-outline',
       onPress: () => navigation.navigate('Property', { propertyId: review.propertyId }),
     },

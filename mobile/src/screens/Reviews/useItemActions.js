@@ -20,6 +20,8 @@ export function useItemActions({ reviewId, propertyId, item }) {
   const startUpload = useStartUpload();
   const editItem = useEditReviewItem(reviewId);
   const removeItem = useRemoveReviewItem(reviewId);
+  const slots = portfolio.propertiesById.get(propertyId)?.slots ?? [];
+  const filedSlots = slots.filter((slot) => slot.document !== null);
   // An item whose document was purged has a flag and no `documentId`.
   const isLinked = item.documentId !== null || item.flag !== null;
 
@@ -29,7 +31,7 @@ export function useItemActions({ reviewId, propertyId, item }) {
   async function linkDocument() {
     const option = await openOverlay(OptionSheet, {
       title: 'Documentos del expediente',
-      options: listDocumentOptions(portfolio, propertyId),
+      options: filedSlots.map((slot) => buildDocumentOption(portfolio, slot)),
       selectedValue: item.documentId,
     });
     if (option) await saveLink(option.value, 'Documento vinculado');
@@ -52,7 +54,7 @@ export function useItemActions({ reviewId, propertyId, item }) {
   }
 
   return [
-    {
+    filedSlots.length > 0 && {
       title: isLinked ? 'Vincular otro documento' : 'Vincular documento',
       subtitle: 'Elige uno del expediente',
       icon: 'link-outline',
@@ -78,17 +80,12 @@ export function useItemActions({ reviewId, propertyId, item }) {
   ];
 }
 
-function listDocumentOptions(portfolio, propertyId) {
-  const slots = portfolio.propertiesById.get(propertyId)?.slots ?? [];
-  return slots
-    .filter((slot) => slot.document !== null)
-    .map((slot) => {
-      const documentType = portfolio.documentTypesById.get(slot.typeId);
-      return {
-        value: slot.document.id,
-        label: formatDocumentTitle(documentType, slot.document.label),
-        description: formatExpiry(getSlotExpiry(portfolio, slot), portfolio.today),
-        icon: getDocumentTypeIcon(documentType.key),
-      };
-    });
+function buildDocumentOption(portfolio, slot) {
+  const documentType = portfolio.documentTypesById.get(slot.typeId);
+  return {
+    value: slot.document.id,
+    label: formatDocumentTitle(documentType, slot.document.label),
+    description: formatExpiry(getSlotExpiry(portfolio, slot), portfolio.today),
+    icon: getDocumentTypeIcon(documentType.key),
+  };
 }

@@ -6,17 +6,19 @@ import { ScreenScrollView } from '../../components/ScreenScrollView.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Avatar } from '../../components/ui/Avatar.js';
+import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
 import { SwitchRow } from '../../components/ui/SwitchRow.js';
+import { useConfirmSignOut } from '../../components/useConfirmSignOut.js';
+import { useRunAction } from '../../components/useRunAction.js';
 import { usePreference } from '../../lib/services.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 import { AlertSettings } from '../Alerts/AlertSettings.js';
 import { DownloadSettings } from '../Document/DownloadSettings.js';
 import { useBiometricLock } from '../Lock/useBiometricLock.js';
-import { SignOutButton } from './SignOutButton.js';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'Automático' },
@@ -26,6 +28,7 @@ const THEME_OPTIONS = [
 
 export function SettingsScreen() {
   const [theme, setTheme] = usePreference('theme');
+  const confirmSignOut = useConfirmSignOut();
   return (
     <Screen>
       <StackHeader title="Ajustes" />
@@ -36,7 +39,12 @@ export function SettingsScreen() {
         <AlertSettings />
         <LockSettings />
         <DownloadSettings />
-        <SignOutButton />
+        <Button
+          title="Cerrar sesión"
+          icon="log-out-outline"
+          tone="danger"
+          onPress={confirmSignOut}
+        />
       </ScreenScrollView>
     </Screen>
   );
@@ -62,6 +70,7 @@ function ProfileCard() {
 
 function LockSettings() {
   const { isAvailable, isEnabled = false, setIsEnabled } = useBiometricLock();
+  const runAction = useRunAction();
   return (
     <>
       <SectionHeader title="Seguridad" />
@@ -76,7 +85,7 @@ function LockSettings() {
           }
           value={isEnabled}
           disabled={!isAvailable && !isEnabled}
-          onChange={setIsEnabled}
+          onChange={(value) => runAction(() => setIsEnabled(value))}
         />
       </RowGroup>
     </>

@@ -1,6 +1,7 @@
 import { formatFileSize } from '@lindero/domain/text';
 import { MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
 import { View } from 'react-native';
+import { usePortfolio } from '../../api/portfolio.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Divider } from '../../components/ui/Divider.js';
 import { ListRow } from '../../components/ui/ListRow.js';
@@ -33,10 +34,17 @@ const SOURCES = [
 /** Closes with the chosen source, or with `uploads` for the link to that screen. */
 export function SourceSheet({ target, onClose }) {
   const isOnline = useIsOnline();
+  const hasProperties = usePortfolio().properties.length > 0;
   const subtitle = useTargetDescription(target) || 'Lo leemos y lo guardamos en su expediente.';
   const pendingDescription = describePendingUploads(usePendingUploads()) || 'Nada pendiente';
   return (
     <Sheet title="Subir documento" subtitle={subtitle} onClose={onClose}>
+      {!hasProperties && (
+        <Notice
+          tone="warning"
+          text="Aún no hay inmuebles. Lo que subas esperará en Cargas hasta que le asignes uno."
+        />
+      )}
       {!isOnline && (
         <Notice
           tone="neutral"

@@ -1,8 +1,8 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Divider } from '../../components/ui/Divider.js';
 import { ListRow } from '../../components/ui/ListRow.js';
+import { Spinner } from '../../components/ui/Spinner.js';
 import { useIsOnline } from '../../lib/connectivity.js';
-import { useTheme } from '../../styles/ThemeProvider.js';
 import { TransferStatus } from './TransferStatus.js';
 
 export const PROCESSING_TEXT = 'Leyendo el documento…';
@@ -11,7 +11,6 @@ const LATER_STEP_PROPS = { tone: 'neutral', titleColor: 'textSecondary' };
 
 /** The three steps of a queued or processing `upload`. */
 export function UploadSteps({ upload }) {
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const isSent = upload.status !== 'queued';
   return (
@@ -30,7 +29,7 @@ export function UploadSteps({ upload }) {
           icon="sparkles-outline"
           title="Lectura"
           subtitle={isSent ? PROCESSING_TEXT : 'Buscamos el inmueble, las fechas y el importe'}
-          trailing={isSent && isOnline && <ActivityIndicator aria-hidden color={colors.accent} />}
+          trailing={isSent && isOnline && <Spinner />}
         />
       </View>
       <Divider />

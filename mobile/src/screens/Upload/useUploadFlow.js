@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getErrorMessage } from '../../api/errors.js';
-import { useOpenOverlay } from '../../components/OverlayProvider.js';
+import { useDismissOverlays, useOpenOverlay } from '../../components/OverlayProvider.js';
 import { useShowToast } from '../../components/ToastProvider.js';
 import { useSession } from '../../lib/services.js';
 import { CameraDeniedSheet } from './CameraDeniedSheet.js';
@@ -15,6 +15,7 @@ export function useUploadFlow() {
   const { device, uploadQueue, captureDraftStore: draftStore } = useSession();
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
+  const dismissOverlays = useDismissOverlays();
   const showToast = useShowToast();
   const followUpload = useFollowUpload();
 
@@ -45,7 +46,11 @@ export function useUploadFlow() {
 
   async function startUpload(target) {
     const choice = await openOverlay(SourceSheet, { target });
-    if (choice === 'uploads') return openUploadsScreen();
+    if (choice === 'uploads') {
+      // The upload can start from another sheet, which would cover the screen.
+      dismissOverlays();
+      return openUploadsScreen();
+    }
     return choice && followUploads(await collectUploads(choice, target));
   }
 

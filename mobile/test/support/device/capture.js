@@ -7,6 +7,7 @@ export function createCaptureStandIn({ blobs }) {
     takePendingPhotos: jest.fn(async () => []),
     pickFiles: jest.fn(async () => []),
     renderJpeg: jest.fn(async ({ uri }) => uri),
+    deleteResult: jest.fn(),
 
     provideCameraPhoto: (bytes) =>
       capture.takePhoto.mockResolvedValueOnce({ isDenied: false, uris: [registerBytes(bytes)] }),

@@ -1,16 +1,15 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState.js';
 import { ErrorState } from '../../../components/ErrorState.js';
 import { AppText } from '../../../components/ui/AppText.js';
 import { Button } from '../../../components/ui/Button.js';
+import { Spinner } from '../../../components/ui/Spinner.js';
 import { SPACING } from '../../../constants/layout.js';
 import { layoutStyles } from '../../../styles/layoutStyles.js';
-import { useTheme } from '../../../styles/ThemeProvider.js';
 import { useDownloadState } from '../useDownloads.js';
 
 /** For the viewer's dark background. */
 export function FileProgress({ documentId }) {
-  const { colors } = useTheme();
   const percent = useDownloadState(({ percentsById }) => percentsById[documentId]);
   return (
     <View
@@ -19,7 +18,7 @@ export function FileProgress({ documentId }) {
       aria-label="Abriendo el archivo"
       style={[layoutStyles.center, styles.progress]}
     >
-      <ActivityIndicator color={colors.onDark} />
+      <Spinner color="onDark" />
       <AppText variant="label" color="onDarkSecondary" isTabular>
         {percent > 0 ? `Abriendo el archivo… ${percent}%` : 'Abriendo el archivo…'}
       </AppText>

@@ -5,7 +5,7 @@ import { GUTTER } from '../../../constants/layout.js';
 
 const SUBMIT_BUTTON_CLEARANCE = 110;
 
-/** Takes the place of the file in the full-screen viewer. */
+/** Replaces the file in the full-screen viewer. */
 export function ViewerCard({ children }) {
   return (
     <KeyboardAwareScrollView

@@ -133,7 +133,7 @@ function HistoryChoice({ otherVersion, ...checkboxProps }) {
   return (
     <View>
       <Checkbox label="Guardar en el historial" {...checkboxProps} />
-      <AppText variant="secondary">{`Sin marcar, será la actual${comparison}.`}</AppText>
+      <AppText variant="secondary">{`Si no lo marcas, esta versión será la actual${comparison}.`}</AppText>
     </View>
   );
 }

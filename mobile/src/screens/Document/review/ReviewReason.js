@@ -1,7 +1,7 @@
 import { usePortfolio } from '../../../api/portfolio.js';
 import { useOpenOverlay } from '../../../components/OverlayProvider.js';
 import { Notice } from '../../../components/ui/Notice.js';
-import { getDocumentHeading } from '../documentSummary.js';
+import { getDocumentHeading } from '../../../lib/documentSummary.js';
 import { FullScreenViewer } from '../file/FullScreenViewer.js';
 
 /** Why the server did not file `document`, with a link to the first copy of a duplicate. */

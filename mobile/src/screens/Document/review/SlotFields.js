@@ -1,28 +1,16 @@
 import { getDocumentTypeIcon } from '@lindero/domain/document-type-icons';
-import { formatCity } from '@lindero/domain/properties';
-import { useMemo } from 'react';
 import { usePortfolio } from '../../../api/portfolio.js';
 import { SelectField } from '../../../components/SelectField.js';
 import { Checkbox } from '../../../components/ui/Checkbox.js';
-import { PROPERTY_TYPE_ICONS } from '../../../constants/icons.js';
-import { sortPropertiesByName } from '../../../lib/propertySearch.js';
+import { usePropertyOptions } from '../../../lib/propertyOptions.js';
 import { SourceHint } from './SourceHint.js';
 import { Suggestions } from './Suggestions.js';
 
 export function SlotFields({ document, form, cadastralKeyOffer }) {
-  const { properties, documentTypes } = usePortfolio();
+  const { documentTypes } = usePortfolio();
   const { sources, candidates } = document;
   const isFiled = document.version !== null;
-  const propertyOptions = useMemo(
-    () =>
-      sortPropertiesByName(properties).map((property) => ({
-        value: property.id,
-        label: property.name,
-        description: formatCity(property),
-        icon: PROPERTY_TYPE_ICONS[property.type],
-      })),
-    [properties],
-  );
+  const propertyOptions = usePropertyOptions();
   const typeOptions = documentTypes.map(({ id, name, key }) => ({
     value: id,
     label: name,

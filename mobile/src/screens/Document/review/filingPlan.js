@@ -5,7 +5,11 @@ import {
   isSameSeries,
 } from '@lindero/domain/documents';
 import { isTypeRequired, SLOT_STATUS_LABELS } from '@lindero/domain/slots';
-import { getDocumentHeading, getDocumentStatus, listVersions } from '../documentSummary.js';
+import {
+  getDocumentHeading,
+  getDocumentStatus,
+  listVersions,
+} from '../../../lib/documentSummary.js';
 
 const FUTURE_VERBS = {
   change: 'pasará',
@@ -69,8 +73,8 @@ function describeSlotEffect({ document, fields, otherVersion, isCorrection, port
   const verbs = isAlreadyApplied ? PAST_VERBS : FUTURE_VERBS;
   const describeChange = (previousStatus) =>
     previousStatus === status
-      ? `${title} ${verbs.remain} como ${statusLabel}`
-      : `${title} ${verbs.change} de ${SLOT_STATUS_LABELS[previousStatus].singular} a ${statusLabel}`;
+      ? `El estado de ${title} ${verbs.remain} siendo «${statusLabel}»`
+      : `El estado de ${title} ${verbs.change} de ${SLOT_STATUS_LABELS[previousStatus].singular} a ${statusLabel}`;
 
   if (currentStatus && !isAlreadyApplied) return { status, text: describeChange(currentStatus) };
   if (otherVersion) {
@@ -79,5 +83,5 @@ function describeSlotEffect({ document, fields, otherVersion, isCorrection, port
   }
   if (fields.label === null && isTypeRequired(property, documentType))
     return { status, text: describeChange('faltante') };
-  return { status, text: `${verbs.add} a «Otros documentos» como ${statusLabel}` };
+  return { status, text: `${verbs.add} a «Otros documentos» con estado ${statusLabel}` };
 }

@@ -22,7 +22,9 @@ test('has no effect while a required field is missing', () => {
 test('names the version that a newer document replaces', () => {
   const { effect } = getPlan({ otherDocuments: [EXPIRED] });
 
-  expect(effect.text).toBe('Reemplazará la versión 1. Predial pasará de vencido a vigente');
+  expect(effect.text).toBe(
+    'Reemplazará la versión 1. El estado de Predial pasará de vencido a vigente',
+  );
 });
 
 test('ignores a deleted version', () => {
@@ -30,13 +32,13 @@ test('ignores a deleted version', () => {
 
   const { effect } = getPlan({ otherDocuments: [deletedDocument] });
 
-  expect(effect.text).toBe('Predial pasará de faltante a vigente');
+  expect(effect.text).toBe('El estado de Predial pasará de faltante a vigente');
 });
 
 test('puts a labelled document outside the required slot', () => {
   const { effect } = getPlan({ changes: { label: 'Local 4' }, otherDocuments: [CURRENT] });
 
-  expect(effect.text).toBe('Se agregará a «Otros documentos» como vigente');
+  expect(effect.text).toBe('Se agregará a «Otros documentos» con estado vigente');
 });
 
 test('continues a series whose label differs only in case', () => {
@@ -82,17 +84,19 @@ test('keeps an edited history document in the history', () => {
 test('tells what the server did by filing a document', () => {
   const { effect } = getPlan({ document: { ...CURRENT, confirmedAt: null } });
 
-  expect(effect.text).toBe('Predial pasó de faltante a vigente');
+  expect(effect.text).toBe('El estado de Predial pasó de faltante a vigente');
 });
 
 test('compares a correction with the present status', () => {
   const { effect } = getPlan({ document: CURRENT, changes: { expiresOn: '2027-01-20' } });
 
-  expect(effect.text).toBe('Predial pasará de vigente a por vencer');
+  expect(effect.text).toBe('El estado de Predial pasará de vigente a por vencer');
 });
 
 test('names the property that a moved document leaves', () => {
   const { effect } = getPlan({ document: CURRENT, changes: { propertyId: 'torre' } });
 
-  expect(effect.text).toBe('Saldrá de Plaza Los Fresnos. Predial pasará de faltante a vigente');
+  expect(effect.text).toBe(
+    'Saldrá de Plaza Los Fresnos. El estado de Predial pasará de faltante a vigente',
+  );
 });

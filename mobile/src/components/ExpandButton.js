@@ -1,4 +1,4 @@
-import { Button } from '../../components/ui/Button.js';
+import { Button } from './ui/Button.js';
 
 /** Expands or collapses a list that hides `hiddenCount` rows while it is collapsed. */
 export function ExpandButton({ hiddenCount, isExpanded, onChange }) {

@@ -1,5 +1,5 @@
-import { AppText } from '../../components/ui/AppText.js';
-import { partitionText } from './partitionText.js';
+import { AppText } from './ui/AppText.js';
+import { partitionText } from '../lib/partitionText.js';
 
 /** `text` with the first occurrence of `emphasis`, which can be null, in bold. */
 export function EmphasizedText({ text, emphasis }) {

@@ -1,20 +1,18 @@
 import { formatFileSize } from '@lindero/domain/text';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { getErrorMessage } from '../../api/errors.js';
-import { Sheet } from '../../components/Sheet.js';
-import { Button } from '../../components/ui/Button.js';
-import { Columns } from '../../components/ui/Columns.js';
-import { ListRow } from '../../components/ui/ListRow.js';
-import { Notice } from '../../components/ui/Notice.js';
-import { ProgressBar } from '../../components/ui/ProgressBar.js';
-import { useShareDownload } from '../../lib/useShareDownload.js';
-import { useTheme } from '../../styles/ThemeProvider.js';
+import { getErrorMessage } from '../api/errors.js';
+import { Sheet } from './Sheet.js';
+import { Button } from './ui/Button.js';
+import { Columns } from './ui/Columns.js';
+import { ListRow } from './ui/ListRow.js';
+import { Notice } from './ui/Notice.js';
+import { ProgressBar } from './ui/ProgressBar.js';
+import { Spinner } from './ui/Spinner.js';
+import { useShareDownload } from '../lib/useShareDownload.js';
 
 /** Downloads `file`, which is `{ path, fileName, mimeType }`, and shares it. Closing cancels. */
 export function ExportSheet({ file, onClose }) {
-  const { colors } = useTheme();
   const { progress, error, retryExport } = useExport(file, onClose);
   return (
     <Sheet
@@ -31,7 +29,7 @@ export function ExportSheet({ file, onClose }) {
         icon="document-attach-outline"
         title={file.fileName}
         subtitle={!error && formatProgress(progress)}
-        trailing={!error && <ActivityIndicator aria-hidden color={colors.accent} />}
+        trailing={!error && <Spinner />}
       />
       {error && <Notice tone="danger" text={getErrorMessage(error)} />}
       {progress?.totalBytes > 0 && (

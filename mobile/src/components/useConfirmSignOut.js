@@ -1,15 +1,15 @@
 import { formatCount } from '@lindero/domain/text';
-import { useConfirm } from '../../components/ConfirmDialog.js';
-import { Button } from '../../components/ui/Button.js';
-import { useServices } from '../../lib/services.js';
-import { useUnsentUploadCount } from '../../lib/uploads/useUnsentUploadCount.js';
+import { useServices } from '../lib/services.js';
+import { useUploads } from '../lib/uploads/useUploads.js';
+import { useConfirm } from './ConfirmDialog.js';
 
-export function SignOutButton() {
+/** Returns a function that signs out once the user accepts what happens to this phone's data. */
+export function useConfirmSignOut() {
   const confirm = useConfirm();
   const { sessionStore } = useServices();
-  const unsentUploadCount = useUnsentUploadCount();
+  const unsentUploadCount = useUploads().filter((upload) => upload.hasFile).length;
 
-  async function signOut() {
+  return async function confirmSignOut() {
     const question = {
       ...describeConsequences(unsentUploadCount),
       tone: 'danger',
@@ -17,9 +17,7 @@ export function SignOutButton() {
       confirmTitle: 'Cerrar sesión',
     };
     if (await confirm(question)) await sessionStore.signOut();
-  }
-
-  return <Button title="Cerrar sesión" icon="log-out-outline" tone="danger" onPress={signOut} />;
+  };
 }
 
 function describeConsequences(unsentUploadCount) {
