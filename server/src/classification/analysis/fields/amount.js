@@ -6,7 +6,7 @@ const MAX_AMOUNT_COUNT = 400;
 const LABEL_REACH = 110;
 
 const OTHER_AMOUNT_LABELS = [
-  /\b(hasta( por)?|al menos)$|(avaluo|contrato|poliza|licencia) anterior.{0,60}|\bpena de|cobranza/,
+  /\b(hasta( por)?|al menos)$|(avaluo|contrato|poliza|licencia) anterior.{0,60}|\bpena (de|con)|\bel iva de$|cobranza/,
   /sub total|descuento.{0,30}|bonificacion.{0,30}|reduccion.{0,30}|subsidio|recargos?|multa/,
   /sancion|\bi v a\b(?=[\d\s%]*$)(?<!(mas|sin|con|incluye|de)\s.{3,6})|saldo|anticipo/,
   /enganche|\bcambio|ultimo pago|pago anterior|adeudo anterior/,
@@ -53,7 +53,7 @@ export function findLabelledAmount(
 
 /** Finds the "renta" of "$18,750.00 de renta". */
 function findTrailingLabel(layout, { end }, rules) {
-  const match = /^ (?:por concepto de|de|por) [a-z]+/.exec(
+  const match = /^(?: m\.n\.)? (?:por concepto de|de|por|como) [a-z]+/.exec(
     layout.folded.slice(end, end + LABEL_REACH),
   );
   return match

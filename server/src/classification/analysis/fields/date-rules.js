@@ -11,12 +11,14 @@ const UNRELATED_EVENT = listWords(`impresion, impreso, impresa, consulta, descar
 const EARLIER_STEP = listWords(`solicitud, solicitado, solicitada, ingreso, recepcion, visita,
   inspeccion, verificacion, revision, recorrido, prelacion, levantamiento, inscripcion, inscrito,
   inscrita, antecedente`);
-const RECURRING_EVENT = /pago|movimiento|lectura|vencimiento|actualizacion|expedicion|recibo/;
+const RECURRING_EVENT =
+  /pago|cargo|servicio|movimiento|lectura|vencimiento|actualizacion|expedicion|recibo/;
 const END_NOUN = /vencimiento|caducidad|expiracion|terminacion|conclusion|finalizacion/;
 const END_VERB =
-  /venc(e|era|iendo)|conclu(ye|ira|yendo|ir)|(caduca|expira|fenece|termina|finaliza)(ra|ndo|r)?/;
+  /venc(e|era|iendo)|conclu(ye|ira|yendo|ir)|(caduca|expira|fenece|termina|finaliza|acaba)(ra|ndo|r)?/;
 const ISSUE_NOUN = /expedicion|emision|elaboracion|otorgamiento|autorizacion|aprobacion|generacion/;
-const OWN_ACT = listWords(`firma, resolucion, dictamen, certificado, constancia,
+const OWN_ACT = listWords(`firma, resolucion, dictamen, certificado, certificacion, constancia,
+ 
   licencia, oficio, informe, documento, refrendo, revalidacion, renovacion, contrato, facturacion, exp`);
 
 export const VALIDITY_PHRASE = compilePhrases(
@@ -54,8 +56,8 @@ export const DATE_RULES = compileLabelRules([
     reach: 30,
     phrases: [
       phrase`${DATE_OF}?${END_NOUN}|${DATE_OF}(termino|fin(al)?\b)|^(termino|fin|venc|vto)$`,
-      /(fin|termino) del? (la )?(vigencia|contrato|cobertura|plazo|arrendamiento)/,
-      /limite de (vigencia|validez)|(concluir|terminar)(se)? a mas tardar el/,
+      /(fin|termino) (del? )?(la )?(vigencia|vig\b|contrato|cobertura|plazo|arrendamiento)/,
+      /limite de (vigencia|validez)|(concluir|terminar)(se|an?)? a mas tardar el/,
     ],
   },
   {
@@ -76,7 +78,7 @@ export const DATE_RULES = compileLabelRules([
     role: 'start',
     reach: 34,
     phrases: [
-      phrase`${DATE_OF}?inicio( del? (la )?(vigencia|contrato|cobertura))?|fecha inicial`,
+      phrase`${DATE_OF}?inicio( (del? )?(la )?(vigencia|vig\b|contrato|cobertura))?|fecha inicial|\bini vig`,
       /a partir|desde|\b(inicia|comienza|comenza|empieza|empeza)|entra(ra)? en vigor|^del?$/,
     ],
   },
@@ -90,13 +92,17 @@ export const DATE_RULES = compileLabelRules([
     ],
   },
   { role: 'validity', reach: 22, phrases: [/vigen(cia|te)|validez|\bvig\b/] },
-  { role: 'issue', reach: 28, phrases: [phrase`${DATE_OF}?${ISSUE_NOUN}|${DATE_OF}${OWN_ACT}\b`] },
+  {
+    role: 'issue',
+    reach: 28,
+    phrases: [phrase`${DATE_OF}?${ISSUE_NOUN}|${DATE_OF}(?<!hora\sde\s)${OWN_ACT}\b`],
+  },
   {
     role: 'issue',
     reach: 70,
     phrases: [
-      /\b(expedid|emitid|elaborad|generad|otorgad|firmad|suscrit|extendid|dad)[oa]\b/,
-      /\bhoy,?$|emitimos|quedo registrad[oa]|(ha(ce|go) constar|certific[ao])(?= el$)/,
+      /\b(expedid|emitid|elaborad|generad|otorgad|firmad|dictaminad|celebrad|suscrit|extendid|dad)[oa]\b/,
+      /\bhoy,?$|emitimos|quedo registrad[oa]|(ha(ce|go) constar|certific[ao])(?=( en [a-z\s,]{3,30})? el$)/,
       /se (otorga|concede|autoriza|otorgo|expidio|emitio|elaboro)(?= el( dia)?$)/,
     ],
   },
@@ -105,7 +111,7 @@ export const DATE_RULES = compileLabelRules([
     reach: 170,
     phrases: [
       /se (expide|extiende|emite|firma|libra|suscribe|acordo|resolvio)/,
-      /\b(expido|extiendo|emito|firmo|firman|suscriben|resolvio)\b/,
+      /\b(expido|extiendo|emito|firmo|firman|suscribo|suscriben|resolvio)\b/,
     ],
   },
   {

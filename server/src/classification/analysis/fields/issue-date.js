@@ -1,4 +1,5 @@
 import { countDaysBetween } from '@lindero/domain/calendar-dates';
+import { getLineAt } from '../layout/build-layout.js';
 import { quoteSpans } from '../layout/labels.js';
 
 // A delivery stamp can be some days later than the paper.
@@ -29,6 +30,7 @@ export function findIssueDate(layout, labelledDates, { validity }) {
       other.role === role
         ? other.date !== first.date
         : ISSUE_ROLES_BY_PRIORITY.includes(other.role) &&
+          !(other.role === 'standalone' && getLineAt(layout, other.start).left) &&
           countDaysBetween(first.date, other.date) > MAX_DELIVERY_DAYS;
     return {
       ...first,

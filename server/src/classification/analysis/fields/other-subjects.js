@@ -43,7 +43,7 @@ const OTHER_SUBJECTS = [
 const OTHER_SECTION_PATTERN =
   /^datos del? (?:perito|director|d\.?r\.?o|corresponsable|responsable|valuador)/;
 const SELF_REFERENCE =
-  /\b(el|la) presente|este documento|se (expide|extiende|emite|otorga|concede|autoriza|firma|dictamina|aprueba|libra)/;
+  /\b(el|la) presente|este documento|se (expide|extiende|emite|otorga|concede|autoriza|firma|dictamina|aprueba|libra|faculta)/;
 
 const TIME_NOUN = compilePhrases(
   /vigen|valid|venc|duracion|periodo|plazo|termino|fecha|efectos|informacion|ejercicio|inicio/,

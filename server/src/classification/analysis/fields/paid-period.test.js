@@ -70,6 +70,7 @@ test.each([
 
 test.each([
   'Ejercicio: 2026\nPeriodo: 1-3',
+  'Periodo: 2026/1 a 2026/4',
   'Ejercicio: 2026\nPago 1 de 2',
   'Ejercicio: 2026\nConcepto: Rezago predial 2024',
   'Bimestre | Cobro\nEne-Feb 2026 | $90.00\nMar-Abr 2026 |',

@@ -13,11 +13,18 @@ import {
 } from '../layout/labels.js';
 import { NUMBER_WORDS_SOURCE, parseNumber } from '../parsers/number-words.js';
 import { findNumberedPeriods, findPeriods } from '../parsers/periods.js';
-import { compilePhrases, findMatches, isOverlapping, phrase } from '../parsers/phrases.js';
+import {
+  compilePhrases,
+  findMatches,
+  hasMatch,
+  isOverlapping,
+  phrase,
+} from '../parsers/phrases.js';
 import { getRowStatus, isColumnHeader } from './period-tables.js';
 
 const MAX_CELL_LENGTH = 90;
 const ADVICE_REACH = 14;
+const QUARTER_COUNT = 4;
 const MAX_MENTION_COUNT = 150;
 
 export const PERIOD_UNIT_PATTERN = compilePhrases(/(bi|tri|cuatri|se)mestres?|\bbims?\b/);
@@ -87,7 +94,7 @@ const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
 const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$/;
 const INDEX_CELL_PATTERN =
-  /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?$/;
+  /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?(?: del? 20\d\d)?$/;
 
 /**
  * Returns the periods that a receipt names, by form: `ranges` of dates, `periods` of months and
@@ -114,7 +121,9 @@ export function findPeriodMentions(layout, { labelledDates, issueDate, definitio
   const periods = addLabels(layout, [...named, ...numbered])
     .filter(
       (period) =>
-        period.role === 'period' || (!period.isUnitless && (period.year || !period.isSingleMonth)),
+        period.role === 'period' ||
+        hasMatch(getLineAt(layout, period.start).folded, PERIOD_UNIT_PATTERN) ||
+        (!period.isUnitless && (period.year || !period.isSingleMonth)),
     )
     .map((period) => ({
       ...period,
@@ -207,7 +216,8 @@ function findIndexCells(layout) {
 
 /**
  * "06/2026" is a bimester, a month or a quarter, by the unit that the receipt names. Without one,
- * a tax counts bimesters, and water counts months if a bimester would lie in the future.
+ * only a tax's fifth or sixth period is surely a bimester, and water counts months if a bimester
+ * would lie in the future.
  */
 function findUnitlessPeriods(layout, foldedText, { issueDate, definition }) {
   const namedUnits = PERIOD_UNITS.filter(({ pattern }) =>
@@ -218,8 +228,9 @@ function findUnitlessPeriods(layout, foldedText, { issueDate, definition }) {
     if (namedUnits.length > 1) return undefined;
     const monthCount = namedUnits[0]?.monthCount;
     // A tax receipt also counts its surcharges in months.
-    if (definition.isAnnualByDefault)
-      return monthCount === 1 || monthCount * index > 12 ? undefined : (monthCount ?? 2);
+    if (definition.isAnnualByDefault && monthCount)
+      return monthCount > 1 && monthCount * index <= 12 ? monthCount : undefined;
+    if (definition.isAnnualByDefault) return index > QUARTER_COUNT ? 2 : undefined;
     const isFutureBimester =
       buildCalendarDate({ year, month: 2 * index - 1, day: 1 }) > issueDate?.date;
     if (monthCount <= 2) return monthCount;

@@ -24,7 +24,7 @@ const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correc
 const TERM_PATTERN = compilePhrases(
   VALIDITY_PHRASE,
   /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)/,
-  /arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|utilizarse|usarse/,
+  /arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|util(izarse|izable)?\b|usarse|\bsirve|operar/,
   /\bcubre|\b(el|la) presente/,
   /^( (del?|desde|hasta|al?|el|dia|las|fecha|\d\d(:\d\d)?|h[a-z]{0,4})\b){0,12} $/,
 );

@@ -16,7 +16,7 @@ const GENERIC_LABELS = [
 ];
 const NUMBER_WORD = /( (numero|num|nro|no|n°|n|folio|es))?/;
 const SERIES = String.raw`(?<![A-Za-z])(?!NO|DE|EL|AL|NUM|REF|EXP|POR)[A-Z]{1,3} (?=\d{4})`;
-const LETTER_GROUP = String.raw`[A-Z][A-Za-z]{0,9}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)`;
+const LETTER_GROUP = String.raw`[A-Z][A-Za-z]{0,9}[-/.](?<!N[Oo]\.|N[Uu][Mm]\.|Of\.)|(?!FOLIO|NO\d)[A-Z]{1,7}(?=\d)`;
 const DIGIT_GROUPS = String.raw`\d[A-Z\d]*(?:(?:[-/]|\.(?=\d)|,(?=\d{3}))[A-Z\d]+)*`;
 const IDENTIFIER_PATTERN = new RegExp(
   String.raw`(?<![\d$/,-]|\$ |[A-Z](?=[A-Z]))(?:${SERIES})?(?:${LETTER_GROUP}){0,5}${DIGIT_GROUPS}(?![a-z%]| ?m[23])`,
@@ -24,7 +24,7 @@ const IDENTIFIER_PATTERN = new RegExp(
 );
 // Spaces and lower case belong to a number only when it fills its cell: "H3 0048 2217".
 const SPACED_IDENTIFIER_PATTERN =
-  /(?<=^|: )[A-Z\d]{1,4}(?: \d{2,8}){2,4}$|^[a-z]{1,5}-\d[\w-]{2,30}$/gm;
+  /(?<=^|: )[A-Z\d]{1,4}(?: \d{2,8}){1,4}$|^[a-z]{1,5}-\d[\w-]{2,30}$/gm;
 // A year, an amount, a page number, a count or the serial number of a digital signature.
 const NOT_IDENTIFIER_PATTERN = /^20\d\d(?:-20\d\d)?$|\.\d\d$|^\d\/\d\d?$|^.{1,2}$|^\d{20}|.{61}/;
 

@@ -1,3 +1,4 @@
+import { countDaysBetween } from '@lindero/domain/calendar-dates';
 import {
   findLabel,
   getFoldedText,
@@ -16,10 +17,12 @@ import {
 import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 
+const MAX_BACKDATED_START_DAYS = 366;
 const MAX_START_DATE_DISTANCE = 45;
 
 const GRANT_VERB = compilePhrases(
   /otorg([ao]|uese|ad[oa])|conced([eo]|ase|id[oa])|expid[eo]|expedid[oa]|emit[eo]|extiend[eo]/,
+  /faculta|asumo|sostiene|contrato es/,
   /autoriza|aprueba|dictamina|celebra|pacta|renueva|refrenda|arrienda/,
 );
 const DURATION_LABELS = [
@@ -28,10 +31,11 @@ const DURATION_LABELS = [
   phrase`${GRANT_VERB}\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)`,
   /\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
   /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)|(renovar(a|se)|revalidar(a|se)) cada/,
-  /^(tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
+  /^(temporalidad|tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
 ];
 const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
-const OWN_DATE_PATTERN = phrase`^.{0,25}(desde|a partir de) (su|esta) (fecha|expedicion|emision)`;
+const OWN_DATE = /(su|est?a) fecha|hoy|(su|la)( fecha de)? (expedicion|emision|otorgamiento|firma)/;
+const OWN_DATE_PATTERN = phrase`^.{0,25}(desde|a partir de) ${OWN_DATE}`;
 const DEADLINE_WORD = compilePhrases(
   /dentro de|\bprorrog|(renov|revalid)(ar(?!(a|se) (a los|al c|despues|cada))|able)|automatica|anticipacion|gracia|aviso/,
   /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
@@ -47,8 +51,8 @@ const START_WORD =
   /a partir|desde|siguientes? a|posteriores a|despues de|(inici|comi?enz|empi?ez)[a-z]+/;
 const START_PATTERN = phrase`^.{0,70}?${START_WORD}|^ (naturales )?de (?=su|la fecha)`;
 const ISSUE_EVENT = compilePhrases(
-  /expedi|emision|emitid|firma|otorgamiento|autorizacion|aprobacion|registro|elaboracion/,
-  /celebracion|suscripcion|(su|esta|presente|misma) fecha(?! de)|\bhoy\b|la fecha\W*$/,
+  /exp[ei]d|emision|emitid|firma|otorgamiento|autorizacion|aprobacion|registro|elaboracion/,
+  /celebracion|suscripcion|(su|est?a|presente|misma) fecha(?! de)|\bhoy\b|fecha arriba|la fecha\W*$/,
   /fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)/,
 );
 const ISSUE_REFERENCE_PATTERN = phrase`^.{0,45}${ISSUE_EVENT}`;
@@ -112,7 +116,11 @@ function isDeadline(layout, duration) {
 
 function findStartDate(layout, duration, { labelledDates, issueDate }) {
   const after = getFoldedText(layout, getSentenceAfter(layout, duration));
-  const labelledStart = labelledDates.find(({ role }) => role === 'start');
+  const labelledStart = labelledDates.find(
+    ({ role, date }) =>
+      role === 'start' &&
+      !(issueDate && countDaysBetween(date, issueDate.date) > MAX_BACKDATED_START_DAYS),
+  );
   const [startPhrase] = findMatches(after, START_PATTERN);
   if (!startPhrase) return labelledStart ?? issueDate;
 

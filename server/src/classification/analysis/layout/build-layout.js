@@ -100,7 +100,8 @@ function startsField(line) {
   const isShort = (cell) => cell !== undefined && cell.text.length < MAX_FIELD_LABEL_LENGTH;
   if (isCaption(line) || LABEL_START_PATTERN.test(line.text)) return true;
   if (STATEMENT_START_PATTERN.test(line.text) || DATELINE_PATTERN.test(line.folded)) return true;
-  if (isShort(left) && left.text.length > 2 && left.block?.length === 1) return true;
+  if (isShort(left) && left.text.length > 2 && left.block?.length === 1 && left !== above.left)
+    return true;
   if (isShort(right) && /\d/.test(right.text) && above.right && above.right !== right) return true;
   return (
     isShort(line) &&

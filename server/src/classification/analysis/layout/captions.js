@@ -1,7 +1,7 @@
 const MAX_CAPTION_LENGTH = 42;
 
-const CAPTION_WORDS =
-  `actividad aforo arrendador arrendatario asegurado asunto calle cargo clave cliente
+const CAPTION_WORDS = `actividad aforo arrendador arrendatario asegurado asunto
+  bimestre calle cargo clave cliente
   cobertura colonia concepto contratante contribuyente cuenta datos derechos descripcion desde
   direccion.del domicilio ejercicio emision estatus expedicion expediente fecha fiador folio forma giro hasta horario
   importe inicio inmueble inquilino medio.de modalidad moneda monto nombre numero observaciones periodo

@@ -1,5 +1,7 @@
 /** A box is `{ x, y, width, height }`, with the origin at the top left of the page. */
 
+const MIN_CAPTION_OVERLAP_RATIO = 0.3;
+
 export function getRight(box) {
   return box.x + box.width;
 }
@@ -12,9 +14,9 @@ function getHorizontalOverlap(first, second) {
   return Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);
 }
 
-export function isSameRow(first, second) {
+export function isSameRow(first, second, minOverlapRatio = 0.5) {
   const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
-  return overlap > 0.5 * Math.min(first.height, second.height);
+  return overlap > minOverlapRatio * Math.min(first.height, second.height);
 }
 
 /** Returns the space between two stacked boxes, in heights of the smaller one. */
@@ -33,7 +35,14 @@ export function findNeighbors(box, boxes) {
   };
   for (const other of boxes) {
     if (other === box) continue;
-    if (isSameRow(box, other)) {
+    // A caption that is centred on a two-line value overlaps each line only in part.
+    if (
+      isSameRow(
+        box,
+        other,
+        getHorizontalOverlap(box, other) < 0 ? MIN_CAPTION_OVERLAP_RATIO : undefined,
+      )
+    ) {
       // Text that is drawn twice must not make a cycle of neighbours.
       if (other.x !== box.x)
         keepNearest(other.x < box.x ? 'left' : 'right', other, Math.abs(other.x - box.x));

@@ -8,6 +8,7 @@ const MAX_HEADING_LENGTH = 160;
 const CITATION_WEIGHT = 0.6;
 // "Licencia de uso de suelo: 1207/13"
 const CITATION_PATTERN = /^[^:]{15,}: ?\S*\d/;
+const MENU_PATTERN = /^(?:[^·\d]{3,25}·){3}/;
 const PART_SEPARATOR_PATTERN = /\s?[·•(]\s?|\s[-/]\s?|-\s/g;
 const FIELD_PREFIX_PATTERN = compilePhrases(
   /^["*\s-]*((asunto|concepto|(tipo de )?(tramite|documento)|ref)\b )?/,
@@ -23,7 +24,7 @@ export function findHeadings(layout, page) {
   const top = Math.min(...lines.map((line) => line.y));
   const extent = Math.max(Math.max(...lines.map(getBottom)) - top, page.height / 2);
   return lines
-    .filter((line) => !isMidPhrase(line))
+    .filter((line) => !isMidPhrase(line) && !MENU_PATTERN.test(line.text))
     .flatMap((line) => {
       const prominence = getProminence(line, (line.y - top) / extent);
       const text = getHeadingText(layout, line);

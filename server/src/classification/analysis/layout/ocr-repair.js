@@ -15,7 +15,7 @@ const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendado
   seguridad solicitante solicitud terminacion termina testimonio ubicacion vencimiento vigencia
   vigente zonificacion dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
   veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta fecha limite hasta
-  valido valida suelo total folio interior bonificacion proyeccion tres cuatro siete sesenta noventa ciento`
+  valido valida suelo total folio interior bonificacion proyeccion partir tres cuatro siete sesenta noventa ciento`
   .split(/\s+/)
   .concat(MONTH_NAMES);
 

@@ -19,7 +19,7 @@ const DURATION_PATTERN = new RegExp(
 );
 // Without a first day, "vigencia anual" can also mean the calendar year.
 const ANNUAL_PATTERN =
-  /\b(?<twice>bi)?anual(?=,? ?(?:contad[oa] ?)?(?:a ?partir|desde))|(?<=\bal )ano(?= de (?:su|la fecha))/g;
+  /\b(?<twice>bi)?anual(?=,? ?(?:contad[oa] ?)?(?:a ?partir|desde))|(?<=\bal )ano(?= de (?:su|la fecha|emitid|expedid|otorgad))/g;
 
 /**
  * Returns `{ start, end, monthCount, dayCount, isExact }` for each duration in `foldedText`.

@@ -109,7 +109,11 @@ function getUnlabelledRole(layout, span, title) {
 function isInLetterhead(layout, span, title) {
   const line = getLineAt(layout, span.start);
   if (title?.prominence >= 1 && line.page === title.line.page && line.y < title.line.y) return true;
-  if (isInSentence(layout, span)) return false;
+  if (
+    isInSentence(layout, span) ||
+    /\p{Ll}{3} (?:a )?$/u.test(layout.text.slice(line.start, span.start))
+  )
+    return false;
   const isFootnote =
     line.size < MAX_SMALL_PRINT_SIZE && layout.lines.slice(-LETTERHEAD_LINE_COUNT).includes(line);
   return (

@@ -13,7 +13,7 @@ const MUNICIPALITY_MARKER_PATTERN = /\b(?:municipio|mpio|alcaldia|demarcacion|de
 const LOCAL_REFERENCE_PATTERN =
   /\best[ae] (?:mism[oa] )?(?:ciudad|municipio|municipalidad|localidad|demarcacion|alcaldia)/;
 const MUNICIPAL_AUTHORITY_PATTERN =
-  /(?<!\d.{0,150})(?:municipio|ayuntamiento)(?: constitucional)? de[^\n,]{0,40}/g;
+  /(?<!\d.{0,150})(?:municipio|ayuntamiento|(?:gobierno|presidencia) municipal)(?: constitucional)? de[^\n,]{0,40}/g;
 const AUTHORITY_PATTERN =
   /(?:municipio|ayuntamiento|alcaldia|gobierno|municipal|ciudad de)[^\n,]{0,50}/g;
 const DATELINE_PATTERN =

@@ -40,7 +40,7 @@ export const STATUS_RULES = [
       /(formato|formulario|forma)( unic[oa]| multiple| oficial)? (de|para) (solicitud|tramite|solicitar)/,
       /(pre )?solicitud( unica| multiple)? (de|del|para)(?! (fecha|folio))/,
       /acuse de (recibo|recepcion|solicitud|ingreso|tramite)/,
-      /(comprobante|constancia|ficha|volante|contrasena|talon) de (ingreso\b|recepcion|tramite|solicitud|cita|inicio de tramite)/,
+      /(comprobante|constancia|ficha|volante|contrasena|talon) de (ingreso de|recepcion|tramite|solicitud|cita|inicio de tramite)/,
       /pre registro/,
     ],
     headings: [
@@ -85,10 +85,10 @@ export const STATUS_RULES = [
       /version (preliminar|para revision)|minuta|pre (avaluo|dictamen)|vista previa/,
     ],
     stamps: [
-      /borrador.{0,40}|preliminar|muestra|especimen/,
+      /borrador.{0,40}|preliminar|especimen/,
       /.{0,25}sin (validez|valor)( oficial| legal)?|(solo )?para revision|vista previa|draft/,
     ],
-    largeStamps: [/proyecto|ejemplo/],
+    largeStamps: [/proyecto|ejemplo|muestra/],
     headingWords: [/borrador|preliminar|\b(modelo|machote|plantilla) de/],
     statements: [
       /(este|presente|es un) (borrador|proyecto de (escritura|contrato))/,
@@ -214,7 +214,7 @@ export const UNRELATED_RULES = [
       phrase`(constancia|diploma|certificado) de ${OTHER_CERTIFICATE_SUBJECT}`,
       /(aviso|constancia|manifestacion|certificado|acta|autorizacion|licencia) de (terminacion de obra|(uso y )?ocupacion)/,
       /visto bueno de seguridad y operacion/,
-      /poliza de (fianza|garantia|mantenimiento|cheque|servicio)|poliza juridica/,
+      /poliza de (fianza|garantia|mantenimiento|cheque)|poliza juridica/,
       /contrato (privado )?de (comodato|subarrendamiento|prestacion|obra|mantenimiento|administracion|trabajo|servicios|comision)/,
       /curriculum|memoria de calculo|estudio de mecanica|reglamento (interno|de condominio)/,
       /(acta|convocatoria) (de|a) asamblea|(gaceta|periodico|diario) oficial|circular\b|boletin/,

@@ -31,16 +31,23 @@ export function findContentProblem(layout, { headings, type, dates }) {
     return { reason: `No encontramos el número de ${definition.noun}`, keepsType: true };
   if (definition.validity === 'paidPeriod')
     return findPaymentProblem(layout, headings, dates.issue);
-  if (isOnlyAboutType(layout, type))
+  if (isOnlyAboutType(layout, type, dates))
     return { reason: `Habla del trámite, pero no parece ${definition.noun}`, keepsType: true };
   return undefined;
 }
 
 /** A request or a reminder has the subject line and the vocabulary of the paper that it is about. */
-function isOnlyAboutType(layout, { documentType, title, nameSpan, isGranted }) {
+function isOnlyAboutType(
+  layout,
+  { documentType, title, nameSpan, isGranted },
+  { issue, validity },
+) {
   const isSubjectLine =
     title && SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`);
   const isTableRow = title?.prominence < MIN_TITLE_PROMINENCE && /\d/.test(title.line.right?.text);
   if (!documentType || isGranted || (nameSpan && !isSubjectLine && !isTableRow)) return false;
+  const hasOwnDates =
+    ['issue', 'preferred'].includes(issue?.role) && validity.isEndDate && validity.isOwn;
+  if (hasOwnDates && !isSubjectLine && !isTableRow) return false;
   return findMatches(layout.folded, DECISION_PATTERN).every((span) => isConditional(layout, span));
 }

@@ -8,10 +8,10 @@ const MIN_BILL_HEADING_PROMINENCE = 0.9;
 
 /** Only a completed payment prints these. */
 const PAID_PATTERN = compilePhrases(
-  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|entero (en|la)\b|\boperado/,
-  /recibido \$|(importe|total) cubierto/,
+  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|entero (en|la|hoy)\b|\boperado/,
+  /recibido[\s:]*\$|acusa recibo de \$|(importe|total) cubierto/,
   /recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))/,
-  /pagaste|abonaste|(recibimos|aplicamos|registramos) (su|tu|el) pago|confirmacion de pago|qued[oa] cubierto|gracias por (su|tu) pago/,
+  /pagaste|abonaste|(recibimos|aplicamos|registramos) (su|tu|el) pago|confirmacion de pago|gracias por pagar (su|tu)|qued[oa] cubierto|gracias por (su|tu) pago/,
   /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)/,
   /(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)/,
   /pago en una sola exhibicion|\bpue\b/,

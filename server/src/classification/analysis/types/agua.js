@@ -24,7 +24,7 @@ export default {
   ],
   issuers: [
     /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b/,
-    /\baguas del?\b|agua de [a-z]|organismo operador/,
+    /\baguas del?\b|agua de [a-z]|organismo operador|hidrosistema|servicios hidraulicos/,
     phrase`\b(${APA_ACRONYM}|${OTHER_ACRONYM})\b`,
   ],
   terms: [
@@ -33,7 +33,7 @@ export default {
     /saneamiento/,
     /medidor/,
     /\blect(ura|\.)/,
-    /consumo/,
+    /consumo|\bm3\b/,
     /\btoma\b/,
     /total pagado|(fecha|forma|medio) de pago/,
   ],

@@ -2,7 +2,8 @@ import { compilePhrases, phrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, LAND_AREA_LABEL } from './shared-labels.js';
 import { QUALIFIERS } from './title-words.js';
 
-const REPORT = /dictamen|informe|reporte|resumen|certificado|estudio|peritaje|estimacion pericial/;
+const REPORT =
+  /dictamen|informe|reporte|resumen|certificado|estudio|peritaje|(estimacion|opinion) pericial|hoja resumen/;
 
 export default {
   key: 'avaluo',
@@ -16,7 +17,7 @@ export default {
   declarations: [
     /valor (comercial|de mercado)( del? (inmueble|bien|predio))? (es|asciende|se estima)/,
   ],
-  issuers: [/valuador|valuacion|avaluos|correduria|corredor publico/],
+  issuers: [/tasacion|valuador|valuacion|avaluos|correduria|corredor publico/],
   terms: [
     /valor (comercial|de mercado)/,
     /valor concluido|conclusion de valor|numeros redondos/,
@@ -38,9 +39,9 @@ export default {
   hasAnnexes: true,
   validity: 'printed',
   maxValidityYears: 2,
-  selfNames: /cifras|avaluo|dictamen|informe|reporte|valor|valuacion/,
+  selfNames: /estudio|cifras|avaluo|dictamen|informe|reporte|valor|valuacion/,
   issueLabels: [
-    /valor (comercial|de mercado|concluido)(?!.*(vigen|valid)).{0,30}\bal$/,
+    /valor (comercial|de mercado|concluido)(?!.*(vigen|valid)).{0,45}\bal$/,
     /fecha del? (la )?(avaluo|valuacion|dictamen|informe|reporte)/,
   ],
   alwaysHasAmount: true,
@@ -49,7 +50,7 @@ export default {
       /valor (comercial )?(concluido|conclusivo|dictaminado|final)|conclusion de(l)? valor/,
       /numeros redondos|se concluye|concluy[oe]/,
     ),
-    /valor comercial|conclusion|resultado final|dictamin[oa] que.{0,40}\bvale/,
+    /valor comercial|conclusion|resultado final|(dictamin|estim)[oa] que.{0,40}\bvale/,
     /valor (de mercado|del (inmueble|avaluo|bien))/,
   ],
   otherAmountLabels: [

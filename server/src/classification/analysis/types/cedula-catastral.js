@@ -15,6 +15,7 @@ export default {
     phrase`${RECORD}( de ${CONTENT}( y ${CONTENT})?)? catastral`,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
+  issuerTitles: [/cedula(?! profesional| de notificacion)/],
   declarations: [
     /(certifica|hace constar) que.{0,350}valor catastral/,
     /padron( catastral| municipal)? (aparece|figura|obra|se encuentra|consta|esta)/,

@@ -5,10 +5,14 @@ export default {
   noun: 'el contrato',
   topic: /arrendamiento|alquiler/,
   titles: [
+    /((resumen|hoja) de )?(terminos|condiciones)( [a-z]+)? del? arrendamiento/,
     /(contrato|caratula|convenio|acuerdo)( privado| mercantil| civil)?( del contrato)? de (arrendamiento|renta|alquiler)/,
-    /^(arrendamiento|alquiler) (de (casa|local|oficina|bodega|nave|departamento|inmueble|terreno|vivienda)|comercial|industrial|habitacional)/,
+    /^(arrendamiento|alquiler) (de (finca|casa|local|oficina|bodega|nave|departamento|inmueble|terreno|vivienda)|comercial|industrial|habitacional)/,
   ],
-  declarations: [/\b(da|dan|otorga|concede|entrega) en (arrendamiento|renta)|uso y goce temporal/],
+  declarations: [
+    /como arrendador.{0,300}como arrendatari/,
+    /\b(da|dan|otorga|concede|entrega) en (arrendamiento|renta)|uso y goce temporal/,
+  ],
   issuers: [],
   terms: [
     /arrendador/,
@@ -59,7 +63,7 @@ export default {
     /pagara|se obliga a pagar/,
   ],
   otherAmountLabels: [
-    /deposito.{0,80}|garantia.{0,60}|mantenimiento|pena convencional.{0,60}|renta anual/,
+    /deposito.{0,80}|garantia.{0,60}|mantenimiento( de)?|pena convencional.{0,60}|renta anual/,
     /(con|incluido el|incluye) i v a|i v a incluido/,
   ],
   otherAmountSuffixes: [/^(\s\([^)]*\))? (anual|al ano|por (m2|metro|dia))/],

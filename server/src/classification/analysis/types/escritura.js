@@ -19,7 +19,10 @@ export default {
     /instrumento (publico|notarial|numero|num\b|no\b|\d)|acta (notarial|numero)/,
     /titulo de propiedad/,
   ],
-  declarations: [/ante mi\b|notari[oa]\b.{0,60}ha(ce|go) constar|\byo\b.{0,90}notari/],
+  declarations: [
+    /volumen.{0,50}(instrumento|escritura) numero/,
+    /ante mi\b|notari[oa]\b.{0,60}ha(ce|go) constar|\byo\b.{0,90}notari/,
+  ],
   issuers: [/notari[oa]/],
   terms: [
     TRANSFER_ACT,
@@ -60,7 +63,7 @@ export default {
     },
   ],
   requiredEvidence: {
-    phrase: new RegExp(`${TRANSFER_ACT.source}|\\bvende|enajena|adquiere`),
+    phrase: new RegExp(`${TRANSFER_ACT.source}|\\bvende|enajena|en venta|adquiere`),
     reason: 'No encontramos el acto que transmite la propiedad',
   },
   hasAnnexes: true,

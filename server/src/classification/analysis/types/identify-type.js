@@ -5,7 +5,7 @@ import { findTypeEvidence, getIssuerText } from './type-evidence.js';
 
 const MIN_CANDIDATE_SCORE = 2;
 const MIN_SUGGESTION_SCORE = 3.5;
-const MIN_FILING_SCORES = { title: 5, nameSpan: 6.5, unnamed: 7.5 };
+const MIN_FILING_SCORES = { title: 4.2, nameSpan: 6, unnamed: 6 };
 const MIN_FILING_MARGIN = 2.5;
 const CITED_RIVAL_WEIGHT = 0.65;
 const CITED_TITLE_RATIO = 0.75;

@@ -8,8 +8,8 @@ export default {
   topic: /funcionamiento|empadronamiento|\bgiros?\b/,
   isCredential: true,
   titles: [
-    phrase`${CREDENTIAL} (de|para( el| la)?) (funcionar|operacion|operar|apertura|patente)`,
-    phrase`${CREDENTIAL} de inscripcion (al|en el) padron (municipal|de (comerci|giro|estab))`,
+    phrase`${CREDENTIAL} (de|para( el| la)?) (funcionar|operacion|operar|apertura|patente|establecimiento|refrendo|identificacion de giro)`,
+    phrase`${CREDENTIAL} de inscripcion (al|en el) padron (municipal|de (comerci|giro|estab|empresa|negocio))`,
     /patente (municipal|comercial)/,
     /licencia (municipal )?(comercial|mercantil|de (comercio|negocio|establecimiento|actividad))/,
     /licencia municipal(?! (de|para)\b)/,
@@ -22,6 +22,7 @@ export default {
     /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |el |la )?(funcionamiento|funcionar|operar|operacion|apertura)/,
   ],
   issuers: [
+    /licencias de funcionamiento|permisos y licencias/,
     /(desarrollo|fomento|promocion) economic|padron y licencias|(de|y) comercio|reglamentos/,
     /establecimientos mercantiles|\bsare\b|normatividad|fiscalizacion|inspeccion y vigilancia/,
     /gobernacion/,

@@ -12,7 +12,10 @@ export default {
     /(multiple|paquete) (empresarial|familiar)/,
   ],
   issuerTitles: [/poliza/, /(numero|no|num) de poliza/],
-  declarations: [/prima (neta|total|anual)|tiene contratad[oa] (la|una|el|un) (poliza|seguro)/],
+  declarations: [
+    /esta es (tu|su) poliza/,
+    /prima (neta|total|anual)|tiene contratad[oa] (la|una|el|un) (poliza|seguro)/,
+  ],
   issuers: [/seguros\b|asegurador|sumas? aseguradas?/],
   terms: [
     /poliza/,
@@ -37,8 +40,9 @@ export default {
     },
     {
       reason: 'Parece un endoso o un aviso, no la póliza',
+      mainHeadings: [/endoso/],
       headings: [
-        /endoso(?! (no )?\d{1,3}\b|$)|^endoso$/,
+        /endoso(?! (no )?\d{1,3}\b|$)/,
         /(aviso|carta|invitacion|oferta|recordatorio) de (renovacion|vencimiento|cobertura)/,
         /carta cobertura|condiciones generales|(reporte|aviso|declaracion) de siniestro/,
         /recibo de prima/,
@@ -51,11 +55,11 @@ export default {
   maxValidityYears: 5,
   selfNames: /poliza|seguro|cobertura|contrato|proteccion|protegid|certificado/,
   amountLabels: [
-    /prima (anual )?total|total de (la )?prima|(costo|precio|pago) (total|anual|del seguro)/,
+    /prima (anual )?(total|con (iva|impuestos))|total de (la )?prima|(costo|precio|pago) (total|anual|del seguro)/,
     ...TOTAL_LABELS.slice(0, 3),
     /prima(?! neta)/,
   ],
-  referenceLabels: [/poliza/, /contrato|certificado/],
+  referenceLabels: [/poliza( nueva|.{0,20}con el)?/, /contrato( de seguro)?|certificado/],
   fields: { insuredSum: /sumas? aseguradas?|limite (unico|maximo|de responsabilidad)/ },
   phraseFields: { insurer: /(?<=^|\n)[^\d\n:,]{0,30}?(seguros|aseguradora)\b[^,\n]{0,40}/ },
 };

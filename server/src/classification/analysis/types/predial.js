@@ -21,6 +21,7 @@ export default {
     /declaracion de valor catastral y pago/,
   ],
   declarations: [
+    /predial del (ano|ejercicio)|(mpio|municipio)[a-z\s.]{0,30}predial\n/,
     new RegExp(
       String.raw`(?<!(base|corriente|calculo|\bno\s(es|comprende|incluye)|adeudos?)\b.{0,40})${TAX_NAME.source}`,
     ),
@@ -37,7 +38,7 @@ export default {
     /recargos|rezago/,
     /descuento|bonificacion|pronto pago|subsidio/,
     compilePhrases(
-      /pagado|enterado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)/,
+      /pagado|exitosa|aprobada|enterado|pago (exitoso|aplicado|recibido)|importe (pagado|cobrado|recibido)/,
       /(fecha|forma|medio) de pago/,
     ),
     /\bcaja|\bcajer[oa]|linea de captura/,

@@ -5,7 +5,7 @@ import { CREDENTIAL } from './title-words.js';
 const APPROVAL = phrase`${CREDENTIAL}|visto bueno|vo bo|opinion|carta`;
 const ACCEPTANCE = /registro|aprobacion|autorizacion|(re)?validacion|acreditacion|dictamen/;
 const FINDING = listWords(`riesgo, bajo riesgo, no riesgo, viabilidad, cumplimiento, factibilidad,
-  verificacion, inspeccion, aprobacion, liberacion, medidas, prevencion, revision, operatividad`);
+  verificacion, inspeccion, aprobacion, liberacion, medidas, dispositivos, prevencion, revision, operatividad`);
 const COMPLIES = /(?<!\bno\s)(cumple|cumplio|cuenta|reune|satisface|acredito)( con)? (las|los)/;
 const REQUIREMENTS = /medidas|condiciones|requisitos|disposiciones|lineamientos|normas/;
 const SAFETY =
@@ -27,7 +27,10 @@ export default {
     /opinion (tecnica|favorable)/,
     phrase`${CREDENTIAL} (favorable|aprobatori|de (${SAFETY}|${FINDING}))`,
   ],
-  declarations: [phrase`${COMPLIES} ${REQUIREMENTS}[a-z\s]{0,30}${SAFETY}`],
+  declarations: [
+    /(?<!\bno\s)se (aprueba|valida|autoriza|registra) el programa interno/,
+    phrase`${COMPLIES} ${REQUIREMENTS}[a-z\s]{0,30}${SAFETY}`,
+  ],
   issuers: [/proteccion civil|gestion (integral )?de riesgos|bomberos/],
   terms: [
     /proteccion civil/,
@@ -44,14 +47,14 @@ export default {
     phrase: compilePhrases(
       /(direccion|coordinacion|unidad(?! interna)|secretaria|instituto|departamento|sistema)\b.{0,50}(proteccion civil|riesgos)/,
       /proteccion civil (municipal|estatal|y bomberos)|bomberos|ayuntamiento|gobierno|alcaldia/,
-      /municipio|visto bueno|\n(dictamen|constancia)/,
+      /municipio|visto bueno|\n(dictamen|constancia|opinion)|^proteccion civil/,
     ),
     reason: 'No encontramos la autoridad que lo expide',
   },
   validity: 'printed',
   maxValidityYears: 3,
   selfNames: compilePhrases(
-    /visto bueno|vo bo|dictamen|constancia|registro|programa|opinion|anuencia|certificado/,
+    /visto bueno|vo bo|dictamen|constancia|registro|autorizacion|programa|opinion|anuencia|certificado/,
     /aprobacion/,
   ),
   amountLabels: FEE_LABELS,

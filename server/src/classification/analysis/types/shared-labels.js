@@ -45,7 +45,7 @@ export const PAYMENT_DATE_LABELS = [
 export const RECEIPT_NUMBER_LABELS = [
   compilePhrases(
     /(folio|numero|no|num) del? (recibo|pago|comprobante|boleta)/,
-    /recibo( oficial| de (pago|caja|ingresos?))?|serie (y )?(folio|numero)/,
+    /recibo( oficial| electronico| de (pago|caja|ingresos?))?|serie (y )?(folio|numero)/,
     /comprobante( de (caja|pago))?|boleta/,
   ),
   /folio( de [a-z]+| interno)?|factura/,

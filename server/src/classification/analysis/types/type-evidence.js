@@ -30,8 +30,8 @@ const TITLE_PREFIX_PATTERN = phrase`^(\d{1,8} )?${WRAPPER}{0,2}$`;
 // No subjunctive: "solicito se otorgue" grants nothing.
 const GRANT_VERB =
   listWords(`otorga, otorgo, otorguese, concede, concedo, concedase, expide, expido,
-  expidase, emite, emito, extiende, extiendo, autoriza, autorizo, autoricese, aprueba, apruebo,
-  refrenda, revalida, renueva, presentamos, rindo`);
+  expidase, expidasele, emite, emito, extiende, extiendo, autoriza, autorizo, autoricese, aprueba, apruebo,
+  refrenda, revalida, renueva, presentamos, rindo, hace las veces de, obra cuenta con`);
 const GRANT_INFINITIVE =
   /(otorgar|expedir|conceder|emitir|autorizar|aprobar|extender|renovar)(le|se)?/;
 const GRANT = compilePhrases(
