@@ -23,7 +23,7 @@ const OWN_ACT = listWords(`firma, resolucion, dictamen, certificado, certificaci
 
 export const VALIDITY_PHRASE = compilePhrases(
   /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|abarca|en vigor|\bvale\b|\b(rigen?|regira)\b/,
-  /(surt[a-z]+|conserva(ra)?|produce) (sus? )?(efectos|valor)|buen[oa] (por|hasta)/,
+  /(surt[a-z]+|conserva(ra)?|produce|tendra) (sus? )?(efectos|valor)|buen[oa] (por|hasta)/,
 );
 
 export const DATE_RULES = compileLabelRules([

@@ -13,8 +13,8 @@ const PARTY = compilePhrases(CONTRACT_PARTY, OTHER_PARTY);
 const PLACE_NOUN =
   listWords(`inmueble, predio, establecimiento, negocio, negociacion, finca, riesgo,
   obra, toma, servicio, suministro, local, lote, terreno, edificio, edificacion, vivienda, casa, bien,
-  activo, instalaciones, unidad economica, bodega, nave, departamento, almacen, planta, plaza, hotel,
-  restaurante, tienda, solar, fraccion`);
+  activo, instalacion, instalaciones, unidad economica, bodega, nave, departamento, almacen, planta,
+  plaza, hotel, restaurante, tienda, solar, fraccion`);
 const PLACE = phrase`${PLACE_NOUN}\b`;
 
 const ITEM_START = /^(\w{1,4}[.)] )?/;
@@ -34,7 +34,7 @@ export const ADDRESS_RULES = compileLabelRules([
       phrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
       phrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
       phrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
-      /\bnotif(icacion(es)?)?\b|(senala|designa).{0,60}domicilio/,
+      /\bnotif(icacion(es)?)?\b|notifica(r|mos) en|(senala|designa).{0,60}domicilio/,
     ].map((label) => phrase`${label}(.{0,50}${LOCATED} en)?`),
   },
   {
@@ -45,9 +45,9 @@ export const ADDRESS_RULES = compileLabelRules([
       phrase`(notaria|correduria|modulo|ventanilla|dependencia).{0,50}${LOCATED} en`,
       phrase`(comparable|\boferta|referencia de mercado).{0,60}(${LOCATED} en|${PLACE})`,
       phrase`${PLACE} (vecin[oa]|colindante|contigu[oa])(.{0,20}${LOCATED})?|condusef`,
-      /pagaran?\b.{0,80}\ben$/,
+      /pagar(an?)?\b.{0,80}\ben$/,
       phrase`${GUARANTEE}.{0,90}(${LOCATED} en|${PLACE})`,
-      /unidad (especializada )?de atencion.{0,30}|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz)/,
+      /unidad (especializada )?de atencion.{0,30}|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz|corporativ)/,
       /correspondencia|cobrar en|enviar.{0,12}\ba$/,
       /lugar de (expedicion|pago)|vecin[oa] de|comparables?|ofertas?\b|testigo|muestra/,
       /linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$/,

@@ -11,6 +11,7 @@ export default {
   ],
   declarations: [
     /como arrendador.{0,300}como arrendatari/,
+    /celebran (el presente |este |un )?contrato de arrendamiento/,
     /\b(da|dan|otorga|concede|entrega) en (arrendamiento|renta)|uso y goce temporal/,
   ],
   issuers: [],
