@@ -6,7 +6,7 @@ import {
   getSentenceBefore,
 } from '../layout/labels.js';
 import { MONTH_SOURCE } from '../parsers/dates.js';
-import { findMatches, hasMatch, isOverlapping, phrase } from '../parsers/phrases.js';
+import { findMatches, hasMatch, isOverlapping, buildPhrase } from '../parsers/phrases.js';
 import { DATE_RULES } from './date-rules.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
@@ -19,9 +19,9 @@ const TOWN_PATTERN =
   /^(?=.*,)(?:(?:\p{Lu}\p{L}*|del?|l[ao]s?|a)[ .,]+){1,10}$|\p{Lu}[\p{L}.]+, ?(?:siendo )?el (?:d.a )?$/u;
 const END_ROLES = ['expiry', 'until', 'validity'];
 const HOUR = /\d\d(:\d\d)?|h[a-z]*|mediodia/;
-const RANGE_CONNECTOR_PATTERN = phrase`^ ((a las )?(${HOUR} ){1,2})?(y )?(al?|hasta|-|/)( (el|dia|las|del?|${HOUR})){0,8} $`;
+const RANGE_CONNECTOR_PATTERN = buildPhrase`^ ((a las )?(${HOUR} ){1,2})?(y )?(al?|hasta|-|/)( (el|dia|las|del?|${HOUR})){0,8} $`;
 const MONTH = new RegExp(MONTH_SOURCE);
-const YEARLESS_START_PATTERN = phrase`(?<![\d:/-])(\d\d?o?|primero)(( (de )?${MONTH}|/\d\d) (al?|hasta el|-)|\sal) $`;
+const YEARLESS_START_PATTERN = buildPhrase`(?<![\d:/-])(\d\d?o?|primero)(( (de )?${MONTH}|/\d\d) (al?|hasta el|-)|\sal) $`;
 
 /**
  * Adds to each of `dates` its `label` and `role`. The roles are `preferred` (one of the type's

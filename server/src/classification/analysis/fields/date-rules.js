@@ -1,6 +1,6 @@
 /** The labels that give a date its role. `labelDates` describes the roles. */
 import { compileLabelRules } from '../layout/labels.js';
-import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
+import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 
 const DATE_OF = /(lugar y )?fecha( y hora)? (del? (la )?)?/;
 const UNRELATED_EVENT = listWords(`impresion, impreso, impresa, consulta, descarga, nacimiento,
@@ -40,22 +40,22 @@ export const DATE_RULES = compileLabelRules([
     role: 'other',
     reach: 25,
     phrases: [
-      phrase`${DATE_OF}?${UNRELATED_EVENT}s?\b`,
-      phrase`${DATE_OF}?((ultim|proxim)[oa]|siguiente|primera?) ${DATE_OF}?${RECURRING_EVENT}`,
-      phrase`(vigencia|periodo|${RECURRING_EVENT}) (anterior|original)( del?)?`,
+      buildPhrase`${DATE_OF}?${UNRELATED_EVENT}s?\b`,
+      buildPhrase`${DATE_OF}?((ultim|proxim)[oa]|siguiente|primera?) ${DATE_OF}?${RECURRING_EVENT}`,
+      buildPhrase`(vigencia|periodo|${RECURRING_EVENT}) (anterior|original)( del?)?`,
       /vencio|vencid[oa]|estuvo vigente( hasta)?|fechad[oa]|\bde fecha/,
     ],
   },
   {
     role: 'other',
     reach: 40,
-    phrases: [phrase`${DATE_OF}?${EARLIER_STEP}\b( [a-z]+ad[oa])?( (con|de|en) fecha)?`],
+    phrases: [buildPhrase`${DATE_OF}?${EARLIER_STEP}\b( [a-z]+ad[oa])?( (con|de|en) fecha)?`],
   },
   {
     role: 'expiry',
     reach: 30,
     phrases: [
-      phrase`${DATE_OF}?${END_NOUN}|${DATE_OF}(termino|fin(al)?\b)|^(termino|fin|venc|vto)$`,
+      buildPhrase`${DATE_OF}?${END_NOUN}|${DATE_OF}(termino|fin(al)?\b)|^(termino|fin|venc|vto)$`,
       /(fin|termino) (del? )?(la )?(vigencia|vig\b|contrato|cobertura|plazo|arrendamiento)/,
       /limite de (vigencia|validez)|(concluir|terminar)(se|an?)? a mas tardar el/,
     ],
@@ -64,7 +64,7 @@ export const DATE_RULES = compileLabelRules([
     role: 'expiry',
     reach: 42,
     phrases: [
-      phrase`\b${END_VERB}(\b|(?=el))`,
+      buildPhrase`\b${END_VERB}(\b|(?=el))`,
       /deja(ra)? de (surtir|tener|ser|estar) [a-z]+|\bcesa(n|ra|ran)?\b|se extingue/,
       /(pierde|perdera) (su )?(vigencia|validez)/,
     ],
@@ -78,7 +78,7 @@ export const DATE_RULES = compileLabelRules([
     role: 'start',
     reach: 34,
     phrases: [
-      phrase`${DATE_OF}?inicio( (del? )?(la )?(vigencia|vig\b|contrato|cobertura))?|fecha inicial|\bini vig`,
+      buildPhrase`${DATE_OF}?inicio( (del? )?(la )?(vigencia|vig\b|contrato|cobertura))?|fecha inicial|\bini vig`,
       /a partir|desde|\b(inicia|comienza|comenza|empieza|empeza)|entra(ra)? en vigor|^del?$/,
     ],
   },
@@ -95,7 +95,7 @@ export const DATE_RULES = compileLabelRules([
   {
     role: 'issue',
     reach: 28,
-    phrases: [phrase`${DATE_OF}?${ISSUE_NOUN}|${DATE_OF}(?<!hora\sde\s)${OWN_ACT}\b`],
+    phrases: [buildPhrase`${DATE_OF}?${ISSUE_NOUN}|${DATE_OF}(?<!hora\sde\s)${OWN_ACT}\b`],
   },
   {
     role: 'issue',

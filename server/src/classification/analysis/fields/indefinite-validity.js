@@ -1,5 +1,5 @@
 import { findLabel, getFoldedText, getSentenceBefore, quoteSpans } from '../layout/labels.js';
-import { compilePhrases, findMatches, phrase } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, buildPhrase } from '../parsers/phrases.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 
@@ -7,7 +7,7 @@ const VALIDITY_RULES = [
   { pattern: compilePhrases(VALIDITY_PHRASE, /vencimiento|vence/), reach: 24 },
 ];
 const CHANGE_STEM = /modifi|cambi|varie|actuali|subsist|prevale|manteng/;
-const WHILE_UNCHANGED = phrase`(mientras|(hasta )?en tanto|hasta que) (no )?(se )?${CHANGE_STEM}`;
+const WHILE_UNCHANGED = buildPhrase`(mientras|(hasta )?en tanto|hasta que) (no )?(se )?${CHANGE_STEM}`;
 const INDEFINITE_VALUE_PATTERN = compilePhrases(
   /indefinid[oa]|indeterminad[oa]|permanente|ilimitad[oa]/,
 );
@@ -16,7 +16,7 @@ const NO_EXPIRY_PATTERN = compilePhrases(
   /no (tiene|tendra|esta sujet[oa] a) (fecha de |plazo de )?(vencimiento|caducidad)/,
   /\bno (vence|caduca|expira)\b|(por|a) (tiempo|plazo) (indefinido|indeterminado)/,
   /no (perdera|pierde) (su )?vigencia/,
-  phrase`(vigente|vigencia|validez|valid[oa]|efectos) ${WHILE_UNCHANGED}`,
+  buildPhrase`(vigente|vigencia|validez|valid[oa]|efectos) ${WHILE_UNCHANGED}`,
 );
 
 /** Returns `{ source, isLabelled }` when the document says that it does not expire. */

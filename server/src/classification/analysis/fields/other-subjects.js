@@ -6,7 +6,7 @@ import {
   findMatches,
   hasMatch,
   isOverlapping,
-  phrase,
+  buildPhrase,
 } from '../parsers/phrases.js';
 import { NUMBER_WORDS_SOURCE } from '../parsers/number-words.js';
 import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
@@ -19,7 +19,7 @@ const NOT_A_SUBJECT = new RegExp(`fecha|merito|referencia|manera|forma|${NUMBER_
 
 /** Things with dates of their own that a document cites. */
 const OTHER_SUBJECTS = [
-  phrase`${PAPER}\s(de\s(?!${NOT_A_SUBJECT})[a-z]{4,}|sanitari[oa]|ambiental|vecinal)`,
+  buildPhrase`${PAPER}\s(de\s(?!${NOT_A_SUBJECT})[a-z]{4,}|sanitari[oa]|ambiental|vecinal)`,
   /horario (extendido|extraordinario|ampliado)|horas extra/,
   /\bcuy[oa]\s(?!vigencia|validez|plazo|termino|duracion|vencimiento)[a-z]+\s\w/,
   /\b(ing|arq|lic|dr|mtr[oa])\b.{0,60}\b(registro|licencia|cedula)\s\w/,
@@ -52,8 +52,8 @@ const TIME_NOUN = compilePhrases(
 );
 // A noun after an article, or a caption, other than the words in which a validity is stated.
 const SUBJECT_PATTERN = compilePhrases(
-  phrase`\b(el|la|los|las|del|sus?|una?)\s(?!${TIME_NOUN})[a-z]{4,}`,
-  phrase`^(?!${TIME_NOUN})[a-z\s]{4,40}:`,
+  buildPhrase`\b(el|la|los|las|del|sus?|una?)\s(?!${TIME_NOUN})[a-z]{4,}`,
+  buildPhrase`^(?!${TIME_NOUN})[a-z\s]{4,40}:`,
 );
 
 /** Whether the value at `span` belongs to a cited paper: "con carnet vigente al 4 de mayo". */

@@ -18,7 +18,7 @@ import {
   findMatches,
   hasMatch,
   isOverlapping,
-  phrase,
+  buildPhrase,
 } from '../parsers/phrases.js';
 import { getRowStatus, isColumnHeader } from './period-tables.js';
 
@@ -43,8 +43,8 @@ const PERIOD_RULES = compileLabelRules([
     role: 'other',
     reach: 45,
     phrases: [
-      phrase`${PERIOD_NOUN} (anterior(es)?|vencidos?|restantes?|inicial|por (pagar|vencer|cubrir))`,
-      phrase`(ultim|proxim|siguient)[oae] (${PERIOD_NOUN}|vencimiento|factura[a-z]*)( pagado)?`,
+      buildPhrase`${PERIOD_NOUN} (anterior(es)?|vencidos?|restantes?|inicial|por (pagar|vencer|cubrir))`,
+      buildPhrase`(ultim|proxim|siguient)[oae] (${PERIOD_NOUN}|vencimiento|factura[a-z]*)( pagado)?`,
       /histori(al|co)( de (consumo|pago)s?)?|pendientes?.{0,30}/,
     ],
   },

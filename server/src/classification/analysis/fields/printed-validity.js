@@ -7,7 +7,7 @@ import {
   hasMatch,
   isOverlapping,
   listWords,
-  phrase,
+  buildPhrase,
 } from '../parsers/phrases.js';
 import { labelDates } from './date-labels.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
@@ -38,7 +38,7 @@ const YEAR_FILLER =
   listWords(`unicamente, solo, exclusivamente, durante, para, por, todo, hasta, al,
   el, la, esta, presente, licencia, operacion, funcionamiento, giro, de, del, en, sera, es,
   corresponde, cierre, termino, fin, ejercicio, fiscal, ano, anual, calendario`);
-const YEAR_PREFIX_PATTERN = phrase`^( ${YEAR_FILLER}){0,12} $`;
+const YEAR_PREFIX_PATTERN = buildPhrase`^( ${YEAR_FILLER}){0,12} $`;
 
 /**
  * Returns the validity that the document prints for itself: `{ date, source, span }`,
@@ -69,11 +69,12 @@ export function findPrintedValidity(layout, context) {
       (claim.isEndDate &&
         Math.abs(countDaysBetween(best.date, claim.date)) <= MAX_START_DELAY_DAYS),
   );
-  const hasConflict = indefinite?.isLabelled || rivals.some((rival) => contradicts(rival, best));
+  const hasConflict =
+    indefinite?.isLabelled || rivals.some((rival) => isConflictingClaim(rival, best));
   return { ...best, candidates, problem: hasConflict ? CONFLICT_REASON : undefined };
 }
 
-function contradicts(rival, best) {
+function isConflictingClaim(rival, best) {
   // An instalment or a step in the rent covers a part of the term.
   const isPartOfTerm =
     best.isWholeTerm &&
@@ -150,7 +151,10 @@ function isEndOfTerm(layout, date, { selfNames }) {
     date.rangeStart?.label?.rule.role === 'validity' ||
     hasMatch(
       prefix,
-      compilePhrases(TERM_PATTERN, phrase`\b(el|la|este|esta) ${selfNames}(\s[a-z]+){1,3}\shasta`),
+      compilePhrases(
+        TERM_PATTERN,
+        buildPhrase`\b(el|la|este|esta) ${selfNames}(\s[a-z]+){1,3}\shasta`,
+      ),
     )
   );
 }

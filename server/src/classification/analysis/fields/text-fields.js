@@ -86,7 +86,7 @@ export function findPartyName(layout, role) {
   return undefined;
 }
 
-/** Returns `{ value, source }` for the first occurrence of `phrase`, or undefined. */
+/** Returns `{ value, source }` for the first occurrence of `buildPhrase`, or undefined. */
 export function findPhraseText(layout, phrase) {
   const [span] = findMatches(layout.folded, compilePhrases(phrase));
   return span && { value: getValueText(layout, span), source: quoteSpans(layout, span) };

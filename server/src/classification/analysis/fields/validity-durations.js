@@ -12,7 +12,7 @@ import {
   findMatches,
   hasMatch,
   isOverlapping,
-  phrase,
+  buildPhrase,
 } from '../parsers/phrases.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
@@ -28,34 +28,34 @@ const GRANT_VERB = compilePhrases(
 const DURATION_LABELS = [
   VALIDITY_PHRASE,
   /^\spor( (un|el) (periodo|plazo|termino|lapso) de)?$/,
-  phrase`${GRANT_VERB}\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)`,
+  buildPhrase`${GRANT_VERB}\b(.{0,70}\b(por|durante)|.{0,200}\bpor$)`,
   /\b(vence|caduca|expira|dura|fenece)(ra)?\b|vencimiento/,
   /(renovarse|revalidarse|actualizarse) (a los|al cabo de|al cumplirse|despues de)|(renovar(a|se)|revalidar(a|se)) cada/,
   /^(temporalidad|tiempo|plazo|periodo|termino)( (concedido|autorizado|otorgado))?$/,
 ];
 const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
 const OWN_DATE = /(su|est?a) fecha|hoy|(su|la)( fecha de)? (expedicion|emision|otorgamiento|firma)/;
-const OWN_DATE_PATTERN = phrase`^.{0,25}(desde|a partir de) ${OWN_DATE}`;
+const OWN_DATE_PATTERN = buildPhrase`^.{0,25}(desde|a partir de) ${OWN_DATE}`;
 const DEADLINE_WORD = compilePhrases(
   /dentro de|\bprorrog|(renov|revalid)(ar(?!(a|se) (a los|al c|despues|cada))|able)|automatica|anticipacion|gracia|aviso/,
   /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
   /(?<!(renov|revalid)ar(a|se)\s)\bcada|ultimos|primeros|vida util|estimad|antiguedad|\bedad|conserve/,
 );
-const DEADLINE_BEFORE_PATTERN = phrase`${DEADLINE_WORD}[^,;]{0,40}$`;
+const DEADLINE_BEFORE_PATTERN = buildPhrase`${DEADLINE_WORD}[^,;]{0,40}$`;
 const DEADLINE_SUFFIX = compilePhrases(
   /antes|previos|anteriores|de\s(?!vigencia|validez|duracion|plazo|acuerdo|conformidad|manera|forma|calendario|arrendamiento)[a-z]{4}/,
   /adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil))/,
 );
-const DEADLINE_AFTER_PATTERN = phrase`^ (naturales |calendario )?${DEADLINE_SUFFIX}`;
+const DEADLINE_AFTER_PATTERN = buildPhrase`^ (naturales |calendario )?${DEADLINE_SUFFIX}`;
 const START_WORD =
   /a partir|desde|siguientes? a|posteriores a|despues de|(inici|comi?enz|empi?ez)[a-z]+/;
-const START_PATTERN = phrase`^.{0,70}?${START_WORD}|^ (naturales )?de (?=su|la fecha)`;
+const START_PATTERN = buildPhrase`^.{0,70}?${START_WORD}|^ (naturales )?de (?=su|la fecha)`;
 const ISSUE_EVENT = compilePhrases(
   /exp[ei]d|emision|emitid|firma|otorgamiento|autorizacion|aprobacion|registro|elaboracion/,
   /celebracion|suscripcion|(su|est?a|presente|misma) fecha(?! de)|\bhoy\b|fecha arriba|la fecha\W*$/,
   /fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)/,
 );
-const ISSUE_REFERENCE_PATTERN = phrase`^.{0,45}${ISSUE_EVENT}`;
+const ISSUE_REFERENCE_PATTERN = buildPhrase`^.{0,45}${ISSUE_EVENT}`;
 
 /**
  * Returns `{ date, source, span, isLabelled }` for each duration that could be the document's own

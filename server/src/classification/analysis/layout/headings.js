@@ -57,7 +57,7 @@ export function matchHeadings(headings, pattern, prefixPattern = /^$/) {
 
 /** `depth` is 0 at the top of the text and 1 at its bottom. */
 function getProminence({ size, folded }, depth) {
-  const prominence = clamp(size, 0.7, 1.6) * clamp(1.3 - 1.5 * depth, 0.45, 1);
+  const prominence = clampNumber(size, 0.7, 1.6) * clampNumber(1.3 - 1.5 * depth, 0.45, 1);
   const isCitation = size < MIN_TITLE_SIZE && CITATION_PATTERN.test(folded);
   return isCitation ? CITATION_WEIGHT * prominence : prominence;
 }
@@ -70,6 +70,6 @@ function getHeadingText(layout, line) {
   return isStacked ? `${text} ${below.folded}` : text;
 }
 
-function clamp(value, minimum, maximum) {
+function clampNumber(value, minimum, maximum) {
   return Math.min(Math.max(value, minimum), maximum);
 }

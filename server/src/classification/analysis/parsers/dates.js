@@ -1,7 +1,7 @@
 import { buildCalendarDate, getDaysInMonth, isCalendarDate } from '@lindero/domain/calendar-dates';
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
-import { compilePhrases, findMatches, phrase, removeOverlaps } from './phrases.js';
+import { compilePhrases, findMatches, buildPhrase, removeOverlaps } from './phrases.js';
 
 const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const FIRST_TWO_DIGIT_YEAR = 1970;
@@ -47,7 +47,7 @@ const THIS_YEAR = compilePhrases(
   /(ano|ejercicio( fiscal)?) (en curso|actual|corriente|que transcurre)/,
   /(ano|ejercicio( fiscal)?) (de (su )?(expedicion|emision)|en que se (expid|emit))/,
 );
-const CURRENT_YEAR_DATE_PATTERN = phrase`${new RegExp(DAY_AND_MONTH)}del? ${THIS_YEAR}`;
+const CURRENT_YEAR_DATE_PATTERN = buildPhrase`${new RegExp(DAY_AND_MONTH)}del? ${THIS_YEAR}`;
 
 /** Returns `{ start, end, date }` for each complete, real date in `foldedText`. Day comes first. */
 export function findDates(foldedText) {

@@ -13,7 +13,7 @@ describe('findDates', () => {
   const dateArbitrary = fc
     .integer({ min: 0, max: 30_000 })
     .map((dayCount) => addDays('1975-01-01', dayCount));
-  const pad = (number) => String(number).padStart(2, '0');
+  const padNumber = (number) => String(number).padStart(2, '0');
   const listDates = (text) => findDates(text).map(({ date }) => date);
 
   test.each([
@@ -33,12 +33,12 @@ describe('findDates', () => {
         const monthName = MONTH_NAMES[month - 1];
         const parts = {
           d: day,
-          dd: pad(day),
+          dd: padNumber(day),
           day: spellNumber(day),
-          mm: pad(month),
+          mm: padNumber(month),
           mon: monthName.slice(0, 3),
           month: monthName,
-          yy: pad(year % 100),
+          yy: padNumber(year % 100),
           yyyy: year,
           year: spellNumber(year),
         };

@@ -19,7 +19,7 @@ export function compilePhrases(...phrases) {
 }
 
 /** Template tag that compiles a phrase with other phrases inside it, each as a group. */
-export function phrase(strings, ...innerPhrases) {
+export function buildPhrase(strings, ...innerPhrases) {
   const groups = innerPhrases.map(({ source }) => `(?:${source})`);
   return compilePhrases({ source: String.raw(strings, ...groups) });
 }

@@ -1,6 +1,6 @@
 /** The wording that says whose address follows. */
 import { compileLabelRules } from '../layout/labels.js';
-import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
+import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 
 const CONTRACT_PARTY = listWords(`asegurado, asegurada, contratante, arrendador, arrendatario,
   arrendataria, fiador, solicitante, receptor, comprador, vendedor`);
@@ -15,7 +15,7 @@ const PLACE_NOUN =
   obra, toma, servicio, suministro, local, lote, terreno, edificio, edificacion, vivienda, casa, bien,
   activo, instalacion, instalaciones, unidad economica, bodega, nave, departamento, almacen, planta,
   plaza, hotel, restaurante, tienda, solar, fraccion`);
-const PLACE = phrase`${PLACE_NOUN}\b`;
+const PLACE = buildPhrase`${PLACE_NOUN}\b`;
 
 const ITEM_START = /^(\w{1,4}[.)] )?/;
 const ADDRESS = /domicilio|\bdom\b|direccion/;
@@ -30,23 +30,23 @@ export const ADDRESS_RULES = compileLabelRules([
     role: 'party',
     reach: 110,
     phrases: [
-      phrase`${ADDRESS} (fiscal|social|particular|convencional|legal|postal)`,
-      phrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
-      phrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
-      phrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
+      buildPhrase`${ADDRESS} (fiscal|social|particular|convencional|legal|postal)`,
+      buildPhrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
+      buildPhrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
+      buildPhrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
       /\bnotif(icacion(es)?)?\b|notifica(r|mos) en|(senala|designa).{0,60}domicilio/,
-    ].map((label) => phrase`${label}(.{0,50}${LOCATED} en)?`),
+    ].map((label) => buildPhrase`${label}(.{0,50}${LOCATED} en)?`),
   },
   {
     role: 'party',
     reach: 70,
     phrases: [
-      phrase`(con|sus|nuestras|las) (despacho|oficinas?|asiento|sede|residencia)( ${LOCATED})? en`,
-      phrase`(notaria|correduria|modulo|ventanilla|dependencia).{0,50}${LOCATED} en`,
-      phrase`(comparable|\boferta|referencia de mercado).{0,60}(${LOCATED} en|${PLACE})`,
-      phrase`${PLACE} (vecin[oa]|colindante|contigu[oa])(.{0,20}${LOCATED})?|condusef`,
+      buildPhrase`(con|sus|nuestras|las) (despacho|oficinas?|asiento|sede|residencia)( ${LOCATED})? en`,
+      buildPhrase`(notaria|correduria|modulo|ventanilla|dependencia).{0,50}${LOCATED} en`,
+      buildPhrase`(comparable|\boferta|referencia de mercado).{0,60}(${LOCATED} en|${PLACE})`,
+      buildPhrase`${PLACE} (vecin[oa]|colindante|contigu[oa])(.{0,20}${LOCATED})?|condusef`,
       /pagar(an?)?\b.{0,80}\ben$/,
-      phrase`${GUARANTEE}.{0,90}(${LOCATED} en|${PLACE})`,
+      buildPhrase`${GUARANTEE}.{0,90}(${LOCATED} en|${PLACE})`,
       /unidad (especializada )?de atencion.{0,30}|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz|corporativ)/,
       /correspondencia|cobrar en|enviar.{0,12}\ba$/,
       /lugar de (expedicion|pago)|vecin[oa] de|comparables?|ofertas?\b|testigo|muestra/,
@@ -63,16 +63,16 @@ export const ADDRESS_RULES = compileLabelRules([
       /ubicacion|\bubic\b|localizacion|situacion del|se (ubica|localiza|encuentra en)/,
       /(donde|que) opera|(funcionar?|operar) en$|abastece a$|da en (renta|arrendamiento)$/,
       /es (materia|objeto) del? (este )?(acto|contrato)$|lugar del? (los trabajos|servicio|la obra)/,
-      phrase`${ADDRESS} (${OF_THE}${PLACE}|asegurad|autorizad|comercial|arrendad|que ampara)`,
-      phrase`(${PLACE}|propiedad|espacio|area) ((asegur|arrend|rent|ampar|valu)ad[oa]|objeto|que se)`,
+      buildPhrase`${ADDRESS} (${OF_THE}${PLACE}|asegurad|autorizad|comercial|arrendad|que ampara)`,
+      buildPhrase`(${PLACE}|propiedad|espacio|area) ((asegur|arrend|rent|ampar|valu)ad[oa]|objeto|que se)`,
     ],
   },
   {
     role: 'subject',
     reach: 40,
     phrases: [
-      phrase`\b(el|la|del|al|un|una|este|esta|su)\s${PLACE}`,
-      phrase`${ITEM_START}${PLACE}( [a-z]+[ai]d[oa])?$`,
+      buildPhrase`\b(el|la|del|al|un|una|este|esta|su)\s${PLACE}`,
+      buildPhrase`${ITEM_START}${PLACE}( [a-z]+[ai]d[oa])?$`,
       /marcad[oa] con el numero.{0,40}/,
     ],
   },
@@ -81,7 +81,7 @@ export const ADDRESS_RULES = compileLabelRules([
     reach: 60,
     phrases: [
       /(domiciliad|radicad|avecindad)[oa] en|(reside|vive|despacha|atiende) en/,
-      phrase`(con|su|tiene|cuyo) domicilio( (el )?${LOCATED})?( en)?( (el|la) ${PLACE})?`,
+      buildPhrase`(con|su|tiene|cuyo) domicilio( (el )?${LOCATED})?( en)?( (el|la) ${PLACE})?`,
     ],
   },
   {
@@ -95,9 +95,9 @@ export const EXPLICIT_RULES = compileLabelRules([
   {
     reach: 12,
     phrases: [
-      phrase`(ubicacion|${ADDRESS}) ${OF_THE}${PLACE}`,
-      phrase`${PLACE}( [a-z]+)? ${LOCATED} en`,
-      phrase`${PLACE} (arrendado|valuado|que se valua|objeto)`,
+      buildPhrase`(ubicacion|${ADDRESS}) ${OF_THE}${PLACE}`,
+      buildPhrase`${PLACE}( [a-z]+)? ${LOCATED} en`,
+      buildPhrase`${PLACE} (arrendado|valuado|que se valua|objeto)`,
     ],
   },
 ]);
@@ -111,14 +111,14 @@ export const OWNER_RULES = compileLabelRules([
   { role: 'subject', reach: 130, phrases: [PLACE, /giro|denominad[oa]/] },
 ]);
 
-const SECTION_START = phrase`(datos|informacion|identificacion|descripcion|ficha)( generales)? ${OF_THE}`;
+const SECTION_START = buildPhrase`(datos|informacion|identificacion|descripcion|ficha)( generales)? ${OF_THE}`;
 
 export const SECTION_RULES = compileLabelRules([
   {
     role: 'party',
     reach: 25,
     phrases: [
-      phrase`${ITEM_START}(${SECTION_START}|persona )${PARTY}`,
+      buildPhrase`${ITEM_START}(${SECTION_START}|persona )${PARTY}`,
       /notificacion|datos fiscales|facturar a/,
     ],
   },
@@ -126,25 +126,25 @@ export const SECTION_RULES = compileLabelRules([
     role: 'subject',
     reach: 25,
     phrases: [
-      phrase`${ITEM_START}${SECTION_START}?${PLACE}( (o )?[a-z]+)?$`,
-      phrase`ubicacion|domicilio ${OF_THE}${PLACE}`,
+      buildPhrase`${ITEM_START}${SECTION_START}?${PLACE}( (o )?[a-z]+)?$`,
+      buildPhrase`ubicacion|domicilio ${OF_THE}${PLACE}`,
     ],
   },
 ]);
 
-export const PARTY_CAPTION_PATTERN = phrase`${ITEM_START}((el|la) )?(${PARTY}|solicita\b|para$)`;
-export const PLACE_CAPTION_PATTERN = phrase`${ITEM_START}(${PLACE}|(sitio|objeto|propiedad)\b)`;
-export const CONTRACT_PARTY_PATTERN = phrase`^(nombre del )?${CONTRACT_PARTY}a?\b`;
+export const PARTY_CAPTION_PATTERN = buildPhrase`${ITEM_START}((el|la) )?(${PARTY}|solicita\b|para$)`;
+export const PLACE_CAPTION_PATTERN = buildPhrase`${ITEM_START}(${PLACE}|(sitio|objeto|propiedad)\b)`;
+export const CONTRACT_PARTY_PATTERN = buildPhrase`^(nombre del )?${CONTRACT_PARTY}a?\b`;
 
 const ISSUER =
   listWords(`ayuntamiento, tesoreria, secretaria, sistema de, junta, comision, organismo,
   instituto, registro publico, notaria, correduria`);
-export const ISSUER_PATTERN = phrase`^(h )?${ISSUER}\b`;
+export const ISSUER_PATTERN = buildPhrase`^(h )?${ISSUER}\b`;
 export const LETTER_PATTERN = compilePhrases(
   /\boficio\b|\basunto\b|atentamente|que suscribe|en (atencion|respuesta) a/,
   /resuelve|dictamina|considerando|\ble (autoriza|otorga|concede|informo|comunico)/,
 );
-export const CONTACT_PATTERN = phrase`^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente (\n|$)|www|@)`;
+export const CONTACT_PATTERN = buildPhrase`^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente (\n|$)|www|@)`;
 
 const STREET_TYPE = listWords(`calle, avenida, av, ave, blvd, boulevard, bulevar, calzada, calz,
   carretera, carr, camino, privada, priv, cerrada, cda, circuito, cto, paseo, prolongacion, prol,
@@ -152,7 +152,7 @@ const STREET_TYPE = listWords(`calle, avenida, av, ave, blvd, boulevard, bulevar
 const STREET_NAME = /(?!y\s|de su|publica)[a-z\d.\s]{2,45}?/;
 const HOUSE_NUMBER = /(#\s?|n°\s?|no\.?)?\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero/;
 
-export const TYPED_ADDRESS_PATTERN = phrase`\b${STREET_TYPE}\.?\s${STREET_NAME}[\s,]+${HOUSE_NUMBER}`;
+export const TYPED_ADDRESS_PATTERN = buildPhrase`\b${STREET_TYPE}\.?\s${STREET_NAME}[\s,]+${HOUSE_NUMBER}`;
 /** Matches printed text, because only capitals mark the street in "el local de Morelos 15, Centro". */
 export const UNTYPED_ADDRESS_PATTERN =
   /(?<=\b(?:en|de) )(?:\p{Lu}\p{Ll}{2,20} ){1,3}(?:#|[Nn]o\. ?)?(?!(?:19|20)\d\d)\d{1,5}(?=, \p{L})/gu;

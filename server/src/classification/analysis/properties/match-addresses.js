@@ -80,8 +80,8 @@ function isStreet(mention) {
 function getFit(layout, mention, entry) {
   const { address } = entry;
   const fits = [compareNumbers(mention, address), ...compareParts(mention, address)];
-  const differs = (key) => mention[key] && address[key] && mention[key] !== address[key];
-  if (fits.includes('different') || differs('direction') || differs('streetType'))
+  const hasOtherValue = (key) => mention[key] && address[key] && mention[key] !== address[key];
+  if (fits.includes('different') || hasOtherValue('direction') || hasOtherValue('streetType'))
     return 'different';
 
   const locality = compareLocality(layout, mention, entry);

@@ -1,4 +1,4 @@
-import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
+import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 
 const GRANTED_PAPER = listWords(`licencia, permiso, visto bueno, dictamen, constancia, registro,
   certificado, autorizacion, resolucion, programa, renovacion, refrendo, expedicion, otorgamiento`);
@@ -10,7 +10,7 @@ const VERDICT =
   /resulta(do)?|\bes|declara|considera|dictam(ina|en)|determina|sentido|opinion|resolucion/;
 const FAVORABLE =
   /favorable|procedente|factible|compatible|viable|aprobad[oa]|aprobatori[oa]|apt[oa]/;
-const UNFAVORABLE = phrase`improcedente|desfavorable|incompatible|negativ[oa]|no ${FAVORABLE}`;
+const UNFAVORABLE = buildPhrase`improcedente|desfavorable|incompatible|negativ[oa]|no ${FAVORABLE}`;
 const NOTICE = /aviso|acuerdo|resolucion|endoso|oficio|orden|acta|notificacion|constancia|acuse/;
 const OTHER_PERMIT_SUBJECT = listWords(`anuncio, impacto ambiental, impacto vial, impacto urbano,
   descarga, demolicion, tala, poda, subdivision, fusion, evento, conducir, instalacion, las instalaciones`);
@@ -60,7 +60,7 @@ export const STATUS_RULES = [
       /(recibira|fecha (estimada|probable|compromiso) de) (la |su )?(respuesta|resolucion)/,
       /quien puede (tramitar|solicitar)|(tiempo|plazo) (maximo )?de respuesta/,
       /(solicitud|tramite|expediente) (se encuentra|esta|sigue|continua) en (tramite|revision|proceso)/,
-      phrase`\b(solicito|solicitamos|(vengo a|me permito) solicitar)\b.{0,40}(expid|otorg|autori|${GRANTED_PAPER})`,
+      buildPhrase`\b(solicito|solicitamos|(vengo a|me permito) solicitar)\b.{0,40}(expid|otorg|autori|${GRANTED_PAPER})`,
     ],
   },
   {
@@ -110,14 +110,14 @@ export const STATUS_RULES = [
     statements: [
       /se (le )?(niega|deniega|desecha|rechaza)\b|\b(negar|denegar|desechar) (la|el)\b/,
       /(ha sido|fue|queda) (negad|denegad|rechazad|desechad)/,
-      phrase`${REFUSAL} (el|la|su) (${GRANTED_PAPER}|solicitud|uso (del? suelo )?(solicitado|pretendido))`,
-      phrase`${VERDICT}( como)?[\s:]+${UNFAVORABLE}`,
+      buildPhrase`${REFUSAL} (el|la|su) (${GRANTED_PAPER}|solicitud|uso (del? suelo )?(solicitado|pretendido))`,
+      buildPhrase`${VERDICT}( como)?[\s:]+${UNFAVORABLE}`,
       /(uso|giro|actividad)( del? suelo)? (solicitad|pretendid)[oa]\b[^.;]{0,90}?\b(prohibid|no (esta |es |se encuentra )?permitid)[oa]\b/,
       /no (es|son) de (autorizarse|otorgarse|concederse|aprobarse)/,
       /(resultado|dictamen|conclusion)[\s:]+no (cumple|acredita)/,
       /se (difiere|suspende|reserva) (la|el) (expedicion|otorgamiento|emision|visto bueno)/,
       /\b(como|es) (insegur[oa]|inhabitable)|debe desalojarse/,
-      phrase`no (es|resulta|se considera) (${FAVORABLE}|(estructuralmente )?segur[oa]|habitable)`,
+      buildPhrase`no (es|resulta|se considera) (${FAVORABLE}|(estructuralmente )?segur[oa]|habitable)`,
       /no (cumple con|reune|satisface) (las|los) (medidas|condiciones|requisitos)/,
       /riesgo (inminente )?de colapso/,
     ],
@@ -131,7 +131,7 @@ export const STATUS_RULES = [
   {
     reason: 'Parece un documento cancelado o suspendido',
     subtitles: [
-      phrase`(${NOTICE} de )?(cancelacion(?! de hipoteca)|revocacion|suspension|clausura|baja de)`,
+      buildPhrase`(${NOTICE} de )?(cancelacion(?! de hipoteca)|revocacion|suspension|clausura|baja de)`,
     ],
     stamps: [
       /(cancelad|revocad|anulad|suspendid|clausurad|rescindid|sustituid)[oa]|sin efectos?|nulo/,
@@ -181,8 +181,8 @@ export const STATUS_RULES = [
     reason: 'Parece que el pago no se completó',
     stamps: [/rechazad[oa]|declinad[oa]|no pagad[oa]|sin pagar|pendiente( de pago)?|vencido/],
     statements: [
-      phrase`${PAYMENT}(rechazad|declinad|fallid|programad|en (proceso|validacion))`,
-      phrase`${PAYMENT}no (procesad|aplicad|autorizad|realizad|completad|exitos)`,
+      buildPhrase`${PAYMENT}(rechazad|declinad|fallid|programad|en (proceso|validacion))`,
+      buildPhrase`${PAYMENT}no (procesad|aplicad|autorizad|realizad|completad|exitos)`,
       /no (se pudo|pudimos|fue posible) (procesar|realizar|completar|aplicar)/,
       /no (tenemos|se tiene|se ha|hemos) (registrado|recibido) (su|el|tu) pago/,
     ],
@@ -209,9 +209,9 @@ export const UNRELATED_RULES = [
   {
     reason: 'Parece un documento que no está en el catálogo',
     headings: [
-      phrase`${GRANTED_PAPER}( municipal| unica| de funcionamiento)? (ambiental|sanitari[oa])`,
-      phrase`${GRANTED_PAPER}( municipal| de funcionamiento)? (de|para) ${OTHER_PERMIT_SUBJECT}`,
-      phrase`(constancia|diploma|certificado) de ${OTHER_CERTIFICATE_SUBJECT}`,
+      buildPhrase`${GRANTED_PAPER}( municipal| unica| de funcionamiento)? (ambiental|sanitari[oa])`,
+      buildPhrase`${GRANTED_PAPER}( municipal| de funcionamiento)? (de|para) ${OTHER_PERMIT_SUBJECT}`,
+      buildPhrase`(constancia|diploma|certificado) de ${OTHER_CERTIFICATE_SUBJECT}`,
       /(aviso|constancia|manifestacion|certificado|acta|autorizacion|licencia) de (terminacion de obra|(uso y )?ocupacion)/,
       /visto bueno de seguridad y operacion/,
       /poliza de (fianza|garantia|mantenimiento|cheque)|poliza juridica/,
@@ -223,7 +223,7 @@ export const UNRELATED_RULES = [
   },
   {
     reason: 'El título parece de otro documento. Confirma el tipo',
-    mainHeadings: [phrase`${PAPER_NOUN} (de|del|para)\s(?!pago|cobro|ingreso)[a-z]`],
+    mainHeadings: [buildPhrase`${PAPER_NOUN} (de|del|para)\s(?!pago|cobro|ingreso)[a-z]`],
     keepsType: true,
   },
 ];

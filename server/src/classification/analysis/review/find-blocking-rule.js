@@ -1,7 +1,7 @@
 import { matchHeadings } from '../layout/headings.js';
 import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
 import { foldText } from '../layout/text-folding.js';
-import { compilePhrases, findMatches, hasMatch, phrase } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch, buildPhrase } from '../parsers/phrases.js';
 import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
 
 const MIN_UNTITLED_PROMINENCE = 0.7;
@@ -18,7 +18,7 @@ const EQUALS = compilePhrases(
   /tiene (validez|valor|efectos) (de|como)/,
   /(garantiza|implica) (el|la) (otorgamiento|expedicion|obtencion) de/,
 );
-const DISCLAIMER_PATTERN = phrase`\b(no|ni) ${EQUALS}l? ((un|una|la|el) )?((permiso|autorizacion|contrato) (o|ni)? ){0,3}$`;
+const DISCLAIMER_PATTERN = buildPhrase`\b(no|ni) ${EQUALS}l? ((un|una|la|el) )?((permiso|autorizacion|contrato) (o|ni)? ){0,3}$`;
 
 /** Returns `{ reason, keepsType }` when the paper is not a valid document of `type`, or undefined. */
 export function findBlockingRule(layout, headings, type) {

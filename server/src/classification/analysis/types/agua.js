@@ -1,4 +1,4 @@
-import { phrase } from '../parsers/phrases.js';
+import { buildPhrase } from '../parsers/phrases.js';
 import { PAYMENT_DATE_LABELS, RECEIPT_NUMBER_LABELS, TOTAL_LABELS } from './shared-labels.js';
 
 // Most utilities have an acronym with "APA" (agua potable y alcantarillado): SIAPA, OAPAS, JUMAPA.
@@ -25,7 +25,7 @@ export default {
   issuers: [
     /(sistema|comision|junta|organismo|servicios?|comite|operadora|direccion)\b.{0,50}\baguas?\b/,
     /\baguas del?\b|agua de [a-z]|organismo operador|hidrosistema|servicios hidraulicos/,
-    phrase`\b(${APA_ACRONYM}|${OTHER_ACRONYM})\b`,
+    buildPhrase`\b(${APA_ACRONYM}|${OTHER_ACRONYM})\b`,
   ],
   terms: [
     /\bagua/,

@@ -1,4 +1,4 @@
-import { compilePhrases, phrase } from '../parsers/phrases.js';
+import { compilePhrases, buildPhrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, LAND_AREA_LABEL } from './shared-labels.js';
 import { QUALIFIERS } from './title-words.js';
 
@@ -11,7 +11,7 @@ export default {
   topic: /avaluo|\bvaluacion|valuatori/,
   titles: [
     /avaluo(?! catastral)/,
-    phrase`${REPORT}${QUALIFIERS} (valuatorio|de (valuacion|avaluo|valor(?! catastral)))`,
+    buildPhrase`${REPORT}${QUALIFIERS} (valuatorio|de (valuacion|avaluo|valor(?! catastral)))`,
     /valuacion (inmobiliaria|comercial|de inmueble)/,
   ],
   declarations: [

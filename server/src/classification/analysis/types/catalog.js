@@ -1,5 +1,5 @@
 import { foldText } from '../layout/text-folding.js';
-import { phrase } from '../parsers/phrases.js';
+import { buildPhrase } from '../parsers/phrases.js';
 import agua from './agua.js';
 import alineamiento from './alineamiento.js';
 import avaluo from './avaluo.js';
@@ -75,7 +75,7 @@ export function getDefinition({ key, name, keywords }) {
 /** Each town picks its own noun, so any credential that is named after the topic is a title. */
 function completeDefinition(definition) {
   const { titles, topic, isCredential } = definition;
-  const composedTitle = phrase`${CREDENTIAL} ((de|del|para|en) )?((el|la) |[a-z]+\sy\s)?${topic}`;
+  const composedTitle = buildPhrase`${CREDENTIAL} ((de|del|para|en) )?((el|la) |[a-z]+\sy\s)?${topic}`;
   return {
     ...DEFAULT_DEFINITION,
     ...definition,

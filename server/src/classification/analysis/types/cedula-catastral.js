@@ -1,8 +1,8 @@
-import { phrase } from '../parsers/phrases.js';
+import { buildPhrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, LAND_AREA_LABEL, OWNER_LABEL } from './shared-labels.js';
 import { CREDENTIAL, QUALIFIERS } from './title-words.js';
 
-const RECORD = phrase`${CREDENTIAL}|(ficha|informe|manifestacion|manifiesto|notificacion|plano(?= catastral (y|cert)))${QUALIFIERS}`;
+const RECORD = buildPhrase`${CREDENTIAL}|(ficha|informe|manifestacion|manifiesto|notificacion|plano(?= catastral (y|cert)))${QUALIFIERS}`;
 const CONTENT =
   /datos|clave|valor(es)?|registro|inscripcion|informacion|identificacion|actualizacion/;
 
@@ -12,7 +12,7 @@ export default {
   topic: /catastro|(padron|datos|registro) catastral/,
   isCredential: true,
   titles: [
-    phrase`${RECORD}( de ${CONTENT}( y ${CONTENT})?)? catastral`,
+    buildPhrase`${RECORD}( de ${CONTENT}( y ${CONTENT})?)? catastral`,
     /(constancia|certificado|cedula) de (inscripcion|registro) (en el|al) (padron catastral|catastro)/,
   ],
   issuerTitles: [/cedula(?! profesional| de notificacion)/],

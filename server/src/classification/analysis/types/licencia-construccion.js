@@ -1,4 +1,4 @@
-import { phrase } from '../parsers/phrases.js';
+import { buildPhrase } from '../parsers/phrases.js';
 import { BUILT_AREA_LABEL, ENGINEER_LABEL, FEE_LABELS } from './shared-labels.js';
 import { CREDENTIAL } from './title-words.js';
 
@@ -10,7 +10,7 @@ export default {
   noun: 'la licencia',
   topic: /construccion|edificacion|\bobra\b/,
   isCredential: true,
-  titles: [phrase`(${CREDENTIAL}|manifestacion) (de|para)( la)?( regularizacion de)? ${WORK}`],
+  titles: [buildPhrase`(${CREDENTIAL}|manifestacion) (de|para)( la)?( regularizacion de)? ${WORK}`],
   declarations: [
     /(?<!\b(no|ni)\s(se\s)?(le\s)?)autoriza (a |para |la )?(construir|construccion|edificar|ampliacion|ejecutar la obra)/,
   ],

@@ -1,4 +1,4 @@
-import { compilePhrases, phrase } from '../parsers/phrases.js';
+import { compilePhrases, buildPhrase } from '../parsers/phrases.js';
 import { FEE_LABELS } from './shared-labels.js';
 import { CREDENTIAL } from './title-words.js';
 
@@ -8,8 +8,8 @@ export default {
   topic: /funcionamiento|empadronamiento|\bgiros?\b/,
   isCredential: true,
   titles: [
-    phrase`${CREDENTIAL} (de|para( el| la)?) (funcionar|operacion|operar|apertura|patente|establecimiento|refrendo|identificacion de giro)`,
-    phrase`${CREDENTIAL} de inscripcion (al|en el) padron (municipal|de (comerci|giro|estab|empresa|negocio))`,
+    buildPhrase`${CREDENTIAL} (de|para( el| la)?) (funcionar|operacion|operar|apertura|patente|establecimiento|refrendo|identificacion de giro)`,
+    buildPhrase`${CREDENTIAL} de inscripcion (al|en el) padron (municipal|de (comerci|giro|estab|empresa|negocio))`,
     /patente (municipal|comercial)/,
     /licencia (municipal )?(comercial|mercantil|de (comercio|negocio|establecimiento|actividad))/,
     /licencia municipal(?! (de|para)\b)/,

@@ -1,8 +1,8 @@
-import { compilePhrases, listWords, phrase } from '../parsers/phrases.js';
+import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
 import { CREDENTIAL } from './title-words.js';
 
-const APPROVAL = phrase`${CREDENTIAL}|visto bueno|vo bo|opinion|carta`;
+const APPROVAL = buildPhrase`${CREDENTIAL}|visto bueno|vo bo|opinion|carta`;
 const ACCEPTANCE = /registro|aprobacion|autorizacion|(re)?validacion|acreditacion|dictamen/;
 const FINDING = listWords(`riesgo, bajo riesgo, no riesgo, viabilidad, cumplimiento, factibilidad,
   verificacion, inspeccion, aprobacion, liberacion, medidas, dispositivos, prevencion, revision, operatividad`);
@@ -17,19 +17,19 @@ export default {
   topic: /proteccion civil|programa interno/,
   isCredential: true,
   titles: [
-    phrase`${APPROVAL}[a-z\s]{0,50}(de|en) proteccion civil`,
-    phrase`${ACCEPTANCE} del? (programa interno|plan de contingencia)`,
+    buildPhrase`${APPROVAL}[a-z\s]{0,50}(de|en) proteccion civil`,
+    buildPhrase`${ACCEPTANCE} del? (programa interno|plan de contingencia)`,
     /programa interno de proteccion civil/,
-    phrase`${APPROVAL}[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de ${SAFETY}`,
+    buildPhrase`${APPROVAL}[a-z\s]{0,35}(medidas|condiciones) (basicas |minimas )?de ${SAFETY}`,
   ],
   issuerTitles: [
     /visto bueno|vo bo\b|anuencia|conformidad|(carta|constancia|oficio) de no inconveniente/,
     /opinion (tecnica|favorable)/,
-    phrase`${CREDENTIAL} (favorable|aprobatori|de (${SAFETY}|${FINDING}))`,
+    buildPhrase`${CREDENTIAL} (favorable|aprobatori|de (${SAFETY}|${FINDING}))`,
   ],
   declarations: [
     /(?<!\bno\s)se (aprueba|valida|autoriza|registra) el programa interno/,
-    phrase`${COMPLIES} ${REQUIREMENTS}[a-z\s]{0,30}${SAFETY}`,
+    buildPhrase`${COMPLIES} ${REQUIREMENTS}[a-z\s]{0,30}${SAFETY}`,
   ],
   issuers: [/proteccion civil|gestion (integral )?de riesgos|bomberos/],
   terms: [

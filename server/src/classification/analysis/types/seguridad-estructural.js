@@ -1,4 +1,4 @@
-import { listWords, phrase } from '../parsers/phrases.js';
+import { listWords, buildPhrase } from '../parsers/phrases.js';
 import { ENGINEER_LABEL, FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
 import { QUALIFIERS } from './title-words.js';
 
@@ -12,7 +12,7 @@ export default {
   topic: /estructural/,
   isCredential: true,
   titles: [
-    phrase`${REPORT}${QUALIFIERS}( (de|en|sobre)( la)? ${ASPECT}( y ${ASPECT})?)? estructural`,
+    buildPhrase`${REPORT}${QUALIFIERS}( (de|en|sobre)( la)? ${ASPECT}( y ${ASPECT})?)? estructural`,
     /(dictamen|constancia|certificado)( tecnico)? de (seguridad y )?estabilidad/,
   ],
   declarations: [

@@ -1,4 +1,4 @@
-import { listWords, phrase } from '../parsers/phrases.js';
+import { listWords, buildPhrase } from '../parsers/phrases.js';
 
 const CREDENTIAL_NOUN =
   listWords(`licencia, permiso, autorizacion, cedula, placa, tarjeta, tarjeton,
@@ -8,4 +8,4 @@ const CREDENTIAL_NOUN =
 export const QUALIFIERS = /( [a-z]{2,10}(al|ic[oa]|iv[oa]|ble|ari[oa])| mayor| menor){0,2}/;
 
 /** Each town picks its own noun for the paper that it grants. */
-export const CREDENTIAL = phrase`${CREDENTIAL_NOUN}${QUALIFIERS}`;
+export const CREDENTIAL = buildPhrase`${CREDENTIAL_NOUN}${QUALIFIERS}`;

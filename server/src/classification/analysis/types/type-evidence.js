@@ -1,5 +1,11 @@
 import { matchHeadings } from '../layout/headings.js';
-import { compilePhrases, findMatches, hasMatch, listWords, phrase } from '../parsers/phrases.js';
+import {
+  compilePhrases,
+  findMatches,
+  hasMatch,
+  listWords,
+  buildPhrase,
+} from '../parsers/phrases.js';
 
 const WEIGHTS = {
   title: 5,
@@ -24,8 +30,8 @@ const WRAPPER_NOUN = listWords(`renovacion, refrendo, revalidacion, prorroga, re
   certificado, cedula, caratula, dictamen, autorizacion, resolucion, resolutivo, oficio, expedicion,
   otorgamiento, tarjeta, tarjeton, asignacion, testimonio, copia certificada, resumen`);
 /** What may precede a title and leave it the same document. "Solicitud de" may not. */
-const WRAPPER = phrase`${WRAPPER_NOUN}( anual| municipal| oficial| favorable| 20\d\d){0,2} (del? )?(la )?`;
-const TITLE_PREFIX_PATTERN = phrase`^(\d{1,8} )?${WRAPPER}{0,2}$`;
+const WRAPPER = buildPhrase`${WRAPPER_NOUN}( anual| municipal| oficial| favorable| 20\d\d){0,2} (del? )?(la )?`;
+const TITLE_PREFIX_PATTERN = buildPhrase`^(\d{1,8} )?${WRAPPER}{0,2}$`;
 
 // No subjunctive: "solicito se otorgue" grants nothing.
 const GRANT_VERB =
@@ -36,12 +42,12 @@ const GRANT_INFINITIVE =
   /(otorgar|expedir|conceder|emitir|autorizar|aprobar|extender|renovar)(le|se)?/;
 const GRANT = compilePhrases(
   GRANT_VERB,
-  phrase`(procedente|a bien|resuelve|acuerda|es de) ${GRANT_INFINITIVE}`,
+  buildPhrase`(procedente|a bien|resuelve|acuerda|es de) ${GRANT_INFINITIVE}`,
   /tiene por (refrendad|renovad|revalidad|aprobad|registrad)[oa]/,
 );
 const DETERMINER = /((el|la|este|esta|su|mi)\s*)?((presente|siguiente)\s*)?/;
 const GRANT_PATTERN = compilePhrases(
-  phrase`(?<!\bno\s(se\s)?(le\s)?)\b${GRANT}[\s:]*${DETERMINER}${WRAPPER}?[\s:"]*$`,
+  buildPhrase`(?<!\bno\s(se\s)?(le\s)?)\b${GRANT}[\s:]*${DETERMINER}${WRAPPER}?[\s:"]*$`,
   /\b((el|la) presente|este|esta) $/,
 );
 
@@ -82,16 +88,16 @@ export function findTypeEvidence({ layout, headings, issuerText }, definition) {
   const [declaration] = findPhrases(definition.declarations);
   const [topic] = findPhrases([definition.topic]);
 
-  const weigh = (name, evidence) => (evidence ? WEIGHTS[name] : 0);
+  const getWeight = (name, evidence) => (evidence ? WEIGHTS[name] : 0);
   const textScore =
     Math.max(
-      weigh('grant', grant),
-      weigh('declaration', declaration),
-      weigh('citation', !title && citations[0]),
+      getWeight('grant', grant),
+      getWeight('declaration', declaration),
+      getWeight('citation', !title && citations[0]),
     ) +
-    weigh('issuer', hasIssuer) +
-    weigh('topic', topic) +
-    weigh('topicHeading', !title && hasTopicHeading(headings, definition)) +
+    getWeight('issuer', hasIssuer) +
+    getWeight('topic', topic) +
+    getWeight('topicHeading', !title && hasTopicHeading(headings, definition)) +
     Math.min(WEIGHTS.term * countPhrases(definition.terms), MAX_TERM_SCORE) +
     Math.min(WEIGHTS.keyword * countPhrases(definition.keywords), MAX_KEYWORD_SCORE);
   return {

@@ -1,9 +1,9 @@
-import { phrase } from '../parsers/phrases.js';
+import { buildPhrase } from '../parsers/phrases.js';
 import { FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
 import { CREDENTIAL } from './title-words.js';
 
 const ASSESSMENT = /factibilidad|compatibilidad|congruencia|acreditacion|zonificacion/;
-const PAPER = phrase`(${CREDENTIAL}|factibilidad|informe|carta)( de ${ASSESSMENT})?`;
+const PAPER = buildPhrase`(${CREDENTIAL}|factibilidad|informe|carta)( de ${ASSESSMENT})?`;
 
 export default {
   key: 'uso_suelo',
@@ -11,7 +11,7 @@ export default {
   topic: /usos? del? suelo|zonificacion/,
   isCredential: true,
   titles: [
-    phrase`${PAPER} (de|para el|y) usos? (especifico )?del? suelo`,
+    buildPhrase`${PAPER} (de|para el|y) usos? (especifico )?del? suelo`,
     /(certificado|constancia|cedula|dictamen|licencia)( unic[oa]| informativa| municipal)? de zonificacion/,
     /dictamen de (trazo )?usos y destinos/,
     /(constancia|dictamen|licencia|informe)( municipal| estatal)? de (alineamiento y )?compatibilidad urban/,
