@@ -35,7 +35,7 @@ test('a full-text process runs below the priority of the server', async () => {
 
   const [pid] = await listChildPids();
 
-  expect(getPriority(pid)).toBe(Math.min(getPriority() + 10, 19));
+  expect(getPriority(pid)).toBe(Math.min(getPriority() + 15, 19));
 });
 
 test('a process survives the signals that make the server drain', async () => {

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { createKeyedLimiter } from './keyed-limiter.js';
 
@@ -24,12 +24,22 @@ export async function createDatabase(databaseUrl, logger) {
   const role = await selectTenantRole(writer);
   const runLimited = createKeyedLimiter(MAX_WRITER_COUNT_PER_ORGANIZATION);
 
-  const runInOrganization = (transactionBuilder, orgId, callback) =>
-    transactionBuilder.execute(async (transaction) => {
-      await sql`select set_config('role', ${role}, true), set_config('app.org_id', ${orgId}, true)`.execute(
-        transaction,
-      );
-      return callback(transaction);
+  // Kysely's own transaction would spend one round trip on BEGIN and another on the settings.
+  const runInOrganization = (queryBuilder, { mode, orgId }, callback) =>
+    queryBuilder.connection().execute(async (transaction) => {
+      const runStatements = (text) => transaction.executeQuery(CompiledQuery.raw(text));
+      try {
+        await runStatements(
+          `begin ${mode}; set local role ${role}; set local app.org_id = ${pg.escapeLiteral(orgId)}`,
+        );
+        const result = await callback(transaction);
+        await runStatements('commit');
+        return result;
+      } catch (error) {
+        // The rollback fails only on a lost connection, and `error` is then the one to report.
+        await Promise.allSettled([runStatements('rollback')]);
+        throw error;
+      }
     });
 
   return {
@@ -43,7 +53,7 @@ export async function createDatabase(databaseUrl, logger) {
      */
     withOrgTransaction: (orgId, callback) =>
       runLimited(orgId, () =>
-        runInOrganization(writer.transaction(), orgId, async (transaction) => {
+        runInOrganization(writer, { mode: 'read write', orgId }, async (transaction) => {
           await sql`update organizations set change_version = change_version + 1 where id = ${orgId}`.execute(
             transaction,
           );
@@ -54,8 +64,8 @@ export async function createDatabase(databaseUrl, logger) {
     /** Like `withOrgTransaction`, but read-only, on one consistent view, and without waiting. */
     withOrgReadTransaction: (orgId, callback) =>
       runInOrganization(
-        reader.transaction().setIsolationLevel('repeatable read').setAccessMode('read only'),
-        orgId,
+        reader,
+        { mode: 'isolation level repeatable read, read only', orgId },
         callback,
       ),
 

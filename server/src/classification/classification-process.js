@@ -4,6 +4,7 @@ import { analyzeDocument } from './analysis/analyze-document.js';
 import { createOcrEngine } from './reading/ocr/ocr-engine.js';
 import { readDocument } from './reading/read-document.js';
 import { joinPageText } from './reading/reading-order.js';
+import { warmUpAnalysis } from './warm-up.js';
 
 // No page starts after maxDurationMs, which leaves the last one over half of the job's timeout.
 const CLASSIFICATION_OCR_BUDGET = { maxPageCount: 6, maxDurationMs: 25_000 };
@@ -11,7 +12,7 @@ const TASK_HANDLERS = { classifyDocument, readFullText };
 
 const { threadCount, shouldPreloadModels } = JSON.parse(process.argv[2]);
 const ocrEngine = createOcrEngine(threadCount);
-if (shouldPreloadModels) await ocrEngine.loadModels();
+if (shouldPreloadModels) await Promise.all([ocrEngine.loadModels(), warmUpAnalysis()]);
 
 process.on('message', async ({ name, input }) => {
   try {

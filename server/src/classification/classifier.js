@@ -5,6 +5,10 @@ import { createProcessPool } from './process-pool.js';
 
 // Each thread holds its own copy of the recognition model, and a fourth brings a process near 1 GB.
 const MAX_THREAD_COUNT = 3;
+// Added to the server's own nice value, so that requests go before OCR and phones before imports.
+// At 19, a busy server would starve a child until its task timed out.
+const PHONE_NICENESS = 6;
+const BACKGROUND_NICENESS = 15;
 const IDLE_TIMEOUT_MS = 30_000;
 const CHILD_ENVIRONMENT = {
   ORT_DISABLE_TELEMETRY: '1',
@@ -54,25 +58,26 @@ export function createClassifier() {
 
 function forkPhoneChild() {
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
-  return forkChild({ threadCount, shouldPreloadModels: true });
+  return forkChild({ threadCount, shouldPreloadModels: true }, PHONE_NICENESS);
 }
 
 function forkBackgroundChild() {
-  const child = forkChild({ threadCount: 1, shouldPreloadModels: false });
-  // Relative to the server's own priority, which an unprivileged process cannot exceed. At
-  // PRIORITY_LOW itself, a busy server would starve the child until its task timed out.
-  const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
-  const priority = Math.min(getPriority() + PRIORITY_BELOW_NORMAL, PRIORITY_LOW);
+  return forkChild({ threadCount: 1, shouldPreloadModels: false }, BACKGROUND_NICENESS);
+}
+
+function forkChild(settings, niceness) {
+  const child = fork(
+    new URL('./classification-process.js', import.meta.url),
+    [JSON.stringify(settings)],
+    {
+      // The child parses untrusted files, so it does not inherit the server's secrets.
+      env: CHILD_ENVIRONMENT,
+      execArgv: [],
+      serialization: 'advanced',
+    },
+  );
+  const priority = Math.min(getPriority() + niceness, constants.priority.PRIORITY_LOW);
   // On Linux a priority belongs to one thread, so it is set before the child starts its others.
   child.once('spawn', () => setPriority(child.pid, priority));
   return child;
-}
-
-function forkChild(settings) {
-  return fork(new URL('./classification-process.js', import.meta.url), [JSON.stringify(settings)], {
-    // The child parses untrusted files, so it does not inherit the server's secrets.
-    env: CHILD_ENVIRONMENT,
-    execArgv: [],
-    serialization: 'advanced',
-  });
 }

@@ -29,6 +29,19 @@ export function computeTypeImpact(portfolio, changedType) {
   };
 }
 
+/** Returns the impact of saving `documentType` with no change, without rebuilding any slot. */
+export function getUnchangedImpact(portfolio, documentType) {
+  const counts = countSlotStatuses(
+    portfolio.slots.filter(({ typeId }) => typeId === documentType.id),
+  );
+  return {
+    affectedSlotCount: 0,
+    affectedPropertyCount: 0,
+    previousCounts: counts,
+    nextCounts: counts,
+  };
+}
+
 function countAffectedSlots(previousSlots, nextSlots) {
   const listUnmatchedSlots = (slots, otherSlots) =>
     slots.filter((slot) => !otherSlots.some((other) => isSameSlot(slot, other)));

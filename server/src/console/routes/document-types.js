@@ -10,7 +10,7 @@ import {
 import { redirectWithFlash } from '../cookies.js';
 import { processForm, readCheckedValues } from '../forms.js';
 import { renderAdminPage, renderFragment } from '../rendering.js';
-import { computeTypeImpact } from '../type-impact.js';
+import { computeTypeImpact, getUnchangedImpact } from '../type-impact.js';
 
 const NEW_TYPE = {
   id: 'new',
@@ -43,7 +43,7 @@ export function registerDocumentTypeRoutes(server, context) {
     return renderAdminPage(context, reply, 'document-type', {
       documentType,
       canBeRequired: documentType.key !== OTHER_TYPE_KEY,
-      impact: computeTypeImpact(portfolio, documentType),
+      impact: getUnchangedImpact(portfolio, documentType),
       values: {
         ...documentType,
         keywords: documentType.keywords.join(', '),

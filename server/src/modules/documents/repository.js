@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 import { fetchPage } from '../../pagination.js';
 import { documentSchema } from './schemas.js';
-import { selectMatchingDocumentIds } from './text-repository.js';
+import { buildTextCondition } from './text-repository.js';
 
 const SUMMARY_COLUMNS = Object.keys(documentSchema.shape);
 
@@ -37,17 +37,16 @@ export function fetchCopies(transaction, orgId, sha256) {
 }
 
 /** Returns the newest uploads first. `searchWords` filters by the documents' text. */
-export function fetchDocumentPage(
+export async function fetchDocumentPage(
   transaction,
   orgId,
   { propertyId, typeId, state, deleted = false, searchWords, cursor, limit },
 ) {
+  const textCondition = searchWords && (await buildTextCondition(transaction, orgId, searchWords));
   const query = selectDocumentSummaries(transaction, orgId)
     .where((builder) => builder.and({ propertyId, typeId, state }))
     .where('deletedAt', deleted ? 'is not' : 'is', null)
-    .$if(searchWords !== undefined, (builder) =>
-      builder.where('id', 'in', selectMatchingDocumentIds(transaction, orgId, searchWords)),
-    );
+    .$if(textCondition !== undefined, (builder) => builder.where(textCondition));
   return fetchPage(query, {
     table: 'documents',
     sortColumn: 'uploadedAt',

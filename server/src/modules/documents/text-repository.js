@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 // Keeps the generated tsvector under PostgreSQL's limit of 1 MB.
 const MAX_INDEXED_CHARACTERS = 400_000;
+const MAX_LISTED_MATCH_COUNT = 1000;
 const EXCERPT_LENGTH = 800;
 const EXCERPT_LENGTH_BEFORE_MATCH = 200;
 
@@ -24,6 +25,26 @@ export function selectMatchingDocumentIds(transaction, orgId, words) {
     .select('documentId')
     .where('orgId', '=', orgId)
     .where('searchVector', '@@', sql`to_tsquery('spanish_unaccent', ${textQuery})`);
+}
+
+/**
+ * Returns a condition on `documents.id` for the documents that match `words`. PostgreSQL
+ * overestimates a prefix's matches, and would walk every document in date order to fill a page of a
+ * rare word. So a few matches are listed first, and only many are left to its plan.
+ */
+export async function buildTextCondition(transaction, orgId, words) {
+  const matches = await transaction
+    .with(
+      (builder) => builder('matches').materialized(),
+      (builder) => selectMatchingDocumentIds(builder, orgId, words),
+    )
+    .selectFrom('matches')
+    .select('documentId')
+    .limit(MAX_LISTED_MATCH_COUNT)
+    .execute();
+  return matches.length < MAX_LISTED_MATCH_COUNT
+    ? sql`id = any(${matches.map((match) => match.documentId)})`
+    : sql`id in ${selectMatchingDocumentIds(transaction, orgId, words)}`;
 }
 
 /**

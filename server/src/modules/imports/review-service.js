@@ -4,7 +4,7 @@ import { RequestError } from '../../errors.js';
 import { fetchDocumentTypes } from '../document-types/repository.js';
 import { confirmDocument } from '../documents/filing-service.js';
 import { fetchDocument, fetchFiledDocuments } from '../documents/repository.js';
-import { fetchPropertyAddresses } from '../properties/repository.js';
+import { fetchPropertyNames } from '../properties/repository.js';
 import {
   countReviewReasons,
   fetchReviewIds,
@@ -16,8 +16,9 @@ import { buildSuggestion } from './review-suggestions.js';
 /** Returns a page of the documents in `needs_review`, each with its `suggestion`. */
 export function listReviewQueue({ database }, { orgId }, filters) {
   return database.withOrgReadTransaction(orgId, async (transaction) => {
-    const catalog = await loadCatalog(transaction, orgId);
     const { items, nextCursor } = await fetchReviewPage(transaction, orgId, filters);
+    const propertyIds = items.map((document) => document.propertyId);
+    const catalog = await loadCatalog(transaction, orgId, propertyIds);
     return {
       ...catalog,
       documents: items.map((document) => ({
@@ -94,9 +95,9 @@ export async function confirmSuggestions(context, actor, documentIds) {
   return confirmedCount;
 }
 
-async function loadCatalog(transaction, orgId) {
+async function loadCatalog(transaction, orgId, propertyIds) {
   return {
-    propertiesById: indexById(await fetchPropertyAddresses(transaction, orgId)),
+    propertiesById: indexById(await fetchPropertyNames(transaction, orgId, propertyIds)),
     documentTypesById: indexById(await fetchDocumentTypes(transaction, orgId)),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 import { fetchPage } from '../../pagination.js';
 
@@ -24,6 +25,35 @@ export function fetchPropertyAddresses(transaction, orgId) {
     .where('orgId', '=', orgId)
     .where('archived', '=', false)
     .execute();
+}
+
+/** Returns the name and municipality of the active properties, or of those among `propertyIds`. */
+export function fetchPropertyNames(transaction, orgId, propertyIds) {
+  return transaction
+    .selectFrom('properties')
+    .select(['id', 'name', 'municipality'])
+    .where((builder) => builder.and({ orgId, archived: false }))
+    .$if(propertyIds !== undefined, (builder) => builder.where('id', '=', sql`any(${propertyIds})`))
+    .orderBy('name')
+    .execute();
+}
+
+/** Returns, in one round trip, the `{ defaultLeadDays, documentTypes, documents }` that slots need. */
+export async function fetchSlotInputs(transaction, orgId, propertyIds) {
+  const { rows } = await sql`
+    with types as (
+      select id, expires, required_for as "requiredFor", lead_days as "leadDays", position
+      from document_types where org_id = ${orgId}
+    ), filed as (
+      select id, label, state, version,
+        property_id as "propertyId", type_id as "typeId", expires_on as "expiresOn"
+      from documents where org_id = ${orgId} and property_id = any(${propertyIds}) and state = 'filed'
+    )
+    select default_lead_days,
+      (select json_agg(types order by position) from types) as document_types,
+      (select coalesce(json_agg(filed), '[]') from filed) as documents
+    from organizations where id = ${orgId}`.execute(transaction);
+  return rows[0];
 }
 
 export function insertProperty(transaction, values) {

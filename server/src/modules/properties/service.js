@@ -3,11 +3,15 @@ import { attachSlots } from '@lindero/domain/portfolio';
 import { RequestError } from '../../errors.js';
 import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
-import { fetchDocumentType, fetchDocumentTypes } from '../document-types/repository.js';
+import { fetchDocumentType } from '../document-types/repository.js';
 import { assertTypeCanBeRequired } from '../document-types/service.js';
-import { fetchFiledDocuments } from '../documents/repository.js';
-import { fetchOrganization } from '../organizations/repository.js';
-import { fetchProperty, fetchPropertyPage, insertProperty, updateProperty } from './repository.js';
+import {
+  fetchProperty,
+  fetchPropertyPage,
+  fetchSlotInputs,
+  insertProperty,
+  updateProperty,
+} from './repository.js';
 
 export function listProperties(context, actor, filters) {
   return context.database.withOrgReadTransaction(actor.orgId, async (transaction) => {
@@ -111,20 +115,12 @@ async function loadPropertyDetail(context, transaction, property) {
 }
 
 async function loadSlots({ clock }, transaction, orgId, properties) {
-  const { defaultLeadDays } = await fetchOrganization(transaction, orgId);
-  const documentTypes = await fetchDocumentTypes(transaction, orgId);
-  const documents = await fetchFiledDocuments(
+  const inputs = await fetchSlotInputs(
     transaction,
     orgId,
     properties.map(({ id }) => id),
   );
-  return attachSlots({
-    properties,
-    documents,
-    documentTypes,
-    defaultLeadDays,
-    today: getToday(clock.now()),
-  });
+  return attachSlots({ ...inputs, properties, today: getToday(clock.now()) });
 }
 
 function describeEdit(previousProperty, { name, archived }) {
