@@ -18,12 +18,11 @@ const END_VERB =
   /venc(e|era|iendo)|conclu(ye|ira|yendo|ir)|(caduca|expira|fenece|termina|finaliza|acaba)(ra|ndo|r)?/;
 const ISSUE_NOUN = /expedicion|emision|elaboracion|otorgamiento|autorizacion|aprobacion|generacion/;
 const OWN_ACT = listWords(`firma, resolucion, dictamen, certificado, certificacion, constancia,
- 
   licencia, oficio, informe, documento, refrendo, revalidacion, renovacion, contrato, facturacion, exp`);
 
 export const VALIDITY_PHRASE = compilePhrases(
   /vigen(cia|te)|valid(ez|[oa])\b|duracion|ampara|abarca|en vigor|\bvale\b|\b(rigen?|regira)\b/,
-  /(surt[a-z]+|conserva(ra)?|produce|tendra) (sus? )?(efectos|valor)|buen[oa] (por|hasta)/,
+  /(surt[a-z]+|conserva(ra)?|produce|tendra|\bcon(?= efectos)) (sus? )?(efectos|valor)|buen[oa] (por|hasta)/,
 );
 
 export const DATE_RULES = compileLabelRules([
@@ -55,7 +54,7 @@ export const DATE_RULES = compileLabelRules([
     role: 'expiry',
     reach: 30,
     phrases: [
-      buildPhrase`${DATE_OF}?${END_NOUN}|${DATE_OF}(termino|fin(al)?\b)|^(termino|fin|venc|vto)$`,
+      buildPhrase`${DATE_OF}?${END_NOUN}|${DATE_OF}(termino|fin(al)?\b)|^(de )?(termino|fin|venc|vto)$`,
       /(fin|termino) (del? )?(la )?(vigencia|vig\b|contrato|cobertura|plazo|arrendamiento)/,
       /limite de (vigencia|validez)|(concluir|terminar)(se|an?)? a mas tardar el/,
     ],

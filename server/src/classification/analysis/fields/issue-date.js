@@ -4,6 +4,7 @@ import { quoteSpans } from '../layout/labels.js';
 
 // A delivery stamp can be some days later than the paper.
 const MAX_DELIVERY_DAYS = 45;
+const ISSUE_CAPTION_PATTERN = /^(?:fecha ?de ?|[a-z]+ y )?(?:expedicion|emision)(?::|$)/;
 const ISSUE_ROLES_BY_PRIORITY = [
   'preferred',
   'issue',
@@ -35,8 +36,17 @@ export function findIssueDate(layout, labelledDates, { validity }) {
     return {
       ...first,
       source: quoteSpans(layout, role === 'dateline' ? undefined : first.label, first),
-      isCertain: role !== 'unlabelled' && !labelledDates.some(isRival),
+      isCertain:
+        role !== 'unlabelled' && !labelledDates.some(isRival) && !hasUnreadIssueField(layout, role),
     };
   }
   return undefined;
+}
+
+/** A date with a weak `role` does not replace the value that OCR lost under "Expedición". */
+function hasUnreadIssueField({ lines }, role) {
+  return (
+    ['registration', 'standalone'].includes(role) &&
+    lines.some(({ folded }) => ISSUE_CAPTION_PATTERN.test(folded))
+  );
 }

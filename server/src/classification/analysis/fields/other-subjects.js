@@ -56,6 +56,9 @@ const SUBJECT_PATTERN = compilePhrases(
   buildPhrase`^(?!${TIME_NOUN})[a-z\s]{4,40}:`,
 );
 
+// In "Ampara la operación del negocio hasta…", the nouns are objects and the subject is the paper.
+const IMPLIED_SUBJECT_PATTERN = /^(?:ampara|autoriza|faculta|rige|surte|(?:es )?valid[oa] para)\b/;
+
 /** Whether the value at `span` belongs to a cited paper: "con carnet vigente al 4 de mayo". */
 export function isAboutOtherSubject(layout, span, { label, definition }) {
   const sentence = getSentenceBefore(layout, span);
@@ -90,7 +93,8 @@ export function isAboutItself(layout, span, { label, definition }) {
   if (isInListOfPapers(getLineAt(layout, span.start))) return false;
   const sentence = getSentenceBefore(layout, span);
   const end = label && isOverlapping(label, sentence) ? label.start : span.start;
-  if (!hasMatch(layout.folded.slice(sentence.start, end), SUBJECT_PATTERN)) return true;
+  const opening = layout.folded.slice(sentence.start, end);
+  if (!hasMatch(opening, SUBJECT_PATTERN) || IMPLIED_SUBJECT_PATTERN.test(opening)) return true;
   const selfPattern = compilePhrases(
     SELF_REFERENCE,
     definition.selfNames,

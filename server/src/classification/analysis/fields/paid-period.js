@@ -60,7 +60,9 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
     ...result,
     candidates: others,
     problem:
-      isClear && !hasUnreadRow(layout, years, periods)
+      isClear &&
+      !hasUnreadRow(layout, years, periods) &&
+      !isMissingCurrentYear(layout, best, { issueDate, definition })
         ? undefined
         : 'No queda claro qué periodo se pagó. Indica hasta cuándo cubre',
   };
@@ -90,6 +92,12 @@ function hasUnreadRow(layout, years, periods) {
       (above?.text === text && [above.left, above.right].some(hasPeriod))
     );
   });
+}
+
+/** A tax receipt lists arrears before the current year, whose row OCR can lose. */
+function isMissingCurrentYear({ lines }, period, { issueDate, definition }) {
+  const isEarlierYear = period.date.slice(0, 4) < issueDate?.date.slice(0, 4);
+  return isEarlierYear && definition.isAnnualByDefault && lines[0].page.source === 'ocr';
 }
 
 /** The letterhead names the current fiscal year even when every charge is for an earlier one. */

@@ -94,7 +94,7 @@ const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se [a-z]+[aei]ran?|llegara)\b/;
 const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$/;
 const INDEX_CELL_PATTERN =
-  /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| de))){1,6}(?:(?:\/| del? )?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?(?: del? 20\d\d)?$/;
+  /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| ?de))){1,6}(?:(?:\/| ?del? ?)?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?(?: del? 20\d\d)?$/;
 
 /**
  * Returns the periods that a receipt names, by form: `ranges` of dates, `periods` of months and

@@ -18,6 +18,9 @@ import { findValidityDurations } from './validity-durations.js';
 // An office counts "one year" to the anniversary, the day before or the day after.
 const MAX_ROUNDING_DAYS = 2;
 const MAX_START_DELAY_DAYS = 120;
+// A shorter unlabelled duration is usually the time allowed for some step.
+const MIN_TERM_MONTHS = 6;
+const DAYS_PER_YEAR = 365;
 const UNCONFIRMED_REASON = 'Confirma la fecha de vencimiento';
 const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
 
@@ -61,7 +64,13 @@ export function findPrintedValidity(layout, context) {
   const [best] = [...ownClaims, ...claims];
   const candidates = claims.filter(({ date }) => date);
   if (best.problem) return { ...best, candidates };
-  if (!best.isOwn) return { ...best, candidates, problem: UNCONFIRMED_REASON };
+  if (!best.isOwn) {
+    const isConfirmed =
+      !indefinite &&
+      claims.every(({ date }) => date === best.date) &&
+      isCountedFromIssue(best, context.issueDate);
+    return { ...best, candidates, problem: isConfirmed ? undefined : UNCONFIRMED_REASON };
+  }
   // An end date near the computed one is the same term, counted from another day.
   const rivals = claims.filter(
     (claim) =>
@@ -70,8 +79,31 @@ export function findPrintedValidity(layout, context) {
         Math.abs(countDaysBetween(best.date, claim.date)) <= MAX_START_DELAY_DAYS),
   );
   const hasConflict =
-    indefinite?.isLabelled || rivals.some((rival) => isConflictingClaim(rival, best));
+    indefinite?.isLabelled ||
+    hasNearbyPrintedDate(best, context.labelledDates) ||
+    rivals.some((rival) => isConflictingClaim(rival, best));
   return { ...best, candidates, problem: hasConflict ? CONFLICT_REASON : undefined };
+}
+
+/**
+ * Whether the term of `claim` starts on the date of issue, or lasts whole years from it. That of a
+ * cited paper does so only by chance, so this confirms a claim in any wording.
+ */
+function isCountedFromIssue({ date, span, isEndDate, startsAtIssue }, issueDate) {
+  if (!issueDate || date < addMonths(issueDate.date, MIN_TERM_MONTHS)) return false;
+  if (!isEndDate) return Boolean(startsAtIssue);
+  const yearCount = Math.round(countDaysBetween(issueDate.date, date) / DAYS_PER_YEAR);
+  const anniversary = addMonths(issueDate.date, 12 * yearCount);
+  return (
+    span.rangeStart?.date === issueDate.date || [0, 1].includes(countDaysBetween(date, anniversary))
+  );
+}
+
+/** A date printed within days of a computed end is the exact end, whose label OCR damaged. */
+function hasNearbyPrintedDate(best, labelledDates) {
+  const isNearby = ({ date }) =>
+    date !== best.date && Math.abs(countDaysBetween(date, best.date)) <= MAX_ROUNDING_DAYS;
+  return !best.isEndDate && labelledDates.some(isNearby);
 }
 
 function isConflictingClaim(rival, best) {
@@ -92,19 +124,25 @@ function suggestEndDate(layout, durations, { labelledDates, issueDate, definitio
   if (!issueDate) return {};
   const dates = labelledDates
     .filter(({ role }) => ['until', 'standalone', 'unlabelled', 'dateline'].includes(role))
-    .map((span) => ({ date: span.date, span, source: quoteSpans(layout, span) }));
+    .map((span) => ({
+      date: span.date,
+      span,
+      source: quoteSpans(layout, span),
+      isEndDate: span.role === 'until',
+    }));
   const isBetween =
     (minMonthCount) =>
     ({ date }) =>
       date >= addMonths(issueDate.date, minMonthCount) &&
       date <= addMonths(issueDate.date, 12 * definition.maxValidityYears);
-  // A short unlabelled duration is usually the time allowed for some step.
   const [suggestion, ...others] = [
     ...dates.filter(isBetween(1)),
-    ...durations.filter(isBetween(6)),
+    ...durations.filter(isBetween(MIN_TERM_MONTHS)),
   ];
   if (!suggestion || others.some(({ date }) => date !== suggestion.date)) return {};
-  return { ...suggestion, problem: UNCONFIRMED_REASON };
+  return isCountedFromIssue(suggestion, issueDate)
+    ? suggestion
+    : { ...suggestion, problem: UNCONFIRMED_REASON };
 }
 
 function findEndDates(layout, { labelledDates, issueDate, definition }) {

@@ -46,6 +46,8 @@ test.each([
   ['Tiene vigencia de un año y deberá renovarse 30 días antes de su vencimiento.', '2027-03-15'],
   ['Es válida por un año, mientras no cambie el giro.', '2027-03-15'],
   ['Caduca a los seis meses de su expedición.', '2026-09-15'],
+  ['Caduca al año de emitido.', '2027-03-15'],
+  ['Ampara la operación del negocio hasta el 31/12/2026.', '2026-12-31'],
 ])('reads the expiry in "%s"', (body, expected) => {
   expect(analyzeLicense(body)).toMatchObject({ expiresOn: expected, reviewReason: null });
 });
@@ -155,4 +157,34 @@ test('reads a validity that OCR damaged', () => {
   const analysis = analyzeLicense('VlGENClAHASTA EL 3O DE 0CTUBRE DE 2O26', { source: 'ocr' });
 
   expect(analysis.expiresOn).toBe('2026-10-30');
+});
+
+test.each([
+  ['Efectos: del 15/03/2026 al 30/11/2026', '2026-11-30'],
+  ['El comercio abrirá hasta el 14 de marzo de 2028.', '2028-03-14'],
+  ['Los derechos se mantienen por seis meses desde la expedición.', '2026-09-15'],
+])('accepts the term counted from the date of issue in "%s"', (body, expected) => {
+  expect(analyzeLicense(body)).toMatchObject({ expiresOn: expected, reviewReason: null });
+});
+
+test('asks for review when OCR damaged the date that follows a duration', () => {
+  const clause = 'El plazo es de tres años, para concluir el ?? de febrero de 2029.';
+
+  expect(analyzeLease(clause).reviewReason).toMatch(/Confirma/);
+});
+
+test('asks for review when OCR damaged the label of the exact end of a duration', () => {
+  const clause = 'El plazo es de un año desde el 01/03/2026 y luego ccnclvye el 28/02/2027.';
+
+  expect(analyzeLease(clause).reviewReason).toMatch(/más de una fecha/);
+});
+
+test.each([
+  'Expedición: ?? de marzo\nRegistrado el 21/11/2025',
+  'El negocio opera desde el 23 de junio de 2020.',
+  'Se expide el dos de abril de dos mil xxintixxis.',
+])('does not count a duration from the doubtful date in "%s"', (body) => {
+  const text = `# LICENCIA DE FUNCIONAMIENTO\nClave catastral: 24-020-113-008\nVigencia: un año\n${body}`;
+
+  expect(analyzeText(text).reviewReason).toMatch(/vigencia|vencimiento/);
 });

@@ -12,6 +12,7 @@ const MAX_CANDIDATE_COUNT = 5;
 const MIN_DATE_LINE_CONFIDENCE = 0.7;
 const MAX_PREPAID_MONTHS = 15;
 const MAX_ARREARS_DAYS = 730;
+const MAX_EXPIRED_MONTHS = 180;
 const MIN_VALIDITY_DAYS = 15;
 
 const VALIDITY_READERS = {
@@ -69,6 +70,10 @@ function findImplausibleDates(layout, { issue, validity, definition, today }) {
   // The ordinal sign of "6°" alone lowers the confidence of its cell.
   if (confidence < MIN_DATE_LINE_CONFIDENCE && text.length > 2)
     return 'La fecha no se lee con claridad. Revísala';
+
+  // One misread letter shortens "dos mil veintiséis" to the year 2000.
+  if (validity.date < addMonths(today, -MAX_EXPIRED_MONTHS))
+    return 'La fecha de vencimiento es muy antigua. Revísala';
 
   const isReceipt = definition.validity === 'paidPeriod';
   const maxMonthCount = isReceipt ? MAX_PREPAID_MONTHS : 12 * definition.maxValidityYears + 3;

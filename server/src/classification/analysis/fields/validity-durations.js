@@ -36,6 +36,10 @@ const DURATION_LABELS = [
 const TRAILING_LABEL_PATTERN = /^ (?:naturales )?de (?:vigencia|validez)/;
 const OWN_DATE = /(su|est?a) fecha|hoy|(su|la)( fecha de)? (expedicion|emision|otorgamiento|firma)/;
 const OWN_DATE_PATTERN = buildPhrase`^.{0,25}(desde|a partir de) ${OWN_DATE}`;
+// Unlike "su expedición", these cannot mean the date of a cited paper.
+const THIS_PAPER_DATE =
+  /esta fecha|la( fecha de)? (expedicion|emision)\W*$|la fecha del? (avaluo|(la )?presente|est[ea])\b/;
+const THIS_PAPER_DATE_PATTERN = buildPhrase`^.{0,25}(desde|a partir de) ${THIS_PAPER_DATE}`;
 const DEADLINE_WORD = compilePhrases(
   /dentro de|\bprorrog|(renov|revalid)(ar(?!(a|se) (a los|al c|despues|cada))|able)|automatica|anticipacion|gracia|aviso/,
   /devol|reembols|desocup|subsan|menos|no (mayor|menor|exced)/,
@@ -43,7 +47,7 @@ const DEADLINE_WORD = compilePhrases(
 );
 const DEADLINE_BEFORE_PATTERN = buildPhrase`${DEADLINE_WORD}[^,;]{0,40}$`;
 const DEADLINE_SUFFIX = compilePhrases(
-  /antes|previos|anteriores|de\s(?!vigencia|validez|duracion|plazo|acuerdo|conformidad|manera|forma|calendario|arrendamiento)[a-z]{4}/,
+  /antes|previos|anteriores|de\s(?!vigencia|validez|duracion|plazo|acuerdo|conformidad|manera|forma|calendario|arrendamiento|(emit|exped)id|(dictamin|otorg|firm)ad)[a-z]{4}/,
   /adicional|mas\b|(?<!,\s)para\s(?!amb|las partes|(el|la) (arrenda|inquil))/,
 );
 const DEADLINE_AFTER_PATTERN = buildPhrase`^ (naturales |calendario )?${DEADLINE_SUFFIX}`;
@@ -55,6 +59,8 @@ const ISSUE_EVENT = compilePhrases(
   /celebracion|suscripcion|(su|est?a|presente|misma) fecha(?! de)|\bhoy\b|fecha arriba|la fecha\W*$/,
   /fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)/,
 );
+const DATE_FRAGMENT_PATTERN =
+  /\d ?de ?[a-z]{4,10} ?de|(?:ero|zo|il|yo|io|sto|bre) ?del? ?(?:20\d\d|dos ?mil)/g;
 const ISSUE_REFERENCE_PATTERN = buildPhrase`^.{0,45}${ISSUE_EVENT}`;
 
 /**
@@ -80,6 +86,7 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
   return candidates.map((duration) => ({
     isLabelled: Boolean(duration.label) || hasTrailingLabel(layout, duration),
     isOwn: isAboutItself(layout, duration, { label: duration.label, definition }),
+    startsAtIssue: isStatedFrom(layout, duration, THIS_PAPER_DATE_PATTERN),
     source: quoteSpans(layout, duration.label, duration),
     ...computeEndDate(layout, duration, { labelledDates, issueDate }),
   }));
@@ -88,19 +95,33 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
 /** "Doce meses de vigencia", or "un año desde su fecha" in a sentence that imposes no duty. */
 function hasTrailingLabel(layout, duration) {
   const after = getFoldedText(layout, getSentenceAfter(layout, duration));
+  return TRAILING_LABEL_PATTERN.test(after) || isStatedFrom(layout, duration, OWN_DATE_PATTERN);
+}
+
+/** Whether `startPattern` follows `duration` in a sentence that imposes no duty. */
+function isStatedFrom(layout, duration, startPattern) {
+  const after = getFoldedText(layout, getSentenceAfter(layout, duration));
   const isDuty = /\bdebe|obliga|\bpara\b|\bsi\b/.test(
     getFoldedText(layout, getSentenceBefore(layout, duration)) + after,
   );
-  return TRAILING_LABEL_PATTERN.test(after) || (!isDuty && hasMatch(after, OWN_DATE_PATTERN));
+  return !isDuty && hasMatch(after, startPattern);
 }
 
 function computeEndDate(layout, duration, dates) {
   if (!duration.isExact) return { problem: 'La vigencia no da un día exacto. Indica cuándo vence' };
   const startDate = findStartDate(layout, duration, dates);
   if (!startDate) return { problem: 'No sabemos desde cuándo corre la vigencia' };
-  const problem =
-    startDate.isCertain === false ? 'Confirma desde cuándo corre la vigencia' : undefined;
+  const isCertain = startDate.isCertain !== false && !hasUnreadDate(layout, duration, dates);
+  const problem = isCertain ? undefined : 'Confirma desde cuándo corre la vigencia';
   return { date: addDuration(startDate.date, duration), span: startDate, problem };
+}
+
+/** Whether the sentence of `duration` goes on to a date that OCR left unreadable. */
+function hasUnreadDate(layout, duration, { labelledDates }) {
+  const sentence = getSentenceAfter(layout, duration);
+  return findMatches(getFoldedText(layout, sentence), DATE_FRAGMENT_PATTERN)
+    .map(({ start, end }) => ({ start: sentence.start + start, end: sentence.start + end }))
+    .some((fragment) => !labelledDates.some((date) => isOverlapping(date, fragment)));
 }
 
 function isDeadline(layout, duration) {
@@ -114,13 +135,16 @@ function isDeadline(layout, duration) {
   );
 }
 
+/** With no `issueDate` to compare, a "desde" in a sentence can be any date in the property's past. */
+function isStartOfTerm(layout, { role, date, label }, issueDate) {
+  if (role !== 'start') return false;
+  if (issueDate) return countDaysBetween(date, issueDate.date) <= MAX_BACKDATED_START_DAYS;
+  return !label || layout.text.slice(label.start, label.end) !== 'desde';
+}
+
 function findStartDate(layout, duration, { labelledDates, issueDate }) {
   const after = getFoldedText(layout, getSentenceAfter(layout, duration));
-  const labelledStart = labelledDates.find(
-    ({ role, date }) =>
-      role === 'start' &&
-      !(issueDate && countDaysBetween(date, issueDate.date) > MAX_BACKDATED_START_DAYS),
-  );
+  const labelledStart = labelledDates.find((date) => isStartOfTerm(layout, date, issueDate));
   const [startPhrase] = findMatches(after, START_PATTERN);
   if (!startPhrase) return labelledStart ?? issueDate;
 

@@ -13,7 +13,7 @@ const MAX_QUOTE_LENGTH = 90;
 const WORD_END_PATTERN = /^(?:\p{L}+|[\d,]*\d)?/u;
 // A period after a short word is usually an abbreviation's: "Av.", "No.", "S.A. de C.V."
 const SENTENCE_END_PATTERN =
-  /(?<=[a-z]{5}|\d|\)|\bano|\banos|\bdias|\bmes|\bpago|\bobra|\biva)(?<!fracc|depto)\.\s(?=[a-z])/g;
+  /(?<=[a-z]{5}|\d|\)|\bano|\banos|\bdias|\bmes|\bpago|\bobra|\biva)(?<!fracc|depto)\.\s(?="?[a-z])/g;
 const CONDITION_BEFORE_PATTERN = compilePhrases(
   /\b(si|cuando|en (su )?caso|de no|de lo contrario|salvo|mientras|una vez (pagad[oa]|que))\b/,
   /\b(podran?|pueden?|causas?|causales|no (existe|presenta|hay|se observa))\b/,

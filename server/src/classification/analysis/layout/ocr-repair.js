@@ -11,11 +11,11 @@ const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendado
   construccion contratante contribuyente cotizacion dictamen domicilio edificacion ejercicio emision
   escritura establecimiento estructural expedicion expediente funcionamiento gravamen gravamenes
   improcedente impuesto indefinida inmueble licencia manifestacion manzana municipal municipio
-  notificaciones numero pagado periodo permanente poliza predial proteccion refrendo semestre
+  notificaciones numero pagado periodo permanente poliza predial prorrogar proteccion refrendo semestre
   seguridad solicitante solicitud terminacion termina testimonio ubicacion vencimiento vigencia
   vigente zonificacion dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
   veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta fecha limite hasta
-  valido valida suelo total folio interior bonificacion proyeccion partir tres cuatro siete sesenta noventa ciento`
+  valido valida suelo total folio local interior bonificacion proyeccion partir tres cuatro siete sesenta noventa ciento`
   .split(/\s+/)
   .concat(MONTH_NAMES);
 
@@ -40,6 +40,7 @@ export function repairOcrText(text) {
     )
     .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])|(?<=\b[A-Z])l(?=-\d)/g, 'I')
     .replace(/\bN0\. ?/g, 'No. ')
+    .replace(/(?<=[a-z]{4}\.)(?=[A-Z][a-z])/g, ' ')
     .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
     .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
     .replace(/[a-z\d]{4,}/gi, repairWord)
@@ -81,6 +82,7 @@ function getWordShape(word) {
     .replaceAll('rn', 'm')
     .replaceAll('q', 'g')
     .replaceAll('f', 't')
+    .replaceAll('c', 'e')
     .replaceAll('5', 's');
 }
 

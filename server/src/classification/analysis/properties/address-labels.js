@@ -3,7 +3,7 @@ import { compileLabelRules } from '../layout/labels.js';
 import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 
 const CONTRACT_PARTY = listWords(`asegurado, asegurada, contratante, arrendador, arrendatario,
-  arrendataria, fiador, solicitante, receptor, comprador, vendedor`);
+  arrendadora, arrendataria, fiador, compradora, vendedora, peticionario, solicitante, receptor, comprador, vendedor`);
 const OTHER_PARTY =
   listWords(`propietario, propietaria, contribuyente, causante, titular, inquilino,
   inquilina, notario, notaria, correduria, perito, valuador, empresa, sociedad, cliente, emisor,
@@ -48,7 +48,7 @@ export const ADDRESS_RULES = compileLabelRules([
       /pagar(an?)?\b.{0,80}\ben$/,
       buildPhrase`${GUARANTEE}.{0,90}(${LOCATED} en|${PLACE})`,
       /unidad (especializada )?de atencion.{0,30}|aclaraciones|atencion (a|al|en)|ventanilla|sucursal|oficinas? (central|matriz|corporativ)/,
-      /correspondencia|cobrar en|enviar.{0,12}\ba$/,
+      /correspondencia|cobr(ar|o) en|recib[a-z]+ avisos|enviar.{0,12}\ba$/,
       /lugar de (expedicion|pago)|vecin[oa] de|comparables?|ofertas?\b|testigo|muestra/,
       /linda\b|al (norte|sur|oriente|poniente)|entre( las)?( calles?)?$|esquina( con)?$/,
       /(?<!con\s)\bfrente al?$|a un costado del?$/,
@@ -132,6 +132,16 @@ export const SECTION_RULES = compileLabelRules([
   },
 ]);
 
+const COMPANY_SUFFIX = /\bs a( p i| b)? de c v\b|\bs de r l\b( de c v)?|,\s?s\.\s?[ac]\./;
+
+/** What an address without a label belongs to: the party, place or activity named last before it. */
+export const ANTECEDENT_RULES = compileLabelRules([
+  { role: 'party', reach: 45, phrases: [PARTY, COMPANY_SUFFIX] },
+  { role: 'subject', reach: 45, phrases: [PLACE, /giro|\bopera|funcion|\bpara\s[a-z]+[aei]r\b/] },
+]);
+
+/** "Grupo Altiplano, S.A. de C.V., Roble 88", or "la compradora, que factura en Roble 88". */
+export const PARTY_NAME_END_PATTERN = buildPhrase`(${COMPANY_SUFFIX}|${PARTY})(,\s?(que|quien|cuy[oa])\s[a-z\s]{3,30}\ben)? $`;
 export const PARTY_CAPTION_PATTERN = buildPhrase`${ITEM_START}((el|la) )?(${PARTY}|solicita\b|para$)`;
 export const PLACE_CAPTION_PATTERN = buildPhrase`${ITEM_START}(${PLACE}|(sitio|objeto|propiedad)\b)`;
 export const CONTRACT_PARTY_PATTERN = buildPhrase`^(nombre del )?${CONTRACT_PARTY}a?\b`;
@@ -142,17 +152,19 @@ const ISSUER =
 export const ISSUER_PATTERN = buildPhrase`^(h )?${ISSUER}\b`;
 export const LETTER_PATTERN = compilePhrases(
   /\boficio\b|\basunto\b|atentamente|que suscribe|en (atencion|respuesta) a/,
-  /resuelve|dictamina|considerando|\ble (autoriza|otorga|concede|informo|comunico)/,
+  /resuelve|dictamina\b|considerando|\ble (autoriza|otorga|concede|informo|comunico)/,
 );
 export const CONTACT_PATTERN = buildPhrase`^[^]{0,130}(\btel(efono)?s?\b|(?<!\b(el|la|del|al)\s)presente (\n|$)|www|@)`;
 
 const STREET_TYPE = listWords(`calle, avenida, av, ave, blvd, boulevard, bulevar, calzada, calz,
   carretera, carr, camino, privada, priv, cerrada, cda, circuito, cto, paseo, prolongacion, prol,
-  andador, callejon, periferico, libramiento, via`);
+  andador, callejon, periferico, libramiento, via, brecha, retorno`);
 const STREET_NAME = /(?!y\s|de su|publica)[a-z\d.\s]{2,45}?/;
 const HOUSE_NUMBER = /(#\s?|n°\s?|no\.?)?\d{1,5}\b(?![.,]\d| m\b| de\b)|s\/n|sin numero/;
 
 export const TYPED_ADDRESS_PATTERN = buildPhrase`\b${STREET_TYPE}\.?\s${STREET_NAME}[\s,]+${HOUSE_NUMBER}`;
+/** Describes a place without a house number: "su predio sobre el Eje Norte". */
+export const PLACE_DESCRIPTION_PATTERN = buildPhrase`\b${PLACE}( \d+)? (sobre\b|con (frente|clave)|marcad[oa]|(del?|en) (la )?(${STREET_TYPE}|eje|km)\b)`;
 /** Matches printed text, because only capitals mark the street in "el local de Morelos 15, Centro". */
 export const UNTYPED_ADDRESS_PATTERN =
   /(?<=\b(?:en|de) )(?:\p{Lu}\p{Ll}{2,20} ){1,3}(?:#|[Nn]o\. ?)?(?!(?:19|20)\d\d)\d{1,5}(?=, \p{L})/gu;

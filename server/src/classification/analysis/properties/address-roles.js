@@ -20,7 +20,7 @@ const MAX_ADDRESS_COUNT = 60;
  * say, and `addressee` when it stands alone in a letter or follows a party's name.
  */
 export function getAddressRole(layout, span, title) {
-  const label = findLabel(layout, span, { rules: wording.ADDRESS_RULES, peers: [] });
+  const label = findAddressLabel(layout, span, title);
   if (!label) {
     const line = getLineAt(layout, span.start);
     return (
@@ -32,9 +32,8 @@ export function getAddressRole(layout, span, title) {
   const labelLine = getLineAt(layout, label.start);
   if (label.rule.role === 'owned') {
     const owner = findLastLabel(layout, getSentenceBefore(layout, label), wording.OWNER_RULES);
-    return owner?.rule.role ?? (labelLine.block[0].start === label.start ? 'neutral' : 'party');
-  }
-  if (label.rule.role !== 'plain') return label.rule.role;
+    if (owner || labelLine.block[0].start !== label.start) return owner?.rule.role ?? 'party';
+  } else if (label.rule.role !== 'plain') return label.rule.role;
   return (
     findSectionRole(layout, labelLine) ??
     (followsContractParty(labelLine) ? 'addressee' : 'neutral')
@@ -44,6 +43,12 @@ export function getAddressRole(layout, span, title) {
 /** Whether the address at `span` has a label that can only mean the document's property. */
 export function hasExplicitLabel(layout, span) {
   return findLabel(layout, span, { rules: wording.EXPLICIT_RULES, peers: [] }) !== undefined;
+}
+
+/** Whether a party is the last thing named before `span`, in its sentence or in the cells before it. */
+export function followsParty(layout, span) {
+  const start = Math.max(0, span.start - MAX_FIELD_PREFIX_LENGTH);
+  return endsWithParty(layout, { start, end: span.start });
 }
 
 /** Returns `{ start, end, role }` for every street address, whether or not it is in the portfolio. */
@@ -56,6 +61,32 @@ export function findAddresses(layout, title) {
     .filter(({ text }) => !text.includes('\n'))
     .slice(0, MAX_ADDRESS_COUNT)
     .map((span) => ({ ...span, role: getAddressRole(layout, span, title) }));
+}
+
+function findAddressLabel(layout, span, title) {
+  const line = getLineAt(layout, span.start);
+  const leftLabel =
+    span.start === line.start &&
+    line.left &&
+    findLastLabel(layout, line.left, wording.ADDRESS_RULES);
+  if (leftLabel?.rule?.role === 'party' && isCaption(line.left)) return leftLabel;
+
+  const label = findLabel(layout, span, { rules: wording.ADDRESS_RULES, peers: [] });
+  // In a letterhead, the line above an address is a name: "Corredor Público de la Plaza de Hidalgo".
+  const isPartOfName =
+    label?.end < line.block[0].start &&
+    isAboveTitle(line, title) &&
+    label.start > getLineAt(layout, label.start).start &&
+    !isCaption(getLineAt(layout, label.start));
+  return isPartOfName ? undefined : label;
+}
+
+function endsWithParty(layout, span) {
+  return findLastLabel(layout, span, wording.ANTECEDENT_RULES)?.rule.role === 'party';
+}
+
+function isAboveTitle(line, title) {
+  return title?.prominence >= 1 && line.page === title.line.page && line.y < title.line.y;
 }
 
 /** Under "Asegurado: Ana Ruiz", a plain "Domicilio" is hers; under "Titular", it is the shop's. */
@@ -77,6 +108,7 @@ function findCaptionRole(layout, span) {
     return hasMatch(caption, wording.PLACE_CAPTION_PATTERN) ? 'subject' : undefined;
   }
   if (!above || isInSentence(layout, span)) return undefined;
+  if (above.text.endsWith(':') && endsWithParty(layout, above)) return 'addressee';
   // The line above can be the party's name, with the caption beside it or over it.
   const captions = isCaption(above) ? [above] : [above, above.left, above.above];
   return captions.some((line) => isParty(line?.folded)) ? 'addressee' : undefined;
@@ -101,14 +133,24 @@ function getUnlabelledRole(layout, span, title) {
   const followingText = layout.folded.slice(span.end, getBlockSpan(line).end + CONTACT_REACH);
   if (isInLetterhead(layout, span, title) || hasMatch(followingText, wording.CONTACT_PATTERN))
     return 'party';
+  const sentence = getSentenceBefore(layout, span);
+  const followsName = hasMatch(getFoldedText(layout, sentence), wording.PARTY_NAME_END_PATTERN);
+  if (followsName && endsWithParty(layout, sentence)) return 'addressee';
   const standsAlone = span.start === line.start && !isInSentence(layout, span);
-  return standsAlone && hasMatch(layout.folded, wording.LETTER_PATTERN) ? 'addressee' : 'neutral';
+  const isLetter =
+    hasMatch(layout.folded, wording.LETTER_PATTERN) || followsDateAndName(layout, line);
+  return standsAlone && isLetter ? 'addressee' : 'neutral';
+}
+
+function followsDateAndName(layout, { above: name, left }) {
+  const isName = name && !name.right && !isCaption(name) && /^[^\d:]+ [^\d:]+$/.test(name.text);
+  return isName && !left && /^[^:]* del? 20\d\d\.?$/.test(getLineAt(layout, name.start - 1).folded);
 }
 
 /** The issuer prints its own address in the letterhead, or in small print at the foot. */
 function isInLetterhead(layout, span, title) {
   const line = getLineAt(layout, span.start);
-  if (title?.prominence >= 1 && line.page === title.line.page && line.y < title.line.y) return true;
+  if (isAboveTitle(line, title)) return true;
   if (
     isInSentence(layout, span) ||
     /\p{Ll}{3} (?:a )?$/u.test(layout.text.slice(line.start, span.start))

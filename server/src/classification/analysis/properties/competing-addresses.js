@@ -1,13 +1,15 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { getSentenceBefore } from '../layout/labels.js';
 import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
+import { PLACE_DESCRIPTION_PATTERN } from './address-labels.js';
 import { hasExplicitLabel } from './address-roles.js';
 
 const SMALL_PRINT_RATIO = 0.8;
 const MAX_ADDRESS_TAIL_LENGTH = 45;
 const SUBJECT_LABEL_PATTERN = compilePhrases(
   /\n(respecto|por) del? (el )?(predio|inmueble)/,
-  /(^|\n)(ubicacion|localizacion|(predio|inmueble):)/,
+  /(^|\n)(ubicacion|ubic\b|localizacion)(?![^]{0,25}\b(la|el) mism[oa])/,
+  /(^|\n)(\d\. )?(predio|inmueble|propiedad|bien)(:|\s?[a-z]+ad[oa][:\n])/,
   /\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d/,
   /(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
   /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
@@ -18,25 +20,32 @@ export function isSpecific({ number, hasNoNumber, parts }) {
   return number !== undefined || hasNoNumber || parts.length > 0;
 }
 
-/** Whether another address has as good a claim as that of `property`. */
-export function hasOtherAddress(
-  { layout, addressMatches, addresses },
-  { property, mention, role },
-) {
+/**
+ * Returns `stronger` or `equal` when another address has such a claim as that of `property`, or
+ * undefined when none has.
+ */
+export function findRivalClaim({ layout, addressMatches, addresses }, { property, mention, role }) {
   const ownMatches = addressMatches.filter(
     (match) => match.property === property && match.fit !== 'different',
   );
   // The pattern for any address needs a street type, which a portfolio match does not.
   const portfolioAddresses = addressMatches.map((match) => match.mention).filter(isSpecific);
-  const getLine = (span) => getLineAt(layout, span.start);
+  const getSize = (span) => getLineAt(layout, span.start).size;
+  const isSmallPrint = (address) => getSize(address) < SMALL_PRINT_RATIO * getSize(mention);
   const others = [...addresses, ...new Set(portfolioAddresses)]
     .filter((address) => !ownMatches.some((match) => isPartOf(address, match.mention)))
-    .filter((address) => getLine(address).size >= SMALL_PRINT_RATIO * getLine(mention).size);
+    .filter(
+      (address) => (address.role === 'subject' && role !== 'subject') || !isSmallPrint(address),
+    );
   const hasOther = (...roles) => others.some((address) => roles.includes(address.role));
-  if (role !== 'subject')
-    return hasOther('subject', 'neutral', role) || describesOtherPlace(layout, mention);
-  if (!hasExplicitLabel(layout, mention)) return hasOther('subject');
-  return others.some((address) => address.role === 'subject' && address.start < mention.start);
+  if (role !== 'subject') {
+    if (hasOther('subject') || describesOtherPlace(layout, mention)) return 'stronger';
+    return hasOther('neutral', role) ? 'equal' : undefined;
+  }
+  const isExplicit = hasExplicitLabel(layout, mention);
+  const isRival = (address) =>
+    address.role === 'subject' && (!isExplicit || address.start < mention.start);
+  return others.some(isRival) ? 'equal' : undefined;
 }
 
 /** A town or a district after the house number can share its name with a street. */
@@ -52,7 +61,13 @@ function isPartOf(address, mention) {
 /** A rural lot has no street, so only its label shows that the document is about it. */
 function describesOtherPlace(layout, mention) {
   const sentence = getSentenceBefore(layout, mention);
-  return findMatches(layout.folded, SUBJECT_LABEL_PATTERN).some(
-    (span) => span.end < sentence.start || span.start > mention.end + MAX_ADDRESS_TAIL_LENGTH,
+  const isAfterAddress = ({ start, text }) =>
+    start >= mention.end + (text.startsWith('\n') ? 0 : MAX_ADDRESS_TAIL_LENGTH);
+  const pattern =
+    mention.role === 'addressee'
+      ? compilePhrases(SUBJECT_LABEL_PATTERN, PLACE_DESCRIPTION_PATTERN)
+      : SUBJECT_LABEL_PATTERN;
+  return findMatches(layout.folded, pattern).some(
+    (span) => span.end < sentence.start || isAfterAddress(span),
   );
 }

@@ -1,13 +1,15 @@
 import { findStateName, STATE_ALIASES } from '@lindero/domain/mexican-states';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { foldText } from '../layout/text-folding.js';
-import { compilePhrases, findMatches } from '../parsers/phrases.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { compactTokens, isMisspelling, tokenizeAddress } from './address-tokens.js';
 import { NEIGHBORHOOD_MARKERS } from './street-address.js';
 
 const MAX_ADDRESS_LENGTH = 170;
 const MAX_LETTERHEAD_LENGTH = 350;
+const MAX_TOWN_SEARCH_LENGTH = 4000;
 const COMMON_NEIGHBORHOOD_PATTERN = /^(?:zona)?centro/;
+const NEIGHBORHOOD_AND_TOWN_PATTERN = /^,? ?\p{Lu}[\p{L} .]{3,40}, ?\p{Lu}\p{L}{3}/u;
 const GENERIC_WORD_PATTERN = /^(?:centro|ciudad|parque|sant[oa]|nuev[oa])$/;
 const MUNICIPALITY_MARKER_PATTERN = /\b(?:municipio|mpio|alcaldia|demarcacion|delegacion)\b/;
 const LOCAL_REFERENCE_PATTERN =
@@ -68,6 +70,15 @@ export function compareLocality(layout, mention, { property, address }) {
   return isInTown ? 'municipality' : 'unknown';
 }
 
+/** Whether the document names a town or a state, but nowhere the municipality of `property`. */
+export function namesOnlyOtherTowns(layout, { property, mention }) {
+  const text = layout.folded.slice(0, MAX_TOWN_SEARCH_LENGTH);
+  const namesPlace =
+    NEIGHBORHOOD_AND_TOWN_PATTERN.test(layout.text.slice(mention.end)) ||
+    [MUNICIPAL_AUTHORITY_PATTERN, STATE_PATTERN].some((pattern) => hasMatch(text, pattern));
+  return namesPlace && !namesMunicipality(tokenizeAddress(text), property, true);
+}
+
 function findPostalCode(layout, tokens) {
   return tokens.find((token) => {
     if (!/^\d{5}$/.test(token.text)) return false;
@@ -96,7 +107,7 @@ function compareNeighborhood(tokens, neighborhood) {
   if (isShortened) return 'shortened';
   const isSimilar =
     text.includes(neighborhood.slice(0, 5)) || text.includes(neighborhood.slice(-5));
-  return !isSimilar && tokens.some((token) => NEIGHBORHOOD_MARKERS.has(token.text))
+  return !isSimilar && tokens.slice(0, -1).some((token) => NEIGHBORHOOD_MARKERS.has(token.text))
     ? 'other'
     : 'unknown';
 }
@@ -146,7 +157,7 @@ function isMunicipalPaper({ folded }, property) {
 }
 
 /** An address with no town is in the town of the letterhead or the dateline. */
-function isIssuedInTown({ folded, lines }, property) {
+export function isIssuedInTown({ folded, lines }, property) {
   const letterhead = lines.filter(
     ({ start, folded: text }) =>
       start < MAX_LETTERHEAD_LENGTH && !/\d/.test(text.replace(/20\d\d/g, '')),

@@ -16,7 +16,8 @@ const addressesByStreet = new LRUCache({ max: 20_000, memoMethod: describeStreet
 /**
  * Returns `{ property, mention, fit, role }` for each mention of the street of one of `properties`.
  * `fit` is `full` when every part of the address agrees, `probable` when only the town is unsure,
- * `partial` when another part is missing, and `different` when the number, the unit or the town is another.
+ * `partial` when another part is missing, `similar` when the street can be another of a like name,
+ * and `different` when the number, the unit or the town is another.
  */
 export function matchAddresses(layout, properties, title) {
   const entries = properties.map((property) => ({
@@ -87,8 +88,8 @@ function getFit(layout, mention, entry) {
   const locality = compareLocality(layout, mention, entry);
   if (locality === 'conflict') return 'different';
   const isOtherName = mention.continuesName && mention.name !== address.names[0];
-  if (isOtherName || (mention.streetType && !address.streetType) || fits.includes('partial'))
-    return 'partial';
+  if (isOtherName || (mention.streetType && !address.streetType)) return 'similar';
+  if (fits.includes('partial')) return 'partial';
   const isSameStreet =
     mention.direction === address.direction && mention.streetType === address.streetType;
   return locality === 'exact' || (locality === 'municipality' && isSameStreet)
@@ -98,7 +99,8 @@ function getFit(layout, mention, entry) {
 
 function compareNumbers(mention, address) {
   if (address.number === undefined) {
-    const isIdentified = address.parts.length > 0 && mention.number === undefined;
+    const isIdentified =
+      address.parts.length > 0 && (mention.hasNoNumber || mention.number === undefined);
     return isIdentified ? 'full' : 'partial';
   }
   if (mention.number === undefined) return 'partial';
@@ -123,11 +125,11 @@ function compareParts(mention, address) {
     const bareValues = [mention.suffix, mention.nextWord, otherPart?.value];
     return isImplied || bareValues.includes(value) ? 'full' : 'partial';
   });
-  // One unit of a building, such as a tenant's shop, is not the building.
+  // One unit of a building, such as a tenant's shop, is not the building, but "la casa 88" is.
   const unit = findPart(mention, 'unit');
   const isExtraUnit =
     unit &&
-    unit.value !== address.suffix &&
+    ![address.suffix, address.number].includes(unit.value) &&
     !findPart(address, 'unit') &&
     !address.parts.some(({ value }) => value === unit.value);
   return isExtraUnit ? [...fits, 'partial'] : fits;

@@ -2,9 +2,18 @@ import { describeAddress } from '../fields/address.js';
 import { getLineAt } from '../layout/build-layout.js';
 import { quoteSpans } from '../layout/labels.js';
 import { isOverlapping } from '../parsers/phrases.js';
-import { findAddresses } from './address-roles.js';
+import { findAddresses, followsParty } from './address-roles.js';
 import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
-import { hasOtherAddress, isSpecific } from './competing-addresses.js';
+import {
+  ADDRESS_PRIORITIES,
+  breakTie,
+  countProperties,
+  findOutOfTownMentions,
+  findStrongestMatches,
+  MATCHING_FITS,
+} from './choose-address.js';
+import { findRivalClaim } from './competing-addresses.js';
+import { namesOnlyOtherTowns } from './locality.js';
 import { matchAddresses } from './match-addresses.js';
 
 const MAX_CANDIDATE_COUNT = 4;
@@ -16,10 +25,6 @@ const CONFIDENCES = {
   addressee: 0.8,
   doubtful: 0.6,
 };
-const MATCHING_FITS = ['full', 'probable', 'partial'];
-const ADDRESS_PRIORITIES = ['subject', 'neutral', 'addressee'].flatMap((role) =>
-  MATCHING_FITS.map((fit) => ({ role, fit })),
-);
 const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el correcto';
 
 /**
@@ -28,13 +33,20 @@ const SEVERAL_PROPERTIES_REASON = 'Coincide con más de un inmueble. Elige el co
  */
 export function matchProperty(layout, properties, { title, definition }) {
   const codes = findKeyCandidates(layout);
+  const addressMatches = matchAddresses(layout, properties, title);
+  const outOfTownMentions = definition.isMunicipal
+    ? findOutOfTownMentions(layout, addressMatches)
+    : [];
+  const isOutOfTown = (span) => outOfTownMentions.some((mention) => isOverlapping(mention, span));
   const evidence = {
     layout,
     definition,
     codes,
     keyMatches: matchKeys(codes, properties),
-    addressMatches: matchAddresses(layout, properties, title),
-    addresses: findAddresses(layout, title).filter(({ role }) => role !== 'party'),
+    addressMatches: addressMatches.filter(({ mention }) => !isOutOfTown(mention)),
+    addresses: findAddresses(layout, title).filter(
+      (address) => address.role !== 'party' && !isOutOfTown(address),
+    ),
   };
   const match = evidence.keyMatches.length > 0 ? decideByKey(evidence) : decideByAddress(evidence);
   const code = match.code ?? codes.find(({ isLabelled }) => isLabelled);
@@ -111,46 +123,66 @@ function isOtherAddress({ role, text }, { street }) {
 
 function decideByAddress(evidence) {
   const { layout, codes, addressMatches } = evidence;
-  const matches = ADDRESS_PRIORITIES.map(({ fit, role }) =>
-    addressMatches.filter(
-      (match) => match.fit === fit && match.role === role && isSpecific(match.mention),
-    ),
-  ).find((list) => list.length > 0);
-  if (!matches) return {};
-  if (new Set(matches.map(({ property }) => property)).size > 1)
-    return { problem: SEVERAL_PROPERTIES_REASON };
+  const matches = findStrongestMatches(addressMatches);
+  if (matches.length === 0) return {};
+  const isTie = countProperties(matches) > 1;
+  const best = isTie ? breakTie(layout, matches) : matches[0];
+  if (!best) return { problem: SEVERAL_PROPERTIES_REASON };
 
-  const [{ property, mention, fit, role }] = matches;
-  if (fit === 'partial')
-    return { problem: 'El domicilio coincide solo en parte. Elige el inmueble' };
-  const match = {
+  const { property, mention, role } = best;
+  const doubt =
+    findKeyDoubt(layout, codes, property) ??
+    (isTie
+      ? { problem: SEVERAL_PROPERTIES_REASON, keepsProperty: true }
+      : findAddressDoubt(evidence, best));
+  if (doubt && !doubt.keepsProperty) return { problem: doubt.problem };
+  return {
     property,
     mention,
     source: `Coincide el domicilio ${quoteSpans(layout, mention)}`,
+    confidence: doubt ? CONFIDENCES.doubtful : CONFIDENCES[role],
+    problem: doubt?.problem,
   };
-  const doubtfulMatch = { ...match, confidence: CONFIDENCES.doubtful };
-  const conflictingKey = findConflictingKey(codes, property.cadastralKey);
-  if (conflictingKey) {
-    const isMisread =
-      conflictingKey.isNearMiss && getLineAt(layout, conflictingKey.start).page.source === 'ocr';
+}
+
+/** A doubt is `{ problem, keepsProperty }`. With `keepsProperty`, the property is still suggested. */
+function findKeyDoubt(layout, codes, { cadastralKey }) {
+  const code = findConflictingKey(codes, cadastralKey);
+  if (!code) return undefined;
+  return {
+    problem: 'El domicilio coincide, pero la clave catastral no',
+    keepsProperty: code.isNearMiss && getLineAt(layout, code.start).page.source === 'ocr',
+  };
+}
+
+function findAddressDoubt(evidence, match) {
+  const { layout, definition } = evidence;
+  const { fit, role, mention } = match;
+  if (fit === 'similar')
+    return { problem: 'El domicilio coincide solo en parte. Elige el inmueble' };
+  const rivalClaim = findRivalClaim(evidence, match);
+  const isLikely = role === 'subject' || (role === 'neutral' && !followsParty(layout, mention));
+  if (rivalClaim)
     return {
-      ...(isMisread && doubtfulMatch),
-      problem: 'El domicilio coincide, pero la clave catastral no',
-    };
-  }
-  if (hasOtherAddress(evidence, matches[0]))
-    return {
-      ...(role === 'subject' && doubtfulMatch),
       problem: 'Menciona más de un domicilio. Confirma el inmueble',
+      keepsProperty: rivalClaim === 'equal' && isLikely,
+    };
+  if (fit === 'partial')
+    return {
+      problem: 'El domicilio coincide solo en parte. Confirma el inmueble',
+      keepsProperty: !namesOnlyOtherTowns(layout, match),
     };
   if (fit === 'probable')
-    return { ...doubtfulMatch, problem: 'El domicilio está incompleto. Confirma el inmueble' };
-  if (role === 'addressee' && !evidence.definition.isDeliveredToProperty)
     return {
-      ...doubtfulMatch,
-      problem: 'El domicilio puede no ser el del inmueble. Confírmalo',
+      problem: 'El domicilio está incompleto. Confirma el inmueble',
+      keepsProperty: !namesOnlyOtherTowns(layout, match),
     };
-  return { ...match, confidence: CONFIDENCES[role] };
+  if (role === 'addressee' && !definition.isDeliveredToProperty)
+    return {
+      problem: 'El domicilio puede no ser el del inmueble. Confírmalo',
+      keepsProperty: true,
+    };
+  return undefined;
 }
 
 function listCandidates({ property }, { keyMatches, addressMatches }) {

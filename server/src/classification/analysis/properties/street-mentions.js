@@ -16,16 +16,21 @@ const MAX_TAIL_LENGTH = 220;
 const MIN_PARAGRAPH_LENGTH = 130;
 const MAX_PART_DISTANCE = 75;
 const MAX_PART_CELL_LENGTH = 6;
+// An invoice prints it under the caption "Unidad".
+const SAT_SERVICE_UNIT_CODE = 'E48';
 
 // Streets named after Hidalgo or Morelos may add the second surname.
 const NUMBER_FILLER_PATTERN =
   /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|avenida|y|costilla|pavon)$/;
+const HOUSE_NUMBER_CAPTION_PATTERN =
+  /^(?:n[a-z°]{1,5}\.? ?(?:oficial|ext\.?|exterior)|ext\.?|exterior):?$/;
 const HEAD_BOUNDARY_PATTERN = /\n|;|domicilio|colonia|col\./;
 const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|colind|linderos|notificacion|comparable/;
+const CAPTION_PREFIX_PATTERN = /^[a-z ]{3,30}: ?/;
 const NAME_AND_NUMBER_PATTERN =
   /^[a-z][a-z\d., ]{3,60}[a-z.,] (?:#|no\.? ?)?(?:\d{1,4}\b(?![/-]\d\d|\.\d| ?m2)|s\/n)/;
 const LEADING_NUMBER_PATTERN =
-  /(?:numero (?:oficial |exterior )?|finca )(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:del?|en|sobre|el|las?|calles))*$/;
+  /(?:numero (?:oficial |exterior )?|finca |casa )(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:del?|en|sobre|el|las?|calles))*$/;
 
 /**
  * Reads the address around one occurrence of a street name: its span, the same properties as
@@ -55,14 +60,14 @@ export function readMention(layout, tokens, { firstIndex, lastIndex }) {
     ],
     tail,
     ...readHouseNumber(
-      folded,
+      layout,
       head,
       tail.filter((token) => !isFormerNumber(layout, token)),
     ),
   };
 }
 
-function readHouseNumber(foldedText, head, tail) {
+function readHouseNumber(layout, head, tail) {
   const index = tail.findIndex(
     ({ text }) => !NUMBER_FILLER_PATTERN.test(text) && !DIRECTIONS.has(text),
   );
@@ -71,20 +76,27 @@ function readHouseNumber(foldedText, head, tail) {
   if (isNumber(tail[index]) && !['con', 'el', 'y', 'avenida'].includes(tail[index - 1]?.text)) {
     return {
       number: tail[index].text,
-      suffix: readSuffix(tail, index, foldedText),
+      suffix: readSuffix(tail, index, layout.folded),
       nextWord: tail[index + 1]?.text,
       direction: findDirection(index + 2),
       end: tail[index].end,
       tail: tail.slice(index + 1),
     };
   }
+  const cellIndex = tail.findIndex((token) => isHouseNumberCell(layout, token));
+  if (cellIndex >= 0)
+    return {
+      number: tail[cellIndex].text,
+      suffix: readSuffix(tail, cellIndex, layout.folded),
+      direction: findDirection(1),
+    };
   // "El número 88 de la calle Roble", or "frente a la calle Roble, le toca el número oficial 88".
   const joinTokens = (list) => list.map(({ text }) => text).join(' ');
   const match =
     LEADING_NUMBER_PATTERN.exec(
       joinTokens(head).replace(/(?:lote|manzana|local)(?: [a-z]+){0,5} \d+/g, ''),
     ) ??
-    /(?:numero (?:oficial |asignado |actual |nuevo |que (?:le )?corresponde ){1,2}|(?:asigna|corresponde) el numero )(?<number>\d+)/.exec(
+    /(?:numero (?:oficial |asignado |actual |nuevo |que (?:le )?corresponde ){1,2}|(?:asigna|corresponde|le [a-z]+|identifica con) el numero )(?<number>\d+)/.exec(
       joinTokens(tail),
     );
   return {
@@ -92,6 +104,17 @@ function readHouseNumber(foldedText, head, tail) {
     direction: findDirection(1),
     hasNoNumber: tail[index]?.text === NO_NUMBER,
   };
+}
+
+/** A form can print the house number in a cell of its own, several cells after the street. */
+function isHouseNumberCell(layout, token) {
+  const { left, above, start, text } = getLineAt(layout, token.start);
+  return (
+    isNumber(token) &&
+    token.start === start &&
+    text.length <= MAX_PART_CELL_LENGTH &&
+    [left, above].some((caption) => HOUSE_NUMBER_CAPTION_PATTERN.test(caption?.folded))
+  );
 }
 
 function isFormerNumber(layout, { start }) {
@@ -108,6 +131,7 @@ function findCellParts(layout, tail) {
     .filter(
       ({ text, above }) => text.length <= MAX_PART_CELL_LENGTH && above && !/\d/.test(above.text),
     )
+    .filter(({ text }) => text !== SAT_SERVICE_UNIT_CODE)
     .flatMap((cell) => {
       const text = `${cell.above.folded} ${cell.folded}`;
       return findParts(tokenizeAddress(text), text);
@@ -183,5 +207,7 @@ function findTrailingParts(layout, tail, nameToken) {
 
 /** A name and a number, as opposed to "Local 4", "Colonia 5 de Mayo" or "Número exterior 88". */
 function isStreetCell({ folded }) {
-  return NAME_AND_NUMBER_PATTERN.test(folded) && !isAddressMarker(tokenizeAddress(folded)[0]);
+  const value = folded.replace(CAPTION_PREFIX_PATTERN, '');
+  const startsWithMarker = (text) => isAddressMarker(tokenizeAddress(text)[0]);
+  return NAME_AND_NUMBER_PATTERN.test(value) && ![folded, value].some(startsWithMarker);
 }

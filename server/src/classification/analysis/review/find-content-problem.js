@@ -11,7 +11,11 @@ const DECISION_PATTERN = compilePhrases(
   /(?<!\bno\s(se\s)?)\b(se|le) (otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
   /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go|cemos) constar|otorguese/,
   /concedase|expidase|a bien|procedente|favorable|factible|compatible|permitid[oa]/,
-  /(autorizad|aprobad)[oa]\b/,
+  /(autorizad|aprobad)[oa]\b|\bante mi\b|\bdoy fe\b/,
+);
+const CORRESPONDENCE_PATTERN = compilePhrases(
+  /(^|\n)(estimad[oa]|apreciable|hola\b|asunto|para:)|atentamente|saludos|\busted/,
+  /\b(su|tu|mi|nuestr[oa])\s(poliza|licencia|contrato|permiso|avaluo|dictamen|constancia|certificado)/,
 );
 
 /**
@@ -37,17 +41,30 @@ export function findContentProblem(layout, { headings, type, dates }) {
 }
 
 /** A request or a reminder has the subject line and the vocabulary of the paper that it is about. */
-function isOnlyAboutType(
-  layout,
-  { documentType, title, nameSpan, isGranted },
-  { issue, validity },
-) {
-  const isSubjectLine =
-    title && SUBJECT_LINE_PATTERN.test(`${title.line.left?.folded ?? ''}\n${title.line.folded}`);
-  const isTableRow = title?.prominence < MIN_TITLE_PROMINENCE && /\d/.test(title.line.right?.text);
-  if (!documentType || isGranted || (nameSpan && !isSubjectLine && !isTableRow)) return false;
-  const hasOwnDates =
-    ['issue', 'preferred'].includes(issue?.role) && validity.isEndDate && validity.isOwn;
-  if (hasOwnDates && !isSubjectLine && !isTableRow) return false;
-  return findMatches(layout.folded, DECISION_PATTERN).every((span) => isConditional(layout, span));
+function isOnlyAboutType(layout, type, dates) {
+  const { documentType, title, nameSpan, isGranted, candidates } = type;
+  if (!documentType || isGranted) return false;
+  const hasDecision = findMatches(layout.folded, DECISION_PATTERN).some(
+    (span) => !isConditional(layout, span),
+  );
+  // With another candidate type, the decision can be about that one.
+  if (title && isTableRow(title)) return !hasDecision || candidates.length > 1;
+  if (title && isSubjectLine(title)) return !hasDecision;
+  return !nameSpan && !hasDecision && !statesOwnTerm(layout, dates);
+}
+
+function isTableRow({ line, prominence }) {
+  return prominence < MIN_TITLE_PROMINENCE && /\d/.test(line.right?.text);
+}
+
+function isSubjectLine({ line }) {
+  return SUBJECT_LINE_PATTERN.test(`${line.left?.folded ?? ''}\n${line.folded}`);
+}
+
+/** A dated paper with a validity is the document itself, unless it is a letter about the reader's. */
+function statesOwnTerm(layout, { issue, validity }) {
+  const hasTerm = Boolean(validity.date ?? validity.hasNoExpiry) && !validity.problem;
+  if (!issue || !hasTerm) return false;
+  const hasLabelledDates = ['issue', 'preferred'].includes(issue.role) && validity.isEndDate;
+  return hasLabelledDates || !hasMatch(layout.folded, CORRESPONDENCE_PATTERN);
 }

@@ -102,3 +102,46 @@ test.each([
 ])('accepts a bill with "%s"', (body) => {
   expect(getReviewReason('# IMPUESTO PREDIAL 2026', body)).toBeNull();
 });
+
+test('accepts a receipt that asks for no payment', () => {
+  expect(getReviewReason('# IMPUESTO PREDIAL 2026', 'Recibo 4471\nImporte: $900.00')).toBeNull();
+});
+
+const UNTITLED_LEASE = `El arrendador entrega al arrendatario en arrendamiento el local con clave catastral 24-020-113-008.
+  Renta mensual: $9,000.00
+  Depósito en garantía: $9,000.00
+  Fiador: Ana Ruiz
+  Vigencia: un año
+  Matehuala, S.L.P., a 20 de febrero de 2026`;
+
+test('accepts an untitled paper that states its own term', () => {
+  expect(analyzeText(UNTITLED_LEASE)).toMatchObject({
+    expiresOn: '2027-02-20',
+    reviewReason: null,
+  });
+});
+
+test('refuses a letter that states the term of a paper', () => {
+  const letter = `Estimada señora Ruiz:\n${UNTITLED_LEASE}`;
+
+  expect(analyzeText(letter).reviewReason).toMatch(/Habla del trámite/);
+});
+
+test('asks for review when a scanned tax receipt shows only an earlier year', () => {
+  const text = `# RECIBO DE IMPUESTO PREDIAL
+    Clave catastral: 24-020-113-008
+    Fecha de pago: 11/02/2026
+    Rezago predial 2025 | $900.00`;
+
+  expect(analyzeText(text, { source: 'ocr' }).reviewReason).toMatch(/periodo/);
+});
+
+test('accepts an untitled receipt that fits only one type', () => {
+  const text = `Transacción aprobada
+    Aplicamos tu pago anticipado del predial del año 2027.
+    Clave catastral: 24-020-113-008
+    Aplicado: 18/12/2026
+    Monto: $900.00`;
+
+  expect(analyzeText(text)).toMatchObject({ typeId: 'predial', reviewReason: null });
+});

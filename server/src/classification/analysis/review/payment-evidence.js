@@ -13,12 +13,12 @@ const PAID_PATTERN = compilePhrases(
   /recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))/,
   /pagaste|abonaste|(recibimos|aplicamos|registramos) (su|tu|el) pago|confirmacion de pago|gracias por pagar (su|tu)|qued[oa] cubierto|gracias por (su|tu) pago/,
   /(pago|transaccion|operacion|cargo) (fue |ha sido |se )?(recibid|aplic|realiz|efectu|exitos|aprobad|registr|acredit|confirmad)/,
-  /(importe|monto|efectivo) recibido|aprobada\b|certificacion de (pago|caja)/,
+  /(importe|monto|efectivo|cantidad|suma|total) recibid[oa]|aprobada\b|certificacion de (pago|caja)/,
   /pago en una sola exhibicion|\bpue\b/,
 );
 /** A receipt prints these, and so do some bills. */
 const RECEIPT_PATTERN = compilePhrases(
-  /\bpago\b|recibo (oficial|de (caja|ingresos?))|comprobante de caja|cajer[oa]\b|\bticket/,
+  /\bpago\b|\brecibo|comprobante de caja|cajer[oa]\b|\bticket/,
   /\bcontado\b|autorizacion bancaria|\befectivo[\s:$]+\d/,
 );
 const BILL_PATTERN = compilePhrases(

@@ -9,6 +9,7 @@ const OTHER_ACRONYM = /sacmex|segiagua|sadm|cesp[temn]e?|jmas|cmas|simas|interap
 export default {
   key: 'agua',
   noun: 'el recibo del agua',
+  isMunicipal: true,
   topic: /\baguas?\b/,
   titles: [
     /(recibo|boleta|comprobante|pago)( oficial| anual)?( de pago)?( del?| por)?( los)?( servicios?| consumo| derechos)?( de)? agua/,

@@ -3,6 +3,7 @@ import { FEE_LABELS } from './shared-labels.js';
 export default {
   key: 'alineamiento',
   noun: 'la constancia',
+  isMunicipal: true,
   topic: /alineamiento(?! y compatibilidad)|(numero|no|num|numeracion) oficial|nomenclatura/,
   isCredential: true,
   titles: [

@@ -5,7 +5,7 @@ import { findTypeEvidence, getIssuerText } from './type-evidence.js';
 
 const MIN_CANDIDATE_SCORE = 2;
 const MIN_SUGGESTION_SCORE = 3.5;
-const MIN_FILING_SCORES = { title: 4.2, nameSpan: 6, unnamed: 6 };
+const MIN_FILING_SCORES = { titled: 4.2, onlyCandidate: 5.2, untitled: 6 };
 const MIN_FILING_MARGIN = 2.5;
 const CITED_RIVAL_WEIGHT = 0.65;
 const CITED_TITLE_RATIO = 0.75;
@@ -28,8 +28,7 @@ export function identifyType(layout, headings, documentTypes) {
 
   // Reaches CONFIDENCE_THRESHOLD when both the score and the margin reach their minimum.
   const margin = best.score - Math.max(0, ...rivals.map((rival) => getRivalScore(rival, best)));
-  const minScore =
-    MIN_FILING_SCORES[['title', 'nameSpan'].find((evidence) => best[evidence]) ?? 'unnamed'];
+  const minScore = getMinFilingScore(best, candidates);
   const strength = Math.min(best.score / minScore, margin / MIN_FILING_MARGIN);
   const span = best.nameSpan ?? best.topicSpan;
   return {
@@ -39,6 +38,11 @@ export function identifyType(layout, headings, documentTypes) {
     source: span && quoteSpans(layout, span),
     problem: strength < 1 ? 'No queda claro qué documento es. Confirma el tipo' : undefined,
   };
+}
+
+function getMinFilingScore({ title }, candidates) {
+  if (title) return MIN_FILING_SCORES.titled;
+  return candidates.length === 1 ? MIN_FILING_SCORES.onlyCandidate : MIN_FILING_SCORES.untitled;
 }
 
 /** A type that is only cited counts for less against the one that the document calls itself. */

@@ -8,6 +8,7 @@ const WORK =
 export default {
   key: 'licencia_construccion',
   noun: 'la licencia',
+  isMunicipal: true,
   topic: /construccion|edificacion|\bobra\b/,
   isCredential: true,
   titles: [buildPhrase`(${CREDENTIAL}|manifestacion) (de|para)( la)?( regularizacion de)? ${WORK}`],

@@ -5,6 +5,7 @@ import { CREDENTIAL } from './title-words.js';
 export default {
   key: 'licencia_funcionamiento',
   noun: 'la licencia',
+  isMunicipal: true,
   topic: /funcionamiento|empadronamiento|\bgiros?\b/,
   isCredential: true,
   titles: [

@@ -12,6 +12,7 @@ const TAX_NAME =
 export default {
   key: 'predial',
   noun: 'el recibo del predial',
+  isMunicipal: true,
   topic: /(?<!(cuenta|clave|cta\.?)\s?)predial/,
   titles: [
     TAX_NAME,

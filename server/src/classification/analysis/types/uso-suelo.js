@@ -8,6 +8,7 @@ const PAPER = buildPhrase`(${CREDENTIAL}|factibilidad|informe|carta)( de ${ASSES
 export default {
   key: 'uso_suelo',
   noun: 'el uso de suelo',
+  isMunicipal: true,
   topic: /usos? del? suelo|zonificacion/,
   isCredential: true,
   titles: [
