@@ -53,7 +53,7 @@ function selectCandidates(index, scores) {
 
 function selectBestIds(totals, count) {
   const positiveScores = totals.filter((score) => score > 0).sort();
-  const minScore = positiveScores.at(-count) ?? Number.MIN_VALUE;
+  const minScore = positiveScores.at(-count) ?? positiveScores[0] ?? Infinity;
   const ids = [];
   for (let id = 0; id < totals.length; id += 1) {
     if (totals[id] >= minScore) ids.push(id);
