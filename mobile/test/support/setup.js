@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -12,14 +11,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// The query persister's throttle cannot be cancelled, and its last timeout would delay Jest's exit.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 // Responses of the real server update the app at any moment, so they cannot be wrapped in act().
 beforeAll(() => {
