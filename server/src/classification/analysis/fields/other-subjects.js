@@ -28,7 +28,7 @@ const OTHER_SUBJECTS = [
   /credencial|carnet|pasaporte|cedula profesional|identificacion oficial|\bine\b/,
   /poder notarial|nombramiento/,
   /\b(d r o|c\/se|c\.s\.e)\b/,
-  /registro (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)/,
+  /(registro|licencia) (estatal |municipal )?(de|del|como) (perito|director|corresponsable|valuador|consultor|tercer)/,
   /(perito|corresponsable|responsable de obra|consultor|valuador)\b.{0,70}\b(registro|reg\b|acreditacion)/,
   /certificado (digital|de sello|del? (la )?firma)|firma electronica|linea de captura|pase de caja/,
   /referencia (bancaria|de pago)|descuento|promocion/,

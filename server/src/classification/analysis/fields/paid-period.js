@@ -12,6 +12,7 @@ const PARTIAL_YEAR_PATTERN = compilePhrases(
   PERIOD_UNIT_PATTERN,
   /pago (bimestral|semestral|trimestral|mensual)|parcialidad|pago \d (de|\/) [2-9]|mitad|\b([1-4][st]|[st][1-4])\b/,
 );
+const RANGE_END_PATTERN = /^\s?(?:al|hasta el) ?(?:\d|bim|trim|sem|mes\b)/;
 const PERIOD_CAPTION_PATTERN = compilePhrases(
   /periodos?( (pagados?|cubiertos?|de pago|que (ampara|cubre|se paga)))?/,
 );
@@ -44,9 +45,13 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
     rival !== undefined && rival.date.slice(0, 7) > best.date.slice(0, 7);
   const isClear =
     best === year
-      ? !hasUndatedPeriod && !paysOnlyArrears(layout, years) && isWholeYear(layout, definition)
+      ? !hasUndatedPeriod &&
+        !hasMatch(getFoldedText(layout, year.label), PERIOD_UNIT_PATTERN) &&
+        !paysOnlyArrears(layout, years) &&
+        isWholeYear(layout, definition)
       : !best.isAmbiguous &&
         best.status !== 'unclear' &&
+        !startsUnreadRange(layout, best) &&
         (best === labelledRange || !isOutlasted(otherPeriod)) &&
         !years.some(
           (other) => isOutlasted(other) && isPaidYear(layout, other, { best, definition }),
@@ -68,8 +73,13 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
   };
 }
 
+/** A range that starts and ends in one period outranks its own start. */
 function findLatest(periods) {
-  return periods.toSorted((first, second) => second.date.localeCompare(first.date))[0];
+  return periods.toSorted(
+    (first, second) =>
+      second.date.localeCompare(first.date) ||
+      (isOverlapping(first, second) ? second.end - first.end : 0),
+  )[0];
 }
 
 /** Whether `year` is itself paid, as opposed to being the year in which the `best` period falls. */
@@ -92,6 +102,11 @@ function hasUnreadRow(layout, years, periods) {
       (above?.text === text && [above.left, above.right].some(hasPeriod))
     );
   });
+}
+
+/** In "del bim. 1/2025 al bim. 6/202S", `period` is only the start of a range whose end OCR damaged. */
+function startsUnreadRange({ folded }, period) {
+  return RANGE_END_PATTERN.test(folded.slice(period.end));
 }
 
 /** A tax receipt lists arrears before the current year, whose row OCR can lose. */

@@ -72,6 +72,7 @@ test.each([
   'Vigencia: 60 días hábiles',
   'Vigencia: un año a partir de su notificación',
   'Vigencia: 2026-2027',
+  'Vence el dicciséis de enero de 2027',
   'Vigencia: 2 (tres) años',
   'Vigencia: 3? de ??? de 2026',
 ])('invents no day for "%s"', (body) => {

@@ -11,7 +11,8 @@ const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendado
   construccion contratante contribuyente cotizacion dictamen domicilio edificacion ejercicio emision
   escritura establecimiento estructural expedicion expediente funcionamiento gravamen gravamenes
   improcedente impuesto indefinida inmueble licencia manifestacion manzana municipal municipio
-  notificaciones numero pagado periodo permanente poliza predial prorrogar proteccion refrendo semestre
+  notificaciones numero pagado periodo permanente poliza predial prorrogar proteccion refrendo
+  requerimiento semestre
   seguridad solicitante solicitud terminacion termina testimonio ubicacion vencimiento vigencia
   vigente zonificacion dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
   veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta fecha limite hasta
@@ -40,6 +41,9 @@ export function repairOcrText(text) {
     )
     .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])|(?<=\b[A-Z])l(?=-\d)/g, 'I')
     .replace(/\bN0\. ?/g, 'No. ')
+    .replace(/(?<=\b(?:d?e|a))1\b/g, 'l')
+    .replace(/\bFE8\b/g, 'FEB')
+    .replace(/\b[lI](?=\d ?(?:meses|d.as|a.os|de [a-z]+ del? \d))/gi, '1')
     .replace(/(?<=[a-z]{4}\.)(?=[A-Z][a-z])/g, ' ')
     .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
     .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)

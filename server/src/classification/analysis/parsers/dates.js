@@ -12,8 +12,10 @@ export const MONTH_SOURCE = [...MONTH_NAMES, 'setiembre', 'sept', ...MONTH_ABBRE
 
 const GAP = String.raw`[\s.,/()-]{0,3}`;
 const DAY_WORDS = `primero?|ultimo|${NUMBER_WORDS_SOURCE}`;
+// The "seis" that ends a damaged "dieciséis" is not a day.
+const WORD_START = '(?<=^|[^a-z]|el|al?|los|hoy|en|de)';
 // A notary repeats a number in words: "15 (quince)" or "15 quince".
-const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${DAY_WORDS})(?:°|o|ro|ero|\))?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
+const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${WORD_START}(?:${DAY_WORDS}))(?:°|o|ro|ero|\))?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
 const MONTH = `(?<month>${MONTH_SOURCE})`;
 const YEAR_PREFIX = String.raw`(?:del?${GAP})?(?:a[nfi]{0,2}o${GAP})?(?:de${GAP})?`;
 // The lookahead refuses a year whose last word is damaged: "dos mil veint1seis" is not 2000.
@@ -35,7 +37,7 @@ const DATE_PATTERNS = [
   // 15/03/26
   String.raw`(?<![\d/]|\w-)(?<day>\d{1,2})(?<separator>[-/.])(?<month>\d\d)\k<separator>(?<year>\d\d)(?:(?![-/.]?\d)|(?=\d\d:))`,
   // 15 mar 26
-  String.raw`(?<!\d)(?<day>\d{1,2})(?<separator>[-/. ]?)${MONTH}\.?\k<separator>(?<year>${SHORT_YEAR}|\d\d(?=\d\d:))`,
+  String.raw`(?<!\d)(?<day>\d{1,2}) ?(?<separator>[-/.]?)${MONTH}\.?\k<separator> ?(?<year>${SHORT_YEAR}|\d\d(?=\d\d:))`,
   // día: 15 mes: 03 año: 2026
   String.raw`dia[:\s]{0,2}(?<day>\d{1,2})\s?mes[:\s]{0,2}(?<month>\d{1,2}|${MONTH_SOURCE})\s?ano[:\s]{0,2}(?<year>\d{4})`,
   // 15 03 2026

@@ -15,7 +15,7 @@ const PLACE_NOUN =
   obra, toma, servicio, suministro, local, lote, terreno, edificio, edificacion, vivienda, casa, bien,
   activo, instalacion, instalaciones, unidad economica, bodega, nave, departamento, almacen, planta,
   plaza, hotel, restaurante, tienda, solar, fraccion`);
-const PLACE = buildPhrase`${PLACE_NOUN}\b`;
+const PLACE = buildPhrase`${PLACE_NOUN}(\b|(?=del?\b))`;
 
 const ITEM_START = /^(\w{1,4}[.)] )?/;
 const ADDRESS = /domicilio|\bdom\b|direccion/;
@@ -34,7 +34,7 @@ export const ADDRESS_RULES = compileLabelRules([
       buildPhrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
       buildPhrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
       buildPhrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
-      /\bnotif(icacion(es)?)?\b|notifica(r|mos) en|(senala|designa).{0,60}domicilio/,
+      /\bnotif(icacion(es)?)?\b|notificar en|notificamos|(senala|designa).{0,60}domicilio/,
     ].map((label) => buildPhrase`${label}(.{0,50}${LOCATED} en)?`),
   },
   {
@@ -141,7 +141,7 @@ export const ANTECEDENT_RULES = compileLabelRules([
 ]);
 
 /** "Grupo Altiplano, S.A. de C.V., Roble 88", or "la compradora, que factura en Roble 88". */
-export const PARTY_NAME_END_PATTERN = buildPhrase`(${COMPANY_SUFFIX}|${PARTY})(,\s?(que|quien|cuy[oa])\s[a-z\s]{3,30}\ben)? $`;
+export const PARTY_NAME_END_PATTERN = buildPhrase`(${COMPANY_SUFFIX}|${PARTY})(\.?,\s?(que|quien|cuy[oa])\s[a-z\s]{3,30}\ben)? $`;
 export const PARTY_CAPTION_PATTERN = buildPhrase`${ITEM_START}((el|la) )?(${PARTY}|solicita\b|para$)`;
 export const PLACE_CAPTION_PATTERN = buildPhrase`${ITEM_START}(${PLACE}|(sitio|objeto|propiedad)\b)`;
 export const CONTRACT_PARTY_PATTERN = buildPhrase`^(nombre del )?${CONTRACT_PARTY}a?\b`;

@@ -60,3 +60,13 @@ test('does not suggest a street on a paper that names only another town', () => 
 
   expect(analyzeLicense(body, 'Ayuntamiento de Rioverde').propertyId).toBeNull();
 });
+
+test('asks for review when a second address in the building has an unreadable unit', () => {
+  const properties = [OFFICE, { ...OFFICE, id: 'shop', street: 'Calle Roble 88, Local 9' }];
+  const text = `# CONTRATO DE ARRENDAMIENTO
+    Contacto: ${OFFICE_ADDRESS}
+    Renta mensual: nueve mil pesos, que cubrirá el inquilino los primeros días de cada mes
+    Lugar: Calle Roble 88, Lxcxl 9, C.P. 78520`;
+
+  expect(analyzeText(text, { properties }).reviewReason).toMatch(/más de un domicilio/);
+});

@@ -9,7 +9,7 @@ const MAX_ADDRESS_TAIL_LENGTH = 45;
 const SUBJECT_LABEL_PATTERN = compilePhrases(
   /\n(respecto|por) del? (el )?(predio|inmueble)/,
   /(^|\n)(ubicacion|ubic\b|localizacion)(?![^]{0,25}\b(la|el) mism[oa])/,
-  /(^|\n)(\d\. )?(predio|inmueble|propiedad|bien)(:|\s?[a-z]+ad[oa][:\n])/,
+  /(^|\n)(\d\. )?(predio|inmueble|propiedad|bien|finca)(:|\s?[a-z]+ad[oa][:\n])/,
   /\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d/,
   /(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
   /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
@@ -26,7 +26,10 @@ export function isSpecific({ number, hasNoNumber, parts }) {
  */
 export function findRivalClaim({ layout, addressMatches, addresses }, { property, mention, role }) {
   const ownMatches = addressMatches.filter(
-    (match) => match.property === property && match.fit !== 'different',
+    (match) =>
+      match.property === property &&
+      match.fit !== 'different' &&
+      !isSharedPartialMatch(match, addressMatches),
   );
   // The pattern for any address needs a street type, which a portfolio match does not.
   const portfolioAddresses = addressMatches.map((match) => match.mention).filter(isSpecific);
@@ -46,6 +49,18 @@ export function findRivalClaim({ layout, addressMatches, addresses }, { property
   const isRival = (address) =>
     address.role === 'subject' && (!isExplicit || address.start < mention.start);
   return others.some(isRival) ? 'equal' : undefined;
+}
+
+/** A numbered address that lacks its unit can be that of another unit in the building. */
+function isSharedPartialMatch({ property, mention, fit }, addressMatches) {
+  return (
+    fit === 'partial' &&
+    isSpecific(mention) &&
+    addressMatches.some(
+      (other) =>
+        other.mention === mention && other.property !== property && other.fit === 'partial',
+    )
+  );
 }
 
 /** A town or a district after the house number can share its name with a street. */

@@ -140,6 +140,7 @@ export const STATUS_RULES = [
     statements: [
       /se (revoca|declara (la nulidad|nul[oa]))/,
       /(poliza|licencia|recibo|permiso|comprobante|cfdi)\b.{0,30}(ha sido|fue|quedo|ha quedado) (cancelad|revocad|anulad|suspendid)/,
+      /\b(su|tu) (poliza|licencia|permiso)\b.{0,200}(ha sido|fue|quedo) (cancelad|revocad)/,
       /dan por (terminado|rescindido)/,
     ],
     headingWords: [/cancelad[oa]|revoca|clausura|rescision/],

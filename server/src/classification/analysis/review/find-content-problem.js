@@ -1,5 +1,7 @@
 import { findReferenceNumber } from '../fields/reference-number.js';
+import { MIN_TITLE_SIZE } from '../layout/headings.js';
 import { isConditional } from '../layout/labels.js';
+import { findAmounts } from '../parsers/amounts.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { findBlockingRule } from './find-blocking-rule.js';
 import { findPaymentProblem } from './payment-evidence.js';
@@ -33,6 +35,8 @@ export function findContentProblem(layout, { headings, type, dates }) {
     return { reason: requiredEvidence.reason, keepsType: true };
   if (definition.requiresNumber && !findReferenceNumber(layout, type))
     return { reason: `No encontramos el número de ${definition.noun}`, keepsType: true };
+  if (isCitedInTable(type))
+    return { reason: 'No queda claro qué documento es. Confirma el tipo', keepsType: true };
   if (definition.validity === 'paidPeriod')
     return findPaymentProblem(layout, headings, dates.issue);
   if (isOnlyAboutType(layout, type, dates))
@@ -40,21 +44,32 @@ export function findContentProblem(layout, { headings, type, dates }) {
   return undefined;
 }
 
+/** A paper lists the others that it required, each beside its number or date. A charge has an amount. */
+function isCitedInTable({ title, isGranted, candidates }) {
+  if (!title || isGranted || candidates.length < 2) return false;
+  let lastCell = title.line;
+  while (lastCell.right) lastCell = lastCell.right;
+  return isTableRow(title) && findAmounts(lastCell.folded).length === 0;
+}
+
 /** A request or a reminder has the subject line and the vocabulary of the paper that it is about. */
 function isOnlyAboutType(layout, type, dates) {
-  const { documentType, title, nameSpan, isGranted, candidates } = type;
+  const { documentType, title, nameSpan, isGranted } = type;
   if (!documentType || isGranted) return false;
   const hasDecision = findMatches(layout.folded, DECISION_PATTERN).some(
     (span) => !isConditional(layout, span),
   );
-  // With another candidate type, the decision can be about that one.
-  if (title && isTableRow(title)) return !hasDecision || candidates.length > 1;
-  if (title && isSubjectLine(title)) return !hasDecision;
-  return !nameSpan && !hasDecision && !statesOwnTerm(layout, dates);
+  if (hasDecision) return false;
+  if (title) return isTableRow(title) || isSubjectLine(title);
+  return !nameSpan && !statesOwnTerm(layout, dates);
 }
 
 function isTableRow({ line, prominence }) {
-  return prominence < MIN_TITLE_PROMINENCE && /\d/.test(line.right?.text);
+  const isBesideDate = line.size < MIN_TITLE_SIZE && /^\d\d\/\d\d\/\d+$/.test(line.right?.text);
+  return (
+    (isBesideDate && Boolean(line.above?.right)) ||
+    (prominence < MIN_TITLE_PROMINENCE && /\d/.test(line.right?.text))
+  );
 }
 
 function isSubjectLine({ line }) {

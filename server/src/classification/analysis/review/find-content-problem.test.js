@@ -41,6 +41,11 @@ test.each([
   ['# PROGRAMA INTERNO DE PROTECCIÓN CIVIL', 'Brigadas y simulacros', /autoridad/],
   ['# IMPUESTO PREDIAL 2026', 'PAGADO\nSaldo pendiente $6,000.00', /parcial/],
   ['# LICENCIA DE FUNCIONAMIENTO', '# CANCELADA', /cancelado/],
+  [
+    '# SEGURO DE DAÑOS',
+    'Su póliza 4471, contratada sobre el local de Plaza Carranza, quedó cancelada.',
+    /cancelado/,
+  ],
   ['# PÓLIZA DE SEGURO\nEndoso de cancelación', '', /cancelado/],
   ['PROTECCIÓN CIVIL\n# ACTA DE INSPECCIÓN No. 114', 'Visto bueno anterior: 88', /acta de visita/],
   ['# RECIBO OFICIAL\nConcepto: Licencia de funcionamiento', 'Giro: farmacia', /pago de derechos/],
@@ -83,6 +88,7 @@ test.each([
 
 test.each([
   'Total a pagar: $900.00',
+  'Importe: $900.00\nSi ya pagó, ignore este aviso.\nEste recibo no acredita la propiedad.',
   'Total a pagar: $900.00\nSolo es válido con el sello de PAGADO.',
   'Total a pagar: $900.00\nÚltimo pago\nFecha de pago: 12/01/2025',
   'Total a pagar: $900.00\nGracias por su pago anterior.',
@@ -144,4 +150,26 @@ test('accepts an untitled receipt that fits only one type', () => {
     Monto: $900.00`;
 
   expect(analyzeText(text)).toMatchObject({ typeId: 'predial', reviewReason: null });
+});
+
+test.each(['Del bim. 1/2026 al bim. 6/202S', 'Predial 3cr. bimestre de 2026'])(
+  'asks for review of the damaged period in "%s"',
+  (concept) => {
+    const text = `# RECIBO DE IMPUESTO PREDIAL
+      Clave catastral: 24-020-113-008
+      Fecha de pago: 11/02/2026
+      ${concept} | $900.00`;
+
+    expect(analyzeText(text, { source: 'ocr' }).reviewReason).toMatch(/periodo/);
+  },
+);
+
+test('does not file a paper as one that its table of requirements cites', () => {
+  const body = `Giro: farmacia\nAforo: 20 personas\nHorario de funcionamiento: 9 a 18 h
+    ${'Condiciones generales:\n'.repeat(8)}
+    Impuesto predial 2026 | F-1610988
+    Dictamen de protección civil | DA-3317
+    PAGADO`;
+
+  expect(getReviewReason('Tesorería Municipal', body)).toMatch(/Confirma el tipo/);
 });

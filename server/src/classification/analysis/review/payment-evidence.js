@@ -23,7 +23,8 @@ const RECEIPT_PATTERN = compilePhrases(
 );
 const BILL_PATTERN = compilePhrases(
   /(a|por) pagar|pag(ue|ar|uese) antes|limite de pago|fecha limite|linea de captura/,
-  /adeudo total|total (del )?adeudo|\bppd\b/,
+  /adeudo total|total (del )?adeudo|\bppd\b|\badeuda\b|ultimo dia (de|para)/,
+  /se (le )?requiere\b|\bembargo\b|si ya pago|evite (el corte|la suspension)/,
   /\bvenc(e|imiento|ido)|valid[oa] hasta|referencia (bancaria|de pago)|si paga/,
   /lugares de pago|(donde|puede) pagar|\bpague\b|presente este|pago oportuno/,
 );
