@@ -5,8 +5,10 @@ import { Worker } from 'node:worker_threads';
 // running jobs, and needs its children for that.
 for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, () => {});
 
-// An ordinary exit during inference aborts with a core dump.
-process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+// `error` is a result sent to a parent that has died. An ordinary exit during inference aborts
+// with a core dump.
+for (const eventName of ['disconnect', 'error'])
+  process.on(eventName, () => process.kill(process.pid, 'SIGKILL'));
 
 new Worker(new URL('./parent-watchdog-thread.js', import.meta.url), {
   workerData: { parentPid: process.ppid },
