@@ -24,6 +24,7 @@ import { getRowStatus, isColumnHeader } from './period-tables.js';
 
 const MAX_CELL_LENGTH = 90;
 const ADVICE_REACH = 14;
+const MAX_DAY_PREFIX_LENGTH = 16;
 const QUARTER_COUNT = 4;
 const MAX_MENTION_COUNT = 150;
 
@@ -92,7 +93,7 @@ const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en cu
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN =
   /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se ?[a-z]+[aei]ran?|llegara)\b/;
-const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$/;
+const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$|dias ?[a-z]{2,3} ?mes ?(?:de ?)?$/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| ?de))){1,6}(?:(?:\/| ?del? ?)?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?(?: del? 20\d\d)?$/;
 
@@ -105,7 +106,8 @@ export function findPeriodMentions(layout, { labelledDates, issueDate, definitio
   const isOutside = (spans) => (span) => !spans.some((other) => isOverlapping(other, span));
   const undatedText = maskSpans(layout.folded, labelledDates);
   const followsDay = ({ start, isSingleMonth }) =>
-    isSingleMonth && DAY_PREFIX_PATTERN.test(undatedText.slice(Math.max(0, start - 8), start));
+    isSingleMonth &&
+    DAY_PREFIX_PATTERN.test(undatedText.slice(Math.max(0, start - MAX_DAY_PREFIX_LENGTH), start));
   const named = [
     ...findPeriods(undatedText).filter((period) => !followsDay(period)),
     ...findIndexCells(layout),

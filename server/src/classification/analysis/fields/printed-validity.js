@@ -163,12 +163,22 @@ function findEndDates(layout, { labelledDates, issueDate, definition }) {
       isEndDate: true,
       isWholeTerm: date.rangeStart?.label?.rule.role === 'validity',
       hasStart: Boolean(date.rangeStart) || labelledDates.some(({ role }) => role === 'start'),
-      isOwn: isAboutItself(layout, date.rangeStart ?? date, {
-        label: date.rangeStart?.label ?? date.label,
-        definition,
-      }),
+      isOwn:
+        !sharesHeaderWithCitedDate(date, labelledDates) &&
+        isAboutItself(layout, date.rangeStart ?? date, {
+          label: date.rangeStart?.label ?? date.label,
+          definition,
+        }),
     }))
     .sort((first, second) => second.date.localeCompare(first.date));
+}
+
+/** A column that holds the expiry of one cited paper lists those of others too. */
+function sharesHeaderWithCitedDate({ label }, labelledDates) {
+  return (
+    label !== undefined &&
+    labelledDates.some((other) => other.role === 'other' && other.label?.start === label.start)
+  );
 }
 
 /** "Del 1 de enero al 31 de diciembre" of the year of issue needs no label. */

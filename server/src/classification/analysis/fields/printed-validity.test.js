@@ -93,6 +93,7 @@ test.each([
   'Vence: 31/12/2026\nVigente hasta el 15/03/2027',
   'Vence: 31/12/2026\nLa presente tiene vigencia de dos años.',
   'Documento | Vigencia\nFumigación | 30/06/2026',
+  'Concepto | Vencimiento\nPóliza de seguro | 09/07/2026\nDictamen estructural | 01/08/2026\nFumigación | 30/06/2026',
   'Vence: 31/12/2025',
   'Vence: 31/12/2076',
 ])('asks for review of the doubtful dates in "%s"', (body) => {

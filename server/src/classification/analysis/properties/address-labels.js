@@ -21,7 +21,7 @@ const ITEM_START = /^(\w{1,4}[.)] )?/;
 const ADDRESS = /domicilio|\bdom\b|direccion/;
 const LOCATED = /(ubicad|situad|localizad|instalad|\bsit)[oa]s?\b/;
 const GUARANTEE =
-  /\b(en|como) garantia|garantiza|fiadora? (es|declara|senala|acredita|manifiesta)\b/;
+  /(\ben|como) garantia|garantiza|fiadora? (es|declara|senala|acredita|manifiesta)\b/;
 const OF_THE = /del? (la )?/;
 
 /** `owned` is an address "of" whichever noun precedes it, and `plain` has no owner at all. */

@@ -65,11 +65,9 @@ export function findAddresses(layout, title) {
 
 function findAddressLabel(layout, span, title) {
   const line = getLineAt(layout, span.start);
-  const leftLabel =
-    span.start === line.start &&
-    line.left &&
-    findLastLabel(layout, line.left, wording.ADDRESS_RULES);
-  if (leftLabel?.rule?.role === 'party' && isCaption(line.left)) return leftLabel;
+  const caption = [line.left, line.above].find((cell) => cell && isCaption(cell));
+  const captionLabel = caption && findLastLabel(layout, caption, wording.ADDRESS_RULES);
+  if (span.start === line.start && captionLabel?.rule.role === 'party') return captionLabel;
 
   const label = findLabel(layout, span, { rules: wording.ADDRESS_RULES, peers: [] });
   // In a letterhead, the line above an address is a name: "Corredor Público de la Plaza de Hidalgo".
