@@ -92,7 +92,7 @@ const YEAR_PATTERN = new RegExp(
 const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en curso|actual))/;
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 const ADVICE_PATTERN =
-  /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se ?[a-z]+[aei]ran?|llegara)\b/;
+  /\b(?:si|pague|recuerde|aproveche|puede|podra|debera|obtenga|evite|vence|se ?[a-z]+[aei]ran?(?:en)?|llegara)\b/;
 const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$|dias ?[a-z]{2,3} ?mes ?(?:de ?)?$/;
 const INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| ?de))){1,6}(?:(?:\/| ?del? ?)?20\d\d)?$|^(?:primer|segund|tercer|cuart|quint|sext)o?(?: al? [a-z]+)?(?: del? 20\d\d)?$/;

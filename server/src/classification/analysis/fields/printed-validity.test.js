@@ -155,6 +155,12 @@ test('only suggests a later date that has no label of validity', () => {
   });
 });
 
+test('reads a day whose first digit OCR took for a letter', () => {
+  expect(analyzeLicense('Vence: l9/NOVIEMBRE/2026', { source: 'ocr' }).expiresOn).toBe(
+    '2026-11-19',
+  );
+});
+
 test('reads a validity that OCR damaged', () => {
   const analysis = analyzeLicense('VlGENClAHASTA EL 3O DE 0CTUBRE DE 2O26', { source: 'ocr' });
 

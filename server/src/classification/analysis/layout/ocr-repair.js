@@ -43,7 +43,7 @@ export function repairOcrText(text) {
     .replace(/\bN0\. ?/g, 'No. ')
     .replace(/(?<=\b(?:d?e|a))1\b/g, 'l')
     .replace(/\bFE8\b/g, 'FEB')
-    .replace(/\b[lI](?=\d ?(?:meses|d.as|a.os|de [a-z]+ del? \d))/gi, '1')
+    .replace(/\b[lI](?=\d ?(?:meses|d.as|a.os|de [a-z]+ del? \d|\/[a-z]{3,10}\/\d))/gi, '1')
     .replace(/(?<=[a-z]{4}\.)(?=[A-Z][a-z])/g, ' ')
     .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
     .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
