@@ -14,9 +14,12 @@ import { LOCAL_ENVIRONMENT } from './local-environment.js';
 import { SEED_PASSWORD, SEED_USERS } from './seed/accounts.js';
 import { seedDatabase } from './seed/seed.js';
 import { terminalMailer, terminalPushSender } from './stand-ins/terminal-senders.js';
+import { isReachable } from './testing/server-process.js';
+import { waitUntil } from './testing/wait-until.js';
 
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 await runCommand(async () => {
   const config = readDevelopmentConfig();
@@ -40,14 +43,20 @@ await runCommand(async () => {
     startPhoneBundler({ port: METRO_PORT, apiUrl, isOnLan: config.HOST !== '127.0.0.1' }),
     startPreviewBundler({ port: PREVIEW_PORT, apiUrl }),
   ];
-  printAddresses(apiUrl);
+  process.on('exit', () => bundlers.forEach((bundler) => bundler.kill()));
 
   handleShutdownSignals(async () => {
-    for (const bundler of bundlers) bundler.kill();
     await server.close();
     await stopWorker();
     await closeContext(context);
   });
+
+  await waitUntil(
+    `the preview answers at ${PREVIEW_URL}`,
+    () => isReachable(`${PREVIEW_URL}/status`),
+    { timeoutMs: 180_000 },
+  );
+  printAddresses(apiUrl);
 });
 
 function readDevelopmentConfig() {
@@ -70,7 +79,7 @@ function printAddresses(apiUrl) {
   console.log(`
   Lindero is running.
 
-  App preview   http://localhost:${PREVIEW_PORT}
+  App preview   ${PREVIEW_URL}
   Web console   ${apiUrl}/console
   API           ${apiUrl}  (described at /openapi.json)
   Metro         http://localhost:${METRO_PORT}  (for a development build)
