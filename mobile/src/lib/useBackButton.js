@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onPress` for Android's back button, and overrides the handlers mounted earlier. */
 export function useBackButton(onPress) {
@@ -7,6 +7,7 @@ export function useBackButton(onPress) {
 
   // Subscribes once, because the latest subscription runs first and must be the top overlay's.
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress();
       return true;
