@@ -45,6 +45,7 @@ test.each([
   ],
   ['Tiene vigencia de un año y deberá renovarse 30 días antes de su vencimiento.', '2027-03-15'],
   ['Es válida por un año, mientras no cambie el giro.', '2027-03-15'],
+  ['Vigencia: un año a partir de su resolución.', '2027-03-15'],
   ['Caduca a los seis meses de su expedición.', '2026-09-15'],
   ['Caduca al año de emitido.', '2027-03-15'],
   ['Ampara la operación del negocio hasta el 31/12/2026.', '2026-12-31'],

@@ -57,6 +57,7 @@ const START_PATTERN = buildPhrase`^.{0,70}?${START_WORD}|^ (naturales )?de (?=su
 const ISSUE_EVENT = compilePhrases(
   /exp[ei]d|emision|emitid|firma|otorgamiento|autorizacion|aprobacion|registro|elaboracion/,
   /celebracion|suscripcion|(su|est?a|presente|misma) fecha(?! de)|\bhoy\b|fecha arriba|la fecha\W*$/,
+  /resolucion|dictaminacion|concesion|certificacion/,
   /fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)/,
 );
 const DATE_FRAGMENT_PATTERN =
