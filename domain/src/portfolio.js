@@ -32,6 +32,7 @@ export function buildPortfolio(snapshot, today) {
   const propertiesById = indexById(allProperties);
   const properties = allProperties.filter((property) => !property.archived);
   const slots = properties.flatMap((property) => property.slots);
+  let documentsById;
   return {
     today,
     organization,
@@ -43,7 +44,11 @@ export function buildPortfolio(snapshot, today) {
     archivedProperties: allProperties.filter((property) => property.archived),
     propertiesById,
     documents,
-    documentsById: indexById(documents),
+    // Built on first use, because it is the largest index and the property list does not need it.
+    get documentsById() {
+      documentsById ??= indexById(documents);
+      return documentsById;
+    },
     procedures: snapshot.procedures.filter(
       (procedure) => !propertiesById.get(procedure.propertyId).archived,
     ),

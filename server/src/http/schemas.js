@@ -18,10 +18,14 @@ export function createDefaultParameterSchema(schema, defaultValue) {
   return z.preprocess(omitEmptyValue, schema.default(defaultValue)).default(defaultValue);
 }
 
-export const pageQuerySchema = z.object({
-  cursor: createOptionalParameterSchema(idSchema),
-  limit: createDefaultParameterSchema(z.coerce.number().int().min(1).max(500), 100),
-});
+export const pageQuerySchema = createPageQuerySchema(100);
+
+export function createPageQuerySchema(defaultLimit) {
+  return z.object({
+    cursor: createOptionalParameterSchema(idSchema),
+    limit: createDefaultParameterSchema(z.coerce.number().int().min(1).max(500), defaultLimit),
+  });
+}
 
 export function createPageSchema(itemSchema) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });

@@ -10,7 +10,7 @@ import {
   createPageSchema,
   idParamsSchema,
   noContentResponse,
-  pageQuerySchema,
+  createPageQuerySchema,
 } from '../../http/schemas.js';
 import { reviewSchema } from './schemas.js';
 import {
@@ -30,7 +30,10 @@ export function registerReviewRoutes(server, context) {
   server.get('/reviews', {
     schema: {
       summary: 'List the due diligence reviews of the active properties, newest first',
-      querystring: pageQuerySchema.extend({ propertyId: createOptionalParameterSchema(idSchema) }),
+      // Each review comes with its items, so a page holds fewer than usual.
+      querystring: createPageQuerySchema(30).extend({
+        propertyId: createOptionalParameterSchema(idSchema),
+      }),
       response: { 200: createPageSchema(reviewSchema) },
     },
     handler: ({ actor, query }) => listReviews(context, actor, query),

@@ -25,7 +25,7 @@ export function registerSyncRoutes(server, context) {
       summary: 'List the rows that changed after a cursor, or all rows without one',
       querystring: z.object({
         cursor: z.string().max(2000).optional(),
-        limit: z.coerce.number().int().min(1).max(2000).default(600),
+        limit: z.coerce.number().int().min(1).max(2000).default(400),
       }),
       response: { 200: changePageSchema },
     },
