@@ -15,3 +15,14 @@ export function groupRows(rows, getKey) {
   }
   return groups;
 }
+
+/** Returns the rows, compared by identity, that were removed from `previousRows`, added or moved. */
+export function listChangedRows(previousRows, rows) {
+  const removedRows = [];
+  let index = 0;
+  for (const previousRow of previousRows) {
+    if (previousRow === rows[index]) index += 1;
+    else removedRows.push(previousRow);
+  }
+  return removedRows.concat(rows.slice(index));
+}

@@ -1,4 +1,4 @@
-import { groupRows, indexById } from './collections.js';
+import { groupRows, indexById, listChangedRows } from './collections.js';
 import { countSlotStatuses, createSlotBuilder } from './slots.js';
 
 /** Returns `properties`, each with its `slots` and `statusCounts` on `today`. */
@@ -16,24 +16,20 @@ export function attachSlots({ properties, documents, documentTypes, defaultLeadD
  * Returns the view of `snapshot` on `today` that screens, reports and the assistant read.
  * `properties`, `slots`, `procedures` and `statusCounts` exclude archived properties; the maps by
  * id include them. `documents` has every state, and deleted documents too.
+ * With `previousPortfolio`, the result is the same, but unchanged properties keep their slots.
  */
-export function buildPortfolio(snapshot, today) {
+export function buildPortfolio(snapshot, today, previousPortfolio = null) {
   const { organization, users, documents } = snapshot;
   const documentTypes = [...snapshot.documentTypes].sort(
     (first, second) => first.position - second.position,
   );
-  const allProperties = attachSlots({
-    properties: snapshot.properties,
-    documents,
-    documentTypes,
-    defaultLeadDays: organization.defaultLeadDays,
-    today,
-  });
+  const allProperties = refreshSlots({ snapshot, documentTypes, today }, previousPortfolio);
   const propertiesById = indexById(allProperties);
   const properties = allProperties.filter((property) => !property.archived);
   const slots = properties.flatMap((property) => property.slots);
   let documentsById;
   return {
+    snapshot,
     today,
     organization,
     users,
@@ -56,4 +52,35 @@ export function buildPortfolio(snapshot, today) {
     slots,
     statusCounts: countSlotStatuses(slots),
   };
+}
+
+function refreshSlots({ snapshot, documentTypes, today }, previousPortfolio) {
+  const { properties, documents, organization } = snapshot;
+  const catalog = { documentTypes, defaultLeadDays: organization.defaultLeadDays, today };
+  if (!hasSameRules(previousPortfolio, snapshot, today))
+    return attachSlots({ ...catalog, properties, documents });
+
+  const previousSnapshot = previousPortfolio.snapshot;
+  const changedIds = new Set([
+    ...listChangedRows(previousSnapshot.properties, properties).map(({ id }) => id),
+    ...listChangedRows(previousSnapshot.documents, documents).map(({ propertyId }) => propertyId),
+  ]);
+  const rebuiltProperties = indexById(
+    attachSlots({
+      ...catalog,
+      properties: properties.filter(({ id }) => changedIds.has(id)),
+      documents: documents.filter(({ propertyId }) => changedIds.has(propertyId)),
+    }),
+  );
+  return properties.map(
+    ({ id }) => rebuiltProperties.get(id) ?? previousPortfolio.propertiesById.get(id),
+  );
+}
+
+function hasSameRules(portfolio, { documentTypes, organization }, today) {
+  return (
+    portfolio?.today === today &&
+    portfolio.snapshot.documentTypes === documentTypes &&
+    String(portfolio.organization.defaultLeadDays) === String(organization.defaultLeadDays)
+  );
 }

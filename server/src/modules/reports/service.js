@@ -1,6 +1,9 @@
 import { buildReport } from '@lindero/domain/reports';
 import { fetchReviewSummaries } from '../reviews/repository.js';
 
+// The portfolio cache returns the same object until its data or the date changes.
+const reportsByPortfolio = new WeakMap();
+
 export async function getReport(context, actor) {
   const { report } = await loadPortfolioReport(context, actor);
   return report;
@@ -14,5 +17,6 @@ export async function loadPortfolioReport({ portfolioCache, database }, { orgId 
       fetchReviewSummaries(transaction, orgId),
     ),
   ]);
-  return { portfolio, report: { ...buildReport(portfolio), reviews } };
+  if (!reportsByPortfolio.has(portfolio)) reportsByPortfolio.set(portfolio, buildReport(portfolio));
+  return { portfolio, report: { ...reportsByPortfolio.get(portfolio), reviews } };
 }

@@ -40,7 +40,10 @@ export function createPortfolioCache({ database, clock }) {
     const today = getToday(clock.now());
     const isUnchanged =
       entry.portfolio?.today === today && hasSameContent(snapshot, entry.snapshot);
-    return { snapshot, portfolio: isUnchanged ? entry.portfolio : buildPortfolio(snapshot, today) };
+    return {
+      snapshot,
+      portfolio: isUnchanged ? entry.portfolio : buildPortfolio(snapshot, today, entry.portfolio),
+    };
   }
 
   return {
