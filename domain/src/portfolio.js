@@ -26,7 +26,9 @@ export function buildPortfolio(snapshot, today, previousPortfolio = null) {
   const allProperties = refreshSlots({ snapshot, documentTypes, today }, previousPortfolio);
   const propertiesById = indexById(allProperties);
   const properties = allProperties.filter((property) => !property.archived);
-  const slots = properties.flatMap((property) => property.slots);
+  // Several times faster than flatMap at tens of thousands of slots.
+  const slots = [];
+  for (const property of properties) slots.push(...property.slots);
   let documentsById;
   return {
     snapshot,

@@ -34,7 +34,8 @@ export function createPortfolioCache({ database, clock }) {
         cursor: snapshot.cursor,
         limit: PAGE_ROW_COUNT,
       });
-      snapshot = applyChanges(snapshot, page);
+      // V8 stores a wide query row as a hash table. A parsed copy is smaller and faster to scan.
+      snapshot = applyChanges(snapshot, JSON.parse(JSON.stringify(page)));
     } while (page.hasMore);
 
     const today = getToday(clock.now());

@@ -51,28 +51,28 @@ export function isInNumberRange(value, { minimum = -Infinity, maximum = Infinity
 }
 
 function selectDocumentRows(conditions, properties, { portfolio }) {
+  const slotTests = conditions.map((condition) => createSlotTest(condition, portfolio));
   const rows = [];
   for (const property of properties) {
     for (const slot of property.slots) {
-      if (conditions.some((condition) => matchesSlot(condition, slot, portfolio))) {
+      if (slotTests.some((matchesSlot) => matchesSlot(slot)))
         rows.push(createSlotRow(slot, portfolio));
-      }
     }
   }
   return rows;
 }
 
-function matchesSlot(condition, slot, portfolio) {
-  const { typeIds, statuses, uploaderIds, dateField, dateRange, amountRange, hasNoExpiry } =
-    condition;
-  return (
-    (statuses ?? FILED_STATUSES).includes(slot.status) &&
-    matchesSelection(typeIds, [slot.typeId]) &&
+function createSlotTest(condition, portfolio) {
+  const { typeIds, uploaderIds, dateField, dateRange, amountRange, hasNoExpiry } = condition;
+  const statuses = condition.statuses ?? FILED_STATUSES;
+  const acceptsAnyType = typeIds.included.length + typeIds.excluded.length === 0;
+  return (slot) =>
+    statuses.includes(slot.status) &&
+    (acceptsAnyType || matchesSelection(typeIds, [slot.typeId])) &&
     (uploaderIds.length === 0 || uploaderIds.includes(slot.document?.uploadedBy)) &&
     (!dateRange || matchesDate(getSlotDate(slot, dateField, portfolio), dateRange)) &&
     (!amountRange || matchesAmount(slot.document?.extracted.amountMxn, amountRange)) &&
-    (!hasNoExpiry || getSlotExpiry(portfolio, slot) === null)
-  );
+    (!hasNoExpiry || getSlotExpiry(portfolio, slot) === null);
 }
 
 // Converting a time zone is slow, and every instant of one hour has the same local date.
