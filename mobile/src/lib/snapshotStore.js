@@ -52,7 +52,7 @@ export async function createSnapshotStore({ device, api, sessionDirectory, signa
           changes: { ...EMPTY_SNAPSHOT, cursor: snapshot.cursor },
           syncedAt,
         };
-    if (!changes) await device.files.writeText(basePath, serializeAsAscii(snapshot));
+    if (!changes) await device.files.writeText(basePath, JSON.stringify(snapshot));
     await device.files.writeText(journalPath, JSON.stringify(journal));
     state = { snapshot, journal };
     return snapshot;
@@ -69,11 +69,4 @@ export async function createSnapshotStore({ device, api, sessionDirectory, signa
       return previousRun;
     },
   };
-}
-
-/** One accent would make the engine decode the whole file into a string of twice the size. */
-function serializeAsAscii(value) {
-  const escapeCharacter = (character) =>
-    `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  return JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeCharacter);
 }
