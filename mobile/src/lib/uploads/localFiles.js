@@ -1,9 +1,13 @@
-import { formatOversizeMessage, MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
+import {
+  EMPTY_FILE_MESSAGE,
+  formatOversizeMessage,
+  MAX_UPLOAD_BYTES,
+} from '@lindero/domain/uploads';
 import { ApiError } from '../../api/errors.js';
 
 /** Returns why the server would refuse a file of `sizeBytes`, or null. */
 export function findSizeProblem(sizeBytes) {
-  if (sizeBytes === 0) return 'El archivo está vacío';
+  if (sizeBytes === 0) return EMPTY_FILE_MESSAGE;
   return sizeBytes > MAX_UPLOAD_BYTES ? formatOversizeMessage(sizeBytes) : null;
 }
 

@@ -138,7 +138,7 @@ async function applyAnalysis(context, transaction, document, analysis) {
   const documentType = typeId ? await fetchDocumentType(transaction, orgId, typeId) : null;
   const property = propertyId ? await fetchProperty(transaction, orgId, propertyId) : null;
   const filedDocuments = propertyId
-    ? await fetchFiledDocuments(transaction, orgId, [propertyId])
+    ? await fetchFiledDocuments(transaction, orgId, propertyId)
     : [];
   const { reviewReason, isHistory } = decideFiling({
     document,

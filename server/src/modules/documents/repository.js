@@ -56,13 +56,13 @@ export async function fetchDocumentPage(
   });
 }
 
-/** Returns the current version of every series of `propertyIds`, with the fields that slots need. */
-export function fetchFiledDocuments(transaction, orgId, propertyIds) {
+/** Returns the current version of every series of `propertyId`, with the fields that slots need. */
+export function fetchFiledDocuments(transaction, orgId, propertyId) {
   return transaction
     .selectFrom('documents')
     .select(['id', 'propertyId', 'typeId', 'label', 'state', 'version', 'issuedOn', 'expiresOn'])
     .where('orgId', '=', orgId)
-    .where('propertyId', '=', sql`any(${propertyIds})`)
+    .where('propertyId', '=', propertyId)
     .where('state', '=', 'filed')
     .execute();
 }

@@ -1,3 +1,4 @@
+import { EMPTY_FILE_MESSAGE } from '@lindero/domain/uploads';
 import { formatInteger, formatList } from '@lindero/domain/text';
 import { createValidationError } from '../../errors.js';
 import { MAX_PROPERTY_ROW_COUNT } from './limits.js';
@@ -45,7 +46,7 @@ function locateTable({ name, rows }) {
 
 function createMissingColumnsError(tables) {
   if (tables.every(({ rows }) => rows.length === 0))
-    return createValidationError('El archivo está vacío');
+    return createValidationError(EMPTY_FILE_MESSAGE);
   const [labels] = tables
     .map(({ missingLabels }) => missingLabels)
     .sort((first, second) => first.length - second.length);

@@ -103,7 +103,7 @@ async function loadCatalog(transaction, orgId, propertyIds) {
 }
 
 async function hasNewerVersion(transaction, orgId, fields) {
-  const filedDocuments = await fetchFiledDocuments(transaction, orgId, [fields.propertyId]);
+  const filedDocuments = await fetchFiledDocuments(transaction, orgId, fields.propertyId);
   return filedDocuments.some(
     (other) => isSameSeries(other, fields) && isOlderDocument(fields, other),
   );

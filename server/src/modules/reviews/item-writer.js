@@ -16,7 +16,7 @@ export async function appendItems(context, transaction, actor, { review, newItem
   if (existingItems.length + newItems.length > MAX_REVIEW_ITEM_COUNT) {
     throw createValidationError(TOO_MANY_ITEMS_MESSAGE);
   }
-  const filedDocuments = await fetchFiledDocuments(transaction, orgId, [review.propertyId]);
+  const filedDocuments = await fetchFiledDocuments(transaction, orgId, review.propertyId);
   const firstPosition = (existingItems.at(-1)?.position ?? 0) + 1;
 
   const rows = [];
