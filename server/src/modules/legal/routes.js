@@ -1,10 +1,7 @@
 import { legalQuestionSchema } from '@lindero/domain/legal';
 import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
-import { startPeriodicTask } from '../../periodic-task.js';
 import { legalAnswerSchema, sourceSchema, statuteSchema } from './schemas.js';
 import { answerLegalQuestion, getSource, listStatutes } from './service.js';
-
-const INDEX_REFRESH_INTERVAL_MS = 5000;
 
 export function registerLegalRoutes(server, context) {
   server.post('/chat/legal', {
@@ -32,19 +29,4 @@ export function registerLegalRoutes(server, context) {
     },
     handler: () => listStatutes(context),
   });
-
-  refreshIndexWhileListening(server, context);
-}
-
-function refreshIndexWhileListening(server, { legalIndex, logger }) {
-  let stopRefresh;
-  server.addHook('onListen', async () => {
-    stopRefresh = startPeriodicTask({
-      name: 'refresh-legal-index',
-      intervalMs: INDEX_REFRESH_INTERVAL_MS,
-      logger,
-      task: legalIndex.refreshIndex,
-    });
-  });
-  server.addHook('onClose', async () => stopRefresh?.());
 }
