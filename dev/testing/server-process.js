@@ -78,15 +78,16 @@ export function startProcess(script, environment) {
 }
 
 /** Calls `callback({ baseUrl, environment, child, getResidentBytes })` with a server of its own. */
-export async function withProductionServer(callback) {
-  const { environment, close } = await createDeployment();
+export async function withProductionServer(callback, extraEnvironment = {}) {
+  const deployment = await createDeployment();
+  const environment = { ...deployment.environment, ...extraEnvironment };
   let serverProcess;
   try {
     serverProcess = await startServerProcess(environment);
     return await callback({ ...serverProcess, environment });
   } finally {
     await serverProcess?.stop();
-    await close();
+    await deployment.close();
   }
 }
 

@@ -9,7 +9,7 @@ import { registerApiRoutes } from './http/api-routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
 import { acceptEmptyBodies } from './http/json-body.js';
 import { registerOpenApi } from './http/openapi.js';
-import { monitorStalledClassifications } from './modules/documents/stall-monitor.js';
+import { startPeriodicTasks } from './periodic-tasks.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 const MAX_REQUESTS_PER_MINUTE = 60_000;
@@ -55,6 +55,14 @@ export async function buildServer(context) {
   await registerOpenApi(server);
   await server.register(registerApiRoutes, { context });
 
-  server.addHook('onClose', monitorStalledClassifications(context));
+  runPeriodicTasksWhileListening(server, context);
   return server;
+}
+
+function runPeriodicTasksWhileListening(server, context) {
+  let stopPeriodicTasks;
+  server.addHook('onListen', async () => {
+    stopPeriodicTasks = startPeriodicTasks(context, 'api');
+  });
+  server.addHook('onClose', async () => stopPeriodicTasks?.());
 }

@@ -1,16 +1,8 @@
-import { recordWorkerHeartbeat } from './modules/documents/pending-repository.js';
-import { startPeriodicTask } from './periodic-task.js';
+import { startPeriodicTasks } from './periodic-tasks.js';
 
-const HEARTBEAT_INTERVAL_MS = 5000;
-
-/** Starts taking jobs. Returns a function that stops the heartbeat; `closeContext` stops the jobs. */
+/** Returns a function that stops the worker's periodic tasks. `closeContext` stops its jobs. */
 export async function startWorker(context) {
   await context.classifier.start();
   await context.jobQueue.startWorkers(context);
-  return startPeriodicTask({
-    name: 'worker-heartbeat',
-    intervalMs: HEARTBEAT_INTERVAL_MS,
-    logger: context.logger,
-    task: () => recordWorkerHeartbeat(context.database.directory, context.clock.now()),
-  });
+  return startPeriodicTasks(context, 'worker');
 }

@@ -2,13 +2,10 @@
 import { createApiClient } from '@lindero/dev/testing/api-client';
 import { createConsoleClient, signInToConsole } from '@lindero/dev/testing/console-client';
 import { createColleague, sendUpload } from '@lindero/dev/testing/fixtures';
+import { buildPath, collectRoutes } from '@lindero/dev/testing/route-table';
 import { describe, expect, test } from 'vitest';
-import {
-  buildPath,
-  listIdFields,
-  sendRouteRequest,
-  setUpServerWithRoutes,
-} from './route-requests.js';
+import { setUpServer } from '../set-up-server.js';
+import { listIdFields, sendRouteRequest } from './route-requests.js';
 import { createTenant } from './tenant.js';
 
 const PUBLIC_API_ROUTES = [
@@ -46,7 +43,7 @@ const FORBIDDEN_TO_MEMBERS = [
   'POST /approvals',
 ];
 
-const { server, routes } = await setUpServerWithRoutes();
+const { server, routes } = await collectRoutes(setUpServer);
 const apiRoutes = routes.filter(({ url }) => !/^\/(console|test)/.test(url));
 const sessionRoutes = apiRoutes.filter(
   ({ name }) => ![...PUBLIC_API_ROUTES, 'POST /auth/logout'].includes(name),

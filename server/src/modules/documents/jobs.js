@@ -7,6 +7,8 @@ import {
   TEXT_INDEXING_TIMEOUT_MS,
 } from './classification-service.js';
 import { CLASSIFICATION_JOB_NAMES, TEXT_INDEXING_JOB_NAME } from './job-names.js';
+import { recordWorkerHeartbeat } from './pending-repository.js';
+import { releaseStalledDocuments } from './stall-monitor.js';
 import { purgeTrash } from './trash-service.js';
 
 // pg-boss retries a job once it expires, so the expiry must outlast the job's own timeout.
@@ -32,5 +34,21 @@ export const DOCUMENT_JOBS = [
     schedule: { cron: '0 3 * * *', timeZone: TIME_ZONE },
     options: { expireInSeconds: 3600 },
     handleJob: purgeTrash,
+  },
+];
+
+export const DOCUMENT_PERIODIC_TASKS = [
+  {
+    name: 'worker-heartbeat',
+    processRole: 'worker',
+    intervalMs: 5000,
+    runTask: ({ database, clock }) => recordWorkerHeartbeat(database.directory, clock.now()),
+  },
+  {
+    name: 'stall-monitor',
+    // It covers the case in which no worker is running.
+    processRole: 'api',
+    intervalMs: 3000,
+    runTask: releaseStalledDocuments,
   },
 ];

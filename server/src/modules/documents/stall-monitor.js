@@ -1,4 +1,3 @@
-import { startPeriodicTask } from '../../periodic-task.js';
 import {
   CLASSIFICATION_TIMEOUT_MS,
   requestReview,
@@ -6,18 +5,6 @@ import {
 } from './classification-service.js';
 import { deletePendingClassification, fetchStalledClassifications } from './pending-repository.js';
 import { findDocument } from './repository.js';
-
-const CHECK_INTERVAL_MS = 3000;
-
-/** Runs in the API process, because it covers the case in which no worker does. */
-export function monitorStalledClassifications(context) {
-  return startPeriodicTask({
-    name: 'stall-monitor',
-    intervalMs: CHECK_INTERVAL_MS,
-    logger: context.logger,
-    task: () => releaseStalledDocuments(context),
-  });
-}
 
 /**
  * Moves to `needs_review` each document whose worker died or never came. Its job stays queued,
