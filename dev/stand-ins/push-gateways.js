@@ -1,7 +1,7 @@
 /**
  * Loopback imitations of APNs and FCM, written from their documented requests and errors. Each has
  * the `environment` that points the server at it, its `acceptedPushes`, and `queuedResponses`:
- * `{ status, body }` objects that it sends, in order, before it accepts again.
+ * `{ status, headers?, body }` objects that it sends, in order, before it accepts again.
  */
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
@@ -98,8 +98,8 @@ async function startGateway(server, handleRequest) {
 
   server.on('connection', (socket) => sockets.push(socket));
   server.on('request', async (request, response) => {
-    const { status, body } = await handleRequest(request, await readText(request));
-    response.writeHead(status).end(body && JSON.stringify(body));
+    const { status, headers, body } = await handleRequest(request, await readText(request));
+    response.writeHead(status, headers).end(body && JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -108,6 +108,7 @@ async function startGateway(server, handleRequest) {
     acceptedPushes,
     queuedResponses,
     dropConnections,
+    countConnections: () => sockets.length,
     receivePush(push) {
       if (queuedResponses.length > 0) return queuedResponses.shift();
       acceptedPushes.push(push);

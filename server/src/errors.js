@@ -10,6 +10,14 @@ export class RequestError extends Error {
 /** A failure that a retry cannot change. The job queue logs it and does not retry the job. */
 export class PermanentError extends Error {}
 
+/** A failure that must not be retried until `delaySeconds` have passed. */
+export class RetryAfterError extends Error {
+  constructor(message, delaySeconds) {
+    super(message);
+    this.delaySeconds = delaySeconds;
+  }
+}
+
 export function createForbiddenError(message = 'No tienes permiso para hacer esto') {
   return new RequestError(403, 'forbidden', message);
 }

@@ -13,7 +13,7 @@ import {
 } from '@lindero/dev/testing/workflow-fixtures';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { PermanentError } from '../src/errors.js';
+import { PermanentError, RetryAfterError } from '../src/errors.js';
 import { runDailyAlerts } from '../src/modules/alerts/daily-run.js';
 import { MS_PER_DAY, setUpServer } from './set-up-server.js';
 
@@ -41,10 +41,11 @@ async function runAndDeliver() {
   await server.runPendingJobs();
 }
 
-async function runRetries() {
-  await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(
-    database.directory,
-  );
+/** The job queue uses the database's clock, so this moves the jobs back instead. */
+async function runRetries({ elapsedMinutes = 60 } = {}) {
+  await sql`
+    update pgboss.job set start_after = start_after - make_interval(mins => ${elapsedMinutes})
+  `.execute(database.directory);
   await server.runPendingJobs();
 }
 
@@ -150,6 +151,18 @@ describe('a failed delivery', () => {
     await runRetries();
 
     expect(listEmails()).toHaveLength(1);
+    expect(listPushes()).toHaveLength(1);
+  });
+
+  test('is retried only after the delay that the gateway asked for', async () => {
+    const error = new RetryAfterError('Quota exceeded', 120 * 60);
+    vi.spyOn(pushSender, 'sendPush').mockRejectedValueOnce(error);
+    await runAndDeliver();
+
+    await runRetries({ elapsedMinutes: 100 });
+    expect(listPushes()).toEqual([]);
+
+    await runRetries({ elapsedMinutes: 20 });
     expect(listPushes()).toHaveLength(1);
   });
 

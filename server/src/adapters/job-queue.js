@@ -1,9 +1,11 @@
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
-import { PermanentError } from '../errors.js';
+import { PermanentError, RetryAfterError } from '../errors.js';
 
-const POLLING_INTERVAL_SECONDS = 0.5;
+const POOL_SIZE = 4;
+const WORKER_OPTIONS = { pollingIntervalSeconds: 0.5, includeMetadata: true };
 const MAINTENANCE_INTERVAL_SECONDS = 15;
+const CONNECTION_TIMEOUT_MS = 15_000;
 const DRAIN_TIMEOUT_MS = 70_000;
 const DEFAULT_JOB_OPTIONS = {
   retryLimit: 5,
@@ -21,7 +23,8 @@ const DEFAULT_JOB_OPTIONS = {
 export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
   const boss = new PgBoss({
     connectionString: databaseUrl,
-    max: 4,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
@@ -38,14 +41,27 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
     for (const workerId of queues.get(name).workerIds) boss.notifyWorker(workerId);
   }
 
-  /** Rejects when `job` should be retried. */
+  /** Rejects when pg-boss should retry `job`. */
   async function attemptJob(handleJob, context, job) {
     try {
       await handleJob(context, job.data);
     } catch (error) {
       logger.error({ err: error, queue: job.name, jobId: job.id }, 'Job failed');
-      if (!(error instanceof PermanentError)) throw error;
+      if (error instanceof RetryAfterError) await postponeJob(job, error.delaySeconds);
+      else if (!(error instanceof PermanentError)) throw error;
     }
+  }
+
+  /** pg-boss cannot delay one retry, so a new job continues the backoff and the retries of `job`. */
+  async function postponeJob({ name, data, retryLimit, retryCount, retryDelay }, delaySeconds) {
+    if (retryCount === retryLimit) return;
+    const backoffSeconds = retryDelay * 2 ** retryCount;
+    await boss.send(name, data, {
+      ...queues.get(name).options,
+      startAfter: Math.max(delaySeconds, backoffSeconds),
+      retryLimit: retryLimit - retryCount - 1,
+      retryDelay: backoffSeconds * 2,
+    });
   }
 
   async function startQueueWorkers({ name, handleJob, concurrency = 1, schedule }, context) {
@@ -59,9 +75,7 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
       }
     }
     for (let index = 0; index < concurrency; index += 1) {
-      queue.workerIds.push(
-        await boss.work(name, { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS }, runJob),
-      );
+      queue.workerIds.push(await boss.work(name, WORKER_OPTIONS, runJob));
     }
     if (schedule)
       await boss.schedule(name, schedule.cron, {}, { ...queue.options, tz: schedule.timeZone });
@@ -86,7 +100,7 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
     /** Runs the due jobs one by one, without workers, until none is left or one throws. */
     async runPendingJobs(context) {
       for (const { name, handleJob } of jobDefinitions) {
-        const [job] = await boss.fetch(name);
+        const [job] = await boss.fetch(name, { includeMetadata: true });
         if (!job) continue;
         try {
           await attemptJob(handleJob, context, job);

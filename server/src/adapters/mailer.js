@@ -20,10 +20,19 @@ export function createMailer({ smtpUrl, from }) {
       try {
         await transport.sendMail({ to, subject, text });
       } catch (error) {
-        // A 4xx reply is temporary, and an operator can correct a refused login or sender.
-        const isRecipientRefused = error.command === 'RCPT TO' && error.responseCode >= 500;
-        throw isRecipientRefused ? new PermanentError(error.message, { cause: error }) : error;
+        throw isRecipientRefused(error)
+          ? new PermanentError(error.message, { cause: error })
+          : error;
       }
     },
   };
+}
+
+/**
+ * A 4xx reply is temporary. A server can also refuse the login, the sender or relaying in its reply
+ * to the recipient (530, or the enhanced status 5.7.x), and an operator can correct those.
+ */
+function isRecipientRefused({ command, responseCode, response }) {
+  const isPolicyRefusal = responseCode === 530 || /^\d{3}[ -]5\.7\./.test(response);
+  return command === 'RCPT TO' && responseCode >= 500 && !isPolicyRefusal;
 }

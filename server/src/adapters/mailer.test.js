@@ -44,15 +44,20 @@ test('delivers a message from the configured sender', async () => {
 });
 
 test.each([
-  [550, true],
-  [451, false],
-])('the reply %i to the recipient is permanent: %s', async (responseCode, isPermanent) => {
-  const refusal = Object.assign(new Error('Mailbox unavailable'), { responseCode });
-  const { mailer } = await startSmtpServer({
-    onRcptTo: (address, session, callback) => callback(refusal),
-  });
+  [550, '5.1.1 User unknown', true],
+  [451, '4.3.0 Try again later', false],
+  [530, 'Authentication required', false],
+  [554, '5.7.1 Relay access denied', false],
+])(
+  'the reply "%i %s" to the recipient is permanent: %s',
+  async (responseCode, reply, isPermanent) => {
+    const refusal = Object.assign(new Error(reply), { responseCode });
+    const { mailer } = await startSmtpServer({
+      onRcptTo: (address, session, callback) => callback(refusal),
+    });
 
-  await expect(mailer.sendMail(MESSAGE)).rejects.toSatisfy(
-    (error) => error instanceof PermanentError === isPermanent,
-  );
-});
+    await expect(mailer.sendMail(MESSAGE)).rejects.toSatisfy(
+      (error) => error instanceof PermanentError === isPermanent,
+    );
+  },
+);

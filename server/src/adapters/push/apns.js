@@ -8,6 +8,7 @@ const VARIABLE_NAMES = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TO
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
 const PERMANENT_REASONS = ['DeviceTokenNotForTopic', 'Forbidden', 'PayloadTooLarge'];
 const IDLE_TIMEOUT_MS = 10 * 60_000;
+const PING_TIMEOUT_MS = 10_000;
 
 /** Returns a client of Apple's HTTP/2 provider API, or null when `config` has no APNs settings. */
 export async function createApnsGateway({ config, clock, logger }) {
@@ -27,7 +28,7 @@ export async function createApnsGateway({ config, clock, logger }) {
       .setIssuedAt(clock.now())
       .sign(privateKey),
   );
-  const sendRequest = createHttp2Client(config.APNS_URL, logger);
+  const sendRequest = createHttp2Client(config.APNS_URL, { clock, logger });
 
   return {
     async sendPush({ token, title, body, data }, signal) {
@@ -51,8 +52,8 @@ export async function createApnsGateway({ config, clock, logger }) {
   };
 }
 
-/** Reuses one connection, as Apple requires, and opens another once it closes or a request fails. */
-function createHttp2Client(origin, logger) {
+/** Reuses one connection, as Apple requires, and opens another once it closes. */
+function createHttp2Client(origin, { clock, logger }) {
   let currentSession = null;
 
   function getSession() {
@@ -70,10 +71,20 @@ function createHttp2Client(origin, logger) {
     try {
       return await readResponse(session.request(headers, { signal }).end(body));
     } catch (error) {
-      session.destroy();
+      destroyIfUnresponsive(session, clock.createTimeoutSignal(PING_TIMEOUT_MS));
       throw error;
     }
   };
+}
+
+/** Other requests share `session`, so one failure ends it only if it does not answer a ping either. */
+function destroyIfUnresponsive(session, timeoutSignal) {
+  if (session.destroyed) return;
+  const destroySession = () => session.destroy();
+  timeoutSignal.addEventListener('abort', destroySession);
+  session.ping((error) => {
+    if (!error) timeoutSignal.removeEventListener('abort', destroySession);
+  });
 }
 
 /** A lost connection can close `stream` with neither a response nor an error. */

@@ -1,7 +1,7 @@
 import { PUSH_CHANNEL_ID } from '@lindero/domain/alerts';
 import { importPKCS8, SignJWT } from 'jose';
 import { z } from 'zod';
-import { PermanentError } from '../../errors.js';
+import { PermanentError, RetryAfterError } from '../../errors.js';
 import { createBearerTokenCache, readCredentialFile } from './credentials.js';
 
 const OAUTH_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -45,9 +45,7 @@ export async function createFcmGateway({ config, clock }) {
       if (response.ok) return 'sent';
       if (isInvalidTokenResponse(response.status, responseText)) return 'invalid_token';
       if (response.status === 401) tokenCache.invalidateToken();
-      const isPermanent = response.status === 400 || responseText.includes('SENDER_ID_MISMATCH');
-      const ErrorClass = isPermanent ? PermanentError : Error;
-      throw new ErrorClass(`FCM responded with status ${response.status}: ${responseText}`);
+      throw createResponseError(response, responseText, clock.now());
     },
   };
 }
@@ -81,6 +79,19 @@ async function fetchAccessToken({ clientEmail, tokenUrl, privateKey }, now) {
     );
   }
   return (await response.json()).access_token;
+}
+
+function createResponseError({ status, headers }, responseText, now) {
+  const message = `FCM responded with status ${status}: ${responseText}`;
+  if (status === 400 || responseText.includes('SENDER_ID_MISMATCH'))
+    return new PermanentError(message);
+  const delaySeconds = parseRetryAfter(headers.get('retry-after') ?? '0', now);
+  return delaySeconds > 0 ? new RetryAfterError(message, delaySeconds) : new Error(message);
+}
+
+/** Returns a delay in seconds. `header` is a number of seconds or an HTTP date. */
+function parseRetryAfter(header, now) {
+  return /^\d+$/.test(header) ? Number(header) : Math.ceil((Date.parse(header) - now) / 1000);
 }
 
 /** INVALID_ARGUMENT also reports a malformed message, so it counts only when it names the token. */

@@ -30,6 +30,14 @@ function sendPush(platform) {
   return pushSender.sendPush({ platform, token: 'a1b2', ...MESSAGE, data: DATA });
 }
 
+async function startUnansweredPush(platform) {
+  const { queuedResponses } = gateways[platform];
+  queuedResponses.push(new Promise(() => {}));
+  const pushPromise = sendPush(platform);
+  await waitUntil('the gateway has the request', () => queuedResponses.length === 0);
+  return { pushPromise };
+}
+
 test('sends APNs an alert with the data under the key body', async () => {
   await sendPush('ios');
 
@@ -93,15 +101,30 @@ test.each([
   await expect(sendPush(platform)).rejects.toThrow(PermanentError);
 });
 
-describe.each(['ios', 'android'])('the %s gateway client', (platform) => {
-  const { acceptedPushes, queuedResponses, dropConnections } = gateways[platform];
+test.each([
+  ['a number of seconds', () => '7200'],
+  ['a date', () => new Date(clock.now().getTime() + 120 * MS_PER_MINUTE).toUTCString()],
+])("reads FCM's Retry-After as %s", async (description, buildHeader) => {
+  gateways.android.queuedResponses.push({ status: 503, headers: { 'retry-after': buildHeader() } });
 
-  async function startUnansweredPush() {
-    queuedResponses.push(new Promise(() => {}));
-    const pushPromise = sendPush(platform);
-    await waitUntil('the gateway has the request', () => queuedResponses.length === 0);
-    return { pushPromise };
-  }
+  await expect(sendPush('android')).rejects.toMatchObject({ delaySeconds: 7200 });
+});
+
+test('keeps the APNs connection after one request times out', async () => {
+  const { pushPromise } = await startUnansweredPush('ios');
+  const connectionCount = gateways.ios.countConnections();
+  clock.advanceTime(MS_PER_MINUTE);
+  await expect(pushPromise).rejects.toThrow(/abort/);
+
+  await sendPush('ios');
+  clock.advanceTime(MS_PER_MINUTE);
+  await sendPush('ios');
+
+  expect(gateways.ios.countConnections()).toBe(connectionCount);
+});
+
+describe.each(['ios', 'android'])('the %s gateway client', (platform) => {
+  const { acceptedPushes, dropConnections } = gateways[platform];
 
   test.each([
     [20, 1],
@@ -117,7 +140,7 @@ describe.each(['ios', 'android'])('the %s gateway client', (platform) => {
   });
 
   test('times out when the gateway does not respond', async () => {
-    const { pushPromise } = await startUnansweredPush();
+    const { pushPromise } = await startUnansweredPush(platform);
 
     clock.advanceTime(MS_PER_MINUTE);
 
@@ -125,7 +148,7 @@ describe.each(['ios', 'android'])('the %s gateway client', (platform) => {
   });
 
   test('reconnects after losing the connection during a request', async () => {
-    const { pushPromise } = await startUnansweredPush();
+    const { pushPromise } = await startUnansweredPush(platform);
     dropConnections();
     await expect(pushPromise).rejects.toThrow();
 
