@@ -45,3 +45,12 @@ export async function getSuccessBody(responsePromise) {
     throw new Error(`Expected a 2xx status, received ${status}: ${JSON.stringify(body)}`);
   return body;
 }
+
+/** Returns the items of every page of the list at `path`. */
+export async function listAllPages(client, path, query = {}) {
+  const { items, nextCursor } = await getSuccessBody(
+    client.get(`${path}?${new URLSearchParams(query)}`),
+  );
+  if (nextCursor === null) return items;
+  return items.concat(await listAllPages(client, path, { ...query, cursor: nextCursor }));
+}

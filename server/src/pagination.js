@@ -1,24 +1,57 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
+import { createValidationError } from './errors.js';
+
+const INVALID_CURSOR_MESSAGE = 'La página solicitada no es válida';
+// The SQLSTATE class of a value that does not fit its column's type.
+const DATA_EXCEPTION_CLASS = '22';
+
+const pageCursorSchema = z.object({ sortValue: z.union([z.string(), z.int()]), id: z.guid() });
+
+export function encodeCursor(cursor) {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+/** Throws 400 unless `text` is the encoding of a value that `schema` accepts. */
+export function decodeCursor(text, schema) {
+  try {
+    return schema.parse(JSON.parse(Buffer.from(text, 'base64url')));
+  } catch {
+    throw createValidationError(INVALID_CURSOR_MESSAGE);
+  }
+}
 
 /**
  * Returns one page of `query` as `{ items, nextCursor }`, ordered by `sortColumn` of `table` and
- * then by id. `cursor` is the id of the previous page's last row.
+ * then by id. A cursor holds both values of a page's last row, so the next page is the same when
+ * that row has since been edited or deleted.
  */
 export async function fetchPage(query, { table, sortColumn, direction = 'asc', cursor, limit }) {
   const sortReference = sql.ref(`${table}.${sortColumn}`);
   const idReference = sql.ref(`${table}.id`);
-  const operator = sql.raw(direction === 'asc' ? '>' : '<');
-  const cursorValue = sql`(select ${sortReference} from ${sql.table(table)} where id = ${cursor})`;
-  const rows = await query
-    .$if(Boolean(cursor), (builder) =>
-      builder.where(
-        sql`(${sortReference}, ${idReference}) ${operator} (${cursorValue}, ${cursor})`,
-      ),
-    )
+  const pageQuery = query
+    .select(sortReference.as('sortValue'))
     .orderBy(sortReference, direction)
     .orderBy(idReference, direction)
-    .limit(limit + 1)
-    .execute();
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? items.at(-1).id : null };
+    .limit(limit + 1);
+  const sortKey = sql`(${sortReference}, ${idReference})`;
+  const rows = cursor
+    ? await fetchRowsAfter(pageQuery, { sortKey, direction, cursor })
+    : await pageQuery.execute();
+  if (rows.length <= limit) return { items: rows, nextCursor: null };
+
+  const { sortValue, id } = rows[limit - 1];
+  return { items: rows.slice(0, limit), nextCursor: encodeCursor({ sortValue, id }) };
+}
+
+async function fetchRowsAfter(query, { sortKey, direction, cursor }) {
+  const { sortValue, id } = decodeCursor(cursor, pageCursorSchema);
+  const operator = direction === 'asc' ? '>' : '<';
+  try {
+    return await query.where(sortKey, operator, sql`(${sortValue}, ${id})`).execute();
+  } catch (error) {
+    // The cursor of another list can hold a `sortValue` of another type.
+    const hasInvalidValue = error.code?.startsWith(DATA_EXCEPTION_CLASS);
+    throw hasInvalidValue ? createValidationError(INVALID_CURSOR_MESSAGE) : error;
+  }
 }

@@ -22,7 +22,7 @@ export const pageQuerySchema = createPageQuerySchema(100);
 
 export function createPageQuerySchema(defaultLimit) {
   return z.object({
-    cursor: createOptionalParameterSchema(idSchema),
+    cursor: createOptionalParameterSchema(z.string()),
     limit: createDefaultParameterSchema(z.coerce.number().int().min(1).max(500), defaultLimit),
   });
 }
