@@ -2,11 +2,14 @@ import { addDays, TIME_ZONE } from '@lindero/domain/calendar-dates';
 import { sql } from 'kysely';
 import { fetchPage } from '../../pagination.js';
 
+/** Sends `events` as one parameter, because a statement can have only 65,535. */
 export async function insertAuditEvents(transaction, events) {
-  await transaction
-    .insertInto('auditEvents')
-    .values(events.map((event) => ({ ...event, changes: JSON.stringify(event.changes) })))
-    .execute();
+  await sql`
+    insert into audit_events
+      (org_id, actor_id, action, subject_id, property_id, summary, changes, created_at)
+    select * from json_to_recordset(${JSON.stringify(events)}) as input (
+      "orgId" uuid, "actorId" uuid, action text, "subjectId" uuid, "propertyId" uuid,
+      summary text, changes jsonb, "createdAt" timestamptz)`.execute(transaction);
 }
 
 /**

@@ -15,7 +15,7 @@ export function recordAuditEvent(context, transaction, actor, event) {
   return recordAuditEvents(context, transaction, actor, [event]);
 }
 
-/** Like `recordAuditEvent`, for a non-empty array of `events`, in one statement. */
+/** Like `recordAuditEvent`, for any number of `events` in one statement. */
 export async function recordAuditEvents({ clock }, transaction, actor, events) {
   const rows = events.map(({ action, subjectId, propertyId = null, summary, changes = [] }) => ({
     orgId: actor.orgId,

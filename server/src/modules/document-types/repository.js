@@ -1,3 +1,4 @@
+import { indexById } from '@lindero/domain/collections';
 import { createNotFoundError } from '../../errors.js';
 
 export function selectDocumentTypes(transaction, orgId) {
@@ -11,7 +12,12 @@ export function fetchDocumentTypes(transaction, orgId) {
 export function fetchDocumentType(transaction, orgId, typeId) {
   return selectDocumentTypes(transaction, orgId)
     .where('id', '=', typeId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('No encontramos ese tipo de documento'));
+    .executeTakeFirstOrThrow(createUnknownTypeError);
+}
+
+export async function assertDocumentTypesExist(transaction, orgId, typeIds) {
+  const documentTypesById = indexById(await fetchDocumentTypes(transaction, orgId));
+  if (!typeIds.every((typeId) => documentTypesById.has(typeId))) throw createUnknownTypeError();
 }
 
 export function insertDocumentTypes(transaction, rows) {
@@ -26,4 +32,8 @@ export function updateDocumentType(transaction, orgId, typeId, values) {
     .where('id', '=', typeId)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+function createUnknownTypeError() {
+  return createNotFoundError('No encontramos ese tipo de documento');
 }

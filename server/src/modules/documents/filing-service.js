@@ -18,29 +18,34 @@ import { reconcileDocumentWorkflow } from './workflow-effects.js';
 
 /** Files a document with a user's `input`, or corrects one that is already filed. */
 export function confirmDocument(context, actor, documentId, input) {
-  const { orgId } = actor;
-  return context.database.withOrgTransaction(orgId, async (transaction) => {
-    const document = await fetchDocument(transaction, orgId, documentId);
-    if (document.state === 'failed') {
-      throw new RequestError(
-        409,
-        'document_failed',
-        'El archivo está dañado y no se puede guardar. Súbelo de nuevo',
-      );
-    }
-    await assertDocumentIsWritable(transaction, document);
-
-    const fields = mergeConfirmation(document, input);
-    if (fields.propertyId) await fetchWritableProperty(transaction, orgId, fields.propertyId);
-    const documentType = fields.typeId
-      ? await fetchDocumentType(transaction, orgId, fields.typeId)
-      : null;
-    const [errorMessage] = Object.values(getFilingErrors(fields, documentType));
-    if (errorMessage) throw createValidationError(errorMessage);
-
-    await fileDocument(context, transaction, actor, { document, documentType, fields });
-    return updateDocument(transaction, orgId, documentId, { confirmedAt: context.clock.now() });
+  return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
+    const document = await fetchDocument(transaction, actor.orgId, documentId);
+    return applyConfirmation(context, transaction, actor, { document, input });
   });
+}
+
+/** Like `confirmDocument`, in the caller's transaction. */
+export async function applyConfirmation(context, transaction, actor, { document, input }) {
+  const { orgId } = actor;
+  if (document.state === 'failed') {
+    throw new RequestError(
+      409,
+      'document_failed',
+      'El archivo está dañado y no se puede guardar. Súbelo de nuevo',
+    );
+  }
+  await assertDocumentIsWritable(transaction, document);
+
+  const fields = mergeConfirmation(document, input);
+  if (fields.propertyId) await fetchWritableProperty(transaction, orgId, fields.propertyId);
+  const documentType = fields.typeId
+    ? await fetchDocumentType(transaction, orgId, fields.typeId)
+    : null;
+  const [errorMessage] = Object.values(getFilingErrors(fields, documentType));
+  if (errorMessage) throw createValidationError(errorMessage);
+
+  await fileDocument(context, transaction, actor, { document, documentType, fields });
+  return updateDocument(transaction, orgId, document.id, { confirmedAt: context.clock.now() });
 }
 
 /** Gives `document` a version in the series that `fields` names, and restores any slot it leaves. */
@@ -72,7 +77,8 @@ export async function fileDocument(
   if (wasFiled && !isCorrection)
     await leaveSeries(context, transaction, actor, { document, hasChangedProperty });
   const replacedDocument = await recomputeCurrentVersion(transaction, orgId, values);
-  if (replacedDocument) await linkReplacement(context, transaction, document, replacedDocument.id);
+  if (replacedDocument)
+    await linkReplacement(context, transaction, document, { replacedDocument, versions });
 
   const title = formatDocumentTitle(documentType, values.label);
   await recordAuditEvent(context, transaction, actor, {

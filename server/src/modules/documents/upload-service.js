@@ -70,7 +70,7 @@ async function addDocument(context, transaction, actor, { file, fields }) {
 function normalizeUploadName(fileName, mimeType) {
   const printableName = (fileName ?? '').normalize('NFC').replace(/\p{C}/gu, '').trim();
   return (
-    printableName.slice(-MAX_FILE_NAME_LENGTH) ||
+    [...printableName].slice(-MAX_FILE_NAME_LENGTH).join('') ||
     `documento.${FILE_EXTENSIONS_BY_MIME_TYPE[mimeType]}`
   );
 }

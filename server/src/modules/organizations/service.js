@@ -41,12 +41,15 @@ export function getOrganization({ database }, actor) {
 export function setDefaultLeadDays(context, actor, defaultLeadDays) {
   return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
     const previousOrganization = await fetchOrganization(transaction, actor.orgId);
+    const changes = listFieldChanges(previousOrganization, { defaultLeadDays });
+    if (changes.length === 0) return previousOrganization;
+
     const organization = await updateOrganization(transaction, actor.orgId, { defaultLeadDays });
     await recordAuditEvent(context, transaction, actor, {
       action: 'organization.updated',
       subjectId: actor.orgId,
       summary: 'Cambió los días de aviso',
-      changes: listFieldChanges(previousOrganization, { defaultLeadDays }),
+      changes,
     });
     await reconcileAlerts(context, transaction, actor.orgId);
     return organization;

@@ -1,4 +1,5 @@
-import { isProcedureOpen } from '@lindero/domain/procedures';
+import { indexById } from '@lindero/domain/collections';
+import { findDocumentToRenew, isProcedureOpen } from '@lindero/domain/procedures';
 import { createValidationError } from '../../errors.js';
 import { fetchDocument } from '../documents/repository.js';
 import { fetchLinkedProcedures, replaceDocumentLinks, updateProcedure } from './repository.js';
@@ -17,10 +18,22 @@ export async function setLinkedDocuments(transaction, procedure, documentIds) {
   await replaceDocumentLinks(transaction, procedure, documentIds);
 }
 
-/** Adds `document` to the open procedures of the version that it replaces. */
-export async function linkReplacement(context, transaction, document, replacedDocumentId) {
-  const procedures = await fetchLinkedProcedures(transaction, document.orgId, replacedDocumentId);
-  for (const procedure of procedures.filter(isProcedureOpen)) {
+/**
+ * Adds `document` to the open procedures of `replacedDocument`, and to a concluded renewal that
+ * still lacks its new version. `versions` are those of the series before the replacement.
+ */
+export async function linkReplacement(
+  context,
+  transaction,
+  document,
+  { replacedDocument, versions },
+) {
+  const procedures = await fetchLinkedProcedures(transaction, document.orgId, replacedDocument.id);
+  const takesReplacement = (procedure) =>
+    procedure.stage === 'concluido'
+      ? findDocumentToRenew(procedure, indexById(versions)) !== undefined
+      : isProcedureOpen(procedure);
+  for (const procedure of procedures.filter(takesReplacement)) {
     const documentIds = [...new Set([...procedure.documentIds, document.id])];
     await saveLinks(context, transaction, procedure, documentIds);
   }

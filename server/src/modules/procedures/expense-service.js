@@ -1,4 +1,5 @@
 import { formatMxn } from '@lindero/domain/money';
+import { isAlreadyCreated } from '../../client-ids.js';
 import { RequestError } from '../../errors.js';
 import { fetchApprovals } from '../approvals/repository.js';
 import { loadProcedureDetail } from './detail.js';
@@ -9,6 +10,14 @@ import { deleteExpense, fetchExpense, insertExpense } from './repository.js';
 export function addExpense(context, actor, procedureId, fields) {
   return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
     const procedure = await fetchEditableProcedure(transaction, actor, procedureId);
+    if (
+      await isAlreadyCreated(transaction, 'procedureExpenses', {
+        orgId: actor.orgId,
+        id: fields.id,
+      })
+    )
+      return loadProcedureDetail(transaction, actor, procedure);
+
     assertProcedureIsNotCancelled(procedure);
     await insertExpense(transaction, { ...fields, ...buildEntryFields(context, actor, procedure) });
     await recordProcedureEvent(context, transaction, actor, {

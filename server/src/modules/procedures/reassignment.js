@@ -1,12 +1,10 @@
-import { isProcedureOpen } from '@lindero/domain/procedures';
-import { listFieldChanges } from '../audit/service.js';
+import { recordAuditEvents } from '../audit/service.js';
 import { fetchAssignableUser } from './guards.js';
-import { recordProcedureEvent } from './history.js';
-import { fetchProcedures, updateProcedure } from './repository.js';
+import { updateOpenProcedureOwner } from './repository.js';
 
 /**
- * Gives the open procedures of `fromUserId`, in archived properties too, to the active user
- * `toUserId`, and returns their count. The caller then runs `reconcileAlerts`.
+ * Gives the open procedures of `fromUserId` to the active user `toUserId`. The caller then runs
+ * `reconcileAlerts`.
  */
 export async function reassignOpenProcedures(
   context,
@@ -15,17 +13,17 @@ export async function reassignOpenProcedures(
   { fromUserId, toUserId },
 ) {
   const newOwner = await fetchAssignableUser(transaction, actor.orgId, toUserId);
-  const procedures = await fetchProcedures(transaction, actor.orgId, { ownerId: fromUserId });
-  const openProcedures = procedures.filter(isProcedureOpen);
-  const values = { ownerId: toUserId };
-  for (const procedure of openProcedures) {
-    await updateProcedure(transaction, procedure, values, context.clock.now());
-    await recordProcedureEvent(context, transaction, actor, {
-      procedure,
-      action: 'procedure.reassigned',
-      summary: `Reasignó el trámite ${procedure.title} a ${newOwner.displayName}`,
-      changes: listFieldChanges(procedure, values),
-    });
-  }
-  return openProcedures.length;
+  const procedures = await updateOpenProcedureOwner(transaction, actor.orgId, {
+    fromUserId,
+    toUserId,
+    now: context.clock.now(),
+  });
+  const events = procedures.map(({ id, propertyId, title }) => ({
+    action: 'procedure.reassigned',
+    subjectId: id,
+    propertyId,
+    summary: `Reasignó el trámite ${title} a ${newOwner.displayName}`,
+    changes: [{ field: 'ownerId', oldValue: fromUserId, newValue: toUserId }],
+  }));
+  await recordAuditEvents(context, transaction, actor, events);
 }

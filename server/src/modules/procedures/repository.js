@@ -32,11 +32,15 @@ export function fetchProcedure(transaction, orgId, procedureId) {
     .executeTakeFirstOrThrow(() => createNotFoundError('No encontramos ese trámite'));
 }
 
-/** Returns the procedures whose columns equal `criteria`. */
-export function fetchProcedures(transaction, orgId, criteria) {
-  return selectProcedures(transaction, orgId)
-    .where((builder) => builder.and(criteria))
-    .execute();
+/** Includes the procedures of archived properties. */
+export async function countOpenProcedures(transaction, orgId, ownerId) {
+  const { procedureCount } = await transaction
+    .selectFrom('procedures')
+    .select(sql`count(*)`.as('procedureCount'))
+    .where((builder) => builder.and({ orgId, ownerId }))
+    .where('stage', 'in', OPEN_STAGES)
+    .executeTakeFirstOrThrow();
+  return procedureCount;
 }
 
 export function fetchLinkedProcedures(transaction, orgId, documentId) {
@@ -73,16 +77,26 @@ export function insertProcedure(transaction, values) {
     .executeTakeFirstOrThrow();
 }
 
-/** `updatedAt` always increases, even when `now` does not, so that it identifies one version. */
 export function updateProcedure(transaction, { orgId, id }, values, now) {
   return transaction
     .updateTable('procedures')
-    .set({ ...values, updatedAt: sql`greatest(${now}, updated_at + interval '1 millisecond')` })
+    .set({ ...values, updatedAt: buildUpdatedAt(now) })
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .returningAll()
     .returning(linkedDocumentIds.as('documentIds'))
     .executeTakeFirstOrThrow();
+}
+
+/** Returns the procedures that it changed. Includes those of archived properties. */
+export function updateOpenProcedureOwner(transaction, orgId, { fromUserId, toUserId, now }) {
+  return transaction
+    .updateTable('procedures')
+    .set({ ownerId: toUserId, updatedAt: buildUpdatedAt(now) })
+    .where((builder) => builder.and({ orgId, ownerId: fromUserId }))
+    .where('stage', 'in', OPEN_STAGES)
+    .returning(['id', 'propertyId', 'title'])
+    .execute();
 }
 
 export async function replaceDocumentLinks(transaction, { orgId, id: procedureId }, documentIds) {
@@ -142,4 +156,9 @@ export async function deleteExpense(transaction, { orgId, id }) {
     .deleteFrom('procedureExpenses')
     .where((builder) => builder.and({ orgId, id }))
     .execute();
+}
+
+/** `updatedAt` always increases, even when `now` does not, so that it identifies one version. */
+function buildUpdatedAt(now) {
+  return sql`greatest(${now}, updated_at + interval '1 millisecond')`;
 }

@@ -8,6 +8,7 @@ import {
   transitionSchema,
 } from '@lindero/domain/procedures';
 import { z } from 'zod';
+import { acceptClientId } from '../../client-ids.js';
 import {
   createOptionalParameterSchema,
   createPageSchema,
@@ -46,7 +47,7 @@ export function registerProcedureRoutes(server, context) {
   server.post('/procedures', {
     schema: {
       summary: 'Create a procedure in the stage borrador',
-      body: newProcedureSchema,
+      body: acceptClientId(newProcedureSchema),
       response: { 201: procedureDetailSchema },
     },
     handler: async ({ actor, body }, reply) =>
@@ -86,7 +87,7 @@ export function registerProcedureRoutes(server, context) {
     schema: {
       summary: 'Comment on a procedure',
       params: idParamsSchema,
-      body: newCommentSchema,
+      body: acceptClientId(newCommentSchema),
       response: { 201: procedureDetailSchema },
     },
     handler: async ({ actor, params, body }, reply) =>
@@ -97,7 +98,7 @@ export function registerProcedureRoutes(server, context) {
     schema: {
       summary: 'Add an expense to a procedure',
       params: idParamsSchema,
-      body: newExpenseSchema,
+      body: acceptClientId(newExpenseSchema),
       response: { 201: procedureDetailSchema },
     },
     handler: async ({ actor, params, body }, reply) =>

@@ -1,5 +1,6 @@
 import { getToday } from '@lindero/domain/calendar-dates';
 import { getNextStages, PROCEDURE_STAGE_LABELS } from '@lindero/domain/procedures';
+import { isAlreadyCreated } from '../../client-ids.js';
 import { RequestError } from '../../errors.js';
 import { reconcilePropertyAlerts } from '../alerts/reconciliation.js';
 import { fetchApprovals } from '../approvals/repository.js';
@@ -45,6 +46,13 @@ export function getProcedure({ database }, actor, procedureId) {
 export function createProcedure(context, actor, { documentIds = [], ...fields }) {
   const { orgId } = actor;
   return context.database.withOrgTransaction(orgId, async (transaction) => {
+    if (await isAlreadyCreated(transaction, 'procedures', { orgId, id: fields.id }))
+      return loadProcedureDetail(
+        transaction,
+        actor,
+        await fetchProcedure(transaction, orgId, fields.id),
+      );
+
     await fetchWritableProperty(transaction, orgId, fields.propertyId);
     await fetchAssignableUser(transaction, orgId, fields.ownerId);
     const procedure = await insertProcedure(transaction, {

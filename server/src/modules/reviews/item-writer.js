@@ -5,7 +5,7 @@ import {
   TOO_MANY_ITEMS_MESSAGE,
 } from '@lindero/domain/reviews';
 import { createValidationError } from '../../errors.js';
-import { fetchDocumentType } from '../document-types/repository.js';
+import { assertDocumentTypesExist } from '../document-types/repository.js';
 import { fetchDocument, fetchFiledDocuments } from '../documents/repository.js';
 import { fetchReviewItems, insertReviewItems, updateReviewItem } from './repository.js';
 
@@ -16,15 +16,20 @@ export async function appendItems(context, transaction, actor, { review, newItem
   if (existingItems.length + newItems.length > MAX_REVIEW_ITEM_COUNT) {
     throw createValidationError(TOO_MANY_ITEMS_MESSAGE);
   }
+  await assertDocumentTypesExist(
+    transaction,
+    orgId,
+    newItems.flatMap(({ typeId }) => typeId ?? []),
+  );
   const filedDocuments = await fetchFiledDocuments(transaction, orgId, review.propertyId);
   const firstPosition = (existingItems.at(-1)?.position ?? 0) + 1;
 
   const rows = [];
-  for (const { label, done = false, typeId = null, documentId } of newItems) {
-    if (typeId) await fetchDocumentType(transaction, orgId, typeId);
+  for (const { id, label, done = false, typeId = null, documentId } of newItems) {
     if (documentId) await assertDocumentIsLinkable(transaction, review, documentId);
     const linkedId = documentId ?? findMatchingDocument(filedDocuments, typeId)?.id ?? null;
     rows.push({
+      id,
       orgId,
       reviewId: review.id,
       position: firstPosition + rows.length,

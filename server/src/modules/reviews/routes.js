@@ -5,12 +5,13 @@ import {
   reviewChangesSchema,
   reviewItemChangesSchema,
 } from '@lindero/domain/reviews';
+import { acceptClientId } from '../../client-ids.js';
 import {
   createOptionalParameterSchema,
+  createPageQuerySchema,
   createPageSchema,
   idParamsSchema,
   noContentResponse,
-  createPageQuerySchema,
 } from '../../http/schemas.js';
 import { reviewSchema } from './schemas.js';
 import {
@@ -42,7 +43,7 @@ export function registerReviewRoutes(server, context) {
   server.post('/reviews', {
     schema: {
       summary: 'Create a review from a checklist, from its own items or empty',
-      body: newReviewSchema,
+      body: acceptClientId(newReviewSchema),
       response: { 201: reviewSchema },
     },
     handler: async ({ actor, body }, reply) =>
@@ -84,7 +85,7 @@ function registerItemRoutes(server, context) {
     schema: {
       summary: 'Add an item to the end of a review',
       params: idParamsSchema,
-      body: newReviewItemSchema,
+      body: acceptClientId(newReviewItemSchema),
       response: { 201: reviewSchema },
     },
     handler: async ({ actor, params, body }, reply) =>

@@ -1,5 +1,6 @@
 import { buildChecklistItems, REVIEW_CHECKLISTS } from '@lindero/domain/review-checklists';
 import { canDeleteReview } from '@lindero/domain/reviews';
+import { isAlreadyCreated } from '../../client-ids.js';
 import { createForbiddenError } from '../../errors.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { fetchDocumentTypes } from '../document-types/repository.js';
@@ -35,6 +36,9 @@ export function getReview(context, actor, reviewId) {
 export function createReview(context, actor, { checklistKey, items = [], ...fields }) {
   const { orgId } = actor;
   return context.database.withOrgTransaction(orgId, async (transaction) => {
+    if (await isAlreadyCreated(transaction, 'reviews', { orgId, id: fields.id }))
+      return loadReviewDetail(context, transaction, orgId, fields.id);
+
     await fetchWritableProperty(transaction, orgId, fields.propertyId);
     const review = await insertReview(transaction, {
       ...fields,
@@ -88,6 +92,8 @@ export function removeReview(context, actor, reviewId) {
 
 export function addReviewItem(context, actor, reviewId, newItem) {
   return changeReview(context, actor, reviewId, async (transaction, review) => {
+    if (await isAlreadyCreated(transaction, 'reviewItems', { orgId: actor.orgId, id: newItem.id }))
+      return;
     await appendItems(context, transaction, actor, { review, newItems: [newItem] });
     await recordReviewEvent(context, transaction, actor, {
       review,

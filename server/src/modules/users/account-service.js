@@ -1,5 +1,4 @@
 /** What an admin does to accounts. Only the web console calls these functions. */
-import { isProcedureOpen } from '@lindero/domain/procedures';
 import { createValidationError, RequestError } from '../../errors.js';
 import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
@@ -7,7 +6,7 @@ import { sendInvitation } from '../auth/password-service.js';
 import { deleteUserCredentials } from '../auth/repository.js';
 import { fetchOrganization } from '../organizations/repository.js';
 import { reassignOpenProcedures } from '../procedures/reassignment.js';
-import { fetchProcedures } from '../procedures/repository.js';
+import { countOpenProcedures } from '../procedures/repository.js';
 import { fetchAccounts, fetchUser, updateUser } from './repository.js';
 
 export function listAccounts({ database }, { orgId }) {
@@ -17,11 +16,11 @@ export function listAccounts({ database }, { orgId }) {
 /** Returns `{ account, openProcedureCount, otherActiveUsers }`. */
 export function getAccountDetail({ database }, { orgId }, userId) {
   return database.withOrgReadTransaction(orgId, async (transaction) => {
-    const user = await fetchUser(transaction, orgId, userId);
+    await fetchUser(transaction, orgId, userId);
     const accounts = await fetchAccounts(transaction, orgId);
     return {
       account: accounts.find(({ id }) => id === userId),
-      openProcedureCount: await countOpenProcedures(transaction, user),
+      openProcedureCount: await countOpenProcedures(transaction, orgId, userId),
       otherActiveUsers: accounts.filter(({ id, active }) => active && id !== userId),
     };
   });
@@ -70,7 +69,7 @@ export function deactivateUser(context, actor, userId, { successorId }) {
   return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
     const user = await fetchUser(transaction, actor.orgId, userId);
     await assertAnotherAdminRemains(transaction, user);
-    if ((await countOpenProcedures(transaction, user)) > 0) {
+    if ((await countOpenProcedures(transaction, actor.orgId, userId)) > 0) {
       if (!successorId || successorId === userId)
         throw createValidationError('Elige quién recibe sus trámites abiertos');
       await reassignOpenProcedures(context, transaction, actor, {
@@ -105,7 +104,8 @@ async function saveUser(context, transaction, actor, { user, values, ...event })
   if (changes.length === 0) return user;
   const savedUser = await updateUser(transaction, actor.orgId, user.id, values);
   await recordAuditEvent(context, transaction, actor, { ...event, subjectId: user.id, changes });
-  await reconcileAlerts(context, transaction, actor.orgId);
+  if (changes.some(({ field }) => field === 'role' || field === 'active'))
+    await reconcileAlerts(context, transaction, actor.orgId);
   return savedUser;
 }
 
@@ -122,9 +122,4 @@ async function assertAnotherAdminRemains(transaction, user) {
       'Es la única cuenta de administrador en uso. Nombra antes a otro administrador',
     );
   }
-}
-
-async function countOpenProcedures(transaction, user) {
-  const procedures = await fetchProcedures(transaction, user.orgId, { ownerId: user.id });
-  return procedures.filter(isProcedureOpen).length;
 }
