@@ -1,7 +1,7 @@
 import { groupRows } from '@lindero/domain/collections';
 import { fetchPendingApprovals, fetchResolvedApprovals } from '../approvals/repository.js';
 import { listMessages, recordExchange } from '../chat/service.js';
-import { fetchDocumentTexts, selectMatchingDocumentIds } from '../documents/text-repository.js';
+import { fetchSnippets, selectMatchingDocumentIds } from '../documents/text-repository.js';
 import { splitSearchWords } from '../documents/text-search.js';
 import { fetchReviewItems, fetchReviewSummaries } from '../reviews/repository.js';
 import { executeQuery } from './execution/execute-query.js';
@@ -41,32 +41,32 @@ async function findPreviousAnswer(context, actor) {
 }
 
 /** Returns the formatted answer, or null if the organization's data does not hold it. */
-function runQuery({ database }, query, { portfolio, actor }) {
+async function runQuery({ database }, query, { portfolio, actor }) {
   const { orgId } = actor;
-  const findCondition = (subject) =>
-    query.conditions.find((condition) => condition.subject === subject);
-  const isTextSearch = query.subject === 'passage';
-  return database.withOrgReadTransaction(orgId, async (transaction) => {
-    const data = { portfolio, actor };
-    if (findCondition('approval'))
-      data.approvals = await loadApprovals(transaction, orgId, findCondition('approval'));
-    if (findCondition('review')) data.reviews = await loadReviews(transaction, orgId);
-    if (isTextSearch)
-      data.matchingDocumentIds = await searchDocuments(transaction, orgId, query.topic);
+  const readDatabase = (load, ...parameters) =>
+    database.withOrgReadTransaction(orgId, (transaction) =>
+      load(transaction, orgId, ...parameters),
+    );
 
-    const result = executeQuery(query, data);
-    if (!result) return null;
-    if (isTextSearch) {
-      const documentIds = result.rows
-        .slice(0, MAX_LISTED_ROW_COUNT)
-        .map((row) => row.record.document.id);
-      data.textsByDocumentId = await fetchDocumentTexts(transaction, orgId, documentIds);
-    }
-    return formatAnswer(query, result, data);
-  });
+  const data = { portfolio, actor };
+  for (const { subject, states } of query.conditions) {
+    if (subject === 'approval') data.approvals = await readDatabase(loadApprovals, states);
+    if (subject === 'review') data.reviews = await readDatabase(loadReviews);
+  }
+  const searchWords = query.subject === 'passage' ? splitSearchWords(query.topic) : null;
+  if (searchWords) data.matchingDocumentIds = await readDatabase(searchDocuments, searchWords);
+
+  const result = executeQuery(query, data);
+  if (!result) return null;
+  if (searchWords) {
+    const listedRows = result.rows.slice(0, MAX_LISTED_ROW_COUNT);
+    const documentIds = listedRows.map((row) => row.record.document.id);
+    data.snippetsByDocumentId = await readDatabase(fetchSnippets, documentIds, searchWords);
+  }
+  return formatAnswer(query, result, data);
 }
 
-async function loadApprovals(transaction, orgId, { states }) {
+async function loadApprovals(transaction, orgId, states) {
   const pendingApprovals = await fetchPendingApprovals(transaction, orgId);
   if (states.every((state) => state === 'pending')) return pendingApprovals;
   return [...pendingApprovals, ...(await fetchResolvedApprovals(transaction, orgId))];
@@ -83,8 +83,7 @@ async function loadReviews(transaction, orgId) {
   return reviews.map((review) => ({ ...review, items: itemsByReviewId.get(review.id) ?? [] }));
 }
 
-async function searchDocuments(transaction, orgId, topic) {
-  const searchWords = splitSearchWords(topic);
+async function searchDocuments(transaction, orgId, searchWords) {
   const rows = await selectMatchingDocumentIds(transaction, orgId, searchWords).execute();
   return new Set(rows.map((row) => row.documentId));
 }

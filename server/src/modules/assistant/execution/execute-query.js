@@ -1,19 +1,34 @@
+/**
+ * A row is `{ kind, propertyId, record, amount, date }`. `record` is the property, slot, procedure,
+ * approval or review, and `date` its expiry, due date or request date. Absent values are null.
+ */
 import { addDays } from '@lindero/domain/calendar-dates';
 import { groupRows } from '@lindero/domain/collections';
 import { isProcedureOpen, isProcedureOverdue } from '@lindero/domain/procedures';
-import { getPortfolioVocabulary } from '../parsing/portfolio-vocabulary.js';
+import { listPropertyIdsByNameWord } from '../parsing/portfolio-vocabulary.js';
 import { isInPlace } from '../parsing/property-references.js';
+import { selectDocumentRows, selectSlotRows } from './document-rows.js';
+import { matchesNumber, matchesSelection, selectByProperty } from './filters.js';
 import { buildGroups, selectTopItems, sortRowsByDate } from './ranking.js';
+import { selectReviewRows } from './review-rows.js';
 import {
   createProcedureRow,
-  createSlotRow,
-  isInNumberRange,
   listProcedureTypeIds,
-  selectRows,
-} from './rows.js';
+  selectApprovalRows,
+  selectProcedureRows,
+} from './workflow-rows.js';
 
 export const URGENT_DAY_COUNT = 7;
 
+/** Each returns the rows of some properties that satisfy any of some conditions on its subject. */
+const ROW_SELECTORS = {
+  document: selectDocumentRows,
+  procedure: selectProcedureRows,
+  approval: selectApprovalRows,
+  review: selectReviewRows,
+};
+
+/** The subjects that no condition has. */
 const ROW_SOURCES = {
   property: selectPropertyRows,
   overview: selectOverviewRows,
@@ -60,8 +75,7 @@ function dependsOnStoredText({ subject, extractedField, conditions }) {
 function selectProperties({ ids, places, classes, previousIds }, portfolio) {
   const createClassTest = ({ type, nameWord }) => {
     if (type) return (property) => property.type === type;
-    const entries = getPortfolioVocabulary(portfolio).nameIndex.get(nameWord) ?? [];
-    return createIdTest(entries.map((entry) => entry.property.id));
+    return createIdTest(listPropertyIdsByNameWord(nameWord, portfolio));
   };
   const createTests = (side) => [
     ids[side].length > 0 ? [createIdTest(ids[side])] : [],
@@ -85,15 +99,13 @@ function createIdTest(propertyIds) {
 
 /** Returns a function from a property's id to its rows that satisfy `condition`. */
 function indexRowsByProperty(condition, properties, data) {
-  const rowsByPropertyId = groupRows(
-    selectRows([condition], properties, data),
-    (row) => row.propertyId,
-  );
+  const rows = ROW_SELECTORS[condition.subject]([condition], properties, data);
+  const rowsByPropertyId = groupRows(rows, (row) => row.propertyId);
   return (propertyId) => rowsByPropertyId.get(propertyId) ?? [];
 }
 
 function isSatisfied({ isNegated, countRange = { minimum: 1 } }, matchingRows) {
-  return isInNumberRange(matchingRows.length, countRange) !== isNegated;
+  return matchesNumber(matchingRows.length, countRange) !== isNegated;
 }
 
 /** A property's row also has `evidence`: its rows that satisfy the conditions. */
@@ -117,7 +129,7 @@ function selectPropertyRows({ conditions, requiresAllConditions }, properties, d
 }
 
 function selectSubjectRows({ subject, conditions }, properties, data) {
-  let rows = selectRows(
+  let rows = ROW_SELECTORS[subject](
     conditions.filter((condition) => condition.subject === subject),
     properties,
     data,
@@ -144,32 +156,25 @@ function isRelated(row, otherRow, portfolio) {
   );
 }
 
-function selectSlotRows(properties, portfolio, isSelected) {
-  return properties.flatMap((property) =>
-    property.slots.filter(isSelected).map((slot) => createSlotRow(slot, portfolio)),
-  );
-}
-
 function selectOverviewRows(query, properties, { portfolio }) {
   return selectSlotRows(
     properties,
     portfolio,
-    ({ status }) => status !== null && status !== 'vigente',
+    ({ record: { status } }) => status !== null && status !== 'vigente',
   );
 }
 
 function selectUrgentRows(query, properties, { portfolio }) {
   const { today } = portfolio;
   const lastUrgentDate = addDays(today, URGENT_DAY_COUNT);
-  const isInScope = createIdTest(properties.map((property) => property.id));
   const slotRows = selectSlotRows(
     properties,
     portfolio,
-    ({ status, document }) =>
-      status === 'vencido' || (status === 'por_vencer' && document.expiresOn <= lastUrgentDate),
+    ({ record: { status }, date }) =>
+      status === 'vencido' || (status === 'por_vencer' && date <= lastUrgentDate),
   );
-  const overdueProcedures = portfolio.procedures.filter(
-    (procedure) => isProcedureOverdue(procedure, today) && isInScope({ id: procedure.propertyId }),
+  const overdueProcedures = selectByProperty(portfolio.procedures, properties).filter((procedure) =>
+    isProcedureOverdue(procedure, today),
   );
   return [...slotRows, ...overdueProcedures.map(createProcedureRow)];
 }
@@ -178,8 +183,7 @@ function selectPassageRows({ typeIds }, properties, { portfolio, matchingDocumen
   return selectSlotRows(
     properties,
     portfolio,
-    ({ document, typeId }) =>
-      (typeIds.included.length === 0 || typeIds.included.includes(typeId)) &&
-      matchingDocumentIds.has(document?.id),
+    ({ record: { document, typeId } }) =>
+      matchesSelection(typeIds, [typeId]) && matchingDocumentIds.has(document?.id),
   );
 }

@@ -1,13 +1,18 @@
 import { groupRows } from '@lindero/domain/collections';
 import { sumAmounts } from '@lindero/domain/money';
 
+// Sorts after every calendar date.
 const NO_DATE = '9999';
+const TYPE_FIELDS = { property: 'type', document: 'typeId', procedure: 'kind' };
 
 const SORT_VALUES = {
-  amount: (row) => (row.amount === null ? null : Number(row.amount)),
+  amount(rowOrGroup) {
+    const amount = rowOrGroup.rows ? sumRowAmounts(rowOrGroup.rows) : rowOrGroup.amount;
+    return amount === null ? null : Number(amount);
+  },
   count: (group) => group.rows.length,
   date: (row) => row.date,
-  upcomingDate: (row, { today }) => (row.date >= today ? row.date : null),
+  upcomingDate: (row, { today }) => (row.date !== null && row.date >= today ? row.date : null),
   issueDate: (row) => row.record.document?.issuedOn ?? null,
   uploadDate: (row) => row.record.document?.uploadedAt ?? null,
   progress: (row) => row.record.progress,
@@ -18,17 +23,17 @@ const GROUP_KEYS = {
   property: (row) => row.propertyId,
   state: (row, property) => property.state,
   municipality: (row, property) => property.municipality,
-  type: ({ kind, record }, property) => (kind === 'document' ? record.typeId : property.type),
+  type: ({ kind, record }) => record[TYPE_FIELDS[kind]],
   status: ({ record }) => record.status ?? record.stage,
   stage: ({ record }) => record.stage,
   owner: ({ record }) => record.ownerId ?? record.requestedBy ?? record.document?.uploadedBy,
 };
 
 /** Returns the first `order.limit` of the rows or groups `items`, and any that tie with the last. */
-export function selectTopItems(items, { key, isDescending, limit }, portfolio) {
+export function selectTopItems(items, { key, direction, limit }, portfolio) {
   const itemsByValue = groupRows(items, (item) => SORT_VALUES[key](item, portfolio));
   itemsByValue.delete(null);
-  const sign = isDescending ? -1 : 1;
+  const sign = direction === 'descending' ? -1 : 1;
   const values = [...itemsByValue.keys()].sort((first, second) => (first < second ? -sign : sign));
   let topItems = [];
   for (const value of values) {
@@ -38,17 +43,15 @@ export function selectTopItems(items, { key, isDescending, limit }, portfolio) {
   return topItems;
 }
 
-/** Returns `{ key, rows, amount }` for each group, largest first, or null if the rows lack the key. */
+/** Returns `{ key, rows }` for each group, largest first, or null if the rows lack the key. */
 export function buildGroups(rows, groupBy, { propertiesById }) {
   const rowsByKey = groupRows(rows, (row) =>
     GROUP_KEYS[groupBy](row, propertiesById.get(row.propertyId)),
   );
   if (rowsByKey.has(undefined)) return null;
-  return Array.from(rowsByKey, ([key, members]) => ({
-    key,
-    rows: members,
-    amount: sumRowAmounts(members),
-  })).sort((first, second) => second.rows.length - first.rows.length);
+  return Array.from(rowsByKey, ([key, members]) => ({ key, rows: members })).sort(
+    (first, second) => second.rows.length - first.rows.length,
+  );
 }
 
 /** Returns null if no row has an amount. */
@@ -60,5 +63,7 @@ export function sumRowAmounts(rows) {
 /** Earliest first, and rows without a date last. Many rows share few dates, so it sorts the dates. */
 export function sortRowsByDate(rows) {
   const rowsByDate = groupRows(rows, (row) => row.date ?? NO_DATE);
-  return [].concat(...[...rowsByDate.keys()].sort().map((date) => rowsByDate.get(date)));
+  const sortedDates = [...rowsByDate.keys()].sort();
+  // Several times faster than flatMap at tens of thousands of rows.
+  return [].concat(...sortedDates.map((date) => rowsByDate.get(date)));
 }

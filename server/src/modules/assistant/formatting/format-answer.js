@@ -20,23 +20,20 @@ export const NO_DATA_ANSWER = {
 
 /**
  * Returns `{ text, propertyIds, details }` for the `result` of `query`. A full-text query needs
- * `textsByDocumentId` for its first MAX_LISTED_ROW_COUNT rows.
+ * `snippetsByDocumentId` for its first MAX_LISTED_ROW_COUNT rows.
  */
-export function formatAnswer(query, result, { portfolio, textsByDocumentId }) {
+export function formatAnswer(query, result, { portfolio, snippetsByDocumentId }) {
   const { rows } = result;
   const { headline, emphasis } = formatHeadline(query, result, portfolio);
   const descriptions = rows
     .slice(0, MAX_LISTED_ROW_COUNT)
-    .map((row) => describeRow(row, { query, portfolio, textsByDocumentId }));
+    .map((row) => describeRow(row, { query, portfolio, snippetsByDocumentId }));
   const lines = [headline, ...descriptions.map(({ line }) => `• ${line}`)];
   if (rows.length > descriptions.length)
     lines.push(`Y ${formatInteger(rows.length - descriptions.length)} más.`);
-  // An expediente that is entirely `vigente` has no rows, and the answer is still about it.
-  const isNamedOverview = query.subject === 'overview' && query.scope.ids.included.length > 0;
-  const namedPropertyIds = isNamedOverview ? result.properties.map((property) => property.id) : [];
   return {
     text: lines.join('\n'),
-    propertyIds: [...new Set([...namedPropertyIds, ...rows.map((row) => row.propertyId)])],
+    propertyIds: listPropertyIds(query, result),
     details: {
       headline,
       emphasis,
@@ -45,4 +42,12 @@ export function formatAnswer(query, result, { portfolio, textsByDocumentId }) {
       followUps: suggestFollowUps(query, rows, portfolio),
     },
   };
+}
+
+function listPropertyIds({ subject, scope }, { properties, rows }) {
+  // An expediente that is entirely `vigente` has no rows, and the answer is still about it.
+  const isNamedOverview = subject === 'overview' && scope.ids.included.length > 0;
+  const propertyIds = new Set(isNamedOverview ? properties.map((property) => property.id) : []);
+  for (const row of rows) propertyIds.add(row.propertyId);
+  return [...propertyIds];
 }

@@ -1,10 +1,13 @@
 /** Spanish agreement and sentences. */
-import { capitalizeText, formatCount } from '@lindero/domain/text';
+import { capitalizeText, formatCount, formatList } from '@lindero/domain/text';
 import {
   createFeminineNoun,
   createMasculineNoun,
   DOCUMENT_NOUNS,
 } from '../../document-types/nouns.js';
+
+/** The `count` of a phrase that is plural and states no number. */
+export const PLURAL_COUNT = 2;
 
 export const SUBJECT_NOUNS = {
   property: createMasculineNoun('inmueble', 'inmuebles'),
@@ -40,6 +43,11 @@ export function formatNounCount(noun, count) {
 
 export function joinPhrases(phrases, separator = ' ') {
   return phrases.filter(Boolean).join(separator);
+}
+
+/** "en Jalisco y Puebla", or "" with no `items`. */
+export function prefixList(prefix, items) {
+  return items.length > 0 ? `${prefix} ${formatList(items)}` : '';
 }
 
 export function formatSentence(...phrases) {

@@ -7,7 +7,7 @@ import { getCompliancePercent, SLOT_STATUS_LABELS, SLOT_STATUSES } from '@linder
 import { formatCount, formatInteger, formatList } from '@lindero/domain/text';
 import { URGENT_DAY_COUNT } from '../execution/execute-query.js';
 import { sumRowAmounts } from '../execution/ranking.js';
-import { describeQuery, describeScope, getConditionNoun } from './filter-descriptions.js';
+import { getConditionNoun } from './condition-descriptions.js';
 import {
   createHeadline,
   formatNounCount,
@@ -15,7 +15,9 @@ import {
   inflectPhrase,
   joinPhrases,
 } from './grammar.js';
+import { describeQuery } from './query-descriptions.js';
 import { describeGroups, describeRanking } from './ranking-headlines.js';
+import { describeScope } from './scope-descriptions.js';
 import { formatSingleRowHeadline } from './single-row-headlines.js';
 
 const SUBJECT_HEADLINES = {
@@ -23,6 +25,9 @@ const SUBJECT_HEADLINES = {
   urgency: describeUrgency,
   passage: describePassages,
 };
+
+/** What a row needs in order to be ranked, by sort key. */
+const RANKING_REQUIREMENTS = { amount: 'con un importe registrado', upcomingDate: 'por vencer' };
 
 export function formatHeadline(query, result, portfolio) {
   const { subject, scope, operation, order } = query;
@@ -50,18 +55,16 @@ export function formatHeadline(query, result, portfolio) {
 
 function describeAbsence(query, portfolio) {
   const { noun, filters } = describeQuery(query, 0, portfolio);
-  const missingValue = { amount: 'con un importe registrado', upcomingDate: 'por vencer' }[
-    query.order?.key
-  ];
-  return {
-    headline: formatSentence(
-      'No hay',
-      noun.plural,
-      missingValue,
-      filters.replaceAll('que vencen', 'que venzan') || 'en tu portafolio',
-    ),
-    emphasis: null,
-  };
+  const subjunctiveFilters = filters
+    .replaceAll('que vencen', 'que venzan')
+    .replaceAll('que vencieron', 'que hayan vencido');
+  const headline = formatSentence(
+    'No hay',
+    noun.plural,
+    RANKING_REQUIREMENTS[query.order?.key],
+    subjunctiveFilters || 'en tu portafolio',
+  );
+  return { headline, emphasis: null };
 }
 
 function describeCount(query, rows, portfolio) {

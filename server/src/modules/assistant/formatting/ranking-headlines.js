@@ -1,29 +1,43 @@
 /** The headlines of superlatives and groups. Each function returns `{ headline, emphasis }`. */
 import { formatMxn } from '@lindero/domain/money';
-import { PROCEDURE_STAGE_LABELS } from '@lindero/domain/procedures';
+import { PROCEDURE_KIND_LABELS, PROCEDURE_STAGE_LABELS } from '@lindero/domain/procedures';
 import { PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
 import { SLOT_STATUS_LABELS } from '@lindero/domain/slots';
 import { formatInteger, formatList } from '@lindero/domain/text';
-import { describeQuery } from './filter-descriptions.js';
-import { createHeadline, formatNounCount, inflectPhrase, joinPhrases } from './grammar.js';
+import { sumRowAmounts } from '../execution/ranking.js';
+import { selectsStatuses } from '../parsing/document-conditions.js';
+import {
+  createHeadline,
+  formatNounCount,
+  inflectPhrase,
+  joinPhrases,
+  PLURAL_COUNT,
+} from './grammar.js';
+import { describeQuery } from './query-descriptions.js';
 import { describeRow, formatExpiryDistance } from './row-descriptions.js';
 
 const MAX_NAMED_GROUP_COUNT = 32;
 
-/** By sort key: the phrases of the ascending and of the descending order. */
+/** By sort key and direction. */
 const SUPERLATIVES = {
-  amount: ['de menor importe', 'de mayor importe'],
-  date: ['más urgente{|s}', 'que vence{|n} al último'],
-  pastDate: ['desde hace más tiempo', 'desde hace menos tiempo'],
-  upcomingDate: ['más próxim@ a vencer'],
-  issueDate: ['más antigu@', 'más reciente{|s}'],
-  uploadDate: ['que se subi{ó|eron} primero', 'que se subi{ó|eron} al último'],
-  progress: ['con menos avance', 'con más avance'],
-  pendingCount: ['con menos puntos pendientes', 'con más puntos pendientes'],
+  amount: { ascending: 'de menor importe', descending: 'de mayor importe' },
+  date: { ascending: 'más urgente{|s}', descending: 'que vence{|n} al último' },
+  pastDate: { ascending: 'desde hace más tiempo', descending: 'desde hace menos tiempo' },
+  upcomingDate: { ascending: 'más próxim@ a vencer' },
+  issueDate: { ascending: 'más antigu@', descending: 'más reciente{|s}' },
+  uploadDate: {
+    ascending: 'que se subi{ó|eron} primero',
+    descending: 'que se subi{ó|eron} al último',
+  },
+  progress: { ascending: 'con menos avance', descending: 'con más avance' },
+  pendingCount: {
+    ascending: 'con menos puntos pendientes',
+    descending: 'con más puntos pendientes',
+  },
 };
 const GROUP_SUPERLATIVES = {
-  amount: ['el menor importe en', 'el mayor importe en'],
-  count: ['menos', 'más'],
+  amount: { ascending: 'el menor importe en', descending: 'el mayor importe en' },
+  count: { ascending: 'menos', descending: 'más' },
 };
 
 export function describeRanking(query, rows, portfolio) {
@@ -51,7 +65,7 @@ export function describeRanking(query, rows, portfolio) {
 export function describeGroups(query, { rows, groups }, portfolio) {
   const { order } = query;
   const groupList = formatGroups(groups, query, portfolio);
-  const { noun, filters } = describeQuery(query, order ? 2 : rows.length, portfolio);
+  const { noun, filters } = describeQuery(query, order ? PLURAL_COUNT : rows.length, portfolio);
   if (!order) {
     return createHeadline(
       'Hay',
@@ -59,7 +73,7 @@ export function describeGroups(query, { rows, groups }, portfolio) {
       `${filters && ` ${filters}`}: ${groupList}`,
     );
   }
-  const superlative = GROUP_SUPERLATIVES[order.key][Number(order.isDescending)];
+  const superlative = GROUP_SUPERLATIVES[order.key][order.direction];
   const predicate = joinPhrases([
     groups.length === 1 ? 'tiene' : 'tienen',
     superlative,
@@ -67,14 +81,15 @@ export function describeGroups(query, { rows, groups }, portfolio) {
     filters,
   ]);
   // A group exists only if it has a row, so the smallest one is not the one with none.
-  const remark = order.isDescending ? '' : inflectPhrase(', entre quienes tienen algun@', noun, 1);
+  const remark =
+    order.direction === 'descending' ? '' : inflectPhrase(', entre quienes tienen algun@', noun, 1);
   return createHeadline('', groupList, ` ${predicate}${remark}`);
 }
 
-function getSuperlative({ subject, conditions, order: { key, isDescending } }) {
-  const [{ statuses, isOverdue }] = conditions;
-  const hasPastDates = subject === 'approval' || isOverdue || statuses?.join() === 'vencido';
-  return SUPERLATIVES[key === 'date' && hasPastDates ? 'pastDate' : key][Number(isDescending)];
+function getSuperlative({ subject, conditions: [condition], order: { key, direction } }) {
+  const hasPastDates =
+    subject === 'approval' || condition.isOverdue || selectsStatuses(condition, 'vencido');
+  return SUPERLATIVES[key === 'date' && hasPastDates ? 'pastDate' : key][direction];
 }
 
 function describeRankedValue({ kind, amount, date, record }, sortKey, today) {
@@ -87,8 +102,10 @@ function describeRankedValue({ kind, amount, date, record }, sortKey, today) {
 /** "Jalisco (4) y Puebla (1)" */
 function formatGroups(groups, { order, operation }, portfolio) {
   const showsAmounts = (order?.key ?? operation) === 'amount';
-  const entries = groups.slice(0, MAX_NAMED_GROUP_COUNT).map(({ key, rows, amount }) => {
-    const value = showsAmounts ? formatMxn(amount ?? '0.00') : formatInteger(rows.length);
+  const entries = groups.slice(0, MAX_NAMED_GROUP_COUNT).map(({ key, rows }) => {
+    const value = showsAmounts
+      ? formatMxn(sumRowAmounts(rows) ?? '0.00')
+      : formatInteger(rows.length);
     return `${getGroupLabel(key, portfolio)} (${value})`;
   });
   const omittedCount = groups.length - entries.length;
@@ -103,6 +120,7 @@ function getGroupLabel(key, { propertiesById, documentTypesById, usersById }) {
     usersById.get(key)?.displayName ??
     SLOT_STATUS_LABELS[key]?.plural ??
     PROCEDURE_STAGE_LABELS[key] ??
+    PROCEDURE_KIND_LABELS[key] ??
     PROPERTY_TYPE_LABELS[key] ??
     key
   );

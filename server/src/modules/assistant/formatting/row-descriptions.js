@@ -13,8 +13,8 @@ import {
 } from '@lindero/domain/procedures';
 import { formatCity, PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
 import { capitalizeText, formatList } from '@lindero/domain/text';
-import { findSnippet, splitSearchWords } from '../../documents/text-search.js';
-import { getLocalDate, listProcedureTypeIds } from '../execution/rows.js';
+import { listProcedureTypeIds } from '../execution/workflow-rows.js';
+import { getLocalDate } from '../local-dates.js';
 import { joinPhrases } from './grammar.js';
 
 const MAX_EVIDENCE_COUNT = 8;
@@ -36,7 +36,7 @@ const ROW_DESCRIBERS = {
 
 /**
  * Returns the fields of the row that the phone shows, and its `line` in the plain-text answer.
- * `context` is `{ query, portfolio, textsByDocumentId? }`. A missing document has a null `id`.
+ * `context` is `{ query, portfolio, snippetsByDocumentId? }`. A missing document has a null `id`.
  */
 export function describeRow(row, context) {
   const { kind, propertyId, record } = row;
@@ -115,12 +115,11 @@ function describeSlot(row, property, context) {
 /** Returns what the question asked about a document, other than its validity. */
 function describeRequestedValue(
   { record: { document }, amount },
-  { query, portfolio, textsByDocumentId },
+  { query, portfolio, snippetsByDocumentId },
 ) {
   const { subject, operation, order, extractedField, conditions } = query;
   if (!document) return null;
-  if (subject === 'passage')
-    return `«${findSnippet(textsByDocumentId.get(document.id) ?? '', splitSearchWords(query.topic))}»`;
+  if (subject === 'passage') return `«${snippetsByDocumentId.get(document.id)}»`;
   const isAboutAmount =
     ['amount', 'average'].includes(operation) ||
     order?.key === 'amount' ||

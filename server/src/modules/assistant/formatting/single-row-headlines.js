@@ -8,7 +8,7 @@ import {
 import { formatMxn } from '@lindero/domain/money';
 import { isProcedureOpen } from '@lindero/domain/procedures';
 import { formatList } from '@lindero/domain/text';
-import { getLocalDate } from '../execution/rows.js';
+import { getLocalDate } from '../local-dates.js';
 import { createHeadline, getDocumentNoun, inflectPhrase } from './grammar.js';
 import {
   describeStage,

@@ -1,5 +1,6 @@
 import { isProcedureOpen, isProcedureOverdue } from '@lindero/domain/procedures';
 import { hasRole } from '@lindero/domain/roles';
+import { selectsStatuses } from '../parsing/document-conditions.js';
 import { getDocumentNoun, inflectPhrase } from './grammar.js';
 
 const MAX_FOLLOW_UP_COUNT = 3;
@@ -23,7 +24,7 @@ export function suggestFollowUps(query, rows, portfolio) {
 function listPropertyFollowUps(query) {
   const { subject } = query;
   return [
-    !selectsStatus(query, 'faltante') && subject !== 'review' && '¿Qué le falta?',
+    !selectsStatuses(query.conditions[0], 'faltante') && subject !== 'review' && '¿Qué le falta?',
     subject !== 'procedure' && '¿Qué trámites tiene abiertos?',
     subject !== 'overview' && '¿Cómo va su expediente?',
   ].filter(Boolean);
@@ -43,17 +44,13 @@ function listPortfolioFollowUps(query, rows, { propertiesById }) {
     scope.ids.included.length === 0 &&
     rows.some((row) => getState(row) !== firstState);
   return [
-    selectsStatus(query, 'vigente') && '¿Y por vencer?',
+    selectsStatuses(query.conditions[0], 'vigente') && '¿Y por vencer?',
     canSum && '¿Cuánto suman?',
     canNarrow && `¿Y en ${firstState}?`,
     subject === 'procedure' ? '¿Qué documentos están vencidos?' : '¿Qué trámites están atrasados?',
   ]
     .filter(Boolean)
     .slice(0, MAX_FOLLOW_UP_COUNT);
-}
-
-function selectsStatus({ conditions }, status) {
-  return conditions[0]?.statuses?.join() === status;
 }
 
 /** Returns questions for an empty chat. Each has rows in `portfolio`, unless it has no data at all. */

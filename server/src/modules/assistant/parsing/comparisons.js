@@ -14,13 +14,13 @@ export const ABOVE = createOperator(ABOVE_WORDS, '>');
 export const BELOW = createOperator(BELOW_WORDS, '<');
 const QUANTITY = String.raw`(?:\$ )?(\d+(?:\.\d+)?|un[oa]?)(?: (?:de )?(?:pesos|mxn|varos))?`;
 
-/** A range is `{ minimum?, maximum?, isExclusive? }`. */
+/** A range is `{ minimum?, maximum?, excludesMinimum?, excludesMaximum? }`. */
 const RULES = compileRules([
-  [`${ABOVE} ${QUANTITY}`, ([bound]) => ({ minimum: readQuantity(bound), isExclusive: true })],
-  [`${BELOW} ${QUANTITY}`, ([bound]) => ({ maximum: readQuantity(bound), isExclusive: true })],
+  [`${ABOVE} ${QUANTITY}`, ([bound]) => ({ minimum: readQuantity(bound), excludesMinimum: true })],
+  [`${BELOW} ${QUANTITY}`, ([bound]) => ({ maximum: readQuantity(bound), excludesMaximum: true })],
   [
     `no lleg(?:a|an|ue|uen) a(?: los|l)? ${QUANTITY}`,
-    ([bound]) => ({ maximum: readQuantity(bound), isExclusive: true }),
+    ([bound]) => ({ maximum: readQuantity(bound), excludesMaximum: true }),
   ],
   [`(?:hasta|maximo|no ${ABOVE}) ${QUANTITY}`, ([bound]) => ({ maximum: readQuantity(bound) })],
   [`${QUANTITY} (?:o menos|para abajo)`, ([bound]) => ({ maximum: readQuantity(bound) })],

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { addDays } from '@lindero/domain/calendar-dates';
+import { isInDateRange } from './date-ranges.js';
 import { collectValues, findTerm, hasTerm, isTerm, selectTerms } from './terms.js';
 
 export const FILED_STATUSES = ['vigente', 'por_vencer', 'vencido'];
@@ -60,6 +62,11 @@ export function buildDocumentCondition(
     : condition;
 }
 
+/** Whether `condition` selects exactly `statuses`, in that order. */
+export function selectsStatuses(condition, ...statuses) {
+  return isDeepStrictEqual(condition?.statuses, statuses);
+}
+
 /** Returns `amountRange` or, for "más de 2 documentos", `countRange`. */
 export function readComparison(terms) {
   const comparisons = selectTerms(terms, 'comparison');
@@ -78,11 +85,10 @@ export function readDateRange(terms, { isPast, today }) {
   const ranges = selectTerms(terms, 'period').map((term) => term.value[isPast ? 'past' : 'future']);
   if (ranges.length === 0) return undefined;
   const { from, to } = ranges[0];
-  // What "vence este año" has not expired yet.
-  const includesToday = !(from > today) && !(to < today);
-  return !isPast && includesToday && !(from < today && to === today)
-    ? { from: today, to }
-    : { from, to };
+  // What "vence este año" has not expired yet, but "los últimos 7 días" are past in any tense.
+  const endsToday = from !== undefined && from < today && to === today;
+  const startsToday = !isPast && !endsToday && isInDateRange(today, { from, to });
+  return { from: startsToday ? today : from, to };
 }
 
 function readStatuses(terms) {

@@ -28,7 +28,7 @@ export function readOperation(terms) {
 }
 
 /**
- * Returns `{ order, groupBy }`. `order` is null or `{ key, isDescending, limit }`, with a key of
+ * Returns `{ order, groupBy }`. `order` is null or `{ key, direction, limit }`, with a key of
  * SORT_VALUES in `execution/ranking.js`. It ranks the groups if there are any, or else the rows.
  */
 export function readRanking(terms, subject) {
@@ -43,9 +43,10 @@ export function readRanking(terms, subject) {
     PLURAL_SUPERLATIVE.test(orderTerm.text) ||
     hasText(findTerm(terms, 'which', 'ask:who'), 'cuales', 'quienes');
   const limit = findTerm(terms, 'number')?.value ?? (isPlural ? PLURAL_SUPERLATIVE_LIMIT : 1);
+  const direction = DESCENDING_ORDERS.includes(orderTerm.value) ? 'descending' : 'ascending';
   const comparesGroups = subject !== 'review' && isTerm(orderTerm, 'order:most', 'order:least');
   return {
-    order: { key, isDescending: DESCENDING_ORDERS.includes(orderTerm.value), limit },
+    order: { key, direction, limit },
     groupBy: comparesGroups ? readRankedGrouping(terms, key, subject) : null,
   };
 }

@@ -1,30 +1,22 @@
-/**
- * A period is `{ future, past }`: the date range that it means in each tense. "En marzo" differs
- * between "vencen" and "vencieron". A range is `{ from, to }`, inclusive; a missing end is open.
- */
+/** Reads time expressions into the periods of `date-ranges.js`. */
 import {
   addDays,
   addMonths,
   buildCalendarDate,
-  isCalendarDate,
   splitCalendarDate,
 } from '@lindero/domain/calendar-dates';
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { splitWordList } from '../lexicon/patterns.js';
 import { ABOVE, BELOW } from './comparisons.js';
+import {
+  createDayPeriod,
+  createFixedPeriod,
+  createTensePeriod,
+  createUnitPeriod,
+  DAYS_PER_UNIT,
+} from './date-ranges.js';
 import { compileRules, findLongestExpression } from './expression-rules.js';
 
-const DAYS_PER_UNIT = {
-  dia: 1,
-  semana: 7,
-  quincena: 15,
-  mes: 30,
-  bimestre: 60,
-  trimestre: 90,
-  semestre: 180,
-  ano: 365,
-};
-const MONTHS_PER_UNIT = { mes: 1, bimestre: 2, trimestre: 3, semestre: 6, ano: 12 };
 const COUNTS_BY_WORD = { un: 1, una: 1, uno: 1, 'un par de': 2, 'par de': 2, medio: 0.5 };
 const OFFSETS_BY_DAY_NAME = { hoy: 0, manana: 1, 'pasado manana': 2, ayer: -1, antier: -2 };
 const MAX_DAY_COUNT = 36_500;
@@ -226,36 +218,4 @@ function readMonthOrDay([day, monthName, year, relativeYear], today) {
   const future = period.future.to < today ? createPeriod(currentYear + 1)?.future : period.future;
   const past = period.past.from > today ? createPeriod(currentYear - 1)?.past : period.past;
   return { future: future ?? past, past: past ?? future };
-}
-
-function createFixedPeriod(range) {
-  return { future: range, past: range };
-}
-
-function createDayPeriod(date) {
-  return isCalendarDate(date) ? createFixedPeriod({ from: date, to: date }) : null;
-}
-
-/** The days from `nearDayCount` to `farDayCount` away from today, in either direction. */
-function createTensePeriod(nearDayCount, farDayCount, today) {
-  const getFarDate = (sign) =>
-    farDayCount === undefined ? undefined : addDays(today, sign * farDayCount);
-  return {
-    future: { from: addDays(today, nearDayCount), to: getFarDate(1) },
-    past: { from: getFarDate(-1), to: addDays(today, -nearDayCount) },
-  };
-}
-
-/** The calendar `unit` that is `offset` units after the one that contains `date`. */
-function createUnitPeriod(unit, offset, date) {
-  const monthCount = MONTHS_PER_UNIT[unit];
-  if (!monthCount) {
-    const daysSinceMonday = unit === 'semana' ? (new Date(date).getUTCDay() + 6) % 7 : 0;
-    const from = addDays(date, offset * DAYS_PER_UNIT[unit] - daysSinceMonday);
-    return createFixedPeriod({ from, to: addDays(from, DAYS_PER_UNIT[unit] - 1) });
-  }
-  const { year, month } = splitCalendarDate(date);
-  const unitIndex = Math.floor((month - 1) / monthCount) + offset;
-  const from = addMonths(`${year}-01-01`, unitIndex * monthCount);
-  return createFixedPeriod({ from, to: addDays(addMonths(from, monthCount), -1) });
 }

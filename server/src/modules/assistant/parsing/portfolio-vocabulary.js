@@ -15,6 +15,7 @@ import {
   STATE_NICKNAMES,
 } from '../lexicon/places.js';
 import { NICKNAMES_BY_NAME } from '../lexicon/word-forms.js';
+import { memoizeByObject } from '../memoize.js';
 import { insertPatterns } from './general-vocabulary.js';
 import { collectWords, createTrie, findLongestPhrase, insertPhrase } from './phrase-trie.js';
 import { createSpelling } from './spelling.js';
@@ -24,13 +25,19 @@ const HONORIFICS = expandPatterns(
   'lic, licenciad(o|a), ing, inge, ingenier(o|a), arq, don, dona, sr, sra',
 );
 
-const vocabulariesByPortfolio = new WeakMap();
+// Any of the first words of a type's name can be plural: "contratos marco de servicios".
+const MAX_PLURAL_WORD_COUNT = 3;
 
-export function getPortfolioVocabulary(portfolio) {
-  if (!vocabulariesByPortfolio.has(portfolio)) {
-    vocabulariesByPortfolio.set(portfolio, buildVocabulary(portfolio));
-  }
-  return vocabulariesByPortfolio.get(portfolio);
+export const getPortfolioVocabulary = memoizeByObject(buildVocabulary);
+
+/** Apart from the vocabulary, because few questions need it. */
+export const getStreetIndex = memoizeByObject(({ properties }) =>
+  indexPropertiesByWord(properties, 'street'),
+);
+
+export function listPropertyIdsByNameWord(word, portfolio) {
+  const entries = getPortfolioVocabulary(portfolio).nameIndex.get(word) ?? [];
+  return entries.map((entry) => entry.property.id);
 }
 
 export function getTitleWords(procedure) {
@@ -57,7 +64,7 @@ function buildVocabulary({ properties, archivedProperties, users, documentTypes,
   insertStates(phrases);
   insertDocumentTypes(phrases, documentTypes);
 
-  const nameIndex = indexPropertiesByWord(properties);
+  const nameIndex = indexPropertiesByWord(properties, 'name');
   const titleWords = new Set(procedures.flatMap(getTitleWords));
   // The name of an archived property must not be corrected to that of an active one.
   const archivedWords = archivedProperties.flatMap((property) => splitNameWords(property.name));
@@ -73,11 +80,11 @@ function buildVocabulary({ properties, archivedProperties, users, documentTypes,
   return { phrases, nameIndex, titleWords, words, spellings };
 }
 
-/** Returns a Map from each word of a name to the `{ property, words }` entries that have it. */
-function indexPropertiesByWord(properties) {
+/** Returns a Map from each word of `field` to the `{ property, words }` entries that have it. */
+function indexPropertiesByWord(properties, field) {
   const entriesByWord = new Map();
   for (const property of properties) {
-    const entry = { property, words: splitNameWords(property.name) };
+    const entry = { property, words: splitNameWords(property[field]) };
     for (const word of new Set(entry.words)) {
       if (!entriesByWord.has(word)) entriesByWord.set(word, []);
       entriesByWord.get(word).push(entry);
@@ -112,7 +119,7 @@ function insertDocumentTypes(phrases, documentTypes) {
   for (const { id, key, name } of documentTypes) {
     if (key === OTHER_TYPE_KEY) continue;
     const patterns = splitNameWords(name).map((word, index) =>
-      index < 3 ? `${word}[s|es]` : word,
+      index < MAX_PLURAL_WORD_COUNT ? `${word}[s|es]` : word,
     );
     insertPatterns(phrases, patterns.join(' '), createTerms([id]));
   }

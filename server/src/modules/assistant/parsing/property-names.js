@@ -2,12 +2,11 @@ import { NAME_PARTICLES, STREET_NOUNS } from '../lexicon/places.js';
 import { CONNECTOR_WORDS } from '../lexicon/word-forms.js';
 import { GENERAL_VOCABULARY } from './general-vocabulary.js';
 import { findLongestPhrase } from './phrase-trie.js';
-import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
+import { getPortfolioVocabulary, getStreetIndex } from './portfolio-vocabulary.js';
 import { hasTerm } from './terms.js';
-import { isNumber, splitNameWords } from './words.js';
+import { isNumber } from './words.js';
 
-const IDENTIFIER_PATTERN =
-  /(?<![\w$,.-])(?:(?=[a-z]*\d)\w+(?:-\w+){2,}|\d{11,}|(?<=(?:c\.?p\.?|postal) )\d{5})(?![\w-])/gi;
+const LINKING_WORDS = ['y', 'a', 'en', 'al'];
 
 /**
  * Matches the longest run of words that all belong to one property's name, in any order. The term
@@ -15,7 +14,7 @@ const IDENTIFIER_PATTERN =
  */
 export function findPropertyName(words, startIndex, portfolio) {
   const firstEntries = getPortfolioVocabulary(portfolio).nameIndex.get(words[startIndex]);
-  if (!firstEntries || /^(y|a|en|al)$/.test(words[startIndex])) return undefined;
+  if (!firstEntries || LINKING_WORDS.includes(words[startIndex])) return undefined;
   const { entries, matchedWords, endIndex } = extendMatch(firstEntries, words, startIndex);
   const exactEntries = entries.filter((entry) => entry.words.length === matchedWords.length);
   const isDistinctive = exactEntries.length > 0 || hasDistinctiveWord(matchedWords, entries);
@@ -27,31 +26,11 @@ export function findPropertyName(words, startIndex, portfolio) {
 /** Matches "calle Obsidiana" or "av. Horacio 2147". */
 export function findStreet(words, startIndex, portfolio) {
   if (!STREET_NOUNS.includes(words[startIndex])) return undefined;
-  const allEntries = portfolio.properties.map((property) => ({
-    property,
-    words: splitNameWords(property.street),
-  }));
-  const { entries, matchedWords, endIndex } = extendMatch(allEntries, words, startIndex);
+  const firstWord = words.slice(startIndex + 1).find((word) => !CONNECTOR_WORDS.has(word));
+  const firstEntries = getStreetIndex(portfolio).get(normalizeNumeral(firstWord));
+  if (!firstEntries) return undefined;
+  const { entries, matchedWords, endIndex } = extendMatch(firstEntries, words, startIndex);
   return matchedWords.length > 1 ? { value: [createPropertyTerm(entries)], endIndex } : undefined;
-}
-
-/**
- * Returns `text` without its cadastral keys and postal codes, and a term for each. The term is
- * `outOfScope` when no property has that identifier.
- */
-export function extractIdentifiers(text, { properties }) {
-  const getComparable = (identifier) => identifier?.replace(/\W/g, '').toLowerCase();
-  const terms = (text.match(IDENTIFIER_PATTERN) ?? []).map((identifier) => {
-    const entries = properties
-      .filter(
-        ({ postalCode, cadastralKey }) =>
-          postalCode === identifier || getComparable(cadastralKey) === getComparable(identifier),
-      )
-      .map((property) => ({ property }));
-    const term = entries.length > 0 ? createPropertyTerm(entries) : { tag: 'outOfScope' };
-    return { ...term, text: identifier };
-  });
-  return { text: text.replace(IDENTIFIER_PATTERN, ' '), terms };
 }
 
 function extendMatch(firstEntries, words, startIndex) {
@@ -61,13 +40,19 @@ function extendMatch(firstEntries, words, startIndex) {
     endIndex: startIndex + 1,
   };
   for (let index = startIndex + 1; index < words.length; index += 1) {
-    const word = words[index] === 'uno' ? '1' : words[index];
+    const word = normalizeNumeral(words[index]);
     if (CONNECTOR_WORDS.has(word)) continue;
+    if (match.matchedWords.includes(word)) break;
     const entries = match.entries.filter((entry) => entry.words.includes(word));
-    if (entries.length === 0 || match.matchedWords.includes(word)) break;
+    if (entries.length === 0) break;
     match = { entries, matchedWords: [...match.matchedWords, word], endIndex: index + 1 };
   }
   return match;
+}
+
+/** `combineNumbers` leaves "uno" as a word, because outside a name it is a pronoun. */
+function normalizeNumeral(word) {
+  return word === 'uno' ? '1' : word;
 }
 
 function createPropertyTerm(entries) {

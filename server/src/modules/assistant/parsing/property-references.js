@@ -1,5 +1,5 @@
 /** Decides which properties the nouns, names and places of a question refer to. */
-import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
+import { listPropertyIdsByNameWord } from './portfolio-vocabulary.js';
 import { hasTerm, isTerm, selectTerms } from './terms.js';
 
 const UNKNOWN_PROPERTY = { tag: 'outOfScope' };
@@ -98,16 +98,11 @@ function listNamedProperties(noun, nameTerm, portfolio) {
 function selectByNoun(properties, noun, portfolio) {
   const { types, prefersName, nameWord } = noun.value;
   const namesakeIds = new Set(
-    listIdsByNameWord(prefersName ? nameWord : noun.text.split(' ')[0], portfolio),
+    listPropertyIdsByNameWord(prefersName ? nameWord : noun.text.split(' ')[0], portfolio),
   );
   const namesakes = properties.filter((property) => namesakeIds.has(property.id));
   if (namesakes.length > 0) return namesakes;
   return properties.filter((property) => types.length === 0 || property.type === types[0]);
-}
-
-function listIdsByNameWord(word, portfolio) {
-  const entries = getPortfolioVocabulary(portfolio).nameIndex.get(word) ?? [];
-  return entries.map((entry) => entry.property.id);
 }
 
 function createReference(noun, properties) {
@@ -118,7 +113,7 @@ function createReference(noun, properties) {
 function createClassTerms(noun, portfolio) {
   const { types, prefersName, nameWord } = noun.value;
   const nounTerm = { ...noun, tag: 'noun', value: 'property' };
-  if (prefersName && listIdsByNameWord(nameWord, portfolio).length > 0) {
+  if (prefersName && listPropertyIdsByNameWord(nameWord, portfolio).length > 0) {
     return [nounTerm, { ...noun, tag: 'propertyClass', value: { nameWord } }];
   }
   if (types.length === 0) return [nounTerm];

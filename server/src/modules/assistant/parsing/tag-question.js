@@ -1,10 +1,11 @@
 import { FUNCTION_WORDS } from '../lexicon/neutral-words.js';
 import { findComparison } from './comparisons.js';
 import { GENERAL_VOCABULARY } from './general-vocabulary.js';
+import { extractIdentifiers } from './identifiers.js';
 import { findPeriod } from './periods.js';
 import { findLongestPhrase } from './phrase-trie.js';
 import { getPortfolioVocabulary } from './portfolio-vocabulary.js';
-import { extractIdentifiers, findPropertyName, findStreet } from './property-names.js';
+import { findPropertyName, findStreet } from './property-names.js';
 import { findClosestWord } from './spelling.js';
 import { findTerm, hasTerm } from './terms.js';
 import { combineNumbers, isNumber, SEPARATOR, splitWords } from './words.js';

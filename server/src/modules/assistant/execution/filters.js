@@ -1,0 +1,32 @@
+/** Tests of one value against one filter of a condition. An undefined range accepts any value. */
+import { isInDateRange } from '../parsing/date-ranges.js';
+
+export function matchesSelection({ included, excluded }, values) {
+  return (
+    (included.length === 0 || values.some((value) => included.includes(value))) &&
+    !values.some((value) => excluded.includes(value))
+  );
+}
+
+export function matchesDate(date, range) {
+  if (!range) return true;
+  return date !== null && isInDateRange(date, range);
+}
+
+export function matchesAmount(amount, range) {
+  if (!range) return true;
+  return amount !== null && matchesNumber(Number(amount), range);
+}
+
+export function matchesNumber(value, range = {}) {
+  const { minimum = -Infinity, maximum = Infinity, excludesMinimum, excludesMaximum } = range;
+  return (
+    (excludesMinimum ? value > minimum : value >= minimum) &&
+    (excludesMaximum ? value < maximum : value <= maximum)
+  );
+}
+
+export function selectByProperty(records, properties) {
+  const propertyIds = new Set(properties.map((property) => property.id));
+  return records.filter((record) => propertyIds.has(record.propertyId));
+}
