@@ -38,7 +38,7 @@ export function createFixedClassifier({ confidence }) {
         },
       });
     },
-    readFullText: async () => '',
+    readAllPages: async () => buildClassifierResult(),
     close: async () => {},
   };
 }

@@ -26,32 +26,33 @@ export function decodeCursor(text, schema) {
  * then by id. A cursor holds both values of a page's last row, so the next page is the same when
  * that row has since been edited or deleted.
  */
-export async function fetchPage(query, { table, sortColumn, direction = 'asc', cursor, limit }) {
-  const sortReference = sql.ref(`${table}.${sortColumn}`);
-  const idReference = sql.ref(`${table}.id`);
-  const pageQuery = query
-    .select(sortReference.as('sortValue'))
-    .orderBy(sortReference, direction)
-    .orderBy(idReference, direction)
+export async function fetchPage(query, { limit, ...position }) {
+  const pageQuery = selectFromCursor(query, position)
+    .select(`${position.table}.${position.sortColumn} as sortValue`)
     .limit(limit + 1);
-  const sortKey = sql`(${sortReference}, ${idReference})`;
-  const rows = cursor
-    ? await fetchRowsAfter(pageQuery, { sortKey, direction, cursor })
-    : await pageQuery.execute();
+  const rows = await pageQuery.execute().catch((error) => {
+    // The cursor of another list can hold a `sortValue` of another type.
+    const hasInvalidCursor = position.cursor && error.code?.startsWith(DATA_EXCEPTION_CLASS);
+    throw hasInvalidCursor ? createValidationError(INVALID_CURSOR_MESSAGE) : error;
+  });
   if (rows.length <= limit) return { items: rows, nextCursor: null };
 
   const { sortValue, id } = rows[limit - 1];
   return { items: rows.slice(0, limit), nextCursor: encodeCursor({ sortValue, id }) };
 }
 
-async function fetchRowsAfter(query, { sortKey, direction, cursor }) {
+/** Sorts `query` as `fetchPage` does, and skips the rows up to the optional `cursor`. */
+export function selectFromCursor(query, { table, sortColumn, direction = 'asc', cursor }) {
+  const sortReference = sql.ref(`${table}.${sortColumn}`);
+  const idReference = sql.ref(`${table}.id`);
+  const sortedQuery = query.orderBy(sortReference, direction).orderBy(idReference, direction);
+  if (!cursor) return sortedQuery;
+
   const { sortValue, id } = decodeCursor(cursor, pageCursorSchema);
   const operator = direction === 'asc' ? '>' : '<';
-  try {
-    return await query.where(sortKey, operator, sql`(${sortValue}, ${id})`).execute();
-  } catch (error) {
-    // The cursor of another list can hold a `sortValue` of another type.
-    const hasInvalidValue = error.code?.startsWith(DATA_EXCEPTION_CLASS);
-    throw hasInvalidValue ? createValidationError(INVALID_CURSOR_MESSAGE) : error;
-  }
+  return sortedQuery.where(
+    sql`(${sortReference}, ${idReference})`,
+    operator,
+    sql`(${sortValue}, ${id})`,
+  );
 }

@@ -1,5 +1,9 @@
+import { populateOrganization } from '@lindero/dev/benchmarks/large-organization';
+import { buildClassifierResult } from '@lindero/dev/stand-ins/fixed-classifier';
+import { listAllPages } from '@lindero/dev/testing/api-client';
 import { createAdmin } from '@lindero/dev/testing/fixtures';
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { saveDocumentText } from '../src/modules/documents/text-repository.js';
 import { uploadWithResult } from './scripted-classifier.js';
 import { setUpServer } from './set-up-server.js';
 
@@ -49,18 +53,67 @@ test('quotes the passage around the match', async () => {
   expect(snippet).toBe('…antes antes antes antes antes servidumbre de paso');
 });
 
-test('quotes an accented match from the middle of a long text', async () => {
-  const filler = 'texto '.repeat(5000);
-  await uploadWithResult(server, admin, { text: `${filler}CLÁUSULA penal ${filler}` });
+test('quotes the word itself, not a longer one that contains it', async () => {
+  await uploadWithResult(server, admin, { text: `paraguas ${'texto '.repeat(40)}agua` });
 
-  const [{ snippet }] = await searchDocuments('clausula');
+  const [{ snippet }] = await searchDocuments('agua');
 
-  expect(snippet).toMatch(/^…(texto ){5}CLÁUSULA penal( texto)+…$/);
+  expect(snippet).toMatch(/texto agua$/);
+});
+
+test.each([
+  ['ends a passage', 499],
+  ['starts a passage', 500],
+])(
+  'quotes both sides of an accented match that %s of a long text',
+  async (description, wordCount) => {
+    const filler = 'texto '.repeat(wordCount);
+    await uploadWithResult(server, admin, { text: `${filler}CLÁUSULA penal ${filler}` });
+
+    const [{ snippet }] = await searchDocuments('clausula');
+
+    expect(snippet).toMatch(/^…(texto ){5}CLÁUSULA penal( texto)+…$/);
+  },
+);
+
+test('quotes one of two words that are far apart in a long text', async () => {
+  const filler = 'texto '.repeat(400);
+  await uploadWithResult(server, admin, { text: `${filler}usufructo ${filler}vitalicio` });
+
+  const [{ snippet }] = await searchDocuments('usufructo vitalicio');
+
+  expect(snippet).toContain('usufructo');
 });
 
 test('finds text on the pages that classification skipped', async () => {
-  vi.spyOn(server.context.classifier, 'readFullText').mockResolvedValue('portada usufructo');
+  vi.spyOn(server.context.classifier, 'readAllPages').mockResolvedValue(
+    buildClassifierResult({ text: 'portada usufructo' }),
+  );
   const { id } = await uploadWithResult(server, admin, { text: 'portada', isTextComplete: false });
 
   expect(await searchDocuments('usufructo')).toMatchObject([{ id }]);
+});
+
+describe('the pages of a search', () => {
+  test.each([
+    ['every document', 1],
+    ['a few documents', 20],
+  ])('list in order a word that is in %s', async (description, matchInterval) => {
+    const { config, database } = server.context;
+    const { orgId } = admin.user;
+    await populateOrganization({
+      databaseUrl: config.DATABASE_URL,
+      user: admin.user,
+      propertyCount: 4,
+    });
+    const documents = await listAllPages(admin, '/documents');
+    const expected = documents.filter((document, index) => index % matchInterval === 0);
+    await database.withOrgTransaction(orgId, async (transaction) => {
+      for (const { id } of expected) await saveDocumentText(transaction, orgId, id, 'usufructo');
+    });
+
+    expect(await listAllPages(admin, '/documents', { q: 'usufructo', limit: 1 })).toMatchObject(
+      expected,
+    );
+  });
 });

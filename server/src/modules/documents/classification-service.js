@@ -7,7 +7,7 @@ import { fileDocument } from './filing-service.js';
 import { TEXT_INDEXING_JOB_NAME } from './job-names.js';
 import { deletePendingClassification, markClassificationStarted } from './pending-repository.js';
 import { fetchFiledDocuments, findDocument, updateDocument } from './repository.js';
-import { getRenditionKey } from './storage-keys.js';
+import { getRenditionKey, RENDITIONS } from './storage-keys.js';
 import { saveDocumentText } from './text-repository.js';
 
 export const CLASSIFICATION_TIMEOUT_MS = 60_000;
@@ -55,34 +55,28 @@ export async function classifyUpload(context, job) {
   if (!document || document.classifiedAt) return;
 
   const result = await runClassifier(context, document, { documentTypes, properties, signal });
-  for (const rendition of ['thumbnail', 'preview']) {
-    if (result[rendition])
-      await context.storage.writeFile(getRenditionKey(document.storageKey, rendition), [
-        result[rendition],
-      ]);
-  }
+  await storeRenditions(context, document, result);
   await database.withOrgTransaction(orgId, (transaction) =>
     saveResult(context, transaction, job, result),
   );
 }
 
-/** Reads every page of a document that classification read only in part, for search. */
-export async function indexDocumentText(
-  { database, classifier, storage, clock },
-  { orgId, documentId },
-) {
+/** Reads every page of a document that classification did not finish, for its text and renditions. */
+export async function indexDocumentText(context, job) {
+  const { database, classifier, storage, clock } = context;
+  const { orgId, documentId } = job;
   const document = await database.withOrgReadTransaction(orgId, (transaction) =>
     findDocument(transaction, orgId, { id: documentId }),
   );
   if (!document) return;
-  const text = await classifier.readFullText({
+  const result = await classifier.readAllPages({
     filePath: storage.getPath(document.storageKey),
     mimeType: document.mimeType,
     signal: clock.createTimeoutSignal(TEXT_INDEXING_TIMEOUT_MS),
   });
-  await database.withOrgTransaction(orgId, (transaction) =>
-    saveDocumentText(transaction, orgId, documentId, text),
-  );
+  if (result.outcome !== 'read') return;
+  await storeRenditions(context, document, result);
+  await database.withOrgTransaction(orgId, (transaction) => saveReading(transaction, job, result));
 }
 
 async function runClassifier({ classifier, storage, clock, logger }, document, options) {
@@ -100,16 +94,28 @@ async function runClassifier({ classifier, storage, clock, logger }, document, o
   }
 }
 
-async function saveResult(context, transaction, job, result) {
-  const { orgId, documentId } = job;
-  const document = await updateDocument(transaction, orgId, documentId, {
-    classifiedAt: context.clock.now(),
+async function storeRenditions({ storage }, { storageKey }, result) {
+  for (const rendition of RENDITIONS) {
+    if (result[rendition])
+      await storage.writeFile(getRenditionKey(storageKey, rendition), [result[rendition]]);
+  }
+}
+
+async function saveReading(transaction, { orgId, documentId }, result) {
+  await updateDocument(transaction, orgId, documentId, {
     pageCount: result.pageCount,
     hasThumbnail: Boolean(result.thumbnail),
     hasPreview: Boolean(result.preview),
   });
-  await deletePendingClassification(transaction, job);
   if (result.text) await saveDocumentText(transaction, orgId, documentId, result.text);
+}
+
+async function saveResult(context, transaction, job, result) {
+  await saveReading(transaction, job, result);
+  const document = await updateDocument(transaction, job.orgId, job.documentId, {
+    classifiedAt: context.clock.now(),
+  });
+  await deletePendingClassification(transaction, job);
   if (result.isTextComplete === false)
     await context.jobQueue.enqueueJob(transaction, TEXT_INDEXING_JOB_NAME, job);
 

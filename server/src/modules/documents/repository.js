@@ -2,7 +2,12 @@ import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 import { fetchPage } from '../../pagination.js';
 import { documentSchema } from './schemas.js';
-import { buildTextCondition } from './text-repository.js';
+
+export const NEWEST_UPLOAD_FIRST = {
+  table: 'documents',
+  sortColumn: 'uploadedAt',
+  direction: 'desc',
+};
 
 const SUMMARY_COLUMNS = Object.keys(documentSchema.shape);
 
@@ -36,21 +41,15 @@ export function fetchCopies(transaction, orgId, sha256) {
     .execute();
 }
 
-/** Returns the newest uploads first. `searchWords` filters by the documents' text. */
-export async function fetchDocumentPage(
-  transaction,
-  orgId,
-  { propertyId, typeId, state, deleted = false, searchWords, cursor, limit },
-) {
-  const textCondition = searchWords && (await buildTextCondition(transaction, orgId, searchWords));
-  const query = selectDocumentSummaries(transaction, orgId)
+export function selectListedDocuments(transaction, orgId, { propertyId, typeId, state, deleted }) {
+  return selectDocumentSummaries(transaction, orgId)
     .where((builder) => builder.and({ propertyId, typeId, state }))
-    .where('deletedAt', deleted ? 'is not' : 'is', null)
-    .$if(textCondition !== undefined, (builder) => builder.where(textCondition));
-  return fetchPage(query, {
-    table: 'documents',
-    sortColumn: 'uploadedAt',
-    direction: 'desc',
+    .where('deletedAt', deleted ? 'is not' : 'is', null);
+}
+
+export function fetchDocumentPage(transaction, orgId, { cursor, limit, ...filters }) {
+  return fetchPage(selectListedDocuments(transaction, orgId, filters), {
+    ...NEWEST_UPLOAD_FIRST,
     cursor,
     limit,
   });

@@ -1,9 +1,10 @@
 import { createNotFoundError } from '../../errors.js';
 import { fetchProperty } from '../properties/repository.js';
 import { fetchDocument, fetchDocumentPage } from './repository.js';
+import { fetchSearchPage } from './search-repository.js';
 import { getRenditionKey } from './storage-keys.js';
-import { fetchDocumentExcerpts } from './text-repository.js';
-import { findSnippet, listSnippetPatterns, splitSearchWords } from './text-search.js';
+import { fetchSnippets } from './text-repository.js';
+import { splitSearchWords } from './text-search.js';
 
 export function getDocument({ database }, actor, documentId) {
   return database.withOrgReadTransaction(actor.orgId, (transaction) =>
@@ -18,17 +19,10 @@ export function listDocuments({ database }, actor, { q: searchText, ...filters }
     if (!searchText) return fetchDocumentPage(transaction, actor.orgId, filters);
 
     const searchWords = splitSearchWords(searchText);
-    const page = await fetchDocumentPage(transaction, actor.orgId, { ...filters, searchWords });
-    const excerptsById = await fetchDocumentExcerpts(
-      transaction,
-      actor.orgId,
-      page.items.map(({ id }) => id),
-      listSnippetPatterns(searchWords),
-    );
-    const items = page.items.map((document) => ({
-      ...document,
-      snippet: findSnippet(excerptsById.get(document.id), searchWords),
-    }));
+    const page = await fetchSearchPage(transaction, actor.orgId, searchWords, filters);
+    const documentIds = page.items.map(({ id }) => id);
+    const snippetsById = await fetchSnippets(transaction, actor.orgId, documentIds, searchWords);
+    const items = page.items.map((item) => ({ ...item, snippet: snippetsById.get(item.id) }));
     return { ...page, items };
   });
 }

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
+import { findSnippet } from './text-search.js';
 
 // Keeps the generated tsvector under PostgreSQL's limit of 1 MB.
 const MAX_INDEXED_CHARACTERS = 400_000;
-const MAX_LISTED_MATCH_COUNT = 1000;
-const EXCERPT_LENGTH = 800;
-const EXCERPT_LENGTH_BEFORE_MATCH = 200;
+// The trigger replace_passages splits only a longer text.
+const MAX_UNSPLIT_CHARACTERS = 2000;
 
 export async function saveDocumentText(transaction, orgId, documentId, text) {
-  const content = text.slice(0, MAX_INDEXED_CHARACTERS).replaceAll('\0', '');
+  const content = text.normalize('NFC').slice(0, MAX_INDEXED_CHARACTERS).replaceAll('\0', '');
   await transaction
     .insertInto('documentTexts')
     .values({ orgId, documentId, content })
@@ -17,52 +17,45 @@ export async function saveDocumentText(transaction, orgId, documentId, text) {
     .execute();
 }
 
-/** Selects the documents that contain every one of `words`. The last word can be a prefix. */
+/** Returns a tsquery for all of `words` or, with the `operator` `|`, any. The last can be a prefix. */
+export function buildTextQuery(words, operator = '&') {
+  const queryText = words.length === 0 ? '' : `${words.join(` ${operator} `)}:*`;
+  return sql`to_tsquery('spanish_unaccent', ${queryText})`;
+}
+
+/** Selects the `documentId` of each document that contains every one of `words`. */
 export function selectMatchingDocumentIds(transaction, orgId, words) {
-  const textQuery = words.length === 0 ? '' : `${words.join(' & ')}:*`;
-  return transaction
-    .selectFrom('documentTexts')
-    .select('documentId')
-    .where('orgId', '=', orgId)
-    .where('searchVector', '@@', sql`to_tsquery('spanish_unaccent', ${textQuery})`);
+  return selectMatches(transaction, orgId, words).select('id as documentId');
 }
 
-/**
- * Returns a condition on `documents.id` for the documents that match `words`. PostgreSQL
- * overestimates a prefix's matches, and would walk every document in date order to fill a page of a
- * rare word. So a few matches are listed first, and only many are left to its plan.
- */
-export async function buildTextCondition(transaction, orgId, words) {
-  const matches = await transaction
-    .with(
-      (builder) => builder('matches').materialized(),
-      (builder) => selectMatchingDocumentIds(builder, orgId, words),
-    )
-    .selectFrom('matches')
-    .select('documentId')
-    .limit(MAX_LISTED_MATCH_COUNT)
-    .execute();
-  return matches.length < MAX_LISTED_MATCH_COUNT
-    ? sql`id = any(${matches.map((match) => match.documentId)})`
-    : sql`id in ${selectMatchingDocumentIds(transaction, orgId, words)}`;
-}
-
-/**
- * Returns a Map from document id to the text around the first of `patterns` that it matches. The
- * whole texts of a page of deeds would be tens of megabytes.
- */
-export async function fetchDocumentExcerpts(transaction, orgId, documentIds, patterns) {
-  const positions = patterns.map(
-    (pattern) => sql`nullif(regexp_instr(content, ${`(?i)${pattern}`}), 0)`,
+/** Starts a query from `matches`: the `id` and `uploadedAt` of the documents that contain `words`. */
+export function selectMatches(transaction, orgId, words) {
+  return transaction.selectFrom(
+    sql`find_matching_documents(${orgId}, ${buildTextQuery(words)})`.as('matches'),
   );
-  const start = sql`coalesce(${sql.join([...positions, sql`1`])}) - ${EXCERPT_LENGTH_BEFORE_MATCH}`;
+}
+
+/**
+ * Returns a Map from document id to a snippet. It quotes the first passage that has all of `words`
+ * or, failing that, the first that has any of them.
+ */
+export async function fetchSnippets(transaction, orgId, documentIds, words) {
+  const selectPassage = (textQuery) => sql`(
+    select content from document_passages
+    where org_id = ${orgId} and document_id = document_texts.document_id
+      and search_vector @@ ${textQuery}
+    order by word_index limit 1)`;
+  const passage = sql`coalesce(
+    ${selectPassage(buildTextQuery(words))},
+    ${selectPassage(buildTextQuery(words, '|'))},
+    left(content, ${MAX_UNSPLIT_CHARACTERS}))`;
   const rows = await transaction
     .selectFrom('documentTexts')
-    .select(['documentId', sql`substr(content, ${start}, ${EXCERPT_LENGTH})`.as('excerpt')])
+    .select(['documentId', passage.as('passage')])
     .where('orgId', '=', orgId)
     .where('documentId', '=', sql`any(${documentIds})`)
     .execute();
-  return new Map(rows.map((row) => [row.documentId, row.excerpt]));
+  return new Map(rows.map((row) => [row.documentId, findSnippet(row.passage, words)]));
 }
 
 /** Returns a Map from document id to text. */
