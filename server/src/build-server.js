@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerConsole } from './console/console-plugin.js';
@@ -9,10 +8,10 @@ import { registerApiRoutes } from './http/api-routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
 import { acceptEmptyBodies } from './http/json-body.js';
 import { registerOpenApi } from './http/openapi.js';
+import { limitRequestRate } from './http/rate-limit.js';
 import { startPeriodicTasks } from './periodic-tasks.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
-const MAX_REQUESTS_PER_MINUTE = 60_000;
 // Long enough for a 25 MB upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 20 * 60_000;
 
@@ -44,7 +43,7 @@ export async function buildServer(context) {
   acceptEmptyBodies(server);
 
   await server.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
-  await server.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
+  await limitRequestRate(server);
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: 16_384,

@@ -1,5 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { readdir, writeFile } from 'node:fs/promises';
+import http from 'node:http';
 import {
   createAdmin,
   createColleague,
@@ -10,8 +12,12 @@ import {
 } from '@lindero/dev/testing/fixtures';
 import { MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { setUpServer } from './set-up-server.js';
+
+const MULTIPART_TYPE = 'multipart/form-data; boundary=b';
+const FILE_PART_HEADER =
+  '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n';
 
 const server = await setUpServer();
 const { storage } = server.context;
@@ -99,6 +105,18 @@ describe('a refused upload', () => {
     expect(response).toMatchObject({ status, body: { message } });
   });
 
+  test('gets 413 before the end of a body that has no Content-Length', async () => {
+    const headers = { authorization: `Bearer ${admin.token}`, 'content-type': MULTIPART_TYPE };
+    const request = http.request(`${server.baseUrl}/documents`, { method: 'POST', headers });
+    onTestFinished(() => request.destroy());
+
+    request.write(FILE_PART_HEADER);
+    request.write(createPdfOfSize(MAX_UPLOAD_BYTES + 1024));
+
+    const [response] = await once(request, 'response');
+    expect(response.statusCode).toBe(413);
+  });
+
   test('leaves no file in storage', async () => {
     await sendUpload(admin, { bytes: Buffer.from('hola') });
 
@@ -121,10 +139,9 @@ describe('a refused upload', () => {
       url: '/documents',
       headers: {
         authorization: `Bearer ${admin.token}`,
-        'content-type': 'multipart/form-data; boundary=b',
+        'content-type': MULTIPART_TYPE,
       },
-      payload:
-        '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4 ',
+      payload: `${FILE_PART_HEADER}%PDF-1.4 `,
     });
 
     expect(response.json()).toEqual({

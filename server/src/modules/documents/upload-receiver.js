@@ -37,13 +37,9 @@ export async function receiveUpload({ storage }, request, fieldsSchema) {
     const fields = {};
     for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
       if (part.type === 'file') {
-        file = {
-          id,
-          storageKey,
-          fileName: part.filename,
-          ...(await storage.writeFile(storageKey, part.file)),
-        };
-        if (part.file.truncated) throw createTruncationError();
+        part.file.once('limit', () => part.file.destroy(createTruncationError()));
+        const storedFile = await storage.writeFile(storageKey, part.file);
+        file = { ...storedFile, id, storageKey, fileName: part.filename };
       } else {
         fields[part.fieldname] = part.value;
       }
@@ -54,6 +50,8 @@ export async function receiveUpload({ storage }, request, fieldsSchema) {
       fields: fieldsSchema.parse(fields),
     };
   } catch (error) {
+    // Discards the rest of the body, because some clients read no response until they have sent it.
+    request.raw.unpipe().resume();
     if (file) await storage.deleteFile(storageKey);
     throw translateUploadError(error);
   }
