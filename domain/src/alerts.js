@@ -73,18 +73,20 @@ export function listAlertSubjects({ documents, procedures, approvals, users, tod
  */
 export function planAlertChanges({ subjects, alerts, today }) {
   const subjectsById = new Map(subjects.map((subject) => [subject.subjectId, subject]));
-  const storedSeries = groupRows(alerts, getSeriesKey);
-  const isAnnounced = (alert) =>
-    storedSeries.get(getSeriesKey(alert))?.some((stored) => !isLaterAlert(alert, stored));
+  const storedAlertsBySubjectId = groupRows(alerts, (alert) => alert.subjectId);
   const newAlerts = subjects
     .filter(({ targetOn }) => targetOn === null || targetOn >= today)
-    .flatMap((subject) => buildAlerts(subject, today))
-    .filter((alert) => !isAnnounced(alert));
+    .flatMap((subject) => {
+      const storedAlerts = storedAlertsBySubjectId.get(subject.subjectId) ?? [];
+      return subject.recipientIds
+        .filter((userId) => !isAnnounced(subject, userId, storedAlerts))
+        .map((userId) => buildAlert(subject, userId, today));
+    });
 
-  const allSeries = groupRows([...alerts, ...newAlerts], getSeriesKey);
+  const alertsBySubjectId = groupRows([...alerts, ...newAlerts], (alert) => alert.subjectId);
   const changedAlerts = alerts.flatMap((alert) => {
     const subject = subjectsById.get(alert.subjectId);
-    const state = getAlertState(alert, subject, allSeries.get(getSeriesKey(alert)));
+    const state = getAlertState(alert, subject, alertsBySubjectId.get(alert.subjectId));
     const { groupKey } = state === 'cancelled' ? alert : subject;
     const isUnchanged = state === alert.state && groupKey === alert.groupKey;
     return isUnchanged ? [] : [{ id: alert.id, state, groupKey }];
@@ -142,23 +144,30 @@ function buildApprovalSubject(approval, activeUsers) {
   };
 }
 
-function buildAlerts({ recipientIds, ...fields }, today) {
+function buildAlert({ recipientIds, ...fields }, userId, today) {
   const fireOn = fields.targetOn === null ? today : addDays(fields.targetOn, -fields.leadDayCount);
-  return recipientIds.map((userId) => ({ ...fields, userId, fireOn }));
+  return { ...fields, userId, fireOn };
+}
+
+/** Whether `userId` has an alert about the date of `subject`, for its lead day or a later one. */
+function isAnnounced(subject, userId, subjectAlerts) {
+  const series = listSeries(subjectAlerts, userId, subject.targetOn);
+  return series.some((alert) => !isLaterAlert(subject, alert));
 }
 
 /** The alerts of one series differ only in their lead day. */
-function getSeriesKey({ userId, subjectId, targetOn }) {
-  return `${userId} ${subjectId} ${targetOn}`;
+function listSeries(subjectAlerts, userId, targetOn) {
+  return subjectAlerts.filter((alert) => alert.userId === userId && alert.targetOn === targetOn);
 }
 
 function isLaterAlert(alert, otherAlert) {
   return alert.leadDayCount !== null && alert.leadDayCount < otherAlert.leadDayCount;
 }
 
-function getAlertState(alert, subject, series) {
+function getAlertState(alert, subject, subjectAlerts) {
   if (!subject || subject.targetOn !== alert.targetOn) return 'cancelled';
   // A document still expires after someone takes on its renewal, so earlier recipients keep theirs.
   if (subject.kind !== 'expiry' && !subject.recipientIds.includes(alert.userId)) return 'cancelled';
+  const series = listSeries(subjectAlerts, alert.userId, alert.targetOn);
   return series.some((other) => isLaterAlert(other, alert)) ? 'superseded' : 'active';
 }

@@ -85,13 +85,14 @@ function selectGroupDetails(transaction, { orgId, userId }, groups) {
     (table) =>
       sql`(select name from properties where org_id = ${orgId} and id = ${sql.table(table)}.property_id)`,
   );
+  const newestAlert = selectAlerts(transaction, { orgId, userId })
+    .select(['sequenceNumber', 'groupKey', 'kind', 'targetOn', 'createdAt'])
+    .select(['documentId', 'procedureId', 'approvalId'])
+    .whereRef('sequenceNumber', '=', 'groups.lastSequenceNumber')
+    .limit(1);
   return transaction
     .selectFrom(groups.as('groups'))
-    .innerJoin(
-      selectAlerts(transaction, { orgId, userId }).selectAll().as('alerts'),
-      'alerts.sequenceNumber',
-      'groups.lastSequenceNumber',
-    )
+    .crossJoinLateral(newestAlert.as('alerts'))
     .leftJoin('documents', matchId('documents', 'alerts.documentId'))
     .leftJoin('documentTypes', matchId('documentTypes', 'documents.typeId'))
     .leftJoin('procedures', matchId('procedures', 'alerts.procedureId'))

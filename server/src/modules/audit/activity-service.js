@@ -1,16 +1,16 @@
-import { describeChanges } from './change-descriptions.js';
-import { fetchAuditEventPage } from './repository.js';
+import { describeChanges, listReferencedIds } from './change-descriptions.js';
+import { fetchAuditEventPage, fetchNamesById } from './repository.js';
 
 /** Returns a page of the organization's events, with their `changes` described in Spanish. */
-export async function listActivity({ database, portfolioCache }, { orgId }, filters) {
-  const page = await database.withOrgReadTransaction(orgId, (transaction) =>
-    fetchAuditEventPage(transaction, orgId, filters),
-  );
-  // Loaded second, so that it has every row that the events refer to.
-  const portfolio = await portfolioCache.loadPortfolio(orgId);
-  const items = page.items.map((event) => ({
-    ...event,
-    changes: describeChanges(event.changes, portfolio),
-  }));
-  return { ...page, items };
+export function listActivity({ database }, { orgId }, filters) {
+  return database.withOrgReadTransaction(orgId, async (transaction) => {
+    const page = await fetchAuditEventPage(transaction, orgId, filters);
+    const ids = listReferencedIds(page.items.flatMap((event) => event.changes));
+    const namesById = await fetchNamesById(transaction, orgId, ids);
+    const items = page.items.map((event) => ({
+      ...event,
+      changes: describeChanges(event.changes, namesById),
+    }));
+    return { ...page, items };
+  });
 }

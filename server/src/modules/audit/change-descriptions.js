@@ -9,10 +9,11 @@ import { formatList } from '@lindero/domain/text';
 
 const formatBoolean = (value) => (value ? 'Sí' : 'No');
 const formatPropertyType = (type) => PROPERTY_TYPE_LABELS[type];
-const formatDocument = (id, { documentsById }) =>
-  documentsById.get(id)?.fileName ?? 'Documento eliminado';
 
-/** Each audited field's label, and the `format(value, portfolio)` of a value that is not text. */
+/**
+ * Each audited field's label, and the `format(value)` of a value that is not text. A field that
+ * `holdsIds` has one id or an array of them.
+ */
 const AUDITED_FIELDS = {
   name: { label: 'Nombre' },
   street: { label: 'Calle y número' },
@@ -33,14 +34,8 @@ const AUDITED_FIELDS = {
   expires: { label: 'Vence', format: formatBoolean },
   leadDays: { label: 'Días de aviso', format: formatLeadDays },
   defaultLeadDays: { label: 'Días de aviso', format: formatLeadDays },
-  propertyId: {
-    label: 'Inmueble',
-    format: (id, { propertiesById }) => propertiesById.get(id).name,
-  },
-  typeId: {
-    label: 'Tipo de documento',
-    format: (id, { documentTypesById }) => documentTypesById.get(id).name,
-  },
+  propertyId: { label: 'Inmueble', holdsIds: true },
+  typeId: { label: 'Tipo de documento', holdsIds: true },
   label: { label: 'Etiqueta' },
   issuedOn: { label: 'Expedición', format: formatDate },
   expiresOn: { label: 'Vencimiento', format: formatDate },
@@ -49,32 +44,46 @@ const AUDITED_FIELDS = {
   title: { label: 'Título' },
   kind: { label: 'Tipo de trámite', format: (kind) => PROCEDURE_KIND_LABELS[kind] },
   stage: { label: 'Etapa', format: (stage) => PROCEDURE_STAGE_LABELS[stage] },
-  ownerId: { label: 'Responsable', format: (id, { usersById }) => usersById.get(id).displayName },
+  ownerId: { label: 'Responsable', holdsIds: true },
   dueOn: { label: 'Fecha límite', format: formatDate },
   costMxn: { label: 'Costo', format: formatMxn },
   approvedAmountMxn: { label: 'Importe aprobado', format: formatMxn },
   authority: { label: 'Autoridad' },
   referenceNumber: { label: 'Folio' },
-  documentId: { label: 'Documento', format: formatDocument },
-  documentIds: {
-    label: 'Documentos',
-    format: (ids, portfolio) => formatList(ids.map((id) => formatDocument(id, portfolio))),
-  },
+  documentId: { label: 'Documento', holdsIds: true },
+  documentIds: { label: 'Documentos', holdsIds: true },
   done: { label: 'Revisado', format: formatBoolean },
 };
 
+export function listReferencedIds(changes) {
+  return changes
+    .filter(({ field }) => AUDITED_FIELDS[field]?.holdsIds)
+    .flatMap(({ oldValue, newValue }) => [oldValue, newValue].flat())
+    .filter((id) => id !== null);
+}
+
 /**
  * Returns audited `changes` in Spanish as `{ label, oldText, newText }`; an empty value is ''.
- * `portfolio` supplies the names of ids. Fields that users never see are omitted.
+ * `namesById` names the ids of `listReferencedIds`. Fields that users never see are omitted.
  */
-export function describeChanges(changes, portfolio) {
+export function describeChanges(changes, namesById) {
   return changes.flatMap(({ field, oldValue, newValue }) => {
     if (field === 'extracted') return describeExtractedChanges(oldValue ?? {}, newValue);
     if (!(field in AUDITED_FIELDS)) return [];
-    const { label, format = String } = AUDITED_FIELDS[field];
-    const formatValue = (value) => (value === null ? '' : format(value, portfolio));
-    return { label, oldText: formatValue(oldValue), newText: formatValue(newValue) };
+    const auditedField = AUDITED_FIELDS[field];
+    return {
+      label: auditedField.label,
+      oldText: formatFieldValue(auditedField, oldValue, namesById),
+      newText: formatFieldValue(auditedField, newValue, namesById),
+    };
   });
+}
+
+function formatFieldValue({ holdsIds, format = String }, value, namesById) {
+  if (value === null) return '';
+  if (!holdsIds) return format(value);
+  // Of the rows that an id can name, only a document is ever removed.
+  return formatList([value].flat().map((id) => namesById.get(id) ?? 'Documento eliminado'));
 }
 
 function describeExtractedChanges(oldFields, newFields) {

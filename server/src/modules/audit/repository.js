@@ -2,6 +2,13 @@ import { addDays, TIME_ZONE } from '@lindero/domain/calendar-dates';
 import { sql } from 'kysely';
 import { fetchPage } from '../../pagination.js';
 
+const NAME_COLUMNS_BY_TABLE = {
+  properties: 'name',
+  documentTypes: 'name',
+  users: 'displayName',
+  documents: 'fileName',
+};
+
 /** Sends `events` as one parameter, because a statement can have only 65,535. */
 export async function insertAuditEvents(transaction, events) {
   await sql`
@@ -36,6 +43,19 @@ export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filt
     cursor,
     limit,
   });
+}
+
+/** Returns a Map from each of `ids` to the name of its property, document type, user or document. */
+export async function fetchNamesById(transaction, orgId, ids) {
+  const queries = Object.entries(NAME_COLUMNS_BY_TABLE).map(([table, nameColumn]) =>
+    transaction
+      .selectFrom(table)
+      .select(['id', `${nameColumn} as name`])
+      .where('orgId', '=', orgId)
+      .where('id', '=', sql`any(${ids})`),
+  );
+  const rows = await queries.reduce((union, query) => union.unionAll(query)).execute();
+  return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
 function listConditions(

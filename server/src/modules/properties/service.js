@@ -1,7 +1,7 @@
 import { getToday } from '@lindero/domain/calendar-dates';
 import { attachSlots } from '@lindero/domain/portfolio';
 import { RequestError } from '../../errors.js';
-import { reconcileAlerts } from '../alerts/reconciliation.js';
+import { reconcilePropertyAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { fetchDocumentType } from '../document-types/repository.js';
 import { assertTypeCanBeRequired } from '../document-types/service.js';
@@ -63,7 +63,7 @@ export function editProperty(context, actor, propertyId, fields) {
       changes,
     });
     if (property.archived !== previousProperty.archived) {
-      await reconcileAlerts(context, transaction, actor.orgId, { propertyIds: [propertyId] });
+      await reconcilePropertyAlerts(context, transaction, { orgId: actor.orgId, propertyId });
     }
     return loadPropertyDetail(context, transaction, property);
   });

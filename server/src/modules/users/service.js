@@ -15,7 +15,8 @@ export function createUser(context, actor, fields) {
   return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
     await fetchOrganization(transaction, actor.orgId);
     const user = await addUser(context, transaction, actor, fields);
-    await reconcileAlerts(context, transaction, actor.orgId);
+    // A member is alerted only about their own procedures and requests, and a new one has none.
+    if (user.role !== 'member') await reconcileAlerts(context, transaction, actor.orgId);
     return user;
   });
 }
