@@ -13,6 +13,7 @@ import {
   decideApproval,
   requestApproval,
 } from '@lindero/dev/testing/workflow-fixtures';
+import { MAX_QUESTION_LENGTH } from '@lindero/domain/chat';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { saveDocumentText } from '../src/modules/documents/text-repository.js';
 import { setUpServer } from './set-up-server.js';
@@ -75,6 +76,22 @@ test("refuses a question about another organization's property", async () => {
   expect(await askQuestion(otherAdmin, '¿Qué le falta a Plaza Los Fresnos?')).toMatchObject(
     REFUSAL,
   );
+});
+
+test('refuses a follow-up about a property archived since the previous question', async () => {
+  await askQuestion(admin, '¿Cómo va Plaza Los Fresnos?');
+  await admin.patch(`/properties/${property.id}`, { archived: true });
+
+  expect(await askQuestion(admin, '¿Qué le falta?')).toMatchObject(REFUSAL);
+});
+
+test('rejects a question longer than MAX_QUESTION_LENGTH', async () => {
+  const response = await admin.post('/chat/copilot', { text: 'a'.repeat(MAX_QUESTION_LENGTH + 1) });
+
+  expect(response).toMatchObject({
+    status: 400,
+    body: { message: 'Escribe hasta 500 caracteres' },
+  });
 });
 
 test('rejects an empty question', async () => {

@@ -1,4 +1,5 @@
 /** Tests of one value against one filter of a condition. An undefined range accepts any value. */
+import { addDays } from '@lindero/domain/calendar-dates';
 import { isInDateRange } from '../parsing/date-ranges.js';
 
 export function matchesSelection({ included, excluded }, values) {
@@ -11,6 +12,11 @@ export function matchesSelection({ included, excluded }, values) {
 export function matchesDate(date, range) {
   if (!range) return true;
   return date !== null && isInDateRange(date, range);
+}
+
+/** A due date is "por vencer" within the organization's longest lead time, as an expiry date is. */
+export function getDueSoonRange({ today, organization }) {
+  return { from: today, to: addDays(today, Math.max(...organization.defaultLeadDays)) };
 }
 
 export function matchesAmount(amount, range) {

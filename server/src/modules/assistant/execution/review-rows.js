@@ -2,17 +2,18 @@ import { isReviewOverdue } from '@lindero/domain/reviews';
 import { listMentionedTypeIds } from '../parsing/portfolio-vocabulary.js';
 import { createSpelling, findClosestWord } from '../parsing/spelling.js';
 import { splitNameWords } from '../parsing/words.js';
-import { matchesDate, matchesNumber, selectByProperty } from './filters.js';
+import { getDueSoonRange, matchesDate, matchesNumber, selectByProperty } from './filters.js';
 
 /** A review's row also has `items`: those that the question names or asks for. */
 export function selectReviewRows([condition], properties, { portfolio, reviews }) {
-  const { isFinished, isOverdue, dateRange, progressRange } = condition;
+  const { isFinished, isOverdue, isDueSoon, dateRange, progressRange } = condition;
+  const dueRange = isDueSoon ? getDueSoonRange(portfolio) : dateRange;
   return selectByProperty(reviews, properties)
     .filter(
       (review) =>
         (isFinished === undefined || (review.progress === 100) === isFinished) &&
         (!isOverdue || isReviewOverdue(review, portfolio.today)) &&
-        matchesDate(review.dueOn, dateRange) &&
+        matchesDate(review.dueOn, dueRange) &&
         matchesNumber(review.progress, progressRange),
     )
     .flatMap((review) => {

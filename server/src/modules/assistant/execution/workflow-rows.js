@@ -1,9 +1,14 @@
 import { findDecisionRefusal } from '@lindero/domain/approvals';
-import { addDays } from '@lindero/domain/calendar-dates';
 import { isProcedureOverdue } from '@lindero/domain/procedures';
 import { getLocalDate } from '../local-dates.js';
 import { getTitleWords, listMentionedTypeIds } from '../parsing/portfolio-vocabulary.js';
-import { matchesAmount, matchesDate, matchesSelection, selectByProperty } from './filters.js';
+import {
+  getDueSoonRange,
+  matchesAmount,
+  matchesDate,
+  matchesSelection,
+  selectByProperty,
+} from './filters.js';
 
 export function createProcedureRow(procedure) {
   const { propertyId, costMxn, dueOn } = procedure;
@@ -18,15 +23,15 @@ export function listProcedureTypeIds(procedure, portfolio) {
 
 export function selectProcedureRows([condition], properties, { portfolio }) {
   const { stages, ownerIds, isOverdue, isDueSoon, dateRange, amountRange } = condition;
-  const { today, organization } = portfolio;
-  const soonRange = { from: today, to: addDays(today, Math.max(...organization.defaultLeadDays)) };
+  const { today } = portfolio;
+  const dueRange = isDueSoon ? getDueSoonRange(portfolio) : dateRange;
   return selectByProperty(portfolio.procedures, properties)
     .filter(
       (procedure) =>
         (stages === null || stages.includes(procedure.stage)) &&
         matchesSelection(ownerIds, [procedure.ownerId]) &&
         (isOverdue === undefined || isProcedureOverdue(procedure, today) === isOverdue) &&
-        matchesDate(procedure.dueOn, isDueSoon ? soonRange : dateRange) &&
+        matchesDate(procedure.dueOn, dueRange) &&
         matchesAmount(procedure.costMxn, amountRange) &&
         matchesTitle(condition, procedure, portfolio),
     )

@@ -144,7 +144,7 @@ function listApprovalModifiers(
   return [
     states.length < APPROVAL_STATES.length &&
       inflect(states.map((state) => APPROVAL_STATE_PHRASES[state]).join(' o ')),
-    states.includes('pending') && (isForActor ? 'de tu aprobación' : 'de aprobación'),
+    isDeepStrictEqual(states, ['pending']) && (isForActor ? 'de tu aprobación' : 'de aprobación'),
     prefixList('por', listUserNames(deciderIds, portfolio)),
     dateRange && describeDates(dateRange, portfolio.today, 'con fecha'),
     prefixList(inflect('enviad@ por'), listUserNames(requesterIds.included, portfolio)),
@@ -156,13 +156,14 @@ function listApprovalModifiers(
 }
 
 function listReviewModifiers(
-  { isFinished, isOverdue, dateRange, progressRange },
+  { isFinished, isOverdue, isDueSoon, dateRange, progressRange },
   inflect,
   { today },
 ) {
   return [
     isFinished !== undefined && inflect(isFinished ? 'terminad@' : 'en curso'),
     isOverdue && inflect('atrasad@'),
+    isDueSoon && 'por vencer',
     dateRange && inflect(describeDates(dateRange, today)),
     progressRange && `con un avance de ${describeRange(progressRange, (percent) => `${percent}%`)}`,
   ];

@@ -22,6 +22,11 @@ test.each(
     'quién lleva la licencia de Fresnos':
       'El trámite «Refrendo de licencia» de Plaza Los Fresnos está a cargo de Diego Salas.',
     'cuántos trámites hay': 'Hay 5 trámites en tu portafolio (4 abiertos).',
+    'trámites por tipo': 'Hay 5 trámites: Trámite (3) y Renovación (2).',
+    'revisiones por vencer': 'No hay revisiones por vencer.',
+    'solicitudes excepto las rechazadas': 'Hay 2 solicitudes pendientes o aprobadas o retiradas.',
+    'qué venció ayer': 'No hay documentos que hayan vencido ayer.',
+    'qué subí hoy': 'Hay 18 documentos subidos hoy por Mariana Ríos.',
     'vencidos por estado': 'Hay 3 documentos vencidos: Nuevo León (2) y Jalisco (1).',
     'qué es lo más urgente':
       'Lo más urgente: 3 documentos vencidos, 1 documento que vence en 7 días o menos y 1 trámite atrasado.',

@@ -33,7 +33,9 @@ export function inflectPhrase(template, { isFeminine }, count) {
   return template
     .replaceAll('{el}', ending === 'o' ? 'el' : `l${ending}`)
     .replaceAll('@', ending)
-    .replace(/\{([^|}]*)\|([^|}]*)\}/g, (_, singular, plural) => (isPlural ? plural : singular));
+    .replace(/\{([^|}]*)\|([^|}]*)\}/g, (choice, singular, plural) =>
+      isPlural ? plural : singular,
+    );
 }
 
 /** "3 pólizas de seguro" */

@@ -12,10 +12,10 @@ import {
   PROCEDURE_STAGE_LABELS,
 } from '@lindero/domain/procedures';
 import { formatCity, PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
-import { capitalizeText, formatList } from '@lindero/domain/text';
+import { capitalizeText } from '@lindero/domain/text';
 import { listProcedureTypeIds } from '../execution/workflow-rows.js';
 import { getLocalDate } from '../local-dates.js';
-import { joinPhrases } from './grammar.js';
+import { joinPhrases, prefixList } from './grammar.js';
 
 const MAX_EVIDENCE_COUNT = 8;
 
@@ -90,6 +90,8 @@ function describeSlot(row, property, context) {
     row.amount && formatMxn(row.amount),
     procedure && `«${procedure.title}» ${describeAssignment(procedure, portfolio)}`,
   ];
+  const otherFacts =
+    query.subject === 'passage' ? [] : facts.filter((fact) => fact !== requestedValue);
 
   const isOneProperty = query.scope.ids.included.length === 1;
   const isOneType =
@@ -108,7 +110,7 @@ function describeSlot(row, property, context) {
       joinPhrases([!isOneProperty && !isOneType && name, ...subtitleParts], ' · '),
     ),
     summary: `${name}, ${validity}`,
-    line: `${name} de ${property.name}: ${joinPhrases([...new Set([requestedValue, ...(query.subject === 'passage' ? [] : facts)])], '; ')}`,
+    line: `${name} de ${property.name}: ${joinPhrases([requestedValue, ...otherFacts], '; ')}`,
   };
 }
 
@@ -211,15 +213,10 @@ function describeApproval({ record: approval, date }, property, { portfolio }) {
 
 function describeReview({ record: review, items }, property, { portfolio }) {
   const { name, progress, doneCount, totalCount, dueOn } = review;
-  const describeItems = (heading, done) => {
-    const labels = items.filter((item) => item.done === done).map((item) => item.label);
-    return labels.length > 0 && `${heading}: ${formatList(labels)}`;
-  };
   const facts = [
     `${progress}% de avance (${doneCount} de ${totalCount}; ${totalCount - doneCount} por completar)`,
     dueOn && formatExpiryDistance(dueOn, portfolio.today),
-    describeItems('listo', true),
-    describeItems('pendiente', false),
+    ...describeReviewItems(items),
   ];
   return {
     title: name,
@@ -227,4 +224,14 @@ function describeReview({ record: review, items }, property, { portfolio }) {
     summary: `${name}, ${progress}%`,
     line: `${name} (${property.name}): ${joinPhrases(facts, '; ')}`,
   };
+}
+
+/** Returns "listo: …" and "pendiente: …", each only if it has items. */
+export function describeReviewItems(items) {
+  const listLabels = (done) => items.filter((item) => item.done === done).map((item) => item.label);
+  const phrases = [
+    prefixList('listo:', listLabels(true)),
+    prefixList('pendiente:', listLabels(false)),
+  ];
+  return phrases.filter(Boolean);
 }

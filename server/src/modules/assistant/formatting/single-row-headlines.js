@@ -7,10 +7,11 @@ import {
 } from '@lindero/domain/document-fields';
 import { formatMxn } from '@lindero/domain/money';
 import { isProcedureOpen } from '@lindero/domain/procedures';
-import { formatList } from '@lindero/domain/text';
+import { capitalizeText } from '@lindero/domain/text';
 import { getLocalDate } from '../local-dates.js';
 import { createHeadline, getDocumentNoun, inflectPhrase } from './grammar.js';
 import {
+  describeReviewItems,
   describeStage,
   formatDayDistance,
   formatExpiryDistance,
@@ -108,14 +109,10 @@ function describeProcedure({ record: procedure }, { property, query, portfolio }
 }
 
 function describeReview({ record: review, items }, { property }) {
-  const listLabels = (done) => items.filter((item) => item.done === done).map((item) => item.label);
-  const sections = [
-    ['Listo', listLabels(true)],
-    ['Pendiente', listLabels(false)],
-  ].map(([heading, labels]) => (labels.length > 0 ? `. ${heading}: ${formatList(labels)}` : ''));
-  const owner = review.name.includes(property.name) ? '' : ` de ${property.name}`;
+  const sections = describeReviewItems(items).map((phrase) => `. ${capitalizeText(phrase)}`);
+  const location = review.name.includes(property.name) ? '' : ` de ${property.name}`;
   return createHeadline(
-    `La revisión «${review.name}»${owner} lleva`,
+    `La revisión «${review.name}»${location} lleva`,
     `${review.progress}% de avance`,
     sections.join(''),
   );

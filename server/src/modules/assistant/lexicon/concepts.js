@@ -259,18 +259,28 @@ const OPERATORS = {
     deja[me] (solo|nomas|nada mas), filtra[l@|me]`,
   reference: `es(e|a|os|as), ell@, de (estos|estas|ahi), dich@, (los|las) anteriores,
     (lista|respuesta) anterior`,
-  outOfScope: `(recibo[s]|pago|pagamos|servicio|contrato) luz, cada (cuando|cuanto), por que,
-    que (es|son) (un|una|unos|unas), para que sirve[n], antes (de|del),
-    (el|la|los|las|esta|va) mejor[es], que hacer, que pasa si,
+};
+
+/**
+ * Phrases that cause a refusal. An unknown word needs no entry: these consist of known words, or
+ * would be corrected to one.
+ */
+const OUT_OF_SCOPE = {
+  advice: `cada (cuando|cuanto), por que, que (es|son) (un|una|unos|unas), para que sirve[n],
+    antes (de|del), (el|la|los|las|esta|va) mejor[es], que hacer, que pasa si,
     donde (pago|paga|pagar|tramit(o|a|ar)|saco|saca|sacar|renuevo|puedo),
     que [documentos|papeles] (necesito|necesita|ocupo|ocupa|piden|requiere) para,
-    cuanto (cuesta|sale|cobra[n]|vale) (un|una|sacar un[a]|tramitar un[a]),
-    (precio|valor|fecha|ano) (venta|compra|adquisicion|mercado), (que|cual) (dia|fecha) es hoy,
-    luz, gas, multa[s], cuota[s], renta[s] (promedio|zona), ventas, plano[s], piso[s], foto[s],
-    llave[s], clima, hora[s], dolar[es], tasa[s], iva, isr, sueldo[s], nomina, factura[s], correo,
-    ley[es], cancela[r], borra[r], elimina[r], crea[r], agrega[r], cambia[r], sube, rechaza[r],
-    asigna[r|le], carro[s], coche[s], seguro (social|medico|vida|auto|coche|carro),
-    licencia (manejo|conducir|maternidad), cuenta (bancaria|banco), cuento`,
+    cuanto (cuesta|sale|cobra[n]|vale) (un|una|sacar un[a]|tramitar un[a])`,
+  changes: `cancela[r], borra[r], elimina[r], crea[r], agrega[r], cambia[r], sube, rechaza[r],
+    asigna[r|le]`,
+  excludedRecords: `archivad@, eliminad@, borrad@, papelera,
+    (documento[s]|archivo[s]) (por|sin) revisar`,
+  unrecordedData: `(recibo[s]|pago|pagamos|servicio|contrato) luz, luz, gas, multa[s], cuota[s],
+    (precio|valor|fecha|ano) (venta|compra|adquisicion|mercado), renta[s] (promedio|zona), ventas,
+    plano[s], piso[s], foto[s], llave[s], factura[s]`,
+  otherTopics: `(que|cual) (dia|fecha) es hoy, clima, hora[s], dolar[es], tasa[s], iva, isr,
+    sueldo[s], nomina, correo, ley[es], carro[s], coche[s], cuento, cuenta (bancaria|banco),
+    seguro (social|medico|vida|auto|coche|carro), licencia (manejo|conducir|maternidad)`,
 };
 
 export const CONCEPT_PATTERNS = {
@@ -281,4 +291,5 @@ export const CONCEPT_PATTERNS = {
   ...QUESTION_WORDS,
   ...ORDERS,
   ...OPERATORS,
+  outOfScope: Object.values(OUT_OF_SCOPE).join(','),
 };

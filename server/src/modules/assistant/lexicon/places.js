@@ -1,3 +1,5 @@
+import { splitWordList } from './patterns.js';
+
 /** Informal names, in addition to the domain's STATE_ALIASES. */
 export const STATE_NICKNAMES = {
   'Ciudad de México': 'd f, cdmex, ciudad mx, mexico city, capital pais',
@@ -30,7 +32,7 @@ export const CITY_NICKNAMES = {
   Ecatepec: '',
   Ensenada: '',
   'General Escobedo': 'escobedo',
-  Guadalajara: 'gdl, guadalajra, guanatos',
+  Guadalajara: 'gdl, guanatos',
   'Gustavo A. Madero': 'gam',
   Hermosillo: 'hmo, hillo',
   Irapuato: '',
@@ -71,5 +73,5 @@ export const STREET_NOUNS = ['calle', 'avenida', 'boulevard', 'calzada', 'carret
 
 /** Words of a name that identify nothing by themselves. */
 export const NAME_PARTICLES = new Set(
-  'san santa santo gran nuevo nueva ciudad general villa puerto y a en al'.split(' '),
+  splitWordList('san santa santo gran nuevo nueva ciudad general villa puerto y a en al'),
 );

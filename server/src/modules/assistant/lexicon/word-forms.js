@@ -1,5 +1,10 @@
 import { expandPatterns, splitWordList } from './patterns.js';
 
+export const DEFINITE_ARTICLES = splitWordList('el la los las');
+export const WORDS_FOR_ALL = splitWordList('todo toda todos todas');
+export const FIRST_PERSON_PLURAL = /mos\b/;
+export const PLURAL_NOUN_PHRASE = /^\w+s\b/;
+
 /** Words that a phrase or a name may contain or omit without changing its meaning. */
 export const CONNECTOR_WORDS = new Set(
   splitWordList('el la los las lo de del se le les nos su sus'),
@@ -9,6 +14,7 @@ export const CONNECTOR_WORDS = new Set(
 export const SINGULAR_PRONOUNS = splitWordList('le su sus ahi alli tiene trae');
 export const PLURAL_PRONOUNS = splitWordList('les sus ahi alli tienen traen pagan');
 
+/** Also the misspellings that are too short or too ambiguous for `findClosestWord`. */
 const ABBREVIATION_PATTERNS = {
   que: 'q, k, ke, qe, qu',
   por: 'x',
@@ -90,20 +96,21 @@ export const SHORTHANDS = [
   [/\+ ?(?=de\b|car|barat)/g, 'mas'],
 ];
 
-function numberWords(words, firstValue, step) {
+/** Returns `[word, number]` for each of `words`, counting from `firstValue` by `step`. */
+function assignNumbers(words, firstValue, step) {
   return splitWordList(words).map((word, index) => [word, firstValue + index * step]);
 }
 
 export const NUMBERS_BY_WORD = new Map([
-  ...numberWords(
+  ...assignNumbers(
     `dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciseis
     diecisiete dieciocho diecinueve veinte veintiuno veintidos veintitres veinticuatro veinticinco
     veintiseis veintisiete veintiocho veintinueve`,
     2,
     1,
   ),
-  ...numberWords('treinta cuarenta cincuenta sesenta setenta ochenta noventa cien', 30, 10),
-  ...numberWords(
+  ...assignNumbers('treinta cuarenta cincuenta sesenta setenta ochenta noventa cien', 30, 10),
+  ...assignNumbers(
     `ciento doscientos trescientos cuatrocientos quinientos seiscientos setecientos ochocientos
     novecientos`,
     100,

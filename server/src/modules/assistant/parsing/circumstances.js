@@ -1,5 +1,15 @@
 import { SINGULAR_PRONOUNS } from '../lexicon/word-forms.js';
-import { hasTerm, isTerm, omitTerms, REVIEW_HEADS, SCOPE_TAGS } from './terms.js';
+import {
+  followsNeutralWord,
+  hasNextWord,
+  hasPreviousWord,
+  hasTerm,
+  hasText,
+  isTerm,
+  omitTerms,
+  REVIEW_HEADS,
+  SCOPE_TAGS,
+} from './terms.js';
 
 const REQUEST_SELECTORS = ['which', 'command', 'ask', 'field'];
 const TOPIC_SELECTORS = ['status', 'stage', 'noun', 'documentType', 'verb:expire', 'ask', 'field'];
@@ -23,9 +33,9 @@ export function removeCircumstances(terms) {
 function splitAtBoundaries(terms) {
   const clauses = [[]];
   for (const term of terms) {
-    const isPurpose = isTerm(term, 'circumstance') && /\bpara\b/.test(term.precedingText);
+    const isPurpose = isTerm(term, 'circumstance') && followsNeutralWord(term, 'para');
     const endsCircumstance =
-      isCircumstance(clauses.at(-1)) && isTerm(term, 'with', 'status') && term.text !== 'con';
+      isCircumstance(clauses.at(-1)) && isTerm(term, 'with', 'status') && !hasText(term, 'con');
     if (
       isPurpose ||
       endsCircumstance ||
@@ -49,19 +59,21 @@ function isCircumstance(clause) {
   return !hasTerm(clause.slice(0, markerIndex), ...REQUEST_SELECTORS, ...TOPIC_SELECTORS);
 }
 
+/** Returns the terms of the circumstance `clause` that `requestTerms` refer to. */
 function selectReferents(clause, requestTerms) {
   const needsScope = !hasTerm(requestTerms, ...SCOPE_TAGS, 'person', 'noun:approval');
   const needsType = !hasTerm(requestTerms, 'documentType', 'noun', 'which');
-  const hasPronoun = requestTerms.some(({ precedingText, text, nextWord }) =>
-    `${precedingText} ${text} ${nextWord}`
-      .split(' ')
-      .some((word) => SINGULAR_PRONOUNS.includes(word)),
+  const hasPronoun = requestTerms.some(
+    (term) =>
+      followsNeutralWord(term, ...SINGULAR_PRONOUNS) ||
+      hasNextWord(term, ...SINGULAR_PRONOUNS) ||
+      term.text.split(' ').some((word) => SINGULAR_PRONOUNS.includes(word)),
   );
   const lacksReferent = hasPronoun && !hasTerm(clause, 'property', 'place', 'person');
   return clause.filter((term, index) => {
     // An unknown word in the position of a name is an unknown property, and must cause a refusal.
     const isInNamePosition =
-      isTerm(clause[index - 1], 'propertyNoun') || /^(en|de)$/.test(term.previousWord);
+      isTerm(clause[index - 1], 'propertyNoun') || hasPreviousWord(term, 'en', 'de');
     if (isTerm(term, 'unknown')) return needsScope && (isInNamePosition || lacksReferent);
     if (isTerm(term, 'person')) return needsScope && hasPronoun && !hasTerm(clause, 'property');
     return isTerm(term, 'documentType')

@@ -1,9 +1,11 @@
 /** Groups the terms of a question into clauses, each of which becomes one condition. */
+import { comparesCount } from './comparisons.js';
 import {
   DOCUMENT_HEADS,
   hasTerm,
   hasText,
   isTerm,
+  omitTerms,
   REVIEW_HEADS,
   SCOPE_TAGS,
   selectTerms,
@@ -54,9 +56,8 @@ export function buildClauses(terms) {
 }
 
 function findWorkflowSubject(terms) {
-  const cueTerms = hasTerm(terms, 'verb:upload')
-    ? terms.filter((term) => !isTerm(term, 'person'))
-    : terms;
+  // In "¿qué subió Diego?", the person is not the owner of a procedure.
+  const cueTerms = hasTerm(terms, 'verb:upload') ? omitTerms(terms, 'person') : terms;
   return Object.keys(CUES_BY_SUBJECT).find((subject) =>
     hasTerm(cueTerms, ...CUES_BY_SUBJECT[subject]),
   );
@@ -76,8 +77,15 @@ function splitClauses(terms) {
 function startsClause(term, currentTerms, followingTerms) {
   const contentTerms = selectTerms(currentTerms, ...CONTENT_SELECTORS);
   if (contentTerms.length === 0) return false;
+  const [nextTerm, termAfterNext] = followingTerms;
+  // "De más de 50 mil y menos de 100 mil" restricts the same rows twice.
+  const addsAmountRange =
+    isTerm(term, 'and') &&
+    isTerm(nextTerm, 'comparison') &&
+    !comparesCount(nextTerm, termAfterNext);
+  if (addsAmountRange) return false;
   if (isTerm(term, 'and', 'or')) {
-    return !isTerm(followingTerms[0], ...SCOPE_TAGS, 'noun:property', 'person', 'ask');
+    return !isTerm(nextTerm, ...SCOPE_TAGS, 'noun:property', 'person', 'ask');
   }
   if (isTerm(term, 'with', 'negation')) {
     const nextContent = followingTerms.find((next) => isTerm(next, ...CONTENT_SELECTORS));
@@ -96,6 +104,7 @@ function startsClause(term, currentTerms, followingTerms) {
   return isComplete && startsOwnHead;
 }
 
+/** Whether a clause of a question about `workflowSubject` is a condition on documents of its own. */
 function isDocumentClause(terms, { workflowSubject, precedesCue }) {
   if (hasTerm(terms, ...WORKFLOW_CUES)) return false;
   const hasExpiry = hasTerm(terms, 'status:vencido', 'status:por_vencer', 'status:vigente');

@@ -1,5 +1,8 @@
 import { splitWordList } from '../lexicon/patterns.js';
 import { compileRules, findLongestExpression } from './expression-rules.js';
+import { getNextTerm, isTerm, selectTerms } from './terms.js';
+
+const MAX_COMPARED_COUNT = 99;
 
 const ABOVE_WORDS = `mas mayor mayores superior superiores arriba encima supera superan supere superen
   rebasa rebasan rebase rebasen excede exceden exceda excedan pasa pasan pase pasen`;
@@ -40,6 +43,24 @@ const RULES = compileRules([
 export function findComparison(words, startIndex) {
   const match = findLongestExpression(RULES, words, startIndex);
   return match && { ...match, value: [{ tag: 'comparison', value: match.value }] };
+}
+
+/** Returns the `amountRange` or the `countRange` of a clause's `terms`, if it has one. */
+export function readComparison(terms) {
+  const comparisons = selectTerms(terms, 'comparison');
+  if (comparisons.length === 0) return {};
+  const range = Object.assign({}, ...comparisons.map((term) => term.value));
+  const isCount = comparisons.some((term) => comparesCount(term, getNextTerm(terms, term)));
+  return isCount ? { countRange: range } : { amountRange: range };
+}
+
+/** True for "más de 2 documentos", false for "más de 2 mil pesos". */
+export function comparesCount({ value: { minimum, maximum } }, nextTerm) {
+  return (
+    isTerm(nextTerm, 'noun', 'status', 'documentType') &&
+    nextTerm.precedingText === '' &&
+    (minimum ?? maximum) <= MAX_COMPARED_COUNT
+  );
 }
 
 function readQuantity(text) {

@@ -8,6 +8,7 @@ import {
   isCalendarDate,
   splitCalendarDate,
 } from '@lindero/domain/calendar-dates';
+import { selectTerms } from './terms.js';
 
 export const DAYS_PER_UNIT = {
   dia: 1,
@@ -23,6 +24,17 @@ const MONTHS_PER_UNIT = { mes: 1, bimestre: 2, trimestre: 3, semestre: 6, ano: 1
 
 export function isInDateRange(date, { from = date, to = date }) {
   return from <= date && date <= to;
+}
+
+/** Returns the range of the clause's period, in the tense of its verb, or undefined. */
+export function readDateRange(terms, { isPast, today }) {
+  const ranges = selectTerms(terms, 'period').map((term) => term.value[isPast ? 'past' : 'future']);
+  if (ranges.length === 0) return undefined;
+  const { from, to } = ranges[0];
+  // What "vence este año" has not expired yet, but "los últimos 7 días" are past in any tense.
+  const endsToday = from !== undefined && from < today && to === today;
+  const startsToday = !isPast && !endsToday && isInDateRange(today, { from, to });
+  return { from: startsToday ? today : from, to };
 }
 
 export function createFixedPeriod(range) {

@@ -1,11 +1,24 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addDays } from '@lindero/domain/calendar-dates';
-import { isInDateRange } from './date-ranges.js';
-import { collectValues, findTerm, hasTerm, isTerm, selectTerms } from './terms.js';
+import { WORDS_FOR_ALL } from '../lexicon/word-forms.js';
+import { readComparison } from './comparisons.js';
+import { readDateRange } from './date-ranges.js';
+import {
+  collectValues,
+  findTerm,
+  followsNeutralWord,
+  hasTerm,
+  hasText,
+  isTerm,
+  matchesText,
+  selectTerms,
+} from './terms.js';
 
 export const FILED_STATUSES = ['vigente', 'por_vencer', 'vencido'];
 const VALID_STATUSES = ['vigente', 'por_vencer'];
 const PROBLEM_STATUSES = ['vencido', 'faltante'];
+const EXPIRY_NOUN = /^(vigencia|vencimiento|caducidad)/;
+const PAST_PAYMENT = /^pag(amos|aron|ad)/;
 
 const STATUSES_BY_TERM_VALUE = {
   vencido: ['vencido'],
@@ -67,30 +80,7 @@ export function selectsStatuses(condition, ...statuses) {
   return isDeepStrictEqual(condition?.statuses, statuses);
 }
 
-/** Returns `amountRange` or, for "más de 2 documentos", `countRange`. */
-export function readComparison(terms) {
-  const comparisons = selectTerms(terms, 'comparison');
-  if (comparisons.length === 0) return {};
-  const range = Object.assign({}, ...comparisons.map((term) => term.value));
-  const nextTerm = terms[terms.indexOf(comparisons[0]) + 1];
-  const isCount =
-    isTerm(nextTerm, 'noun', 'status', 'documentType') &&
-    nextTerm.precedingText === '' &&
-    (range.minimum ?? range.maximum) < 100;
-  return isCount ? { countRange: range } : { amountRange: range };
-}
-
-/** Returns the range of the clause's period, in the tense of its verb, or undefined. */
-export function readDateRange(terms, { isPast, today }) {
-  const ranges = selectTerms(terms, 'period').map((term) => term.value[isPast ? 'past' : 'future']);
-  if (ranges.length === 0) return undefined;
-  const { from, to } = ranges[0];
-  // What "vence este año" has not expired yet, but "los últimos 7 días" are past in any tense.
-  const endsToday = from !== undefined && from < today && to === today;
-  const startsToday = !isPast && !endsToday && isInDateRange(today, { from, to });
-  return { from: startsToday ? today : from, to };
-}
-
+/** Returns null if any filed document will do. */
 function readStatuses(terms) {
   const statusTerms = selectTerms(terms, 'status');
   const exactTerms = statusTerms.filter((term) => !isTerm(term, ...VAGUE_STATUSES));
@@ -102,14 +92,19 @@ function readStatuses(terms) {
     return ['vigente'];
   if (values.length > 0)
     return [...new Set(values.flatMap((value) => STATUSES_BY_TERM_VALUE[value]))];
-  const asksWhatExpires =
-    hasTerm(terms, 'verb:expire') && !hasTerm(terms, 'period', 'ask:when', 'order', 'negation');
-  const namesExpiryField =
-    hasTerm(terms, 'documentType') &&
-    /^(vigencia|vencimiento|caducidad)/.test(findTerm(terms, 'verb:expire')?.text);
-  return asksWhatExpires && !namesExpiryField ? ['por_vencer'] : null;
+  return asksWhatExpires(terms) ? ['por_vencer'] : null;
 }
 
+/** True for "¿qué vence?", false for "vigencia de las pólizas", which asks for every date. */
+function asksWhatExpires(terms) {
+  const hasBareVerb =
+    hasTerm(terms, 'verb:expire') && !hasTerm(terms, 'period', 'ask:when', 'order', 'negation');
+  const namesExpiryField =
+    hasTerm(terms, 'documentType') && matchesText(findTerm(terms, 'verb:expire'), EXPIRY_NOUN);
+  return hasBareVerb && !namesExpiryField;
+}
+
+/** A range of expiry dates replaces the statuses: "vencidos en diciembre" ends yesterday at most. */
 function readDates(terms, today) {
   const dateField = readDateField(terms);
   const isExpired = hasTerm(terms, 'status:vencido', 'status:late');
@@ -124,18 +119,18 @@ function readDates(terms, today) {
 function readDateField(terms) {
   if (hasTerm(terms, 'verb:expire', 'status')) return 'expiresOn';
   if (hasTerm(terms, 'verb:upload')) return 'uploadedOn';
-  const wasPaid = /^pag(amos|aron|ad)/.test(findTerm(terms, 'verb:pay')?.text);
+  const wasPaid = matchesText(findTerm(terms, 'verb:pay'), PAST_PAYMENT);
   return hasTerm(terms, 'verb:issue') || wasPaid ? 'issuedOn' : 'expiresOn';
 }
 
 function readUploaderIds(terms, actor) {
-  const isOwnUpload = /^(subi|cargue)$/.test(findTerm(terms, 'verb:upload').text);
+  const isOwnUpload = hasText(findTerm(terms, 'verb:upload'), 'subi', 'cargue');
   return isOwnUpload ? [actor.id] : collectValues(terms, 'person').included;
 }
 
 /** "En regla", "expediente completo", "todo vigente" */
 function assertsAllValid(terms) {
-  const isUniversal = terms.some((term) => /\btod[oa]s?\b/.test(term.precedingText));
+  const isUniversal = terms.some((term) => followsNeutralWord(term, ...WORDS_FOR_ALL));
   return (
     hasTerm(terms, 'status:compliant', 'status:complete') ||
     (isUniversal && hasTerm(terms, 'status:vigente'))

@@ -1,11 +1,13 @@
 /** Completes an elliptical question ("¿y en Jalisco?") with the terms of the previous one. */
-import { PLURAL_PRONOUNS, SINGULAR_PRONOUNS } from '../lexicon/word-forms.js';
+import { FIRST_PERSON_PLURAL, PLURAL_PRONOUNS, SINGULAR_PRONOUNS } from '../lexicon/word-forms.js';
 import { tagQuestion } from './tag-question.js';
 import {
   findTerm,
+  hasPreviousWord,
   hasTerm,
   hasText,
   isTerm,
+  matchesText,
   omitTerms,
   REVIEW_HEADS,
   SCOPE_TAGS,
@@ -18,26 +20,24 @@ const SUBJECT_NOUNS = [...WORKFLOW_NOUNS, 'noun:document', 'noun:file'];
 const PREDICATES = ['status', 'stage', 'decision', 'negation'];
 const QUESTION_WORDS = ['ask', 'field', 'extractedField', 'group', 'category'];
 const PLURAL_QUESTION_WORDS = ['cuales', 'cuantos', 'cuantas'];
+const LAST_NUMBER = /\b(\d+|una?)\b(?!.*\d)/;
 const WHOLE_PORTFOLIO_WORDS = ['todo', 'todos', 'todas', 'general', 'portafolio'];
 
-/** `[new, replaced]`: a follow-up with one of the `new` terms drops the previous `replaced` ones. */
+/** A follow-up that has one of the `added` terms drops the previous question's `replaced` ones. */
 const REPLACEMENTS = [
-  [['property'], [...SCOPE_TAGS, 'previousResult', 'noun:property', 'order']],
-  [['place'], ['place', 'property', 'previousResult']],
-  [['propertyClass'], ['propertyClass', 'property']],
-  [
-    ['person', 'self'],
-    ['person', 'self'],
-  ],
-  [['period'], ['period']],
-  [['comparison'], ['comparison']],
-  [['documentType'], ['documentType', 'keyword', 'extractedField']],
-  [
-    ['documentType', 'noun:document', 'verb:expire', ...PREDICATES],
-    ['field', 'ask:where'],
-  ],
-  [['order'], ['order', 'number', 'ask:count', 'ask:total', 'group']],
-  [QUESTION_WORDS, QUESTION_WORDS],
+  { added: ['property'], replaced: [...SCOPE_TAGS, 'previousResult', 'noun:property', 'order'] },
+  { added: ['place'], replaced: ['place', 'property', 'previousResult'] },
+  { added: ['propertyClass'], replaced: ['propertyClass', 'property'] },
+  { added: ['person', 'self'], replaced: ['person', 'self'] },
+  { added: ['period'], replaced: ['period'] },
+  { added: ['comparison'], replaced: ['comparison'] },
+  { added: ['documentType'], replaced: ['documentType', 'keyword', 'extractedField'] },
+  {
+    added: ['documentType', 'noun:document', 'verb:expire', ...PREDICATES],
+    replaced: ['field', 'ask:where'],
+  },
+  { added: ['order'], replaced: ['order', 'number', 'ask:count', 'ask:total', 'group'] },
+  { added: QUESTION_WORDS, replaced: QUESTION_WORDS },
 ];
 
 /**
@@ -45,22 +45,23 @@ const REPLACEMENTS = [
  * answer, or null if there is none or it was a refusal.
  */
 export function resolveFollowUp(questionTerms, { question, previous, portfolio }) {
-  const isMarked =
+  const hasFollowUpMarker =
     isTerm(omitTerms(questionTerms, 'separator')[0], 'and', 'continuation') ||
     hasTerm(questionTerms, 'reference');
   const terms = omitTerms(questionTerms, 'continuation', 'reference');
-  if (!previous) return isMarked && isScopeOnly(terms) ? [] : terms;
+  if (!previous) return hasFollowUpMarker && isScopeOnly(terms) ? [] : terms;
 
   if (omitTerms(terms, 'and', 'separator', 'ask:total', 'command').length === 0) {
     // "¿Y en todo el portafolio?" lifts the scope, "dame el detalle" repeats the question, and
     // "gracias" asks nothing.
     const liftsScope = splitWords(question).some((word) => WHOLE_PORTFOLIO_WORDS.includes(word));
-    if (liftsScope && isMarked) return omitTerms(previous.terms, ...SCOPE_TAGS, 'previousResult');
+    if (liftsScope && hasFollowUpMarker)
+      return omitTerms(previous.terms, ...SCOPE_TAGS, 'previousResult');
     if (!hasTerm(terms, 'ask:total')) return hasTerm(terms, 'command') ? previous.terms : [];
   }
 
   const usesPronoun = refersToPreviousProperties(terms, question, previous);
-  const isFollowUp = isMarked || usesPronoun || isElliptical(terms, previous);
+  const isFollowUp = hasFollowUpMarker || usesPronoun || isElliptical(terms, previous);
   if (!isFollowUp || isSelfContained(terms)) return terms;
 
   const narrowsResult = hasTerm(questionTerms, 'reference');
@@ -107,7 +108,7 @@ function refersToPreviousProperties(terms, question, previous) {
 function namesOneRow(terms) {
   const nounTerm = findTerm(terms, 'noun', 'documentType');
   return (
-    /^(el|la|del)$/.test(nounTerm?.previousWord) &&
+    hasPreviousWord(nounTerm, 'el', 'la', 'del') &&
     hasTerm(terms, 'ask') &&
     !hasTerm(terms, 'order', 'ask:total', 'ask:count', ...PREDICATES)
   );
@@ -118,21 +119,23 @@ function isElliptical(terms, previous) {
   if (isScopeOnly(terms))
     return !hasTerm(terms, 'property') || findTerm(terms, 'property').precedingText !== '';
   if (hasTerm(terms, 'ask:summary', 'ask:urgent', 'property', 'self')) return false;
-  const [firstTerm, secondTerm] = omitTerms(terms, 'separator');
-  const omitsNoun =
-    hasText(firstTerm, 'cual', ...PLURAL_QUESTION_WORDS) &&
-    !(isTerm(secondTerm, 'noun', 'documentType') && !/^son( de)?$/.test(secondTerm.precedingText));
-  if (omitsNoun && previous.propertyIds.length > 1) return true;
+  if (omitsNoun(terms) && previous.propertyIds.length > 1) return true;
   const continuesReview =
     hasTerm(previous.terms, ...REVIEW_HEADS) && hasTerm(terms, 'status:faltante', 'status:pending');
   const hasTopic =
     hasTerm(terms, ...SCOPE_TAGS, 'noun', 'documentType', 'person', 'keyword', 'period') ||
     (hasPredicate(terms) && !continuesReview);
-  return (
-    !hasTopic &&
-    hasTerm(terms, ...QUESTION_WORDS, 'order', 'which') &&
-    !/mos$/.test(findTerm(terms, 'ask:progress')?.text)
-  );
+  // "¿Cómo vamos?" is about the whole portfolio.
+  const asksAboutTeam = matchesText(findTerm(terms, 'ask:progress'), FIRST_PERSON_PLURAL);
+  return !hasTopic && !asksAboutTeam && hasTerm(terms, ...QUESTION_WORDS, 'order', 'which');
+}
+
+/** True for "¿cuáles vencen?" and "¿cuántos son prediales?", false for "¿cuáles prediales vencen?". */
+function omitsNoun(terms) {
+  const [firstTerm, secondTerm] = omitTerms(terms, 'separator');
+  if (!hasText(firstTerm, 'cual', ...PLURAL_QUESTION_WORDS)) return false;
+  if (!isTerm(secondTerm, 'noun', 'documentType')) return true;
+  return ['son', 'son de'].includes(secondTerm.precedingText);
 }
 
 function isSelfContained(terms) {
@@ -196,7 +199,7 @@ function expandBareNumber(terms, previousTerms, portfolio) {
   if (!template || hasTerm(terms, 'order')) return terms;
   return terms.flatMap((term) => {
     if (!isTerm(term, 'number')) return term;
-    const text = template.text.replace(/\b(\d+|una?)\b(?!.*\d)/, term.text);
+    const text = template.text.replace(LAST_NUMBER, term.text);
     return text.includes(term.text) ? tagQuestion(text, portfolio) : term;
   });
 }
@@ -218,9 +221,9 @@ function mergeTerms(previousTerms, newTerms, narrowsResult) {
 
 function listReplacedSelectors(terms, narrowsResult) {
   const affirmedTerms = terms.filter((term) => !term.isNegated);
-  const selectors = REPLACEMENTS.filter(([triggers]) =>
-    hasTerm(affirmedTerms, ...triggers),
-  ).flatMap(([, replaced]) => replaced);
+  const selectors = REPLACEMENTS.flatMap(({ added, replaced }) =>
+    hasTerm(affirmedTerms, ...added) ? replaced : [],
+  );
   if (hasTerm(terms, 'which') && !hasTerm(terms, 'order'))
     selectors.push('ask:count', 'ask:total', 'ask:amount');
   if (!hasPredicate(terms) || hasTerm(terms, 'order', 'ask:when')) return selectors;

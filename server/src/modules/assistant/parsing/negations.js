@@ -1,4 +1,14 @@
-import { hasTerm, hasText, isTerm, SCOPE_TAGS } from './terms.js';
+import { DEFINITE_ARTICLES, WORDS_FOR_ALL } from '../lexicon/word-forms.js';
+import {
+  followsNeutralWord,
+  hasNextWord,
+  hasPreviousWord,
+  hasTerm,
+  hasText,
+  isTerm,
+  SCOPE_TAGS,
+} from './terms.js';
+import { SEPARATOR } from './words.js';
 
 /** The terms that each negation excludes directly. Any other negation belongs to its clause. */
 const TARGETS_BY_NEGATION = {
@@ -7,6 +17,7 @@ const TARGETS_BY_NEGATION = {
   without: ['decision'],
 };
 
+/** The terms that can stand between a negation and its target: "excepto los que lleva Diego". */
 const TRANSPARENT_SELECTORS = [
   'noun:property',
   'noun:certificate',
@@ -43,7 +54,7 @@ function listImpliedNegations(term, previousTerms) {
     previousTerms.findLastIndex((previous) => isTerm(previous, 'and')) + 1,
   );
   const isImplied =
-    /\b(ningun[oa]?|nada)\b/.test(term.precedingText) &&
+    followsNeutralWord(term, 'ningun', 'ninguno', 'ninguna', 'nada') &&
     isTerm(term, 'noun', 'documentType', 'status', 'stage');
   return isImplied && !hasTerm(clauseTerms, 'negation')
     ? [{ ...term, tag: 'negation', value: 'without', text: 'sin' }]
@@ -52,14 +63,14 @@ function listImpliedNegations(term, previousTerms) {
 
 /** "Menos" excludes in "menos los terrenos", and compares in "paga menos predial". */
 function isExclusion(term, nextTerm, terms) {
-  const precedesArticle = /^(el|la|los|las|lo|en)$/.test(term.nextWord);
+  const precedesArticle = hasNextWord(term, ...DEFINITE_ARTICLES, 'lo', 'en');
   const precedesName = isTerm(nextTerm, 'place', 'property', 'person');
   if (hasText(term, 'menos'))
-    return precedesArticle || precedesName || /^tod/.test(term.previousWord);
+    return precedesArticle || precedesName || hasPreviousWord(term, ...WORDS_FOR_ALL);
   if (!hasText(term, 'sin') || !precedesArticle) return false;
   // "Vencidos sin los prediales" excludes them; "inmuebles sin las escrituras" lack them.
   const excludesType =
-    /^l[oa]s$/.test(term.nextWord) && !hasTerm(terms, 'noun:property', 'which', 'ask');
+    hasNextWord(term, 'los', 'las') && !hasTerm(terms, 'noun:property', 'which', 'ask');
   return precedesName || isTerm(nextTerm, 'noun:property') || excludesType;
 }
 
@@ -89,6 +100,7 @@ function countTargets(negation, followingTerms) {
   return targetCount;
 }
 
+/** "Renovaciones" is two terms, and "excepto" has to pass its noun to reach its `kind`. */
 function isExcludedKind(negation, nextTerm) {
   return negation.value === 'except' && isTerm(nextTerm, 'kind');
 }
@@ -103,7 +115,7 @@ function negateTargets(negation, coveredTerms) {
 /** "¿No hay nada vencido?" and "ya venció, ¿no?" ask the same as they would without "no". */
 function isRhetorical(term, previousTerms, followingTerms) {
   if (!isTerm(term, 'negation') || !term.text.startsWith('no')) return false;
-  if (term.previousWord === ',' && followingTerms.every((next) => isTerm(next, 'separator')))
+  if (hasPreviousWord(term, SEPARATOR) && followingTerms.every((next) => isTerm(next, 'separator')))
     return true;
   if (hasTerm(previousTerms, ...CONTENT_SELECTORS)) return false;
   const hasPredicate = hasTerm(

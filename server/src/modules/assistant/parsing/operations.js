@@ -1,8 +1,18 @@
 /** What a question asks to do with its rows: the operation, the order and the grouping. */
-import { findTerm, hasTerm, hasText, isTerm } from './terms.js';
+import { PLURAL_NOUN_PHRASE } from '../lexicon/word-forms.js';
+import {
+  findTerm,
+  followsNeutralWord,
+  getNextTerm,
+  hasTerm,
+  hasText,
+  isTerm,
+  matchesText,
+} from './terms.js';
 
 const PLURAL_SUPERLATIVE_LIMIT = 5;
-const PLURAL_SUPERLATIVE = /^(top|urgen?)$|(?<!dia|lejo|ma|meno|ante)s$/;
+// These end in "s" without making a superlative plural.
+const INVARIABLE_WORDS = ['mas', 'menos', 'antes', 'lejos', 'dias'];
 const MONEY_SELECTORS = ['ask:amount', 'ask:worth', 'verb:pay'];
 const AMOUNT_ORDERS = ['order:highest', 'order:largest', 'order:lowest', 'order:smallest'];
 const DATE_ORDERS = ['order:next', 'order:furthest', 'order:oldest', 'order:newest', 'ask:urgent'];
@@ -23,7 +33,7 @@ export function readOperation(terms) {
 
   const paymentTerm = findTerm(terms, 'verb:pay');
   if (!paymentTerm || hasTerm(terms, 'which', 'comparison', 'negation', 'ask')) return 'list';
-  const asksWhetherPaid = /\b(ya|esta)\b/.test(paymentTerm.precedingText);
+  const asksWhetherPaid = followsNeutralWord(paymentTerm, 'ya', 'esta');
   return asksWhetherPaid ? 'list' : 'amount';
 }
 
@@ -40,7 +50,7 @@ export function readRanking(terms, subject) {
 
   const key = readSortKey(orderTerm, terms, subject);
   const isPlural =
-    PLURAL_SUPERLATIVE.test(orderTerm.text) ||
+    isPluralSuperlative(orderTerm) ||
     hasText(findTerm(terms, 'which', 'ask:who'), 'cuales', 'quienes');
   const limit = findTerm(terms, 'number')?.value ?? (isPlural ? PLURAL_SUPERLATIVE_LIMIT : 1);
   const direction = DESCENDING_ORDERS.includes(orderTerm.value) ? 'descending' : 'ascending';
@@ -49,6 +59,12 @@ export function readRanking(terms, subject) {
     order: { key, direction, limit },
     groupBy: comparesGroups ? readRankedGrouping(terms, key, subject) : null,
   };
+}
+
+function isPluralSuperlative(orderTerm) {
+  if (hasText(orderTerm, 'top', 'urge', 'urgen')) return true;
+  const lastWord = orderTerm.text.split(' ').at(-1);
+  return lastWord.endsWith('s') && !INVARIABLE_WORDS.includes(lastWord);
 }
 
 function readSortKey(orderTerm, terms, subject) {
@@ -61,8 +77,9 @@ function readSortKey(orderTerm, terms, subject) {
   // "Más" and "menos" compare amounts next to a word for money, and otherwise counts.
   const isTopList = hasText(orderTerm, 'top') && !hasTerm(terms, 'noun:property', 'group');
   // A property has one predial, so "el mayor predial" cannot be a count.
-  const nextTerm = terms[terms.indexOf(orderTerm) + 1];
-  const isOneDocument = isTerm(nextTerm, 'documentType') && !/^\w+s\b/.test(nextTerm.text);
+  const nextTerm = getNextTerm(terms, orderTerm);
+  const isOneDocument =
+    isTerm(nextTerm, 'documentType') && !matchesText(nextTerm, PLURAL_NOUN_PHRASE);
   return isTopList || isOneDocument || hasTerm(terms, ...MONEY_SELECTORS) ? 'amount' : 'count';
 }
 

@@ -3,7 +3,7 @@ import { removeCircumstances } from './circumstances.js';
 import { resolveFollowUp } from './follow-ups.js';
 import { applyNegations } from './negations.js';
 import { parsePassageQuestion } from './passages.js';
-import { resolvePropertyReferences } from './property-references.js';
+import { rejectArchivedProperties, resolvePropertyReferences } from './property-references.js';
 import { findRefusalReason } from './refusals.js';
 import { tagQuestion } from './tag-question.js';
 import { markTitleKeywords } from './title-keywords.js';
@@ -21,7 +21,7 @@ export function parseQuestion(question, { portfolio, actor, previous = null }) {
   const requestTerms = removeCircumstances(markTitleKeywords(taggedTerms, portfolio));
   const ownTerms = applyNegations(resolvePropertyReferences(requestTerms, portfolio));
   const terms = resolveFollowUp(ownTerms, { question, previous, portfolio });
-  const unambiguousTerms = resolveWordSenses(terms);
+  const unambiguousTerms = resolveWordSenses(rejectArchivedProperties(terms, portfolio));
   const query = buildQuery(unambiguousTerms, { portfolio, actor });
   const refusalReason = findRefusalReason(query, unambiguousTerms, portfolio);
   return refusalReason ? { query: null, refusalReason, terms } : { query, terms };

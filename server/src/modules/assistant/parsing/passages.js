@@ -1,10 +1,12 @@
 import { normalizeText } from '@lindero/domain/text';
 import { COURTESY_WORDS, FUNCTION_WORDS } from '../lexicon/neutral-words.js';
+import { DEFINITE_ARTICLES } from '../lexicon/word-forms.js';
 import { readScope } from './build-query.js';
 import { resolvePropertyReferences } from './property-references.js';
 import { tagQuestion } from './tag-question.js';
 import {
   collectValues,
+  hasNextWord,
   hasTerm,
   hasText,
   isTerm,
@@ -99,7 +101,7 @@ function splitAtMarker(question, terms) {
 function introducesTopic(marker, followingTerms) {
   if (isTerm(marker, 'verb:search'))
     return hasTerm(followingTerms, 'unknown', 'outOfScope', 'circumstance');
-  return !(hasText(marker, 'dice', 'dicen') && /^(el|la|los|las)$/.test(marker.nextWord));
+  return !(hasText(marker, 'dice', 'dicen') && hasNextWord(marker, ...DEFINITE_ARTICLES));
 }
 
 /** The topic keeps its typed spelling, because its words are not expected in the vocabulary. */

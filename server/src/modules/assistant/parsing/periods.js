@@ -19,6 +19,7 @@ import { compileRules, findLongestExpression } from './expression-rules.js';
 
 const COUNTS_BY_WORD = { un: 1, una: 1, uno: 1, 'un par de': 2, 'par de': 2, medio: 0.5 };
 const OFFSETS_BY_DAY_NAME = { hoy: 0, manana: 1, 'pasado manana': 2, ayer: -1, antier: -2 };
+const SPAN_CONNECTORS = ['y', 'o', 'a', 'al', 'hasta'];
 const MAX_DAY_COUNT = 36_500;
 
 export const PERIOD_WORDS = [
@@ -61,7 +62,7 @@ const RELATIVE_RULES = [
   [`ultim[oa] ${DURATION}`, readRecent],
   [
     'recientemente|recien|hace poco|ultimamente|ultimos dias',
-    (_, today) => readRecent([1, 'mes'], today),
+    (groups, today) => readRecent([1, 'mes'], today),
   ],
   [
     `(?:${BELOW} |maximo |no ${ABOVE} )?${COUNTED_DURATION}(?: o menos)?`,
@@ -79,11 +80,13 @@ const RELATIVE_RULES = [
     `(?:al menos|por lo menos|minimo) ${COUNTED_DURATION}`,
     (groups, today) => createTensePeriod(countDays(groups), undefined, today),
   ],
+  // "Entre 30 y 90 días"
   [
     `(?:entre |de )?(?:los )?(?:${NEXT} )?${COUNT}(?: ${UNIT})? (?:y|a) (?:los )?${COUNTED_DURATION}`,
     ([count, unit, ...upperBound], today) =>
       createTensePeriod(countDays([count, unit ?? upperBound[1]]), countDays(upperBound), today),
   ],
+  // "Más de 30 días pero menos de 90"
   [
     `${AFTER} ${COUNT}(?: ${UNIT})? (?:y|pero) (?:en )?${BEFORE} ${COUNT}(?: ${UNIT})?${HAS_UNIT}`,
     ([nearCount, nearUnit, farCount, farUnit], today) =>
@@ -132,28 +135,19 @@ const CALENDAR_RULES = compileRules([
 
 const PERIOD_RULES = [...compileRules(RELATIVE_RULES), ...CALENDAR_RULES];
 
-/** Each turns the range of the calendar period that follows it into an open one. */
+/** Each makes an open range from that of the calendar period after its preposition. */
+const OPEN_RANGE_BUILDERS = {
+  before: ({ from }) => ({ to: addDays(from, -1) }),
+  until: ({ to }) => ({ to }),
+  after: ({ to }) => ({ from: addDays(to, 1) }),
+  since: ({ from }) => ({ from }),
+};
+
 const BOUND_RULES = compileRules([
-  [
-    'antes (?:del|de la|de)',
-    () =>
-      ({ from }) => ({ to: addDays(from, -1) }),
-  ],
-  [
-    `(?:hasta|a mas tardar(?: en)?|${FROM_TODAY})(?: el| la)?`,
-    () =>
-      ({ to }) => ({ to }),
-  ],
-  [
-    'despues (?:del|de la|de)',
-    () =>
-      ({ to }) => ({ from: addDays(to, 1) }),
-  ],
-  [
-    '(?:desde|a partir del?)(?: el| la)?',
-    () =>
-      ({ from }) => ({ from }),
-  ],
+  ['antes (?:del|de la|de)', () => 'before'],
+  [`(?:hasta|a mas tardar(?: en)?|${FROM_TODAY})(?: el| la)?`, () => 'until'],
+  ['despues (?:del|de la|de)', () => 'after'],
+  ['(?:desde|a partir del?)(?: el| la)?', () => 'since'],
 ]);
 
 /** Matches a time expression. One with an impossible date ("31 de febrero") is `outOfScope`. */
@@ -172,13 +166,14 @@ function findBoundedPeriod(words, startIndex, today) {
   const period = bound && findLongestExpression(CALENDAR_RULES, words, bound.endIndex, today);
   if (!period?.value) return period;
   const { future, past } = period.value;
-  return { ...period, value: { future: bound.value(future), past: bound.value(past) } };
+  const buildRange = OPEN_RANGE_BUILDERS[bound.value];
+  return { ...period, value: { future: buildRange(future), past: buildRange(past) } };
 }
 
 /** "marzo y abril", "hoy o mañana", "1 de marzo al 15 de abril" */
 function findCalendarSpan(words, startIndex, today) {
   const first = findLongestExpression(CALENDAR_RULES, words, startIndex, today);
-  if (!first?.value || !/^(y|o|a|al|hasta)$/.test(words[first.endIndex])) return undefined;
+  if (!first?.value || !SPAN_CONNECTORS.includes(words[first.endIndex])) return undefined;
   const lastIndex = first.endIndex + (words[first.endIndex + 1] === 'el' ? 2 : 1);
   const last = findLongestExpression(CALENDAR_RULES, words, lastIndex, today);
   if (!last?.value) return last;
@@ -187,8 +182,9 @@ function findCalendarSpan(words, startIndex, today) {
     const { to } = last.value[tense];
     return { from, to: to < from ? addMonths(to, 12) : to };
   });
+  // "Marzo y junio" leaves out the months between them.
   const isEnumeration =
-    /^[yo]$/.test(words[first.endIndex]) && !words.slice(0, startIndex).includes('entre');
+    ['y', 'o'].includes(words[first.endIndex]) && !words.slice(0, startIndex).includes('entre');
   const hasGap = addDays(first.value.future.to, 1) < last.value.future.from;
   return isEnumeration && hasGap ? undefined : { ...last, value: { future, past } };
 }

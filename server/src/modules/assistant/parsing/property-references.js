@@ -1,11 +1,15 @@
 /** Decides which properties the nouns, names and places of a question refer to. */
+import { splitWordList } from '../lexicon/patterns.js';
 import { listPropertyIdsByNameWord } from './portfolio-vocabulary.js';
-import { hasTerm, isTerm, selectTerms } from './terms.js';
+import { hasNextWord, hasPreviousWord, hasTerm, isTerm, selectTerms } from './terms.js';
 
 const UNKNOWN_PROPERTY = { tag: 'outOfScope' };
 const NAME_LINK = /^((de|del|en)( (el|la|los|las))?|el|la|los|las)?$/;
 const NAME_PREPOSITION = /\b(de|del|en|a|al)( (el|la|los|las))?$/;
-const DEFINITE_ARTICLE = /^(el|la|del|al|nuestr[oa])$/;
+const DEFINITE_DETERMINERS = splitWordList('el la del al nuestro nuestra');
+const WORDS_BEFORE_CLASS = splitWordList(
+  'que cual algun alguna un una cada ningun ninguna otro otra tipo es sea',
+);
 
 /**
  * Replaces each `propertyNoun` term. With a name ("la tienda de Polanco") or as a definite
@@ -39,6 +43,14 @@ export function resolvePropertyReferences(terms, portfolio) {
   );
 }
 
+/** A follow-up can inherit a property that has been archived since the previous question. */
+export function rejectArchivedProperties(terms, { propertiesById }) {
+  const isArchived = (id) => propertiesById.get(id).archived;
+  return terms.map((term) =>
+    isTerm(term, 'property') && term.value.some(isArchived) ? UNKNOWN_PROPERTY : term,
+  );
+}
+
 export function isInPlace(property, place) {
   return place.names.includes(property[place.field]);
 }
@@ -64,20 +76,17 @@ function isNamedBy(noun, nextTerm, terms) {
 
 /** False for the singular of "qué bodega", "alguna bodega" and "la bodega más cara". */
 function refersToOneProperty(noun, terms) {
-  const isIndefinite =
-    /^(que|cual|algun|alguna|un|una|cada|ningun|ninguna|otr[oa]|tipo|es|sea)$/.test(
-      noun.previousWord,
-    );
+  const isIndefinite = hasPreviousWord(noun, ...WORDS_BEFORE_CLASS);
   return noun.isSingular && !isIndefinite && !hasTerm(terms, 'order');
 }
 
 function isDefiniteDescription(noun, nextTerm, terms) {
   const isSpecificNoun = noun.value.types.length > 0 || noun.value.prefersName;
-  const hasRelativeClause = isTerm(nextTerm, 'negation') || /^(que|con)$/.test(noun.nextWord);
+  const hasRelativeClause = isTerm(nextTerm, 'negation') || hasNextWord(noun, 'que', 'con');
   return (
     isSpecificNoun &&
     refersToOneProperty(noun, terms) &&
-    DEFINITE_ARTICLE.test(noun.previousWord) &&
+    hasPreviousWord(noun, ...DEFINITE_DETERMINERS) &&
     (noun.value.prefersName || !hasRelativeClause)
   );
 }
@@ -120,35 +129,30 @@ function createClassTerms(noun, portfolio) {
   return [nounTerm, { ...noun, tag: 'propertyClass', value: { type: types[0] } }];
 }
 
-/** "Apodaca" alone is the property Nave Apodaca; "en Apodaca" is the municipality. */
-function resolveNamesake(term, terms, { properties }) {
-  if (!term.namesakeIds) return term;
-  const propertyTerm = { ...term, tag: 'property', value: term.namesakeIds };
+/** A term has `namesakeIds` if its words are also in the names of those properties. */
+function resolveNamesake(term, terms, portfolio) {
+  const isProperty = term.namesakeIds && isUsedAsName(term, terms, portfolio);
+  return isProperty ? { ...term, tag: 'property', value: term.namesakeIds } : term;
+}
+
+function isUsedAsName(term, terms, portfolio) {
   if (isTerm(term, 'person')) {
-    const isAboutWork = hasTerm(
-      terms,
-      'noun:procedure',
-      'noun:request',
-      'verb:own',
-      'verb:request',
-    );
-    return isAboutWork ? term : propertyTerm;
+    return !hasTerm(terms, 'noun:procedure', 'noun:request', 'verb:own', 'verb:request');
   }
   const otherTerms = terms.filter((other) => other.text !== term.text);
-  if (!isTerm(term, 'place')) {
-    const needsName =
-      (NAME_PREPOSITION.test(term.precedingText) || term.nextWord === undefined) &&
-      !hasTerm(otherTerms, 'property', 'place');
-    return needsName && !isTerm(term, 'documentType', 'noun', 'period') ? propertyTerm : term;
-  }
+  if (isTerm(term, 'place')) return isPlaceUsedAsName(term, otherTerms, portfolio);
+  if (isTerm(term, 'documentType', 'noun', 'period')) return false;
+  const isInNamePosition = NAME_PREPOSITION.test(term.precedingText) || term.nextWord === undefined;
+  return isInNamePosition && !hasTerm(otherTerms, 'property', 'place');
+}
+
+/** "Apodaca" alone is the property Nave Apodaca; "en Apodaca" is the municipality. */
+function isPlaceUsedAsName(term, otherTerms, { properties }) {
   const localProperties = properties.filter((property) => isInPlace(property, term.value));
-  if (localProperties.length === 0) return propertyTerm;
-  if (term.previousWord === 'en' || hasTerm(otherTerms, 'propertyNoun', 'place')) return term;
-  const isOnlyProperty = localProperties.every((property) =>
-    term.namesakeIds.includes(property.id),
-  );
-  const isState = term.value.field === 'state' && term.previousWord !== 'a';
-  return isState && !isOnlyProperty ? term : propertyTerm;
+  if (localProperties.length === 0) return true;
+  if (hasPreviousWord(term, 'en') || hasTerm(otherTerms, 'propertyNoun', 'place')) return false;
+  const isState = term.value.field === 'state' && !hasPreviousWord(term, 'a');
+  return !isState || localProperties.every((property) => term.namesakeIds.includes(property.id));
 }
 
 /** "Plaza Fresnos Norte" is not Plaza Fresnos and Bodega Norte, but "Niza Roble y Olivos" is a list. */

@@ -1,12 +1,11 @@
-/**
- * A question is answered only if the query accounts for each of its terms. Dropping a term would
- * answer a broader question than the one asked.
- */
+/** The rules that refuse a question because the organization's data cannot answer it. */
 import { getTitleWords } from './portfolio-vocabulary.js';
 import { isInPlace } from './property-references.js';
 import {
   DOCUMENT_HEADS,
   findTerm,
+  getPreviousTerm,
+  hasNextWord,
   hasTerm,
   hasText,
   isTerm,
@@ -14,6 +13,9 @@ import {
   REVIEW_HEADS,
   selectTerms,
 } from './terms.js';
+import { UNUSED_TERM_RULES } from './unused-terms.js';
+
+export const MAX_CONDITION_COUNT = 6;
 
 const DOCUMENT_CUES = [
   ...DOCUMENT_HEADS,
@@ -26,22 +28,6 @@ const DOCUMENT_CUES = [
 const WORKFLOW_CUES = ['stage', 'decision', 'person', 'keyword', 'verb:own', 'verb:request'];
 const PROPERTY_CUES = ['property', 'place', 'previousResult', 'field', 'group'];
 const SUMMARY_CUES = ['ask:progress', 'ask:summary', 'ask:urgent', 'ask:percent'];
-
-/** The terms that a condition on each subject cannot express. */
-const UNUSABLE_SELECTORS = {
-  document: [],
-  procedure: ['verb:upload'],
-  approval: ['stage:borrador', 'stage:concluido', 'stage:cancelado', 'status:late'],
-  review: [
-    'person',
-    'noun:procedure',
-    'noun:approval',
-    'noun:request',
-    'verb:pay',
-    'ask:who',
-    'ask:owner',
-  ],
-};
 
 const REFUSAL_RULES = {
   isOutOfScope: ({ has }) => has('outOfScope', 'circumstance'),
@@ -65,57 +51,15 @@ const REFUSAL_RULES = {
       ...SUMMARY_CUES,
     ),
 
-  hasUnusableTerm: ({ query, has }) =>
-    query.conditions.some(({ subject }) => has(...UNUSABLE_SELECTORS[subject])),
+  // Each condition is one pass over the portfolio.
+  hasTooManyConditions: ({ query }) => query.conditions.length > MAX_CONDITION_COUNT,
 
-  // The only use of a bare number is the length of a ranking: "los 3 más caros".
-  hasUnusedNumber({ query, terms }) {
-    const isLimit = ({ value, previousWord }) =>
-      Number.isInteger(value) &&
-      value > 0 &&
-      value === query.order?.limit &&
-      !/^(de|a|en)$/.test(previousWord);
-    return !selectTerms(terms, 'number').every(isLimit);
-  },
-
-  hasUnusedPeriod: ({ query, terms }) =>
-    selectTerms(terms, 'period').length > Math.max(1, query.conditions.length),
-
-  hasUnusedNegation({ query: { subject, conditions }, has }) {
-    const isWorkflowOnly = ['procedure', 'approval'].includes(subject) && conditions.length === 1;
-    // Of a procedure's own filters, only "atrasado" takes the negation of its clause.
-    if (isWorkflowOnly && has('negation')) return conditions[0].isOverdue === undefined;
-    return conditions.some(
-      (condition) => condition.subject === subject && (condition.isNegated || condition.countRange),
-    );
-  },
-
-  hasUnusedAlternative({ query: { subject, conditions, requiresAllConditions }, has }) {
-    if (!has('or') || subject === 'property') return false;
-    if (!requiresAllConditions && conditions.some((condition) => condition.subject !== subject))
-      return true;
-    return (
-      conditions.some((condition) => condition.isOverdue) &&
-      has('stage', 'period', 'status:por_vencer')
-    );
-  },
-
-  // "Documentos vencidos y trámites atrasados" is two questions, not a filter on one subject.
-  listsSeveralSubjects: ({ query: { subject, conditions }, has }) =>
-    subject !== 'property' &&
-    conditions.some((condition) => condition.subject !== subject) &&
-    has('and') &&
-    !has('with', 'negation', 'noun:property'),
-
-  // A query has one condition on procedures: "con trámites abiertos y sin trámites atrasados".
-  hasSeveralProcedureClauses: ({ terms, has }) =>
-    has('negation') && selectTerms(terms, 'noun:procedure').length > 1,
+  ...UNUSED_TERM_RULES,
 
   // "¿Qué es el predial?"
   asksForDefinition: ({ terms }) =>
     omitTerms(terms, 'which', 'documentType', 'noun', 'separator').length === 0 &&
-    hasText(findTerm(terms, 'which'), 'que') &&
-    /^(es|son)\b/.test(findTerm(terms, 'documentType', 'noun').precedingText),
+    terms.some((term) => hasText(term, 'que') && hasNextWord(term, 'es', 'son')),
 
   // "¿Dónde queda Monterrey?", "¿quién es Diego?"
   asksAboutPlaceOrPerson: ({ terms, has }) =>
@@ -161,7 +105,7 @@ const REFUSAL_RULES = {
   hasIsolatedKeyword({ terms, has }) {
     const keyword = findTerm(terms, 'keyword');
     if (!keyword || has('noun:procedure', 'noun:approval', ...REVIEW_HEADS)) return false;
-    const isAskedFor = isTerm(terms[terms.indexOf(keyword) - 1], 'which', 'ask:count', 'ask:who');
+    const isAskedFor = isTerm(getPreviousTerm(terms, keyword), 'which', 'ask:count', 'ask:who');
     return (
       isAskedFor ||
       !has(

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+const MIN_LENGTH_FOR_SWAP = 3;
 const MIN_LENGTH_FOR_OMISSION = 4;
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
@@ -87,7 +88,7 @@ function findFirstDifference(first, second) {
 }
 
 function isAdjacentSwap(first, second) {
-  if (first.length !== second.length || first.length < 3) return false;
+  if (first.length !== second.length || first.length < MIN_LENGTH_FOR_SWAP) return false;
   const index = findFirstDifference(first, second);
   return (
     first[index] === second[index + 1] &&

@@ -1,5 +1,15 @@
 /** Decides what the rows of a question are. */
-import { findTerm, hasTerm, hasText, isTerm, omitTerms } from './terms.js';
+import { FIRST_PERSON_PLURAL } from '../lexicon/word-forms.js';
+import {
+  findTerm,
+  followsNeutralWord,
+  getPreviousTerm,
+  hasTerm,
+  hasText,
+  isTerm,
+  matchesText,
+  omitTerms,
+} from './terms.js';
 
 const HEADS = ['noun', 'documentType'];
 const OVERVIEW_SELECTORS = ['ask:progress', 'ask:summary', 'ask:percent', 'noun:file'];
@@ -63,8 +73,10 @@ function asksForProperties(terms) {
   if (isTerm(firstTerm, 'noun:property', 'noun:file', 'negation:without', 'status:compliant'))
     return true;
   // "¿Cuáles tienen seguro?" and "¿a cuántos les falta algo?" omit the noun.
-  const questionWord = terms[terms.indexOf(firstTerm) - 1];
+  const questionWord = getPreviousTerm(terms, firstTerm);
   if (!hasText(questionWord, 'cual', 'cuales', 'cuantos', 'cuantas', 'donde')) return false;
-  const isThirdPerson = isTerm(firstTerm, 'with') && !firstTerm.text.includes('mos');
-  return isThirdPerson || isTerm(firstTerm, 'negation') || /\bles?\b/.test(firstTerm.precedingText);
+  const isThirdPerson = isTerm(firstTerm, 'with') && !matchesText(firstTerm, FIRST_PERSON_PLURAL);
+  return (
+    isThirdPerson || isTerm(firstTerm, 'negation') || followsNeutralWord(firstTerm, 'le', 'les')
+  );
 }

@@ -11,12 +11,13 @@ import { findTerm, hasTerm } from './terms.js';
 import { combineNumbers, isNumber, SEPARATOR, splitWords } from './words.js';
 
 const MIN_JOINED_WORD_LENGTH = 5;
+const WORDS_BEFORE_DATE = ['en', 'el', 'del', 'al'];
+const CORRECTABLE_WORD = /^\p{L}{2,}$/u;
 const JOINABLE_PREFIX = /^(por|que|del|de|en|sin|los|las|el|la|le|me|no|ya)/;
 
 /**
  * Returns the terms of `question` in order. Neutral words yield none, and a word outside both
- * vocabularies yields an `unknown` term. Each term also has its `text`, its `previousWord` and
- * `nextWord`, and `precedingText`: the neutral words since the previous term.
+ * vocabularies yields an `unknown` term.
  */
 export function tagQuestion(question, portfolio) {
   const { text, terms: identifierTerms } = extractIdentifiers(question, portfolio);
@@ -41,10 +42,11 @@ export function tagQuestion(question, portfolio) {
   return [...terms, ...identifierTerms];
 }
 
+/** Returns the known word that `word` misspells, or two words for a missing space: "porvencer". */
 function correctWord(word, vocabulary) {
   const isKnown = (candidate) =>
     vocabulary.words.has(candidate) || GENERAL_VOCABULARY.words.has(candidate);
-  if (isKnown(word) || !/^\p{L}{2}/u.test(word)) return word;
+  if (isKnown(word) || !CORRECTABLE_WORD.test(word)) return word;
 
   const [prefix = ''] = JOINABLE_PREFIX.exec(word) ?? [];
   const remainder = word.slice(prefix.length);
@@ -81,8 +83,8 @@ function findMeaning(words, startIndex, portfolio) {
 /** "Marco", "Luz" and "Julio" are people if the organization has them, except in "en julio". */
 function yieldsToName(terms, word, previousWord) {
   if (FUNCTION_WORDS.includes(word)) return false;
-  const isMonth = hasTerm(terms, 'period') && !/^(en|el|del|al)$/.test(previousWord);
-  return terms.length === 0 || isMonth || hasTerm(terms, 'outOfScope', 'circumstance');
+  const canBeName = hasTerm(terms, 'period') && !WORDS_BEFORE_DATE.includes(previousWord);
+  return terms.length === 0 || canBeName || hasTerm(terms, 'outOfScope', 'circumstance');
 }
 
 /** Matches what a filter can take as its value: a period, an amount or one of the data's names. */
@@ -98,7 +100,8 @@ function findValueMatches(words, startIndex, portfolio) {
 /** A phrase must not end inside a value: "hace más" is not a phrase in "hace más de un mes". */
 function findGeneralPhrase(words, startIndex, portfolio) {
   const match = findLongestPhrase(GENERAL_VOCABULARY.phrases, words, startIndex);
-  for (let index = startIndex + 1; index < match?.endIndex; index += 1) {
+  if (!match) return undefined;
+  for (let index = startIndex + 1; index < match.endIndex; index += 1) {
     if (
       findValueMatches(words, index, portfolio).some(({ endIndex }) => endIndex > match.endIndex)
     ) {

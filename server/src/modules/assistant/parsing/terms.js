@@ -1,6 +1,7 @@
 /**
- * A term is `{ tag, value, isNegated? }`: one meaning that a question expresses. A selector is a
- * tag ("status") or a tag with a value ("status:vencido").
+ * A term is `{ tag, value, isNegated? }`: one meaning that a question expresses. It also has its
+ * `text`, its `previousWord` and `nextWord`, and `precedingText`: the neutral words since the
+ * previous term. A selector is a tag ("status") or a tag with a value ("status:vencido").
  */
 
 /** The terms that select properties. */
@@ -12,6 +13,23 @@ export const WORKFLOW_NOUNS = ['noun:procedure', 'noun:approval', 'noun:request'
 
 export function hasText(term, ...texts) {
   return texts.includes(term?.text);
+}
+
+export function matchesText(term, pattern) {
+  return term !== undefined && pattern.test(term.text);
+}
+
+export function hasPreviousWord(term, ...words) {
+  return words.includes(term?.previousWord);
+}
+
+export function hasNextWord(term, ...words) {
+  return words.includes(term?.nextWord);
+}
+
+/** Whether one of `words` is anywhere between the previous term and `term`. */
+export function followsNeutralWord({ precedingText = '' }, ...words) {
+  return precedingText.split(' ').some((word) => words.includes(word));
 }
 
 export function isTerm(term, ...selectors) {
@@ -26,6 +44,14 @@ export function hasTerm(terms, ...selectors) {
 
 export function findTerm(terms, ...selectors) {
   return terms.find((term) => isTerm(term, ...selectors));
+}
+
+export function getPreviousTerm(terms, term) {
+  return terms[terms.indexOf(term) - 1];
+}
+
+export function getNextTerm(terms, term) {
+  return terms[terms.indexOf(term) + 1];
 }
 
 export function selectTerms(terms, ...selectors) {

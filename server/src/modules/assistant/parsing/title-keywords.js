@@ -22,12 +22,12 @@ export function markTitleKeywords(terms, portfolio) {
     const neighbors = [terms[index - 1], terms[index + 1]].filter(Boolean);
     const isKeyword =
       isTerm(term, 'unknown') ||
-      (isCandidate && neighbors.some((neighbor) => shareTitle(term, neighbor, portfolio)));
+      (isCandidate && neighbors.some((neighbor) => areInOneTitle(term, neighbor, portfolio)));
     return isKeyword ? { ...term, tag: 'keyword', value: term.text } : term;
   });
 }
 
-function shareTitle(term, neighbor, { procedures }) {
+function areInOneTitle(term, neighbor, { procedures }) {
   const neighborWord = neighbor.text.split(' ').at(-1);
   return (
     isTerm(neighbor, 'documentType', 'unknown', 'noun', 'kind', ...CANDIDATE_SELECTORS) &&

@@ -1,12 +1,19 @@
 /** Chooses the meaning of the words that have several, from the other terms of the question. */
+import { PLURAL_NOUN_PHRASE } from '../lexicon/word-forms.js';
 import {
   DOCUMENT_HEADS,
+  followsNeutralWord,
+  hasNextWord,
+  hasPreviousWord,
   hasTerm,
+  hasText,
   isTerm,
+  matchesText,
   parseMeaning,
   REVIEW_HEADS,
   WORKFLOW_NOUNS,
 } from './terms.js';
+import { SEPARATOR } from './words.js';
 
 const WORKFLOW_HEADS = [...WORKFLOW_NOUNS, 'reviewPurpose', 'keyword'];
 const DATED_EVENTS = [
@@ -31,7 +38,8 @@ const SENSE_RULES = [
     // "¿Quién debe predial?" is about a debt, and "debe salir" is not.
     selectors: ['status:vencido'],
     applies: ({ term, has }) =>
-      /^debe(n|mos)?$/.test(term.text) && (!has('documentType') || INFINITIVE.test(term.nextWord)),
+      hasText(term, 'debe', 'deben', 'debemos') &&
+      (!has('documentType') || INFINITIVE.test(term.nextWord ?? '')),
     meaning: null,
   },
   {
@@ -44,26 +52,26 @@ const SENSE_RULES = [
     // "¿Qué más le falta?"
     selectors: ['order:most'],
     applies: ({ term, previousTerm }) =>
-      term.previousWord === 'algo' ||
-      (term.previousWord === 'que' && /^(,|y|)$/.test(previousTerm?.previousWord ?? '')),
+      hasPreviousWord(term, 'algo') ||
+      (hasPreviousWord(term, 'que') && startsSentence(previousTerm)),
     meaning: null,
   },
   {
     // "Listo, ahora los vencidos"
     selectors: ['stage:concluido'],
-    applies: ({ term }) => term.text === 'listo' && term.previousWord === undefined,
+    applies: ({ term }) => hasText(term, 'listo') && term.previousWord === undefined,
     meaning: null,
   },
   {
     // "¿Qué queda por palomear en el checklist?"
     selectors: ['noun:approval'],
-    applies: ({ term, has }) => INFINITIVE.test(term.text) && has(...REVIEW_HEADS),
+    applies: ({ term, has }) => matchesText(term, INFINITIVE) && has(...REVIEW_HEADS),
     meaning: 'status:pending',
   },
   {
     // "¿Qué trae vencido el cedis?"
     selectors: ['verb:own'],
-    applies: ({ term, has }) => !has(...PEOPLE) && !term.precedingText.includes('alguien'),
+    applies: ({ term, has }) => !has(...PEOPLE) && !followsNeutralWord(term, 'alguien'),
     meaning: 'with',
   },
   {
@@ -85,7 +93,7 @@ const SENSE_RULES = [
   {
     // "¿Qué cantidad se pagó?"
     selectors: ['ask:count'],
-    applies: ({ term, has }) => term.text === 'cantidad' && has('verb:pay', 'property'),
+    applies: ({ term, has }) => hasText(term, 'cantidad') && has('verb:pay', 'property'),
     meaning: 'ask:amount',
   },
   {
@@ -97,14 +105,14 @@ const SENSE_RULES = [
   {
     // "¿Qué me pidió aprobar Iván?"
     selectors: ['circumstance'],
-    applies: ({ term, has }) => /^me .*pid/.test(term.text) && has('noun:approval'),
+    applies: ({ term, has }) => matchesText(term, /^me .*pid/) && has('noun:approval'),
     meaning: 'self',
   },
   {
     // "¿Qué me mandaron para aprobar?", "¿qué me queda por autorizar?"
     selectors: ['verb:request', 'noun:approval', 'noun:request', 'status'],
     applies: ({ term, has }) =>
-      (/\bme\b/.test(term.precedingText) || term.nextWord === 'me') &&
+      (followsNeutralWord(term, 'me') || hasNextWord(term, 'me')) &&
       has('noun:approval', 'noun:request') &&
       !has('self', 'decision'),
     addedMeaning: 'self',
@@ -113,14 +121,14 @@ const SENSE_RULES = [
     // "¿Qué se nos viene en los próximos dos meses?"
     selectors: ['period'],
     applies: ({ term, has }) =>
-      /\b(viene|vienen|tenemos)\b/.test(term.precedingText) && !has('noun', 'verb', 'status'),
+      followsNeutralWord(term, 'viene', 'vienen', 'tenemos') && !has('noun', 'verb', 'status'),
     addedMeaning: 'verb:expire',
   },
   {
-    // "¿Cuál es el número de póliza?"
+    // "El número de póliza" is a folio, and "el número de pólizas" a count.
     selectors: ['ask:count'],
     applies: ({ term, nextTerm }) =>
-      /^(numero|cuenta)$/.test(term.text) && !/^\S+s\b|^(lic|clg)/.test(nextTerm?.text),
+      hasText(term, 'numero', 'cuenta') && !matchesText(nextTerm, PLURAL_NOUN_PHRASE),
     meaning: 'extractedField:referenceNumber',
   },
   {
@@ -133,7 +141,7 @@ const SENSE_RULES = [
     // "Pólizas activas"
     selectors: ['stage:open'],
     applies: ({ term, has }) =>
-      /^(activ|viv)/.test(term.text) && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS),
+      matchesText(term, /^(activ|viv)/) && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS),
     meaning: 'status:vigente',
   },
   {
@@ -153,7 +161,9 @@ const SENSE_RULES = [
     // "¿Cuándo terminó el contrato?", "licencias que ya se acabaron"
     selectors: ['stage:concluido'],
     applies: ({ term, has }) =>
-      /termin|acab/.test(term.text) && has(...DOCUMENT_HEADS) && !has(...WORKFLOW_HEADS, 'person'),
+      matchesText(term, /termin|acab/) &&
+      has(...DOCUMENT_HEADS) &&
+      !has(...WORKFLOW_HEADS, 'person'),
     meaning: 'status:vencido',
   },
   {
@@ -175,15 +185,15 @@ const SENSE_RULES = [
     // "¿En qué estado está el trámite?"
     selectors: ['category:state'],
     applies: ({ term, has }) =>
-      term.text === 'estado' &&
+      hasText(term, 'estado') &&
       !has('order', 'category:municipality', 'field') &&
-      (has('property') || term.previousWord !== 'que' || has('keyword', 'noun:procedure')),
+      (has('property') || !hasPreviousWord(term, 'que') || has('keyword', 'noun:procedure')),
     meaning: 'ask:progress',
   },
   {
     // "Los próximos documentos por vencer" is a list, not a superlative.
     selectors: ['order:next'],
-    applies: ({ term, has }) => /(proxim[oa]s|siguientes)$/.test(term.text) && !has('number'),
+    applies: ({ term, has }) => matchesText(term, /(proxim[oa]s|siguientes)$/) && !has('number'),
     meaning: 'status:soon',
   },
   {
@@ -195,7 +205,8 @@ const SENSE_RULES = [
   {
     // "¿Qué urge renovar?"
     selectors: ['ask:urgent'],
-    applies: ({ term, has }) => has('status', 'period', 'noun:approval') && !/mas/.test(term.text),
+    applies: ({ term, has }) =>
+      has('status', 'period', 'noun:approval') && !term.text.includes('mas'),
     meaning: null,
   },
   {
@@ -208,7 +219,7 @@ const SENSE_RULES = [
     // "¿Cuánto fue el predial de este año?" asks about the current document.
     selectors: ['period'],
     applies: ({ term, has }) =>
-      /^(del ano|este ano)$/.test(term.text) &&
+      hasText(term, 'del ano', 'este ano') &&
       has('ask:amount', 'ask:total', 'verb:pay') &&
       !has('verb:expire', 'status'),
     meaning: null,
@@ -229,4 +240,8 @@ export function resolveWordSenses(terms) {
     if (rule.addedMeaning) return [...createTerms(rule.addedMeaning), term];
     return rule.meaning === null ? [] : createTerms(rule.meaning);
   });
+}
+
+function startsSentence(term) {
+  return term?.previousWord === undefined || hasPreviousWord(term, SEPARATOR, 'y');
 }

@@ -12,6 +12,9 @@ import {
 export const SEPARATOR = ',';
 
 const MAX_CACHED_NAME_COUNT = 50_000;
+const WORDS_FOR_ONE = ['un', 'uno', 'una'];
+// These are numbers only before a multiplier: "medio millón".
+const FACTORS_BY_WORD = new Map(Object.entries({ un: 1, medio: 0.5 }));
 
 const DATE = String.raw`\d{1,2}/\d{1,2}/\d{2,4}`;
 const NUMBER = String.raw`(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?`;
@@ -66,7 +69,7 @@ function readNumber(words, startIndex) {
   let previousMultiplier = Infinity;
   while (previousMultiplier > 1) {
     const group = readDigitGroup(words, endIndex);
-    const multiplier = getMultiplier(words[group.endIndex]);
+    const multiplier = MULTIPLIERS_BY_WORD.get(words[group.endIndex]) ?? 1;
     if (multiplier === 1 || multiplier >= previousMultiplier) {
       return { value: value + group.value, endIndex: group.endIndex };
     }
@@ -81,21 +84,21 @@ function readNumber(words, startIndex) {
 function readDigitGroup(words, startIndex) {
   const firstWord = words[startIndex];
   if (isNumber(firstWord)) return { value: Number(firstWord), endIndex: startIndex + 1 };
-  if (/^(un|medio)$/.test(firstWord) && getMultiplier(words[startIndex + 1]) > 1) {
-    return { value: firstWord === 'un' ? 1 : 0.5, endIndex: startIndex + 1 };
+  const precedesMultiplier = MULTIPLIERS_BY_WORD.has(words[startIndex + 1]);
+  if (precedesMultiplier && FACTORS_BY_WORD.has(firstWord)) {
+    return { value: FACTORS_BY_WORD.get(firstWord), endIndex: startIndex + 1 };
   }
 
-  let value = 0;
-  let endIndex = startIndex;
-  if (NUMBERS_BY_WORD.get(words[endIndex]) >= 100) value += NUMBERS_BY_WORD.get(words[endIndex++]);
-  if (NUMBERS_BY_WORD.get(words[endIndex]) < 100) value += NUMBERS_BY_WORD.get(words[endIndex++]);
-  const units = /^un[oa]?$/.test(words[endIndex + 1])
-    ? 1
-    : NUMBERS_BY_WORD.get(words[endIndex + 1]);
-  const hasUnits = value % 100 >= 20 && words[endIndex] === 'y' && units < 10;
-  return hasUnits ? { value: value + units, endIndex: endIndex + 2 } : { value, endIndex };
-}
+  const getNumber = (index) => NUMBERS_BY_WORD.get(words[index]) ?? 0;
+  const hundreds = getNumber(startIndex) >= 100 ? getNumber(startIndex) : 0;
+  const tensIndex = hundreds > 0 ? startIndex + 1 : startIndex;
+  const tens = getNumber(tensIndex);
+  if (tens === 0 || tens >= 100) return { value: hundreds, endIndex: tensIndex };
 
-function getMultiplier(word) {
-  return MULTIPLIERS_BY_WORD.get(word) ?? 1;
+  // "Treinta y cinco" is one number, and "treinta y sesenta" two.
+  const units = WORDS_FOR_ONE.includes(words[tensIndex + 2]) ? 1 : getNumber(tensIndex + 2);
+  const hasUnits = tens >= 20 && words[tensIndex + 1] === 'y' && units > 0 && units < 10;
+  return hasUnits
+    ? { value: hundreds + tens + units, endIndex: tensIndex + 3 }
+    : { value: hundreds + tens, endIndex: tensIndex + 1 };
 }

@@ -2,8 +2,9 @@
 import { APPROVAL_STATES } from '@lindero/domain/approvals';
 import { OPEN_STAGES, PROCEDURE_STAGES } from '@lindero/domain/procedures';
 import { hasRole } from '@lindero/domain/roles';
-import { readComparison, readDateRange } from './document-conditions.js';
-import { collectValues, findTerm, hasTerm, isTerm, selectTerms } from './terms.js';
+import { readComparison } from './comparisons.js';
+import { readDateRange } from './date-ranges.js';
+import { collectValues, findTerm, hasTerm, hasText, isTerm, selectTerms } from './terms.js';
 
 const OVERDUE_SELECTORS = ['status:late', 'status:vencido', 'status:problem'];
 const ON_TIME_SELECTORS = ['status:onTime', 'status:compliant'];
@@ -37,34 +38,26 @@ export function buildProcedureCondition(terms, { isMainSubject, portfolio, actor
 }
 
 export function buildApprovalCondition(terms, { isMainSubject, namesProperty, portfolio, actor }) {
-  const decisions = collectValues(terms, 'decision').included;
-  const asksWhetherDecided =
-    decisions.length > 0 && namesProperty && !hasTerm(terms, 'which', 'ask');
+  const decisionTerm = findTerm(terms, 'decision');
+  const isAboutDecided = decisionTerm !== undefined && !decisionTerm.isNegated;
   const isOwnRequest = hasTerm(terms, 'self') && isAboutOwnRequests(terms);
   const people = collectPeople(isOwnRequest ? terms : selectTerms(terms, 'person'), actor);
-  const decisionText = findTerm(terms, 'decision')?.text;
   const namesDecider =
-    /^(aprobo|autorizo|rechazo)$/.test(decisionText) &&
+    hasText(decisionTerm, 'aprobo', 'autorizo', 'rechazo') &&
     !hasTerm(terms, 'verb:request') &&
     !isOwnRequest;
-  const ownDecisionIds = /^(aprobe|rechace)$/.test(decisionText) ? [actor.id] : [];
-  const defaultStates = decisions.length > 0 ? decisions : ['pending'];
-  const dateRange = readDateRange(terms, { isPast: true, today: portfolio.today });
+  const ownDecisionIds = hasText(decisionTerm, 'aprobe', 'rechace') ? [actor.id] : [];
   return {
     subject: 'approval',
     ...readTitleFilters(terms),
     ...readComparison(terms),
-    states: asksWhetherDecided ? APPROVAL_STATES : defaultStates,
+    states: readApprovalStates(terms, namesProperty),
     requesterIds: namesDecider ? { included: [], excluded: [] } : people,
     // A member sees only their own requests, as in the approvals inbox.
     onlyRequesterId: hasRole(actor, 'approver') ? null : actor.id,
     deciderIds: namesDecider ? people.included : ownDecisionIds,
-    isForActor: hasTerm(terms, 'self') && !isOwnRequest && decisions.length === 0,
-    // In "¿qué tengo que aprobar hoy?", the day is not that of the request.
-    dateRange:
-      hasTerm(terms, 'decision', 'verb:request') || dateRange?.to < portfolio.today
-        ? dateRange
-        : undefined,
+    isForActor: hasTerm(terms, 'self') && !isOwnRequest && !isAboutDecided,
+    dateRange: readApprovalDates(terms, portfolio.today),
     isNegated: !isMainSubject && negatesNoun(terms),
   };
 }
@@ -83,6 +76,7 @@ export function buildReviewCondition(terms, { isMainSubject, portfolio }) {
     asksForItems,
     areItemsDone: asksForItems ? isFinished : undefined,
     isOverdue: hasTerm(terms, ...OVERDUE_SELECTORS) && !hasTerm(terms, 'order'),
+    isDueSoon: hasTerm(terms, ...UPCOMING_SELECTORS) && !hasTerm(terms, 'period', 'order'),
     dateRange: readDateRange(terms, { isPast: false, today: portfolio.today }),
     progressRange: findTerm(terms, 'comparison')?.value,
     isNegated,
@@ -121,6 +115,24 @@ function readStages(terms) {
   );
 }
 
+function readApprovalStates(terms, namesProperty) {
+  const { included, excluded } = collectValues(terms, 'decision');
+  if (included.length > 0) {
+    const asksWhetherDecided = namesProperty && !hasTerm(terms, 'which', 'ask');
+    return asksWhetherDecided ? APPROVAL_STATES : included;
+  }
+  // What "no se ha aprobado" is still pending.
+  if (excluded.length === 0 || excluded.includes('approved')) return ['pending'];
+  return APPROVAL_STATES.filter((state) => !excluded.includes(state));
+}
+
+/** In "¿qué tengo que aprobar hoy?", the day is not that of the request. */
+function readApprovalDates(terms, today) {
+  const dateRange = readDateRange(terms, { isPast: true, today });
+  const hasEnded = dateRange?.to !== undefined && dateRange.to < today;
+  return hasEnded || hasTerm(terms, 'decision', 'verb:request') ? dateRange : undefined;
+}
+
 function readTitleFilters(terms) {
   return {
     typeIds: collectValues(terms, 'documentType'),
@@ -139,7 +151,7 @@ function collectPeople(terms, actor) {
 /** "Mis solicitudes" and "lo que mandé a aprobación", as opposed to "lo que debo aprobar". */
 function isAboutOwnRequests(terms) {
   if (hasTerm(terms, 'person')) return false;
-  const isPossessive = /^mi[oa]?s?$/.test(findTerm(terms, 'self').text);
+  const isPossessive = hasText(findTerm(terms, 'self'), 'mi', 'mis', 'mio', 'mia', 'mios', 'mias');
   return (
     hasTerm(terms, 'self:requester') ||
     (isPossessive && hasTerm(terms, 'noun:request', 'noun:procedure'))
