@@ -1,6 +1,8 @@
-import { getSentenceAfter, quoteSpans } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
+import { getSentenceAfter } from '../layout/sentences.js';
 import { getValueText } from './text-fields.js';
 
+// A period stands for a letter that OCR may read with or without its accent.
 const ADDRESS_WORDS = `de del el la las los en x sin n.m n.mero bis col colonia fracc fracci.n
   fraccionamiento municipio demarcaci.n alcald.a lote manzana regi.n km local oficina piso nave
   bodega casa despacho depto departamento int interior`.split(/\s+/);

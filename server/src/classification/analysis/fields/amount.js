@@ -1,9 +1,15 @@
-import { findLabel, findLastLabel, quoteSpans } from '../layout/labels.js';
+import { findLabel, findLastLabel } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
+import { getFollowingText, getPrecedingText } from '../layout/sentences.js';
 import { findAmounts } from '../parsers/amounts.js';
 import { compilePhrases, hasMatch } from '../parsers/phrases.js';
 
 const MAX_AMOUNT_COUNT = 400;
 const LABEL_REACH = 110;
+const OTHER_LABEL_REACH = 45;
+const TRAILING_LABEL_PATTERN = /^(?: m\.n\.)? (?:por concepto de|de|por|como) [a-z]+/;
+// OCR can read the "$" of "-$463.92" as "S".
+const MINUS_SIGN_PATTERN = /(?:^|\s)-s?$/;
 
 const OTHER_AMOUNT_LABELS = [
   /\b(hasta( por)?|al menos)$|(avaluo|contrato|poliza|licencia) anterior.{0,60}|\bpena (de|con)|\bel iva de$|cobranza/,
@@ -27,15 +33,15 @@ export function findLabelledAmount(
 ) {
   const rules = [
     ...labels.map((label, rank) => ({ pattern: compilePhrases(label), reach: LABEL_REACH, rank })),
-    { pattern: compilePhrases(...otherLabels, ...OTHER_AMOUNT_LABELS), reach: 45 },
+    { pattern: compilePhrases(...otherLabels, ...OTHER_AMOUNT_LABELS), reach: OTHER_LABEL_REACH },
   ];
   const amounts = findAmounts(layout.folded).slice(0, MAX_AMOUNT_COUNT);
+  const isExcluded = (span) =>
+    span.amount === '0.00' ||
+    MINUS_SIGN_PATTERN.test(getPrecedingText(layout, span, LABEL_REACH)) ||
+    hasMatch(getFollowingText(layout, span, LABEL_REACH), compilePhrases(...otherSuffixes));
   const candidates = amounts
-    .filter((span) => span.amount !== '0.00' && !isNegative(layout, span))
-    .filter(
-      ({ end }) =>
-        !hasMatch(layout.folded.slice(end, end + LABEL_REACH), compilePhrases(...otherSuffixes)),
-    )
+    .filter((span) => !isExcluded(span))
     .map((span) => ({
       span,
       label:
@@ -52,16 +58,8 @@ export function findLabelledAmount(
 }
 
 /** Finds the "renta" of "$18,750.00 de renta". */
-function findTrailingLabel(layout, { end }, rules) {
-  const match = /^(?: m\.n\.)? (?:por concepto de|de|por|como) [a-z]+/.exec(
-    layout.folded.slice(end, end + LABEL_REACH),
-  );
-  return match
-    ? findLastLabel(layout, { start: end, end: end + match[0].length }, rules)
-    : undefined;
-}
-
-/** OCR can read the "$" of "-$463.92" as "S". */
-function isNegative(layout, { start }) {
-  return /(?:^|\s)-s?$/.test(layout.folded.slice(Math.max(0, start - 3), start));
+function findTrailingLabel(layout, span, rules) {
+  const match = TRAILING_LABEL_PATTERN.exec(getFollowingText(layout, span, LABEL_REACH));
+  if (!match) return undefined;
+  return findLastLabel(layout, { start: span.end, end: span.end + match[0].length }, rules);
 }

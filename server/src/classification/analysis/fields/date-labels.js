@@ -1,12 +1,9 @@
-import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
-import {
-  compileLabelRules,
-  findLabel,
-  getFoldedText,
-  getSentenceBefore,
-} from '../layout/labels.js';
+import { getBlockLength, getLineAt } from '../layout/build-layout.js';
+import { findLabel } from '../layout/labels.js';
+import { getFoldedText, getSentenceBefore } from '../layout/sentences.js';
 import { MONTH_SOURCE } from '../parsers/dates.js';
-import { findMatches, hasMatch, isOverlapping, buildPhrase } from '../parsers/phrases.js';
+import { buildPhrase, compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { isOverlapping } from '../parsers/spans.js';
 import { DATE_RULES } from './date-rules.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
@@ -18,6 +15,8 @@ const MAX_RANGE_CONNECTOR_LENGTH = 60;
 const TOWN_PATTERN =
   /^(?=.*,)(?:(?:\p{Lu}\p{L}*|del?|l[ao]s?|a)[ .,]+){1,10}$|\p{Lu}[\p{L}.]+, ?(?:siendo )?el (?:d.a )?$/u;
 const END_ROLES = ['expiry', 'until', 'validity'];
+const RANGE_START_PATTERN = /\d.* al? $/;
+const LONG_WORD_PATTERN = /\p{L}{6}/u;
 const HOUR = /\d\d(:\d\d)?|h[a-z]*|mediodia/;
 const RANGE_CONNECTOR_PATTERN = buildPhrase`^ ((a las )?(${HOUR} ){1,2})?(y )?(al?|hasta|-|/)( (el|dia|las|del?|${HOUR})){0,8} $`;
 const MONTH = new RegExp(MONTH_SOURCE);
@@ -31,9 +30,11 @@ const YEARLESS_START_PATTERN = buildPhrase`(?<![\d:/-])(\d\d?o?|primero)(( (de )
  */
 export function labelDates(layout, dates, definition) {
   const rules = [
-    ...compileLabelRules([
-      { role: 'preferred', reach: ISSUE_LABEL_REACH, phrases: definition.issueLabels },
-    ]),
+    {
+      role: 'preferred',
+      reach: ISSUE_LABEL_REACH,
+      pattern: compilePhrases(...definition.issueLabels),
+    },
     ...DATE_RULES,
   ];
   const labelledDates = dates.map((date) => {
@@ -66,13 +67,10 @@ function getRole(layout, date, label) {
   if (label && isOverlapping(label, sentence)) return label.rule.role;
   if (TOWN_PATTERN.test(prefix)) return 'dateline';
   // The caption of a cell says nothing about a date in the middle of a sentence.
-  if (
-    label &&
-    !(END_ROLES.includes(label.rule.role) && /\p{L}{6}/u.test(prefix.replace(/^.*\d.* al? $/, '')))
-  )
-    return label.rule.role;
-  const block = getBlockSpan(getLineAt(layout, date.start));
-  return block.end - block.start <= MAX_STANDALONE_BLOCK_LENGTH ? 'standalone' : 'unlabelled';
+  const isMidSentence = LONG_WORD_PATTERN.test(prefix) && !RANGE_START_PATTERN.test(prefix);
+  if (label && !(isMidSentence && END_ROLES.includes(label.rule.role))) return label.rule.role;
+  const blockLength = getBlockLength(getLineAt(layout, date.start));
+  return blockLength <= MAX_STANDALONE_BLOCK_LENGTH ? 'standalone' : 'unlabelled';
 }
 
 function isRange(layout, first, second) {

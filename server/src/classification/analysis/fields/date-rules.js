@@ -4,10 +4,10 @@ import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 
 const DATE_OF = /(lugar y )?fecha( y hora)? (del? (la )?)?/;
 const UNRELATED_EVENT = listWords(`impresion, impreso, impresa, consulta, descarga, nacimiento,
-  publicacion, publicado, publicada, reforma, reformado, reformada, dof, sesion, cabildo, sismo, huracan, sorteo,
-  alta, apertura, inicio de operaciones,
-  inicio de actividades, inicio de obra, antiguedad, modificacion, constitucion, entregado, entregada, notificado,
-  hora de certificacion, timbrado`);
+  publicacion, publicado, publicada, reforma, reformado, reformada, dof, sesion, cabildo, sismo,
+  huracan, sorteo, alta, apertura, inicio de operaciones, inicio de actividades, inicio de obra,
+  antiguedad, modificacion, constitucion, entregado, entregada, notificado, hora de certificacion,
+  timbrado`);
 const EARLIER_STEP = listWords(`solicitud, solicitado, solicitada, ingreso, recepcion, visita,
   inspeccion, verificacion, revision, recorrido, prelacion, levantamiento, inscripcion, inscrito,
   inscrita, antecedente`);

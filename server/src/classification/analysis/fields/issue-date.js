@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@lindero/domain/calendar-dates';
 import { getLineAt } from '../layout/build-layout.js';
-import { quoteSpans } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
 
 // A delivery stamp can be some days later than the paper.
 const MAX_DELIVERY_DAYS = 45;
@@ -19,28 +19,34 @@ const ISSUE_ROLES_BY_PRIORITY = [
  * It is not certain when it is only the one date left, or another has an equal claim or is much later.
  */
 export function findIssueDate(layout, labelledDates, { validity }) {
-  for (const role of ISSUE_ROLES_BY_PRIORITY) {
-    const dates = labelledDates.filter((date) => date.role === role);
-    if (dates.length === 0 || (role === 'unlabelled' && dates.length > 1)) continue;
-    // A permit is issued after the papers that it cites.
-    const [first] =
-      role === 'issue' && validity === 'printed'
-        ? dates.toSorted((one, other) => other.date.localeCompare(one.date))
-        : dates;
-    const isRival = (other) =>
-      other.role === role
-        ? other.date !== first.date
-        : ISSUE_ROLES_BY_PRIORITY.includes(other.role) &&
-          !(other.role === 'standalone' && getLineAt(layout, other.start).left) &&
-          countDaysBetween(first.date, other.date) > MAX_DELIVERY_DAYS;
-    return {
-      ...first,
-      source: quoteSpans(layout, role === 'dateline' ? undefined : first.label, first),
-      isCertain:
-        role !== 'unlabelled' && !labelledDates.some(isRival) && !hasUnreadIssueField(layout, role),
-    };
-  }
-  return undefined;
+  const listDates = (role) => labelledDates.filter((date) => date.role === role);
+  const role = ISSUE_ROLES_BY_PRIORITY.find((candidate) => listDates(candidate).length > 0);
+  const dates = listDates(role);
+  if (dates.length === 0 || (role === 'unlabelled' && dates.length > 1)) return undefined;
+
+  // A permit is issued after the papers that it cites.
+  if (role === 'issue' && validity === 'printed')
+    dates.sort((first, second) => second.date.localeCompare(first.date));
+  const [best] = dates;
+  return {
+    ...best,
+    source: quoteSpans(layout, role === 'dateline' ? undefined : best.label, best),
+    isCertain:
+      role !== 'unlabelled' &&
+      !labelledDates.some((other) => isRivalDate(layout, other, best)) &&
+      !hasUnreadIssueField(layout, role),
+  };
+}
+
+function isRivalDate(layout, other, best) {
+  if (other.role === best.role) return other.date !== best.date;
+  const isInTableRow =
+    other.role === 'standalone' && getLineAt(layout, other.start).left !== undefined;
+  return (
+    ISSUE_ROLES_BY_PRIORITY.includes(other.role) &&
+    !isInTableRow &&
+    countDaysBetween(best.date, other.date) > MAX_DELIVERY_DAYS
+  );
 }
 
 /** A date with a weak `role` does not replace the value that OCR lost under "Expedición". */

@@ -1,24 +1,20 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { isCaption } from '../layout/captions.js';
-import { getFoldedText, getRowTextBefore, getSentenceBefore } from '../layout/labels.js';
-import {
-  compilePhrases,
-  findMatches,
-  hasMatch,
-  isOverlapping,
-  buildPhrase,
-} from '../parsers/phrases.js';
-import { NUMBER_WORDS_SOURCE } from '../parsers/number-words.js';
-import { BUILT_IN_DEFINITIONS } from '../types/catalog.js';
+import { listNeighbors } from '../layout/geometry.js';
+import { getFoldedText, getSentenceBefore } from '../layout/sentences.js';
+import { NUMBER_WORDS } from '../parsers/number-words.js';
+import { buildPhrase, compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { isOverlapping } from '../parsers/spans.js';
+import { getOtherTitlePattern } from '../types/catalog.js';
 
 const SUBJECT_REACH = 130;
 const MAX_CELL_LINE_COUNT = 2;
 
 const PAPER = /(?<!(presente|este|esta)\s)(licencia|permiso|dictamen|constancia|anuencia)/;
-const NOT_A_SUBJECT = new RegExp(`fecha|merito|referencia|manera|forma|${NUMBER_WORDS_SOURCE}`);
+const NOT_A_SUBJECT = buildPhrase`fecha|merito|referencia|manera|forma|${NUMBER_WORDS}`;
 
 /** Things with dates of their own that a document cites. */
-const OTHER_SUBJECTS = [
+const OTHER_SUBJECT_PATTERN = compilePhrases(
   buildPhrase`${PAPER}\s(de\s(?!${NOT_A_SUBJECT})[a-z]{4,}|sanitari[oa]|ambiental|vecinal)`,
   /horario (extendido|extraordinario|ampliado)|horas extra/,
   /\bcuy[oa]\s(?!vigencia|validez|plazo|termino|duracion|vencimiento)[a-z]+\s\w/,
@@ -39,7 +35,8 @@ const OTHER_SUBJECTS = [
   /(licencia|poliza|contrato|dictamen|constancia|permiso|registro|certificado|avaluo|visto bueno) (anterior|previ[oa]|original|que se (renueva|sustituye))/,
   /sustituye a|renueva a/,
   /poliza|escritura|arrendamiento|uso del? suelo|visto bueno|avaluo|recibo/,
-];
+);
+const PAPER_LIST_HEADER_PATTERN = /^(?:documento|requisito|anexo)s?\b[^:\d]*$/;
 const OTHER_SECTION_PATTERN =
   /^datos del? (?:perito|director|d\.?r\.?o|corresponsable|responsable|valuador)/;
 const SELF_REFERENCE =
@@ -48,7 +45,7 @@ const SELF_REFERENCE =
 const TIME_NOUN = compilePhrases(
   /vigen|valid|venc|duracion|periodo|plazo|termino|fecha|efectos|informacion|ejercicio|inicio/,
   /mediodia|ultimo|primero|expedicion|emision/,
-  new RegExp(NUMBER_WORDS_SOURCE),
+  NUMBER_WORDS,
 );
 // A noun after an article, or a caption, other than the words in which a validity is stated.
 const SUBJECT_PATTERN = compilePhrases(
@@ -64,25 +61,23 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
   const sentence = getSentenceBefore(layout, span);
   const isCellLabel = label && (label.start < sentence.start || label.start > span.start);
   const line = getLineAt(layout, span.start);
-  if (line.block.length <= MAX_CELL_LINE_COUNT && isInOtherSection(line)) return true;
+  const isCell = line.block.length <= MAX_CELL_LINE_COUNT;
+  if (isCell && isInOtherSection(line)) return true;
   const context = [
-    line.block.length <= MAX_CELL_LINE_COUNT ? getRowTextBefore(layout, span) : '',
+    isCell ? getRowTextBefore(line) : '',
     isCellLabel ? getLineAt(layout, label.start).folded : '',
     getFoldedText(layout, sentence),
   ]
     .join(' ')
     .slice(-SUBJECT_REACH);
 
-  const getLastEnd = (phrases) =>
-    findMatches(context, compilePhrases(...phrases)).at(-1)?.end ?? -1;
-  const otherTitles = BUILT_IN_DEFINITIONS.filter(({ key }) => key !== definition.key).flatMap(
-    ({ titles }) => titles,
+  const getLastEnd = (...patterns) =>
+    Math.max(...patterns.map((pattern) => findMatches(context, pattern).at(-1)?.end ?? -1));
+  const ownEnd = getLastEnd(
+    compilePhrases(...definition.titles),
+    compilePhrases(definition.selfNames, SELF_REFERENCE),
   );
-  const ownEnd = Math.max(
-    getLastEnd(definition.titles),
-    getLastEnd([definition.selfNames, SELF_REFERENCE]),
-  );
-  return Math.max(getLastEnd(OTHER_SUBJECTS), getLastEnd(otherTitles)) > ownEnd;
+  return getLastEnd(OTHER_SUBJECT_PATTERN, getOtherTitlePattern(definition)) > ownEnd;
 }
 
 /**
@@ -105,16 +100,19 @@ export function isAboutItself(layout, span, { label, definition }) {
 
 /** Whether the first column of the line's table is headed "Documento" or "Requisito". */
 function isInListOfPapers(line) {
-  let cell = line;
-  while (cell.left) cell = cell.left;
-  if (cell === line) return false;
-  for (cell = cell.above; cell?.right; cell = cell.above)
-    if (
-      /^(?:documento|requisito|anexo)s?\b[^:\d]*$/.test(cell.folded) &&
-      !/\d/.test(cell.right.text)
-    )
-      return !isCaption(line.left);
+  const firstCell = listNeighbors(line, 'left').at(-1);
+  for (let cell = firstCell?.above; cell?.right; cell = cell.above) {
+    const isHeader = PAPER_LIST_HEADER_PATTERN.test(cell.folded) && !/\d/.test(cell.right.text);
+    if (isHeader) return !isCaption(line.left);
+  }
   return false;
+}
+
+function getRowTextBefore(line) {
+  return listNeighbors(line, 'left')
+    .map((cell) => cell.folded)
+    .reverse()
+    .join(' ');
 }
 
 function isInOtherSection({ above }) {

@@ -1,7 +1,10 @@
 import { getLineAt } from '../layout/build-layout.js';
-import { getFoldedText, quoteSpans } from '../layout/labels.js';
-import { compilePhrases, findMatches, hasMatch, isOverlapping } from '../parsers/phrases.js';
-import { findPeriodMentions, isInCell, PERIOD_UNIT_PATTERN } from './period-mentions.js';
+import { quoteSpans } from '../layout/quotes.js';
+import { getFoldedText } from '../layout/sentences.js';
+import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { isOverlapping, overlapsAny } from '../parsers/spans.js';
+import { isInCell, PERIOD_UNIT_PATTERN } from './period-labels.js';
+import { findPeriodMentions } from './period-mentions.js';
 import { findFieldValue } from './text-fields.js';
 
 const ANNUAL_PATTERN = compilePhrases(
@@ -13,6 +16,10 @@ const PARTIAL_YEAR_PATTERN = compilePhrases(
   /pago (bimestral|semestral|trimestral|mensual)|parcialidad|pago \d (de|\/) [2-9]|mitad|\b([1-4][st]|[st][1-4])\b/,
 );
 const RANGE_END_PATTERN = /^\s?(?:al|hasta el) ?(?:\d|bim|trim|sem|mes\b)/;
+const BIMESTER_INDEX_PATTERN = /^[1-6][°o0]?$/;
+const CURRENT_CHARGE_PATTERN = /corriente|actual/;
+const YEAR_WORD_PATTERN = /20\d\d|ejercicio|fiscal|ano/g;
+const UNCLEAR_PERIOD_REASON = 'No queda claro qué periodo se pagó. Indica hasta cuándo cubre';
 const PERIOD_CAPTION_PATTERN = compilePhrases(
   /periodos?( (pagados?|cubiertos?|de pago|que (ampara|cubre|se paga)))?/,
 );
@@ -21,12 +28,10 @@ const PERIOD_CAPTION_PATTERN = compilePhrases(
  * Returns `{ date, source, span, candidates }` for the last day of the period that a receipt pays,
  * with a `problem` when the receipt can be read in more than one way.
  */
-export function findPaidPeriod(layout, { labelledDates, issueDate, definition }) {
-  const { ranges, periods, years, hasUndatedPeriod } = findPeriodMentions(layout, {
-    labelledDates,
-    issueDate,
-    definition,
-  });
+export function findPaidPeriod(layout, context) {
+  const { definition } = context;
+  const mentions = findPeriodMentions(layout, context);
+  const { ranges, periods, years } = mentions;
   const isLabelled = ({ role }) => role === 'period';
   // An annual tax names single months and ranges of days for its discounts and deadlines.
   const isPlausible = (period) =>
@@ -41,36 +46,41 @@ export function findPaidPeriod(layout, { labelledDates, issueDate, definition })
   const [best] = candidates;
   if (!best) return {};
 
-  const isOutlasted = (rival) =>
-    rival !== undefined && rival.date.slice(0, 7) > best.date.slice(0, 7);
+  const rival = best === labelledRange ? undefined : otherPeriod;
   const isClear =
-    best === year
-      ? !hasUndatedPeriod &&
-        !hasMatch(getFoldedText(layout, year.label), PERIOD_UNIT_PATTERN) &&
-        !paysOnlyArrears(layout, years) &&
-        isWholeYear(layout, definition)
-      : !best.isAmbiguous &&
-        best.status !== 'unclear' &&
-        !startsUnreadRange(layout, best) &&
-        (best === labelledRange || !isOutlasted(otherPeriod)) &&
-        !years.some(
-          (other) => isOutlasted(other) && isPaidYear(layout, other, { best, definition }),
-        );
+    (best === year
+      ? isClearYear(layout, year, { mentions, definition })
+      : isClearPeriod(layout, best, { rival, years, definition })) &&
+    !hasUnreadRow(layout, years, periods) &&
+    !isMissingCurrentYear(layout, best, context);
   const [result, ...others] = candidates.map((span) => ({
     date: span.date,
     span,
     source: quoteSpans(layout, span.label, span),
   }));
-  return {
-    ...result,
-    candidates: others,
-    problem:
-      isClear &&
-      !hasUnreadRow(layout, years, periods) &&
-      !isMissingCurrentYear(layout, best, { issueDate, definition })
-        ? undefined
-        : 'No queda claro qué periodo se pagó. Indica hasta cuándo cubre',
-  };
+  return { ...result, candidates: others, problem: isClear ? undefined : UNCLEAR_PERIOD_REASON };
+}
+
+function isClearYear(layout, year, { mentions, definition }) {
+  return (
+    !mentions.hasUndatedPeriod &&
+    !hasMatch(getFoldedText(layout, year.label), PERIOD_UNIT_PATTERN) &&
+    !paysOnlyArrears(layout, mentions.years) &&
+    isWholeYear(layout, definition)
+  );
+}
+
+/** `rival` is the latest period without a label, if it can contradict `period`. */
+function isClearPeriod(layout, period, { rival, years, definition }) {
+  const endsInLaterMonth = ({ date }) => date.slice(0, 7) > period.date.slice(0, 7);
+  const paidYears = years.filter((year) => isPaidYear(layout, year, { period, definition }));
+  return (
+    !period.isAmbiguous &&
+    period.status !== 'unclear' &&
+    !startsUnreadRange(layout, period) &&
+    !(rival && endsInLaterMonth(rival)) &&
+    !paidYears.some(endsInLaterMonth)
+  );
 }
 
 /** A range that starts and ends in one period outranks its own start. */
@@ -82,9 +92,9 @@ function findLatest(periods) {
   )[0];
 }
 
-/** Whether `year` is itself paid, as opposed to being the year in which the `best` period falls. */
-function isPaidYear(layout, year, { best, definition }) {
-  const isLaterYear = year.date.slice(0, 4) > best.date.slice(0, 4);
+/** Whether `year` is itself paid, as opposed to being the year in which `period` falls. */
+function isPaidYear(layout, year, { period, definition }) {
+  const isLaterYear = year.date.slice(0, 4) > period.date.slice(0, 4);
   return (
     hasMatch(getFoldedText(layout, year.label), ANNUAL_PATTERN) ||
     (isLaterYear && Boolean(definition.isAnnualByDefault))
@@ -93,12 +103,12 @@ function isPaidYear(layout, year, { best, definition }) {
 
 /** In a table with a row for each bimester, OCR can lose a one-digit cell or the column's header. */
 function hasUnreadRow(layout, years, periods) {
-  const hasPeriod = (cell) => cell && periods.some((period) => isOverlapping(period, cell));
+  const hasPeriod = (cell) => overlapsAny(cell, periods);
   return years.some((year) => {
     const { left, right, above, text } = getLineAt(layout, year.start);
     if (text !== year.text || [left, right, right?.right].some(hasPeriod)) return false;
     return (
-      /^[1-6][°o0]?$/.test(right?.text) ||
+      BIMESTER_INDEX_PATTERN.test(right?.text ?? '') ||
       (above?.text === text && [above.left, above.right].some(hasPeriod))
     );
   });
@@ -110,9 +120,9 @@ function startsUnreadRange({ folded }, period) {
 }
 
 /** A tax receipt lists arrears before the current year, whose row OCR can lose. */
-function isMissingCurrentYear({ lines }, period, { issueDate, definition }) {
+function isMissingCurrentYear({ isScanned }, period, { issueDate, definition }) {
   const isEarlierYear = period.date.slice(0, 4) < issueDate?.date.slice(0, 4);
-  return isEarlierYear && definition.isAnnualByDefault && lines[0].page.source === 'ocr';
+  return isEarlierYear && definition.isAnnualByDefault && isScanned;
 }
 
 /** The letterhead names the current fiscal year even when every charge is for an earlier one. */
@@ -121,7 +131,7 @@ function paysOnlyArrears(layout, years) {
   return (
     charges.length > 0 &&
     findLatest(charges).date < findLatest(years).date &&
-    !/corriente|actual/.test(layout.folded)
+    !CURRENT_CHARGE_PATTERN.test(layout.folded)
   );
 }
 
@@ -129,10 +139,7 @@ function isWholeYear(layout, { isAnnualByDefault }) {
   const hasUnreadPeriod = findMatches(layout.folded, PERIOD_CAPTION_PATTERN).some((caption) => {
     const span = findFieldValue(layout, caption);
     const value = span ? getFoldedText(layout, span) : '';
-    return (
-      !hasMatch(value, ANNUAL_PATTERN) &&
-      /[a-z\d]/.test(value.replace(/20\d\d|ejercicio|fiscal|ano/g, ''))
-    );
+    return !hasMatch(value, ANNUAL_PATTERN) && /[a-z\d]/.test(value.replace(YEAR_WORD_PATTERN, ''));
   });
   if (hasUnreadPeriod) return false;
   const isStated = (pattern) =>

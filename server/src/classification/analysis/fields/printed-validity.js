@@ -1,19 +1,9 @@
-import { addMonths, countDaysBetween, splitCalendarDate } from '@lindero/domain/calendar-dates';
-import { findLabel, getFoldedText, getSentenceBefore, quoteSpans } from '../layout/labels.js';
-import { findCurrentYearDates } from '../parsers/dates.js';
-import {
-  compilePhrases,
-  findMatches,
-  hasMatch,
-  isOverlapping,
-  listWords,
-  buildPhrase,
-} from '../parsers/phrases.js';
-import { labelDates } from './date-labels.js';
-import { VALIDITY_PHRASE } from './date-rules.js';
+import { addMonths, countDaysBetween } from '@lindero/domain/calendar-dates';
+import { quoteSpans } from '../layout/quotes.js';
 import { findIndefiniteValidity } from './indefinite-validity.js';
-import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 import { findValidityDurations } from './validity-durations.js';
+import { findEndDates } from './validity-end-dates.js';
+import { findValidityYears } from './validity-years.js';
 
 // An office counts "one year" to the anniversary, the day before or the day after.
 const MAX_ROUNDING_DAYS = 2;
@@ -24,28 +14,13 @@ const DAYS_PER_YEAR = 365;
 const UNCONFIRMED_REASON = 'Confirma la fecha de vencimiento';
 const CONFLICT_REASON = 'Tiene más de una fecha de vencimiento. Elige la correcta';
 
-const TERM_PATTERN = compilePhrases(
-  VALIDITY_PHRASE,
-  /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)/,
-  /arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|util(izarse|izable)?\b|usarse|\bsirve|operar/,
-  /\bcubre|\b(el|la) presente/,
-  /^( (del?|desde|hasta|al?|el|dia|las|fecha|\d\d(:\d\d)?|h[a-z]{0,4})\b){0,12} $/,
-);
-const YEAR_PATTERN = compilePhrases(
-  /(?<![\d/-]|\d\s?al?\s?)(?<year>20\d\d)(?![\d/]|\s?(-|al?)\s?\d)/,
-  /(presente|actual) (ejercicio|ano)/,
-  /(ejercicio|ano)( fiscal| calendario)? (en curso|actual|en que se (expid|emit)|de su (expedicion|emision))/,
-);
-const YEAR_RULES = [{ pattern: compilePhrases(VALIDITY_PHRASE, /vencimiento|vence/), reach: 60 }];
-const YEAR_FILLER =
-  listWords(`unicamente, solo, exclusivamente, durante, para, por, todo, hasta, al,
-  el, la, esta, presente, licencia, operacion, funcionamiento, giro, de, del, en, sera, es,
-  corresponde, cierre, termino, fin, ejercicio, fiscal, ano, anual, calendario`);
-const YEAR_PREFIX_PATTERN = buildPhrase`^( ${YEAR_FILLER}){0,12} $`;
-
 /**
  * Returns the validity that the document prints for itself: `{ date, source, span }`,
  * `{ hasNoExpiry, source }`, `{ problem }` with a reason for review, or an empty object.
+ *
+ * It is chosen among claims. A claim is `{ date, source, span }` or `{ problem }`, with `isOwn` when
+ * its sentence is about the document. A printed date has `isEndDate`, `hasStart` when the first day
+ * is printed too, and `isWholeTerm` when it ends a range that is labelled as the validity.
  */
 export function findPrintedValidity(layout, context) {
   const durations = findValidityDurations(layout, context);
@@ -143,85 +118,4 @@ function suggestEndDate(layout, durations, { labelledDates, issueDate, definitio
   return isCountedFromIssue(suggestion, issueDate)
     ? suggestion
     : { ...suggestion, problem: UNCONFIRMED_REASON };
-}
-
-function findEndDates(layout, { labelledDates, issueDate, definition }) {
-  const currentYearDates = issueDate
-    ? findCurrentYearDates(layout.folded, splitCalendarDate(issueDate.date).year)
-    : [];
-  return [...labelledDates, ...labelDates(layout, currentYearDates, definition)]
-    .filter(
-      (date) =>
-        ['expiry', 'validity'].includes(date.role) ||
-        isEndOfTerm(layout, date, definition) ||
-        isCurrentYearRange(layout, date, issueDate),
-    )
-    .map((date) => ({
-      date: date.date,
-      span: date,
-      source: quoteSpans(layout, date.rangeStart ?? date.label, date),
-      isEndDate: true,
-      isWholeTerm: date.rangeStart?.label?.rule.role === 'validity',
-      hasStart: Boolean(date.rangeStart) || labelledDates.some(({ role }) => role === 'start'),
-      isOwn:
-        !sharesHeaderWithCitedDate(date, labelledDates) &&
-        isAboutItself(layout, date.rangeStart ?? date, {
-          label: date.rangeStart?.label ?? date.label,
-          definition,
-        }),
-    }))
-    .sort((first, second) => second.date.localeCompare(first.date));
-}
-
-/** A column that holds the expiry of one cited paper lists those of others too. */
-function sharesHeaderWithCitedDate({ label }, labelledDates) {
-  return (
-    label !== undefined &&
-    labelledDates.some((other) => other.role === 'other' && other.label?.start === label.start)
-  );
-}
-
-/** "Del 1 de enero al 31 de diciembre" of the year of issue needs no label. */
-function isCurrentYearRange(layout, { role, date, rangeStart }, issueDate) {
-  const isYearEnd = role === 'until' && date === `${issueDate?.date.slice(0, 4)}-12-31`;
-  return (
-    isYearEnd &&
-    rangeStart !== undefined &&
-    /ene|^0?1\W0?1\W/.test(getFoldedText(layout, rangeStart))
-  );
-}
-
-/** "Hasta" ends the validity in a cell, or in a sentence that is about the validity. */
-function isEndOfTerm(layout, date, { selfNames }) {
-  if (date.role !== 'until') return false;
-  const prefix = getFoldedText(layout, getSentenceBefore(layout, date.rangeStart ?? date));
-  return (
-    date.rangeStart?.label?.rule.role === 'validity' ||
-    hasMatch(
-      prefix,
-      compilePhrases(
-        TERM_PATTERN,
-        buildPhrase`\b(el|la|este|esta) ${selfNames}(\s[a-z]+){1,3}\shasta`,
-      ),
-    )
-  );
-}
-
-/** Finds "vigente durante el ejercicio fiscal 2026". */
-function findValidityYears(layout, { labelledDates, issueDate, definition }) {
-  return findMatches(layout.folded, YEAR_PATTERN).flatMap((span) => {
-    const year = span.groups.year ?? (issueDate && splitCalendarDate(issueDate.date).year);
-    if (!year || labelledDates.some((date) => isOverlapping(date, span))) return [];
-    const label = findLabel(layout, span, { rules: YEAR_RULES, peers: labelledDates });
-    if (!label || isAboutOtherSubject(layout, span, { label, definition })) return [];
-    const sentence = getSentenceBefore(layout, span);
-    const start = isOverlapping(label, sentence) ? label.end : sentence.start;
-    if (!hasMatch(layout.folded.slice(start, span.start), YEAR_PREFIX_PATTERN)) return [];
-    return {
-      date: `${year}-12-31`,
-      span,
-      source: quoteSpans(layout, label, span),
-      isOwn: isAboutItself(layout, span, { label, definition }),
-    };
-  });
 }

@@ -1,6 +1,6 @@
 import { addDays, addMonths } from '@lindero/domain/calendar-dates';
 import { getLineAt } from '../layout/build-layout.js';
-import { quoteSpans } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
 import { findDates } from '../parsers/dates.js';
 import { labelDates } from './date-labels.js';
 import { findIssueDate } from './issue-date.js';
@@ -14,6 +14,8 @@ const MAX_PREPAID_MONTHS = 15;
 const MAX_ARREARS_DAYS = 730;
 const MAX_EXPIRED_MONTHS = 180;
 const MIN_VALIDITY_DAYS = 15;
+// A term can start some time after the date of issue.
+const MAX_START_DELAY_MONTHS = 3;
 
 const VALIDITY_READERS = {
   none: () => ({}),
@@ -76,7 +78,9 @@ function findImplausibleDates(layout, { issue, validity, definition, today }) {
     return 'La fecha de vencimiento es muy antigua. Revísala';
 
   const isReceipt = definition.validity === 'paidPeriod';
-  const maxMonthCount = isReceipt ? MAX_PREPAID_MONTHS : 12 * definition.maxValidityYears + 3;
+  const maxMonthCount = isReceipt
+    ? MAX_PREPAID_MONTHS
+    : 12 * definition.maxValidityYears + MAX_START_DELAY_MONTHS;
   const isTooLate = validity.date > addMonths(issue?.date ?? today, maxMonthCount);
   const isTooEarly =
     issue && validity.date < addDays(issue.date, isReceipt ? -MAX_ARREARS_DAYS : MIN_VALIDITY_DAYS);

@@ -1,7 +1,8 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isCaption } from '../layout/captions.js';
 import { getRight, getVerticalGap } from '../layout/geometry.js';
-import { getSentenceAfter, quoteSpans } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
+import { getSentenceAfter } from '../layout/sentences.js';
 import { compilePhrases, findMatches } from '../parsers/phrases.js';
 
 const MAX_VALUE_LENGTH = 300;
@@ -16,18 +17,6 @@ const NAME_BEFORE_ROLE_PATTERN = new RegExp(
   String.raw`${NAME}(?:\n|[ ,(]{1,3}(?:(?:como|COMO|en adelante|EN ADELANTE|en lo sucesivo|EN LO SUCESIVO|en su car.cter de|EN SU CAR.CTER DE|a quien|A QUIEN)[^,;]{0,50})?)$`,
   'u',
 );
-const NAME_KEYS = [
-  'owner',
-  'holder',
-  'notary',
-  'seller',
-  'buyer',
-  'landlord',
-  'tenant',
-  'creditor',
-  'appraiser',
-  'engineer',
-];
 const MEASURE_PATTERN =
   /^[ :=]*(?:(?:total )?de |es de )?(?<value>\d[\d,.]* ?(?:m[23²³]?|mts?|metros(?: c[uú]\w+)?|ha|personas))(?!\p{L})/diu;
 const DESCRIPTION_PATTERN = /^ de (?<value>[^,.;\n]{3,80}?)(?= en | que |[,.;\n]|$)/d;
@@ -35,31 +24,28 @@ const CODE_PATTERN =
   /^[ :=.]*(?:n[uú]mero |no\.? ?|de )?(?<value>(?:[A-Z][A-Z/-]{0,7})?\d(?:[\w/.-]*\w)?)/diu;
 
 /** How a value looks in running text, where no colon or cell delimits it. */
-const INLINE_PATTERNS_BY_KEY = {
-  businessActivity: DESCRIPTION_PATTERN,
-  openingHours: DESCRIPTION_PATTERN,
-  ...Object.fromEntries(NAME_KEYS.map((key) => [key, NAME_PATTERN])),
-  ...Object.fromEntries(
-    ['landArea', 'builtArea', 'frontage', 'consumption', 'capacity'].map((key) => [
-      key,
-      MEASURE_PATTERN,
-    ]),
-  ),
-  ...Object.fromEntries(
-    [
-      'registryFolio',
-      'accountNumber',
-      'credential',
-      'officialNumber',
-      'occupancyCoefficient',
-      'floorAreaCoefficient',
-    ].map((key) => [key, CODE_PATTERN]),
-  ),
-};
+const INLINE_FORMS = [
+  { pattern: DESCRIPTION_PATTERN, keys: ['businessActivity', 'openingHours'] },
+  { pattern: NAME_PATTERN, keys: ['owner', 'holder', 'seller', 'buyer', 'landlord', 'tenant'] },
+  { pattern: NAME_PATTERN, keys: ['notary', 'creditor', 'appraiser', 'engineer'] },
+  {
+    pattern: MEASURE_PATTERN,
+    keys: ['landArea', 'builtArea', 'frontage', 'consumption', 'capacity'],
+  },
+  {
+    pattern: CODE_PATTERN,
+    keys: ['registryFolio', 'accountNumber', 'credential', 'officialNumber'],
+  },
+  { pattern: CODE_PATTERN, keys: ['occupancyCoefficient', 'floorAreaCoefficient'] },
+];
+const VALUE_AFTER_COLON_PATTERN = /^ ?:.*[\p{L}\d]/u;
+const NEXT_LABEL_PATTERN = /(?<=..) \p{Lu}[\p{L}.]{1,20}:/u;
+const ITEM_NUMBER_PATTERN = /^\d{1,2}[.)] ?$/;
+const NUMERIC_VALUE_PATTERN = /^[^$]{0,12}\d/;
 
 /** Returns `{ value, source }` for the text after, beside or under `label`, or undefined. */
 export function findLabelledText(layout, key, label) {
-  const inlinePattern = INLINE_PATTERNS_BY_KEY[key];
+  const inlinePattern = INLINE_FORMS.find(({ keys }) => keys.includes(key))?.pattern;
   const pattern = compilePhrases(label);
   for (const line of layout.lines) {
     for (const match of findMatches(line.folded, pattern)) {
@@ -86,7 +72,7 @@ export function findPartyName(layout, role) {
   return undefined;
 }
 
-/** Returns `{ value, source }` for the first occurrence of `buildPhrase`, or undefined. */
+/** Returns `{ value, source }` for the first occurrence of `phrase`, or undefined. */
 export function findPhraseText(layout, phrase) {
   const [span] = findMatches(layout.folded, compilePhrases(phrase));
   return span && { value: getValueText(layout, span), source: quoteSpans(layout, span) };
@@ -103,18 +89,14 @@ export function getValueText(layout, { start, end }) {
 export function findFieldValue(layout, labelSpan) {
   const line = getLineAt(layout, labelSpan.start);
   const rest = layout.text.slice(labelSpan.end, line.end);
-  if (/^ ?:.*[\p{L}\d]/u.test(rest)) {
-    const sentence = getSentenceAfter(layout, labelSpan);
-    const nextLabel = layout.text
-      .slice(sentence.start + 2, sentence.end)
-      .search(/ \p{Lu}[\p{L}.]{1,20}:/u);
-    return {
-      start: sentence.start,
-      end: nextLabel < 0 ? sentence.end : sentence.start + 2 + nextLabel,
-    };
+  if (VALUE_AFTER_COLON_PATTERN.test(rest)) {
+    const { start, end } = getSentenceAfter(layout, labelSpan);
+    const [value] = layout.text.slice(start, end).split(NEXT_LABEL_PATTERN);
+    return { start, end: start + value.length };
   }
   const prefix = layout.text.slice(line.start, labelSpan.start);
-  if (!/^[ :.]*$/.test(rest) || !/^(?:\d{1,2}[.)] ?)?$/.test(prefix)) return undefined;
+  const fillsCell = (prefix === '' || ITEM_NUMBER_PATTERN.test(prefix)) && /^[ :.]*$/.test(rest);
+  if (!fillsCell) return undefined;
   const cell = findValueCell(line);
   return cell && { start: cell.start, end: getBlockSpan(cell).end };
 }
@@ -131,6 +113,7 @@ function findValueCell(label) {
   return getStyleDifference(label, below) > getStyleDifference(label, right) ? below : right;
 }
 
+/** Scores how much `cell` differs from a label: in size, in case, by its digits and its length. */
 function getStyleDifference(label, cell) {
   const isUpperCase = ({ text }) => !/\p{Ll}{2}/u.test(text);
   return (
@@ -151,5 +134,5 @@ function findInlineValue(layout, labelSpan, pattern) {
 function hasExpectedForm(value, inlinePattern) {
   if (!inlinePattern || inlinePattern === DESCRIPTION_PATTERN) return /\p{L}/u.test(value);
   if (inlinePattern === NAME_PATTERN) return NAME_PATTERN.test(value);
-  return /^[^$]{0,12}\d/.test(value) && value.length <= MAX_NUMERIC_VALUE_LENGTH;
+  return NUMERIC_VALUE_PATTERN.test(value) && value.length <= MAX_NUMERIC_VALUE_LENGTH;
 }

@@ -1,24 +1,22 @@
 import { countDaysBetween } from '@lindero/domain/calendar-dates';
+import { findLabel } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
 import {
-  findLabel,
   getFoldedText,
   getSentenceAfter,
-  getSentenceBefore,
-  quoteSpans,
-} from '../layout/labels.js';
+  getSentenceTextAfter,
+  getSentenceTextBefore,
+} from '../layout/sentences.js';
 import { addDuration, findDurations } from '../parsers/durations.js';
-import {
-  compilePhrases,
-  findMatches,
-  hasMatch,
-  isOverlapping,
-  buildPhrase,
-} from '../parsers/phrases.js';
+import { buildPhrase, compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { overlapsAny, sortSpans } from '../parsers/spans.js';
 import { VALIDITY_PHRASE } from './date-rules.js';
 import { isAboutItself, isAboutOtherSubject } from './other-subjects.js';
 
 const MAX_BACKDATED_START_DAYS = 366;
 const MAX_START_DATE_DISTANCE = 45;
+const MAX_DURATION_COUNT = 300;
+const LABEL_REACH = 62;
 
 const GRANT_VERB = compilePhrases(
   /otorg([ao]|uese|ad[oa])|conced([eo]|ase|id[oa])|expid[eo]|expedid[oa]|emit[eo]|extiend[eo]/,
@@ -60,6 +58,10 @@ const ISSUE_EVENT = compilePhrases(
   /resolucion|dictaminacion|concesion|certificacion/,
   /fecha del? (avaluo|dictamen|presente|este|esta|informe|oficio)/,
 );
+const DUTY_PATTERN = /\bdebe|obliga|\bpara\b|\bsi\b/;
+const VALIDITY_INTRODUCTION_PATTERN = compilePhrases(/vigencia (es |sera )?de $/);
+const TENTATIVE_PATTERN = /previst|estimad|tentativ|probable/;
+// A day with its month, or the end of a month's name with its year.
 const DATE_FRAGMENT_PATTERN =
   /\d ?de ?[a-z]{4,10} ?de|(?:ero|zo|il|yo|io|sto|bre) ?del? ?(?:20\d\d|dos ?mil)/g;
 const ISSUE_REFERENCE_PATTERN = buildPhrase`^.{0,45}${ISSUE_EVENT}`;
@@ -70,14 +72,15 @@ const ISSUE_REFERENCE_PATTERN = buildPhrase`^.{0,45}${ISSUE_EVENT}`;
  */
 export function findValidityDurations(layout, { labelledDates, issueDate, definition }) {
   const rules = [
-    { pattern: compilePhrases(...DURATION_LABELS, ...definition.durationLabels), reach: 62 },
+    {
+      pattern: compilePhrases(...DURATION_LABELS, ...definition.durationLabels),
+      reach: LABEL_REACH,
+    },
   ];
-  const durations = findDurations(layout.folded).filter(
-    (duration) => !labelledDates.some((date) => isOverlapping(date, duration)),
-  );
-  const peers = [...durations, ...labelledDates].sort(
-    (first, second) => first.start - second.start,
-  );
+  const durations = findDurations(layout.folded)
+    .slice(0, MAX_DURATION_COUNT)
+    .filter((duration) => !overlapsAny(duration, labelledDates));
+  const peers = sortSpans([...durations, ...labelledDates]);
   const candidates = durations
     .map((duration) => ({ ...duration, label: findLabel(layout, duration, { rules, peers }) }))
     .filter((duration) => !isDeadline(layout, duration))
@@ -95,16 +98,14 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
 
 /** "Doce meses de vigencia", or "un año desde su fecha" in a sentence that imposes no duty. */
 function hasTrailingLabel(layout, duration) {
-  const after = getFoldedText(layout, getSentenceAfter(layout, duration));
+  const after = getSentenceTextAfter(layout, duration);
   return TRAILING_LABEL_PATTERN.test(after) || isStatedFrom(layout, duration, OWN_DATE_PATTERN);
 }
 
 /** Whether `startPattern` follows `duration` in a sentence that imposes no duty. */
 function isStatedFrom(layout, duration, startPattern) {
-  const after = getFoldedText(layout, getSentenceAfter(layout, duration));
-  const isDuty = /\bdebe|obliga|\bpara\b|\bsi\b/.test(
-    getFoldedText(layout, getSentenceBefore(layout, duration)) + after,
-  );
+  const after = getSentenceTextAfter(layout, duration);
+  const isDuty = DUTY_PATTERN.test(getSentenceTextBefore(layout, duration) + after);
   return !isDuty && hasMatch(after, startPattern);
 }
 
@@ -122,17 +123,15 @@ function hasUnreadDate(layout, duration, { labelledDates }) {
   const sentence = getSentenceAfter(layout, duration);
   return findMatches(getFoldedText(layout, sentence), DATE_FRAGMENT_PATTERN)
     .map(({ start, end }) => ({ start: sentence.start + start, end: sentence.start + end }))
-    .some((fragment) => !labelledDates.some((date) => isOverlapping(date, fragment)));
+    .some((fragment) => !overlapsAny(fragment, labelledDates));
 }
 
 function isDeadline(layout, duration) {
-  const before = getFoldedText(layout, getSentenceBefore(layout, duration));
-  const sinceValidity = before.slice(
-    findMatches(before, compilePhrases(/vigencia (es |sera )?de $/))[0]?.start ?? 0,
-  );
+  const before = getSentenceTextBefore(layout, duration);
   return (
-    hasMatch(sinceValidity, DEADLINE_BEFORE_PATTERN) ||
-    hasMatch(getFoldedText(layout, getSentenceAfter(layout, duration)), DEADLINE_AFTER_PATTERN)
+    (hasMatch(before, DEADLINE_BEFORE_PATTERN) &&
+      !hasMatch(before, VALIDITY_INTRODUCTION_PATTERN)) ||
+    hasMatch(getSentenceTextAfter(layout, duration), DEADLINE_AFTER_PATTERN)
   );
 }
 
@@ -144,7 +143,7 @@ function isStartOfTerm(layout, { role, date, label }, issueDate) {
 }
 
 function findStartDate(layout, duration, { labelledDates, issueDate }) {
-  const after = getFoldedText(layout, getSentenceAfter(layout, duration));
+  const after = getSentenceTextAfter(layout, duration);
   const labelledStart = labelledDates.find((date) => isStartOfTerm(layout, date, issueDate));
   const [startPhrase] = findMatches(after, START_PATTERN);
   if (!startPhrase) return labelledStart ?? issueDate;
@@ -155,7 +154,6 @@ function findStartDate(layout, duration, { labelledDates, issueDate }) {
     ({ start }) =>
       start >= offset && start - offset < Math.min(MAX_START_DATE_DISTANCE, reference.length),
   );
-  if (printedStart)
-    return { ...printedStart, isCertain: !/previst|estimad|tentativ|probable/.test(reference) };
+  if (printedStart) return { ...printedStart, isCertain: !TENTATIVE_PATTERN.test(reference) };
   return hasMatch(reference, ISSUE_REFERENCE_PATTERN) ? issueDate : labelledStart;
 }

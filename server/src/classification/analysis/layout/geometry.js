@@ -1,5 +1,7 @@
 /** A box is `{ x, y, width, height }`, with the origin at the top left of the page. */
 
+const MIN_ROW_OVERLAP_RATIO = 0.5;
+// A caption that is centred on a two-line value overlaps each line only in part.
 const MIN_CAPTION_OVERLAP_RATIO = 0.3;
 
 export function getRight(box) {
@@ -14,7 +16,7 @@ function getHorizontalOverlap(first, second) {
   return Math.min(getRight(first), getRight(second)) - Math.max(first.x, second.x);
 }
 
-export function isSameRow(first, second, minOverlapRatio = 0.5) {
+export function isSameRow(first, second, minOverlapRatio = MIN_ROW_OVERLAP_RATIO) {
   const overlap = Math.min(getBottom(first), getBottom(second)) - Math.max(first.y, second.y);
   return overlap > minOverlapRatio * Math.min(first.height, second.height);
 }
@@ -26,41 +28,31 @@ export function getVerticalGap(upper, lower) {
 
 /** Returns the nearest of `boxes` on each side of `box`, or undefined. */
 export function findNeighbors(box, boxes) {
-  const neighbors = {};
-  const distances = {};
-  const keepNearest = (side, other, distance) => {
-    if (distance >= distances[side]) return;
-    neighbors[side] = other;
-    distances[side] = distance;
-  };
+  const [left, right, above, below] = Array.from({ length: 4 }, () => ({ distance: Infinity }));
   for (const other of boxes) {
-    if (other === box) continue;
-    // A caption that is centred on a two-line value overlaps each line only in part.
-    if (
-      isSameRow(
-        box,
-        other,
-        getHorizontalOverlap(box, other) < 0 ? MIN_CAPTION_OVERLAP_RATIO : undefined,
-      )
-    ) {
-      // Text that is drawn twice must not make a cycle of neighbours.
-      if (other.x !== box.x)
-        keepNearest(other.x < box.x ? 'left' : 'right', other, Math.abs(other.x - box.x));
-      continue;
-    }
-    // A centred header and its right-aligned value can miss each other by a few characters.
     const overlap = getHorizontalOverlap(box, other);
-    if (overlap <= -box.height) continue;
-    const overlapBonus = (box.height * Math.min(overlap / box.width, 1)) / 2;
-    keepNearest(
-      other.y < box.y ? 'above' : 'below',
-      other,
-      Math.abs(other.y - box.y) - overlapBonus,
-    );
+    if (isSameRow(box, other, overlap < 0 ? MIN_CAPTION_OVERLAP_RATIO : MIN_ROW_OVERLAP_RATIO)) {
+      // Skips `box` itself, and text that is drawn twice, which would make a cycle of neighbours.
+      if (other.x !== box.x)
+        keepNearest(other.x < box.x ? left : right, other, Math.abs(other.x - box.x));
+    } else if (overlap > -box.height) {
+      // A centred header and its right-aligned value can miss each other by a few characters.
+      const overlapBonus = (box.height * Math.min(overlap / box.width, 1)) / 2;
+      keepNearest(other.y < box.y ? above : below, other, Math.abs(other.y - box.y) - overlapBonus);
+    }
   }
+  return { left: left.box, right: right.box, above: above.box, below: below.box };
+}
+
+/** Returns the successive neighbours of `line` on one `side`, nearest first. */
+export function listNeighbors(line, side) {
+  const neighbors = [];
+  for (let neighbor = line[side]; neighbor; neighbor = neighbor[side]) neighbors.push(neighbor);
   return neighbors;
 }
 
-export function getMedian(numbers) {
-  return numbers.toSorted((first, second) => first - second)[Math.floor((numbers.length - 1) / 2)];
+function keepNearest(nearest, box, distance) {
+  if (distance >= nearest.distance) return;
+  nearest.box = box;
+  nearest.distance = distance;
 }

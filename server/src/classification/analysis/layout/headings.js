@@ -5,9 +5,13 @@ import { getBottom, getVerticalGap } from './geometry.js';
 export const MIN_TITLE_SIZE = 1.2;
 
 const MAX_HEADING_LENGTH = 160;
+const MAX_HEADING_LINE_COUNT = 3;
+const SIZE_WEIGHT_RANGE = [0.7, 1.6];
+const DEPTH_WEIGHT_RANGE = [0.45, 1];
 const CITATION_WEIGHT = 0.6;
 // "Licencia de uso de suelo: 1207/13"
 const CITATION_PATTERN = /^[^:]{15,}: ?\S*\d/;
+// A web page's "Inicio · Predial · Avalúos · Contacto"
 const MENU_PATTERN = /^(?:[^·\d]{3,25}·){3}/;
 const PART_SEPARATOR_PATTERN = /\s?[·•(]\s?|\s[-/]\s?|-\s/g;
 const FIELD_PREFIX_PATTERN = compilePhrases(
@@ -15,7 +19,7 @@ const FIELD_PREFIX_PATTERN = compilePhrases(
 );
 
 /**
- * Returns each place on `page` where a title could start, as `{ line, start, text, prominence }`.
+ * Returns each position on `page` where a title could start, as `{ line, start, text, prominence }`.
  * `text` is folded and runs on into the next line. `prominence` is about 1 for body text at the
  * top of the page, more for larger text and less further down.
  */
@@ -30,7 +34,8 @@ export function findHeadings(layout, page) {
       const text = getHeadingText(layout, line);
       const partOffsets = findMatches(line.folded, PART_SEPARATOR_PATTERN).map(({ end }) => end);
       const prefixLength = findMatches(text, FIELD_PREFIX_PATTERN)[0].end;
-      return [prefixLength, ...(line.block.length > 3 ? [] : partOffsets)].map((offset) => ({
+      const isParagraph = line.block.length > MAX_HEADING_LINE_COUNT;
+      return [prefixLength, ...(isParagraph ? [] : partOffsets)].map((offset) => ({
         line,
         start: line.start + offset,
         text: text.slice(offset),
@@ -55,9 +60,10 @@ export function matchHeadings(headings, pattern, prefixPattern = /^$/) {
     .sort((first, second) => second.prominence - first.prominence);
 }
 
-/** `depth` is 0 at the top of the text and 1 at its bottom. */
+/** `depth` is 0 at the top of the text and 1 at its bottom. The first fifth has the full weight. */
 function getProminence({ size, folded }, depth) {
-  const prominence = clampNumber(size, 0.7, 1.6) * clampNumber(1.3 - 1.5 * depth, 0.45, 1);
+  const prominence =
+    clampNumber(size, SIZE_WEIGHT_RANGE) * clampNumber(1.3 - 1.5 * depth, DEPTH_WEIGHT_RANGE);
   const isCitation = size < MIN_TITLE_SIZE && CITATION_PATTERN.test(folded);
   return isCitation ? CITATION_WEIGHT * prominence : prominence;
 }
@@ -70,6 +76,6 @@ function getHeadingText(layout, line) {
   return isStacked ? `${text} ${below.folded}` : text;
 }
 
-function clampNumber(value, minimum, maximum) {
+function clampNumber(value, [minimum, maximum]) {
   return Math.min(Math.max(value, minimum), maximum);
 }

@@ -6,17 +6,18 @@ import { distance } from 'fastest-levenshtein';
  * away from them, which must stay as they are.
  */
 const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendador arrendamiento
-  arrendatario asegurado autorizacion avaluo ayuntamiento bimestre borrador cancelada cancelado
-  caratula catastral catastro certificado clausura compraventa comprobante concluido constancia
-  construccion contratante contribuyente cotizacion dictamen domicilio edificacion ejercicio emision
-  escritura establecimiento estructural expedicion expediente funcionamiento gravamen gravamenes
-  improcedente impuesto indefinida inmueble licencia manifestacion manzana municipal municipio
-  notificaciones numero pagado periodo permanente poliza predial prorrogar proteccion refrendo
-  requerimiento semestre
-  seguridad solicitante solicitud terminacion termina testimonio ubicacion vencimiento vigencia
-  vigente zonificacion dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
-  veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta fecha limite hasta
-  valido valida suelo total folio local interior bonificacion proyeccion partir tres cuatro siete sesenta noventa ciento`
+  arrendatario asegurado autorizacion avaluo ayuntamiento bimestre bonificacion borrador cancelada
+  cancelado caratula catastral catastro certificado clausura compraventa comprobante concluido
+  constancia construccion contratante contribuyente cotizacion dictamen domicilio edificacion
+  ejercicio emision escritura establecimiento estructural expedicion expediente fecha folio
+  funcionamiento gravamen gravamenes hasta improcedente impuesto indefinida inmueble interior
+  licencia limite local manifestacion manzana municipal municipio notificaciones numero pagado
+  partir periodo permanente poliza predial prorrogar proteccion proyeccion refrendo requerimiento
+  seguridad semestre solicitante solicitud suelo termina terminacion testimonio total ubicacion
+  valida valido vencimiento vigencia vigente zonificacion
+  tres cuatro siete dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
+  veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta sesenta noventa
+  ciento`
   .split(/\s+/)
   .concat(MONTH_NAMES);
 
@@ -24,39 +25,61 @@ const KEY_WORDS_BY_SHAPE = new Map(KEY_WORDS.map((word) => [getWordShape(word), 
 const MIN_FUZZY_WORD_LENGTH = 8;
 const LONG_KEY_WORDS = KEY_WORDS.filter((word) => word.length >= MIN_FUZZY_WORD_LENGTH);
 
+// Digits, the letters that resemble them, and the separators of an amount or a date.
+const DIGIT_RUN_PATTERN =
+  /(?<![a-z])(?:\$ ?)?[\dOolI](?:[\dOolI]|[.,] ?(?=[\dOo]{2})|[/-])*(?![a-z])/gi;
+// The ordinal "1o" and the unit "L-4".
+const CODE_WITH_LETTER_PATTERN = /^\do$|^[IiLl]+[/-]?\d{1,2}$/;
+const LETTER_FOR_ONE_PATTERN = /(?<=[\d$])[lI]|(?<=\d)i(?=\d)|[lI](?=[.,]?\d)/g;
+
+/** The arguments of `String.replace`, in order. Each comment shows text that its entry repairs. */
+const REPAIRS = [
+  // "0ctubre", "0ficio", "2d0", "AG0", "N0V"
+  [/0(?=ct)|\b0(?=[a-z]{4,}\b)|(?<=\b\d[dtr])0\b|(?<=ag)0(?![1-9]\b)|(?<=n)0(?=v)/gi, 'O'],
+  // "$l,2OO.00"
+  [DIGIT_RUN_PATTERN, repairDigits],
+  // "afios", because the recognition model has no "ñ"
+  [/\b(a)(?:ni|fi|f|ri|h|ii|nf)(os?)\b/gi, '$1n$2'],
+  // "avalio", where it misreads the "ú"
+  [/\baval[a-z\d]{0,2}o\b(?<!avalado)/gi, (word) => matchCase('avaluo', word)],
+  // "PAGAD0"
+  [/(?<=\b[A-Z]{2,15})0(?=[A-Z]+\b|\b(?![/.]\d))/g, 'O'],
+  // "pag6", but not "lote6"
+  [/(?<=[a-z]{2})[06](?=[a-z]+\b|[ ,]|$)(?<!(?:lote|piso|local|nave|casa|bim|bimestre)6)/g, 'o'],
+  // "VlGENClA", "Pl-4471"
+  [/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])|(?<=\b[A-Z])l(?=-\d)/g, 'I'],
+  // "N0.88"
+  [/\bN0\. ?/g, 'No. '],
+  // "de1", "a1"
+  [/(?<=\b(?:d?e|a))1\b/g, 'l'],
+  // "FE8", "A8R"
+  [/(?<=\bFE)8\b|(?<=\bA)8(?=R\b)/g, 'B'],
+  // "l2 meses", "l5 de marzo de 2026"
+  [/\b[lI](?=\d ?(?:meses|d.as|a.os|de [a-z]+ del? \d|\/[a-z]{3,10}\/\d))/gi, '1'],
+  // "inmueble.Vence"
+  [/(?<=[a-z]{4}\.)(?=[A-Z][a-z])/g, ' '],
+  // "Folio 447115/MAR/26"
+  [/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' '],
+  // "15 de marzc de 2026"
+  [/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth],
+  // "vigeneia"
+  [/[a-z\d]{4,}/gi, repairWord],
+  // "vigen cia"
+  [/\b([a-z]+) (?=([a-z]+)\b)/gi, removeSpaceInKeyWord],
+];
+
 /** Undoes the substitutions that OCR makes in numbers and in the words that the rules depend on. */
 export function repairOcrText(text) {
-  return text
-    .replace(/0(?=ct)|\b0(?=[a-z]{4,}\b)|(?<=\b\d[dtr])0\b|(?<=ag)0(?![1-9]\b)|(?<=n)0(?=v)/gi, 'O')
-    .replace(
-      /(?<![a-z])(?:\$ ?)?[\dOolI](?:[\dOolI]|[.,] ?(?=[\dOo]{2})|[/-])*(?![a-z])/gi,
-      repairDigits,
-    )
-    .replace(/\b(a)(?:ni|fi|f|ri|h|ii|nf)(os?)\b/gi, '$1n$2')
-    .replace(/\baval[a-z\d]{0,2}o\b(?<!avalado)/gi, (word) => matchCase('avaluo', word))
-    .replace(/(?<=\b[A-Z]{2,15})0(?=[A-Z]+\b|\b(?![/.]\d))/g, 'O')
-    .replace(
-      /(?<=[a-z]{2})[06](?=[a-z]+\b|[ ,]|$)(?<!(?:lote|piso|local|nave|casa|bim|bimestre)6)/g,
-      'o',
-    )
-    .replace(/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])|(?<=\b[A-Z])l(?=-\d)/g, 'I')
-    .replace(/\bN0\. ?/g, 'No. ')
-    .replace(/(?<=\b(?:d?e|a))1\b/g, 'l')
-    .replace(/\bFE8\b/g, 'FEB')
-    .replace(/\b[lI](?=\d ?(?:meses|d.as|a.os|de [a-z]+ del? \d|\/[a-z]{3,10}\/\d))/gi, '1')
-    .replace(/(?<=[a-z]{4}\.)(?=[A-Z][a-z])/g, ' ')
-    .replace(/(?<=\d{3})(?=\d\d\/[A-Z]{3}\/\d\d)/g, ' ')
-    .replace(/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth)
-    .replace(/[a-z\d]{4,}/gi, repairWord)
-    .replace(/\b([a-z]+) (?=([a-z]+)\b)/gi, (match, firstPart, secondPart) =>
-      KEY_WORDS_BY_SHAPE.has(getWordShape(firstPart + secondPart)) ? firstPart : match,
-    );
+  return REPAIRS.reduce((result, [pattern, repair]) => result.replace(pattern, repair), text);
 }
 
 function repairDigits(run) {
-  const isOrdinal = /^\do$/.test(run);
-  if (isOrdinal || !/\d/.test(run) || /^[IiLl]+[/-]?\d{1,2}$/.test(run)) return run;
-  return run.replace(/o/gi, '0').replace(/(?<=[\d$])[lI]|(?<=\d)i(?=\d)|[lI](?=[.,]?\d)/g, '1');
+  if (!/\d/.test(run) || CODE_WITH_LETTER_PATTERN.test(run)) return run;
+  return run.replace(/o/gi, '0').replace(LETTER_FOR_ONE_PATTERN, '1');
+}
+
+function removeSpaceInKeyWord(match, firstPart, secondPart) {
+  return KEY_WORDS_BY_SHAPE.has(getWordShape(firstPart + secondPart)) ? firstPart : match;
 }
 
 function repairWord(word) {

@@ -1,3 +1,13 @@
+const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+// Also control characters, the borders of cells and anything that takes a surrogate pair.
+const BLANK_PATTERN = /[\s\p{C}|[\]\u{10000}-\u{10ffff}]+/gu;
+const LEADER_PATTERN = /\.(?: ?\.)+|[-=_](?: ?[-=_])+|_/g;
+const SPACED_LETTERS_PATTERN = /(?<!\S)\p{L}(?: \p{L}){3,}(?![\p{L}\d])/gu;
+const LEADING_PUNCTUATION_PATTERN = /^[ .:·•]+/;
+// "p6liza", "pagad0", "0ficio"
+const DIGIT_FOR_O_PATTERN =
+  /(?<=[a-z])[06](?=[a-z])|(?<=[a-z]{2}|[a-z]0[a-z])0(?![\d/.,-]?\d)|\b0(?=[a-z]{3})/g;
+
 /**
  * Removes leaders, rules and letter spacing ("P A G A D O"), and unifies punctuation.
  * The result has no surrogate pairs, so any slice of it is well formed.
@@ -6,14 +16,14 @@ export function cleanText(text) {
   return text
     .replace(/[ºª]/g, '°')
     .normalize('NFKC')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(DASH_PATTERN, '-')
     .replace(/[“”«»]/g, '"')
     .replace(/[‘’`]/g, "'")
-    .replace(/[\s\p{C}|[\]\u{10000}-\u{10ffff}]+/gu, ' ')
-    .replace(/\.(?: ?\.)+|[-=_](?: ?[-=_])+|_/g, ' ')
-    .replace(/(?<!\S)\p{L}(?: \p{L}){3,}(?![\p{L}\d])/gu, (letters) => letters.replaceAll(' ', ''))
+    .replace(BLANK_PATTERN, ' ')
+    .replace(LEADER_PATTERN, ' ')
+    .replace(SPACED_LETTERS_PATTERN, (letters) => letters.replaceAll(' ', ''))
     .replace(/ +/g, ' ')
-    .replace(/^[ .:·•]+/, '')
+    .replace(LEADING_PUNCTUATION_PATTERN, '')
     .trim();
 }
 
@@ -25,8 +35,5 @@ export function foldText(text) {
   return text
     .replace(/[À-ž]/g, (letter) => letter.normalize('NFD')[0])
     .replace(/[A-Z]+/g, (letters) => letters.toLowerCase())
-    .replace(
-      /(?<=[a-z])[06](?=[a-z])|(?<=[a-z]{2}|[a-z]0[a-z])0(?![\d/.,-]?\d)|\b0(?=[a-z]{3})/g,
-      'o',
-    );
+    .replace(DIGIT_FOR_O_PATTERN, 'o');
 }

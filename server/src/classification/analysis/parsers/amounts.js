@@ -1,6 +1,7 @@
 import { parseAmount } from '@lindero/domain/money';
 import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
-import { findMatches, removeOverlaps } from './phrases.js';
+import { findMatches } from './phrases.js';
+import { removeOverlaps } from './spans.js';
 
 // OCR confuses commas and periods, so the length of a group decides what its separator means.
 const INTEGER = String.raw`(?<![\d/]|\d[.,-])(?<integer>\d{1,3}(?:[,.'] ?\d{3}){1,3}|\d{1,10})`;
@@ -17,15 +18,14 @@ const WORDS_PATTERN = new RegExp(
   String.raw`(?<integer>${NUMBER_WORDS_SOURCE})\s?(?:de\s?)?pesos(?:,?\s?(?:con\s?)?(?:${SPELLED_CENTS}))?`,
   'g',
 );
-const FOREIGN_CURRENCY_PATTERN = /^ ?(?:usd|dls|dlls|us\b|udis|\(?[a-z ]{0,90}dolares)/;
+const CURRENCY_REACH = 100;
+const FOREIGN_PREFIX_PATTERN = /\busd? ?$/;
+const FOREIGN_SUFFIX_PATTERN = /^ ?(?:usd|dls|dlls|us\b|udis|\(?[a-z ]{0,90}dolares)/;
 
 /** Returns `{ start, end, amount }` for each amount in pesos, in digits or in words. */
 export function findAmounts(foldedText) {
   const digitMatches = findMatches(foldedText, DIGITS_PATTERN).filter(
-    ({ start, end, groups }) =>
-      (groups.symbol || groups.cents || groups.currency) &&
-      !/\busd? ?$/.test(foldedText.slice(Math.max(0, start - 5), start)) &&
-      !FOREIGN_CURRENCY_PATTERN.test(foldedText.slice(end, end + 100)),
+    (match) => hasMoneyNotation(match) && !isForeignCurrency(foldedText, match),
   );
   const spans = [...digitMatches, ...findMatches(foldedText, WORDS_PATTERN)].map(
     ({ start, end, groups }) => {
@@ -34,4 +34,15 @@ export function findAmounts(foldedText) {
     },
   );
   return removeOverlaps(spans.filter(({ amount }) => amount !== null));
+}
+
+function hasMoneyNotation({ groups }) {
+  return Boolean(groups.symbol ?? groups.cents ?? groups.currency);
+}
+
+function isForeignCurrency(foldedText, { start, end }) {
+  return (
+    FOREIGN_PREFIX_PATTERN.test(foldedText.slice(Math.max(0, start - CURRENCY_REACH), start)) ||
+    FOREIGN_SUFFIX_PATTERN.test(foldedText.slice(end, end + CURRENCY_REACH))
+  );
 }

@@ -1,13 +1,14 @@
 import { buildCalendarDate, getDaysInMonth, isCalendarDate } from '@lindero/domain/calendar-dates';
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { NUMBER_WORDS_SOURCE, parseNumber } from './number-words.js';
-import { compilePhrases, findMatches, buildPhrase, removeOverlaps } from './phrases.js';
+import { buildPhrase, compilePhrases, findMatches } from './phrases.js';
+import { removeOverlaps } from './spans.js';
 
 const MONTH_ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
 const FIRST_TWO_DIGIT_YEAR = 1970;
 const MIN_YEAR = 1900;
-const MAX_YEAR = 2130;
 
+export const MAX_YEAR = 2130;
 export const MONTH_SOURCE = [...MONTH_NAMES, 'setiembre', 'sept', ...MONTH_ABBREVIATIONS].join('|');
 
 const GAP = String.raw`[\s.,/()-]{0,3}`;

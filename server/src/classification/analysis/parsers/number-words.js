@@ -24,6 +24,9 @@ const WORD_PATTERN = new RegExp(WORD_SOURCE, 'g');
 /** RegExp source for a cardinal number in folded words, with or without spaces between them. */
 export const NUMBER_WORDS_SOURCE = String.raw`(?:${WORD_SOURCE})(?:\s?(?:y\s?)?(?:${WORD_SOURCE})){0,14}`;
 
+/** The same, as a phrase. */
+export const NUMBER_WORDS = new RegExp(NUMBER_WORDS_SOURCE);
+
 /** Returns the value of `text`, which is digits or a match of NUMBER_WORDS_SOURCE. */
 export function parseNumber(text) {
   if (/^\d/.test(text)) return Number(text.replace(/\D/g, ''));
@@ -32,9 +35,16 @@ export function parseNumber(text) {
   let units = 0;
   for (const word of findMatches(text, WORD_PATTERN)) {
     const value = VALUES_BY_WORD.get(word.text);
-    if (value === 1e6) [millions, thousands, units] = [(thousands + units || 1) * value, 0, 0];
-    else if (value === 1e3) [thousands, units] = [(units || 1) * value, 0];
-    else units += value;
+    if (value === 1e6) {
+      millions = (thousands + units || 1) * value;
+      thousands = 0;
+      units = 0;
+    } else if (value === 1e3) {
+      thousands = (units || 1) * value;
+      units = 0;
+    } else {
+      units += value;
+    }
   }
   return millions + thousands + units;
 }

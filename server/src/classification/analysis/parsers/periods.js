@@ -1,5 +1,6 @@
 import { MONTH_SOURCE, parseMonth, parseYear } from './dates.js';
-import { findMatches, removeOverlaps } from './phrases.js';
+import { findMatches } from './phrases.js';
+import { removeOverlaps } from './spans.js';
 
 const ORDINAL_STEMS = ['primer', 'segund', 'tercer', 'cuart', 'quint', 'sext'];
 const MONTH_COUNTS_BY_UNIT = { bim: 2, tri: 3, cua: 4, sem: 6 };
@@ -24,6 +25,7 @@ const INDEX_PATTERN = new RegExp(INDEX, 'g');
 const YEAR_PATTERN = new RegExp(YEAR, 'g');
 
 const MONTH = `(?:${MONTH_SOURCE})`;
+// "diciembre de 2025", "nov-dic 25"
 const MONTH_PERIOD_PATTERN = new RegExp(
   String.raw`(?:(?<![a-z])|(?<=de|al?|periodo))(?<firstMonth>${MONTH}(?:${CONNECTOR}|\.? ?/ ?| ))?(?<month>${MONTH})(?:(?<year>${YEAR_SUFFIX})|[ /'-]?(?<shortYear>[23]\d)(?![\d:/]|[.,]\d)|(?![a-z]))`,
   'g',

@@ -49,19 +49,3 @@ export function findMatches(text, pattern) {
   }
   return spans;
 }
-
-export function isOverlapping(first, second) {
-  return first.start < second.end && second.start < first.end;
-}
-
-/** Returns `spans` in text order. Of two that overlap, the earlier one in `spans` stays. */
-export function removeOverlaps(spans) {
-  const usedOffsets = new Set();
-  const keptSpans = spans.filter(({ start, end }) => {
-    const offsets = Array.from({ length: end - start }, (_, index) => start + index);
-    if (offsets.some((offset) => usedOffsets.has(offset))) return false;
-    for (const offset of offsets) usedOffsets.add(offset);
-    return true;
-  });
-  return keptSpans.sort((first, second) => first.start - second.start);
-}

@@ -3,7 +3,8 @@ import { compileLabelRules } from '../layout/labels.js';
 import { compilePhrases, listWords, buildPhrase } from '../parsers/phrases.js';
 
 const CONTRACT_PARTY = listWords(`asegurado, asegurada, contratante, arrendador, arrendatario,
-  arrendadora, arrendataria, fiador, compradora, vendedora, peticionario, solicitante, receptor, comprador, vendedor`);
+  arrendadora, arrendataria, fiador, comprador, compradora, vendedor, vendedora, peticionario,
+  solicitante, receptor`);
 const OTHER_PARTY =
   listWords(`propietario, propietaria, contribuyente, causante, titular, inquilino,
   inquilina, notario, notaria, correduria, perito, valuador, empresa, sociedad, cliente, emisor,

@@ -1,35 +1,31 @@
-import { isNumber } from './address-tokens.js';
+import { indexKeysByWord, isNumber } from './address-tokens.js';
 
 const MAX_CODE_LENGTH = 4;
 const LOOKAHEAD_LENGTH = 12;
 
-const PART_KINDS_BY_MARKER = new Map([
-  ...'interior oficina local departamento despacho nave bodega casa unidad suite consultorio'
-    .split(' ')
-    .map((marker) => [marker, 'unit']),
-  ...Object.entries({
-    piso: 'floor',
-    nivel: 'floor',
-    torre: 'tower',
-    edificio: 'tower',
-    p: 'floor',
-    lote: 'lot',
-    tablaje: 'lot',
-    parcela: 'lot',
-    l: 'lot',
-    m: 'block',
-    manzana: 'block',
-    supermanzana: 'superblock',
-    kilometro: 'kilometer',
-    fraccion: 'fraction',
-    fraccionamiento: 'fraction',
-  }),
-]);
+const MARKERS_BY_PART_KIND = {
+  unit: 'interior oficina local departamento despacho nave bodega casa unidad suite consultorio',
+  floor: 'piso nivel p',
+  tower: 'torre edificio',
+  lot: 'lote tablaje parcela l',
+  block: 'manzana m',
+  superblock: 'supermanzana',
+  kilometer: 'kilometro',
+  // "Fracc." abbreviates both words.
+  fraction: 'fraccion fraccionamiento',
+};
+const PART_KINDS_BY_MARKER = indexKeysByWord(MARKERS_BY_PART_KIND);
 const FILLERS = new Set(
-  `numero n letra comercial industrial privativa catastral marcado marcada identificado con como el la`.split(
-    ' ',
-  ),
+  `numero n letra comercial industrial privativa catastral marcado marcada identificado con como
+  el la`.split(/\s+/),
 );
+// A number, a letter, "PB" (planta baja) or "PH" (penthouse).
+const CODE_PATTERN = /^(?:\d{1,4}(?:\.\d+)?|[a-v]|p[bh])$/;
+const OPTIONAL_HYPHEN_PATTERN = /^(?: ?- ?)?$/;
+const LONE_LETTER_PATTERN = /^ "?[a-h](?:[",\n]|$| col)/;
+const PREPOSITION_PATTERN = /^[aeo] (?!del?\b)[a-z]{3}/;
+const POSTAL_CODE_LABEL_PATTERN = /^c\.? ?p\b/;
+const INDUSTRIAL_PARK_PATTERN = /^p\.[i1]\./;
 
 /** Returns `{ kind, value, start, end }` for each "Local 4-B", "Piso 8", "Lote 12" or "Km 3.5". */
 export function findParts(tokens, foldedText) {
@@ -53,11 +49,11 @@ export function readSuffix(tokens, index, foldedText) {
   if (!next) return undefined;
   const gap = foldedText.slice(tokens[index].end, next.start);
   const isAttached =
-    /^(?: ?- ?)?$/.test(gap) &&
+    OPTIONAL_HYPHEN_PATTERN.test(gap) &&
     (next.text.length === 1 || (isNumber(next) && next.text.length <= MAX_CODE_LENGTH));
-  const isLoneLetter =
-    /^ "?$/.test(gap) &&
-    /^[a-h](?:[",\n]|$| col)/.test(foldedText.slice(next.start, next.start + 5));
+  const isLoneLetter = LONE_LETTER_PATTERN.test(
+    foldedText.slice(tokens[index].end, next.start + LOOKAHEAD_LENGTH),
+  );
   return isAttached || isLoneLetter || next.text === 'bis' ? next.text : undefined;
 }
 
@@ -70,16 +66,18 @@ function isMarkerAt(tokens, index, foldedText) {
 }
 
 function readCode(tokens, markerIndex, foldedText) {
+  // "Lote de terreno número 7"
   let index = markerIndex + (tokens[markerIndex + 2]?.text === 'terreno' ? 3 : 1);
   while (FILLERS.has(tokens[index]?.text)) index += 1;
   const [token, next, afterNext] = tokens.slice(index, index + 3);
-  if (!token || !/^(?:\d{1,4}(?:\.\d+)?|[a-v]|p[bh])$/.test(token.text)) return undefined;
+  if (!token || !CODE_PATTERN.test(token.text)) return undefined;
   if (isMistakenForCode(tokens, markerIndex, token, foldedText)) return undefined;
   if (next?.text === 'punto' && isNumber(afterNext))
     return { value: `${token.text}.${afterNext.text}`, end: afterNext.end };
 
   const suffix = readSuffix(tokens, index, foldedText);
   if (!suffix) return { value: token.text, end: token.end };
+  // "Local L-4" is unit 4.
   return { value: token.text === 'l' ? suffix : token.text + suffix, end: next.end };
 }
 
@@ -87,11 +85,11 @@ function readCode(tokens, markerIndex, foldedText) {
 function isMistakenForCode(tokens, markerIndex, token, foldedText) {
   const getTextAt = ({ start }) => foldedText.slice(start, start + LOOKAHEAD_LENGTH);
   const isPreposition =
-    /^[aeo] (?!del?\b)[a-z]{3}/.test(getTextAt(token)) && !isNumber(tokens[markerIndex - 1]);
+    PREPOSITION_PATTERN.test(getTextAt(token)) && !isNumber(tokens[markerIndex - 1]);
   return (
     isPreposition ||
-    /^c\.? ?p\b/.test(getTextAt(token)) ||
-    /^p\.[i1]\./.test(getTextAt(tokens[markerIndex]))
+    POSTAL_CODE_LABEL_PATTERN.test(getTextAt(token)) ||
+    INDUSTRIAL_PARK_PATTERN.test(getTextAt(tokens[markerIndex]))
   );
 }
 

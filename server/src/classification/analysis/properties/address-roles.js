@@ -1,8 +1,10 @@
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isCaption } from '../layout/captions.js';
 import { getVerticalGap } from '../layout/geometry.js';
-import { findLabel, findLastLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
-import { findMatches, hasMatch, removeOverlaps } from '../parsers/phrases.js';
+import { findLabel, findLastLabel } from '../layout/labels.js';
+import { getFoldedText, getSentenceBefore, getSentenceTextBefore } from '../layout/sentences.js';
+import { findMatches, hasMatch } from '../parsers/phrases.js';
+import { removeOverlaps } from '../parsers/spans.js';
 import * as wording from './address-labels.js';
 
 const MAX_SECTION_ROW_COUNT = 7;
@@ -13,6 +15,11 @@ const LETTERHEAD_LINE_COUNT = 3;
 const MAX_SMALL_PRINT_SIZE = 0.9;
 const CONTACT_REACH = 60;
 const MAX_ADDRESS_COUNT = 60;
+const INLINE_CAPTION_PATTERN = /^[^:·]{1,30}(?=[:·])/;
+const NAME_PATTERN = /^[^\d:]+ [^\d:]+$/;
+const DATELINE_PATTERN = /^[^:]* del? 20\d\d\.?$/;
+const LOWER_CASE_WORD_END_PATTERN = /\p{Ll}{3} (?:a )?$/u;
+const PREPOSITION_END_PATTERN = /\b(?:en|del?)\s?(?:la\s?|el\s?)?$/;
 
 /**
  * Returns whose address starts at `span`: `subject` for the property that the document is about,
@@ -29,11 +36,15 @@ export function getAddressRole(layout, span, title) {
       getUnlabelledRole(layout, span, title)
     );
   }
+  if (['party', 'subject'].includes(label.rule.role)) return label.rule.role;
+
   const labelLine = getLineAt(layout, label.start);
   if (label.rule.role === 'owned') {
     const owner = findLastLabel(layout, getSentenceBefore(layout, label), wording.OWNER_RULES);
-    if (owner || labelLine.block[0].start !== label.start) return owner?.rule.role ?? 'party';
-  } else if (label.rule.role !== 'plain') return label.rule.role;
+    if (owner) return owner.rule.role;
+    const isCaptionOfField = labelLine.block[0].start === label.start;
+    if (!isCaptionOfField) return 'party';
+  }
   return (
     findSectionRole(layout, labelLine) ??
     (followsContractParty(labelLine) ? 'addressee' : 'neutral')
@@ -42,7 +53,7 @@ export function getAddressRole(layout, span, title) {
 
 /** Whether the address at `span` has a label that can only mean the document's property. */
 export function hasExplicitLabel(layout, span) {
-  return findLabel(layout, span, { rules: wording.EXPLICIT_RULES, peers: [] }) !== undefined;
+  return findLabel(layout, span, { rules: wording.EXPLICIT_RULES }) !== undefined;
 }
 
 /** Whether a party is the last thing named before `span`, in its sentence or in the cells before it. */
@@ -69,7 +80,7 @@ function findAddressLabel(layout, span, title) {
   const captionLabel = caption && findLastLabel(layout, caption, wording.ADDRESS_RULES);
   if (span.start === line.start && captionLabel?.rule.role === 'party') return captionLabel;
 
-  const label = findLabel(layout, span, { rules: wording.ADDRESS_RULES, peers: [] });
+  const label = findLabel(layout, span, { rules: wording.ADDRESS_RULES });
   // In a letterhead, the line above an address is a name: "Corredor Público de la Plaza de Hidalgo".
   const isPartOfName =
     label?.end < line.block[0].start &&
@@ -100,7 +111,7 @@ function findCaptionRole(layout, span) {
   if (span.start - start > MAX_FIELD_PREFIX_LENGTH) return undefined;
   const isParty = (text = '') => hasMatch(text, wording.PARTY_CAPTION_PATTERN);
   const caption =
-    /^[^:·]{1,30}(?=[:·])/.exec(layout.folded.slice(start, span.start))?.[0] ?? left?.folded;
+    INLINE_CAPTION_PATTERN.exec(layout.folded.slice(start, span.start))?.[0] ?? left?.folded;
   if (caption) {
     if (isParty(caption)) return 'party';
     return hasMatch(caption, wording.PLACE_CAPTION_PATTERN) ? 'subject' : undefined;
@@ -141,26 +152,21 @@ function getUnlabelledRole(layout, span, title) {
 }
 
 function followsDateAndName(layout, { above: name, left }) {
-  const isName = name && !name.right && !isCaption(name) && /^[^\d:]+ [^\d:]+$/.test(name.text);
-  return isName && !left && /^[^:]* del? 20\d\d\.?$/.test(getLineAt(layout, name.start - 1).folded);
+  const isName = name && !name.right && !isCaption(name) && NAME_PATTERN.test(name.text);
+  return isName && !left && DATELINE_PATTERN.test(getLineAt(layout, name.start - 1).folded);
 }
 
 /** The issuer prints its own address in the letterhead, or in small print at the foot. */
 function isInLetterhead(layout, span, title) {
   const line = getLineAt(layout, span.start);
   if (isAboveTitle(line, title)) return true;
-  if (
-    isInSentence(layout, span) ||
-    /\p{Ll}{3} (?:a )?$/u.test(layout.text.slice(line.start, span.start))
-  )
-    return false;
+  const prefix = layout.text.slice(line.start, span.start);
+  if (isInSentence(layout, span) || LOWER_CASE_WORD_END_PATTERN.test(prefix)) return false;
   const isFootnote =
     line.size < MAX_SMALL_PRINT_SIZE && layout.lines.slice(-LETTERHEAD_LINE_COUNT).includes(line);
-  return (
-    isFootnote ||
-    (!(title?.line.y < line.y) && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line)) ||
-    isUnderIssuer(line)
-  );
+  const isBelowTitle = title !== undefined && title.line.y < line.y;
+  const isAtTop = !isBelowTitle && layout.lines.slice(0, LETTERHEAD_LINE_COUNT).includes(line);
+  return isFootnote || isAtTop || isUnderIssuer(line);
 }
 
 function isUnderIssuer({ above }) {
@@ -168,7 +174,5 @@ function isUnderIssuer({ above }) {
 }
 
 function isInSentence(layout, span) {
-  return /\b(?:en|del?)\s?(?:la\s?|el\s?)?$/.test(
-    getFoldedText(layout, getSentenceBefore(layout, span)),
-  );
+  return PREPOSITION_END_PATTERN.test(getSentenceTextBefore(layout, span));
 }

@@ -63,18 +63,14 @@ const ABBREVIATIONS = {
   10: 'decimo decima',
 };
 
-const WORDS_BY_ABBREVIATION = new Map(
-  Object.entries(ABBREVIATIONS).flatMap(([word, list]) =>
-    list.split(' ').map((short) => [short, word]),
-  ),
-);
+const WORDS_BY_ABBREVIATION = indexKeysByWord(ABBREVIATIONS);
 const CONNECTORS = new Set(['de', 'del', 'la', 'las', 'los', 'el', 'a', 'al', 'y']);
 // The "a" of "6a. Norte" is an ordinal's, and that of "Local 6A" is not.
 const ORDINAL_SUFFIX = String.raw`(?:o|[rdtmv][oa]|er)\b|a(?=\.? ?(?:norte|nte|sur|oriente|ote|poniente|pte|sec|calle|av|priv|cerr|etapa))`;
-const TOKEN_PATTERN = new RegExp(
-  String.raw`(?<words>(?!un\b)${NUMBER_WORDS_SOURCE})(?![a-z])|(?<none>s ?/ ?n\b|s\.n\b|sn\b|sin numero)|[a-z]+|#|(?<digits>\d,\d{3}(?!\d)|\d+(?:[.+]\d{1,3}(?!\d))?)(?:${ORDINAL_SUFFIX})?`,
-  'g',
-);
+const WORDS = String.raw`(?<words>(?!un\b)${NUMBER_WORDS_SOURCE})(?![a-z])`;
+const NONE = String.raw`(?<none>s ?/ ?n\b|s\.n\b|sn\b|sin numero)`;
+const DIGITS = String.raw`(?<digits>\d,\d{3}(?!\d)|\d+(?:[.+]\d{1,3}(?!\d))?)(?:${ORDINAL_SUFFIX})?`;
+const TOKEN_PATTERN = new RegExp(`${WORDS}|${NONE}|[a-z]+|#|${DIGITS}`, 'g');
 
 export const NO_NUMBER = 's/n';
 
@@ -95,6 +91,15 @@ export function tokenizeAddress(foldedText) {
     else tokens.push(token);
   }
   return tokens;
+}
+
+/** Returns a Map from each space-separated word of `wordListsByKey` to the key of its list. */
+export function indexKeysByWord(wordListsByKey) {
+  return new Map(
+    Object.entries(wordListsByKey).flatMap(([key, list]) =>
+      list.split(' ').map((word) => [word, key]),
+    ),
+  );
 }
 
 export function isNumber(token) {

@@ -1,11 +1,13 @@
 import { distance } from 'fastest-levenshtein';
-import { findLabel, getFoldedText, getSentenceBefore } from '../layout/labels.js';
+import { findLabel } from '../layout/labels.js';
+import { getSentenceTextBefore } from '../layout/sentences.js';
 import { compilePhrases, findMatches } from '../parsers/phrases.js';
 
 const MIN_KEY_LENGTH = 5;
 const MIN_UNLABELLED_KEY_LENGTH = 9;
 const MAX_CODE_COUNT = 500;
 const MAX_FORMAT_LENGTH_DIFFERENCE = 1;
+const REGION_PREFIX_LENGTH = 3;
 
 const GROUP = String.raw`(?:[A-Z]{0,3}\d[A-Z\d]{0,30}(?![a-z]{2}|[A-Z])|[A-Z]{1,3}(?=[-.]?\d|-[A-Z]{1,3}-?\d))`;
 const CODE_PATTERN = new RegExp(
@@ -18,6 +20,8 @@ const KEY_RULES = [
   /\b(clave|cve|cuenta|cta|expediente)( (numero|no))?/,
 ].map((phrase, rank) => ({ pattern: compilePhrases(phrase), reach: 3, rank }));
 const GENERIC_LABEL_RANK = 2;
+const DATE_PATTERN = /^\d\d?\/\d\d?\/\d+$/;
+const PIECE_PATTERN = /(?:[^ -]| ?- ?)+/g;
 const OTHER_LOT_PATTERN =
   /(?:linda|al (?:norte|sur|oriente|poniente)\b|comparable|anterior|de origen|matriz).{0,65}$/;
 
@@ -44,9 +48,7 @@ export function findKeyCandidates(layout) {
     .map((span) => ({ ...span, key: normalizeKey(span.text) }))
     .filter(({ key }) => key.length >= MIN_KEY_LENGTH)
     .slice(0, MAX_CODE_COUNT)
-    .filter(
-      (code) => !OTHER_LOT_PATTERN.test(getFoldedText(layout, getSentenceBefore(layout, code))),
-    );
+    .filter((code) => !OTHER_LOT_PATTERN.test(getSentenceTextBefore(layout, code)));
   return codes
     .map((code) => {
       const label = findLabel(layout, code, { rules: KEY_RULES, peers: codes });
@@ -54,7 +56,7 @@ export function findKeyCandidates(layout) {
         ...code,
         label,
         rank: label?.rule.rank ?? KEY_RULES.length,
-        isLabelled: label?.rule.rank < GENERIC_LABEL_RANK && !/^\d\d?\/\d\d?\/\d+$/.test(code.text),
+        isLabelled: label?.rule.rank < GENERIC_LABEL_RANK && !DATE_PATTERN.test(code.text),
       };
     })
     .filter(({ key, label }) => label || key.length >= MIN_UNLABELLED_KEY_LENGTH)
@@ -68,18 +70,22 @@ export function findKeyCandidates(layout) {
 export function findConflictingKey(candidates, cadastralKey) {
   const expectedKey = normalizeKey(cadastralKey ?? '');
   if (expectedKey === '') return undefined;
-  const code = candidates.find(
-    ({ key, isLabelled, label }) =>
-      (isLabelled || (label && key.slice(0, 3) === expectedKey.slice(0, 3))) &&
-      (Math.abs(key.length - expectedKey.length) <= MAX_FORMAT_LENGTH_DIFFERENCE ||
-        (key.startsWith(expectedKey) && /[1-9]/.test(key.slice(expectedKey.length)))),
-  );
+  const isCadastralKey = ({ key, isLabelled, label }) =>
+    isLabelled ||
+    (label !== undefined && key.startsWith(expectedKey.slice(0, REGION_PREFIX_LENGTH)));
+  const hasSameFormat = ({ key }) =>
+    Math.abs(key.length - expectedKey.length) <= MAX_FORMAT_LENGTH_DIFFERENCE;
+  const isKeyOfUnit = ({ key }) =>
+    key.startsWith(expectedKey) && /[1-9]/.test(key.slice(expectedKey.length));
+  const code = candidates
+    .filter(isCadastralKey)
+    .find((candidate) => hasSameFormat(candidate) || isKeyOfUnit(candidate));
   return code && { ...code, isNearMiss: distance(code.key, expectedKey) === 1 };
 }
 
 /** A space ends a key that has other separators, so "19-42-051-008 120" also yields each side. */
 function splitAtSpaces(span) {
-  const pieces = findMatches(span.text, /(?:[^ -]| ?- ?)+/g);
+  const pieces = findMatches(span.text, PIECE_PATTERN);
   if (pieces.length === 1 || pieces.every(({ text }) => text.length < MIN_UNLABELLED_KEY_LENGTH))
     return span;
   return pieces.map(({ start, end, text }) => ({

@@ -1,4 +1,4 @@
-import { isOverlapping } from '../parsers/phrases.js';
+import { isOverlapping } from '../parsers/spans.js';
 import { followsParty, hasExplicitLabel } from './address-roles.js';
 import { isSpecific } from './competing-addresses.js';
 import { isIssuedInTown } from './locality.js';

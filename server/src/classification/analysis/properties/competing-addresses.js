@@ -1,6 +1,7 @@
 import { getLineAt } from '../layout/build-layout.js';
-import { getSentenceBefore } from '../layout/labels.js';
-import { compilePhrases, findMatches, isOverlapping } from '../parsers/phrases.js';
+import { getSentenceBefore } from '../layout/sentences.js';
+import { compilePhrases, findMatches } from '../parsers/phrases.js';
+import { isOverlapping } from '../parsers/spans.js';
 import { PLACE_DESCRIPTION_PATTERN } from './address-labels.js';
 import { hasExplicitLabel } from './address-roles.js';
 

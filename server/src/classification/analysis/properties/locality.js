@@ -1,13 +1,21 @@
 import { findStateName, STATE_ALIASES } from '@lindero/domain/mexican-states';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { getPrecedingText } from '../layout/sentences.js';
 import { foldText } from '../layout/text-folding.js';
-import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { buildPhrase, findMatches, hasMatch, listWords } from '../parsers/phrases.js';
 import { compactTokens, isMisspelling, tokenizeAddress } from './address-tokens.js';
 import { NEIGHBORHOOD_MARKERS } from './street-address.js';
 
 const MAX_ADDRESS_LENGTH = 170;
 const MAX_LETTERHEAD_LENGTH = 350;
 const MAX_TOWN_SEARCH_LENGTH = 4000;
+const POSTAL_CODE_LABEL_REACH = 16;
+// People drop the start of a long name, as in "Fraccionamiento Residencial Lomas del Campestre".
+const NEIGHBORHOOD_ENDING_LENGTH = 12;
+const MIN_NAME_FRAGMENT_LENGTH = 5;
+const POSTAL_CODE_LABEL_PATTERN = /(?:c[., ]{0,2}p|postal)\W{0,3}$/;
+// In "JMAS Chihuahua" the name is the city's; after another town or "Estado de", the state's.
+const STATE_CONTEXT_PATTERN = /,|estado|estatal|gobierno|secretaria|instituto/;
 const COMMON_NEIGHBORHOOD_PATTERN = /^(?:zona)?centro/;
 const NEIGHBORHOOD_AND_TOWN_PATTERN = /^,? ?\p{Lu}[\p{L} .]{3,40}, ?\p{Lu}\p{L}{3}/u;
 const GENERIC_WORD_PATTERN = /^(?:centro|ciudad|parque|sant[oa]|nuev[oa])$/;
@@ -35,18 +43,16 @@ const TOWNS_BY_MUNICIPALITY = new Map([
   ['bahiabanderas', ['nuevovallarta', 'nuevonayarit']],
 ]);
 
-const STATE_SOURCE = Object.entries(STATE_ALIASES)
-  .flat(2)
-  .filter((name) => name !== 'México')
-  .map((name) => foldText(/^[A-Z]{2,3}$/.test(name) ? [...name].join(' ') : name))
-  .sort((first, second) => second.length - first.length)
-  .join('|');
-// "Col." is Colima only where the address ends.
-const STATE_PATTERN = compilePhrases(
-  new RegExp(
-    String.raw`(,|estado de) (?<name>${STATE_SOURCE})(?<!col(?=\.\s?\w))(?=\s?([.,;]|$|c p\b))`,
-  ),
+const STATE_NAME = listWords(
+  Object.entries(STATE_ALIASES)
+    .flat(2)
+    .filter((name) => name !== 'México')
+    // "SLP" is also printed "S.L.P."
+    .map((name) => foldText(/^[A-Z]{2,3}$/.test(name) ? [...name].join(' ') : name))
+    .join(','),
 );
+// "Col." is Colima only where the address ends.
+const STATE_PATTERN = buildPhrase`(,|estado de) (?<name>${STATE_NAME})(?<!col(?=\.\s?\w))(?=\s?([.,;]|$|c p\b))`;
 
 /**
  * Compares what follows a street `mention` with the place of `property`. Returns `exact` for its
@@ -84,10 +90,10 @@ function findPostalCode(layout, tokens) {
     if (!/^\d{5}$/.test(token.text)) return false;
     const line = getLineAt(layout, token.start);
     const labels = [
-      layout.folded.slice(token.start - 16, token.start),
-      line.start === token.start ? line.above?.folded : '',
+      getPrecedingText(layout, token, POSTAL_CODE_LABEL_REACH),
+      line.start === token.start && line.above ? line.above.folded : '',
     ];
-    return labels.some((label) => /(?:c[., ]{0,2}p|postal)\W{0,3}$/.test(label));
+    return labels.some((label) => POSTAL_CODE_LABEL_PATTERN.test(label));
   })?.text;
 }
 
@@ -95,18 +101,19 @@ function findPostalCode(layout, tokens) {
 function compareNeighborhood(tokens, neighborhood) {
   if (!neighborhood) return 'unknown';
   const text = compactTokens(tokens);
-  if (text.includes(neighborhood.slice(-12)))
+  if (text.includes(neighborhood.slice(-NEIGHBORHOOD_ENDING_LENGTH)))
     return COMMON_NEIGHBORHOOD_PATTERN.test(neighborhood) ? 'unknown' : 'same';
   const [firstWord] = tokens
     .filter((token) => !NEIGHBORHOOD_MARKERS.has(token.text))
     .map((token) => token.text);
   const isShortened =
-    firstWord?.length >= 5 &&
+    firstWord?.length >= MIN_NAME_FRAGMENT_LENGTH &&
     neighborhood.startsWith(firstWord) &&
     !GENERIC_WORD_PATTERN.test(firstWord);
   if (isShortened) return 'shortened';
   const isSimilar =
-    text.includes(neighborhood.slice(0, 5)) || text.includes(neighborhood.slice(-5));
+    text.includes(neighborhood.slice(0, MIN_NAME_FRAGMENT_LENGTH)) ||
+    text.includes(neighborhood.slice(-MIN_NAME_FRAGMENT_LENGTH));
   return !isSimilar && tokens.slice(0, -1).some((token) => NEIGHBORHOOD_MARKERS.has(token.text))
     ? 'other'
     : 'unknown';
@@ -168,15 +175,13 @@ export function isIssuedInTown({ folded, lines }, property) {
     ...authorities,
     ...(folded.match(DATELINE_PATTERN) ?? []),
   ];
-  // In "JMAS Chihuahua" the name is the city's; after another town or "Estado de", the state's.
-  const namesOtherTown =
-    folded.slice(0, MAX_LETTERHEAD_LENGTH).search(MUNICIPAL_AUTHORITY_PATTERN) >= 0;
+  const namesOtherTown = hasMatch(
+    folded.slice(0, MAX_LETTERHEAD_LENGTH),
+    MUNICIPAL_AUTHORITY_PATTERN,
+  );
+  const isTownExpected = (text) =>
+    /\bcapital\b/.test(text) || (!namesOtherTown && !STATE_CONTEXT_PATTERN.test(text));
   return texts.some((text) =>
-    namesMunicipality(
-      tokenizeAddress(text),
-      property,
-      /\bcapital\b/.test(text) ||
-        (!namesOtherTown && !/,|estado|estatal|gobierno|secretaria|instituto/.test(text)),
-    ),
+    namesMunicipality(tokenizeAddress(text), property, isTownExpected(text)),
   );
 }

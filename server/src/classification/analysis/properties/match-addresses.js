@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { isOverlapping } from '../parsers/phrases.js';
+import { isOverlapping } from '../parsers/spans.js';
 import { getAddressRole } from './address-roles.js';
 import { tokenizeAddress } from './address-tokens.js';
 import { compareLocality } from './locality.js';

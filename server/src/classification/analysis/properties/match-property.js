@@ -1,7 +1,7 @@
 import { describeAddress } from '../fields/address.js';
 import { getLineAt } from '../layout/build-layout.js';
-import { quoteSpans } from '../layout/labels.js';
-import { isOverlapping } from '../parsers/phrases.js';
+import { quoteSpans } from '../layout/quotes.js';
+import { isOverlapping } from '../parsers/spans.js';
 import { findAddresses, followsParty } from './address-roles.js';
 import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
 import {
@@ -117,8 +117,11 @@ function decideByKey({ keyMatches, addressMatches, addresses }) {
   };
 }
 
+/** Whether the property's address in the document has a house number that `street` lacks. */
 function isOtherAddress({ role, text }, { street }) {
-  return role === 'subject' && !street.match(/\d+/g)?.includes(/\d+$/.exec(text)?.[0]);
+  const houseNumber = /\d+$/.exec(text)?.[0];
+  const streetNumbers = street.match(/\d+/g) ?? [];
+  return role === 'subject' && !streetNumbers.includes(houseNumber);
 }
 
 function decideByAddress(evidence) {

@@ -34,6 +34,7 @@ const STREET_END_WORDS = new Set([
   'esquina',
   'cp',
 ]);
+
 /**
  * Parses a property's street ("Av. Juárez 120-A Pte., Local 4, Col. Centro") into `nameWords`,
  * `streetType`, `number`, `suffix`, `direction`, `parts` (see `findParts`) and `neighborhood`.
@@ -49,16 +50,16 @@ export function parseStreetAddress(street) {
     : findNumberIndex(main, folded);
   const nameTokens = numberIndex < 0 ? main : main.slice(0, numberIndex);
   const trailingTokens = numberIndex < 0 ? [] : main.slice(numberIndex + 1);
-  const nameWords = getNameWords(nameTokens);
-  const endsInDirection = nameWords.length > 1 && DIRECTIONS.has(nameWords.at(-1));
+  const words = getNameWords(nameTokens);
+  const endsInDirection = words.length > 1 && DIRECTIONS.has(words.at(-1));
   const neighborhood =
     sections.find((section) => NEIGHBORHOOD_MARKERS.has(section[0].text))?.slice(1) ??
     sections.find((section) => section !== main && DISTRICT_PATTERN.test(section[0].text));
   return {
     direction: endsInDirection
-      ? nameWords.pop()
+      ? words.at(-1)
       : trailingTokens.find(({ text }) => DIRECTIONS.has(text))?.text,
-    nameWords,
+    nameWords: endsInDirection ? words.slice(0, -1) : words,
     streetType: nameTokens.find(({ text }) => DISTINCT_STREET_TYPES.has(text))?.text,
     number: main[numberIndex]?.text,
     suffix: numberIndex < 0 ? undefined : readSuffix(main, numberIndex, folded),

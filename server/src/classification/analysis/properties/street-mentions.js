@@ -1,9 +1,9 @@
-import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
+import { getBlockLength, getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isSameRow } from '../layout/geometry.js';
-import { findParts, readSuffix } from './address-parts.js';
-import { isConnector, isNumber, NO_NUMBER, tokenizeAddress } from './address-tokens.js';
+import { findParts } from './address-parts.js';
+import { isConnector, tokenizeAddress } from './address-tokens.js';
+import { readHouseNumber } from './house-numbers.js';
 import {
-  DIRECTIONS,
   DISTINCT_STREET_TYPES,
   HONORIFICS,
   isAddressMarker,
@@ -16,21 +16,16 @@ const MAX_TAIL_LENGTH = 220;
 const MIN_PARAGRAPH_LENGTH = 130;
 const MAX_PART_DISTANCE = 75;
 const MAX_PART_CELL_LENGTH = 6;
+const MAX_NAME_PREFIX_WORD_COUNT = 4;
 // An invoice prints it under the caption "Unidad".
 const SAT_SERVICE_UNIT_CODE = 'E48';
 
-// Streets named after Hidalgo or Morelos may add the second surname.
-const NUMBER_FILLER_PATTERN =
-  /^(?:numero|n|exterior|oficial|marcad[oa]|con|el|finca|inmueble|predio|avenida|y|costilla|pavon)$/;
-const HOUSE_NUMBER_CAPTION_PATTERN =
-  /^(?:n[a-z°]{1,5}\.? ?(?:oficial|ext\.?|exterior)|ext\.?|exterior):?$/;
 const HEAD_BOUNDARY_PATTERN = /\n|;|domicilio|colonia|col\./;
 const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|colind|linderos|notificacion|comparable/;
+const FINAL_PERIOD_PATTERN = /[a-z]{4}\.$/;
 const CAPTION_PREFIX_PATTERN = /^[a-z ]{3,30}: ?/;
 const NAME_AND_NUMBER_PATTERN =
   /^[a-z][a-z\d., ]{3,60}[a-z.,] (?:#|no\.? ?)?(?:\d{1,4}\b(?![/-]\d\d|\.\d| ?m2)|s\/n)/;
-const LEADING_NUMBER_PATTERN =
-  /(?:numero (?:oficial |exterior )?|finca |casa )(?<number>\d+)(?: (?<suffix>[a-h]|bis))?(?: (?:del?|en|sobre|el|las?|calles))*$/;
 
 /**
  * Reads the address around one occurrence of a street name: its span, the same properties as
@@ -59,70 +54,8 @@ export function readMention(layout, tokens, { firstIndex, lastIndex }) {
       ...findParts(head, folded).reverse(),
     ],
     tail,
-    ...readHouseNumber(
-      layout,
-      head,
-      tail.filter((token) => !isFormerNumber(layout, token)),
-    ),
+    ...readHouseNumber(layout, head, tail),
   };
-}
-
-function readHouseNumber(layout, head, tail) {
-  const index = tail.findIndex(
-    ({ text }) => !NUMBER_FILLER_PATTERN.test(text) && !DIRECTIONS.has(text),
-  );
-  const findDirection = (count) =>
-    tail.slice(0, count).find(({ text }) => DIRECTIONS.has(text))?.text;
-  if (isNumber(tail[index]) && !['con', 'el', 'y', 'avenida'].includes(tail[index - 1]?.text)) {
-    return {
-      number: tail[index].text,
-      suffix: readSuffix(tail, index, layout.folded),
-      nextWord: tail[index + 1]?.text,
-      direction: findDirection(index + 2),
-      end: tail[index].end,
-      tail: tail.slice(index + 1),
-    };
-  }
-  const cellIndex = tail.findIndex((token) => isHouseNumberCell(layout, token));
-  if (cellIndex >= 0)
-    return {
-      number: tail[cellIndex].text,
-      suffix: readSuffix(tail, cellIndex, layout.folded),
-      direction: findDirection(1),
-    };
-  // "El número 88 de la calle Roble", or "frente a la calle Roble, le toca el número oficial 88".
-  const joinTokens = (list) => list.map(({ text }) => text).join(' ');
-  const match =
-    LEADING_NUMBER_PATTERN.exec(
-      joinTokens(head).replace(/(?:lote|manzana|local)(?: [a-z]+){0,5} \d+/g, ''),
-    ) ??
-    /(?:numero (?:oficial |asignado |actual |nuevo |que (?:le )?corresponde ){1,2}|(?:asigna|corresponde|le [a-z]+|identifica con) el numero )(?<number>\d+)/.exec(
-      joinTokens(tail),
-    );
-  return {
-    ...match?.groups,
-    direction: findDirection(1),
-    hasNoNumber: tail[index]?.text === NO_NUMBER,
-  };
-}
-
-/** A form can print the house number in a cell of its own, several cells after the street. */
-function isHouseNumberCell(layout, token) {
-  const { left, above, start, text } = getLineAt(layout, token.start);
-  return (
-    isNumber(token) &&
-    token.start === start &&
-    text.length <= MAX_PART_CELL_LENGTH &&
-    [left, above].some((caption) => HOUSE_NUMBER_CAPTION_PATTERN.test(caption?.folded))
-  );
-}
-
-function isFormerNumber(layout, { start }) {
-  const { left, above, text } = getLineAt(layout, start);
-  return (
-    text.length <= MAX_PART_CELL_LENGTH &&
-    [left, above].some((caption) => /^(?:numero|no\.?) anterior:?$/.test(caption?.folded))
-  );
 }
 
 /** Finds a value such as "12" in a cell under the caption "LOTE". */
@@ -150,7 +83,9 @@ function isStreetPrefix(token, nextToken, foldedText) {
 
 /** Whether the name is the end of a longer one, as "Juárez" is in "Calle Margarita Maza de Juárez". */
 function isInsideName(foldedText, head, firstToken) {
-  const streetType = head.slice(-4).findLast(({ text }) => STREET_TYPES.has(text) && text !== 'c');
+  const streetType = head
+    .slice(-MAX_NAME_PREFIX_WORD_COUNT)
+    .findLast(({ text }) => STREET_TYPES.has(text) && text !== 'c');
   const between = streetType ? foldedText.slice(streetType.end, firstToken.start) : '';
   return /^\.?[a-z ]+$/.test(between) && !between.includes('numero');
 }
@@ -170,11 +105,13 @@ function getTail(layout, tokens, lastIndex) {
   const { end } = tokens[lastIndex];
   const streetLine = getLineAt(layout, end - 1);
   // An address in a form goes on in the next cells; one in a paragraph ends with it.
-  const block = getBlockSpan(streetLine);
   const isParagraph =
-    block.end - block.start >= MIN_PARAGRAPH_LENGTH &&
-    /[a-z]{4}\.$/.test(streetLine.block.at(-1).text);
-  const limit = Math.min(end + MAX_TAIL_LENGTH, isParagraph ? block.end : Infinity);
+    getBlockLength(streetLine) >= MIN_PARAGRAPH_LENGTH &&
+    FINAL_PERIOD_PATTERN.test(streetLine.block.at(-1).text);
+  const limit = Math.min(
+    end + MAX_TAIL_LENGTH,
+    isParagraph ? getBlockSpan(streetLine).end : Infinity,
+  );
   const [text] = layout.folded.slice(end, limit).split(TAIL_BOUNDARY_PATTERN);
   return tokens
     .slice(lastIndex + 1, lastIndex + MAX_TAIL_LENGTH)

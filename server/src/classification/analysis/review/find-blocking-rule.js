@@ -1,5 +1,5 @@
 import { matchHeadings } from '../layout/headings.js';
-import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
+import { getSentenceTextBefore, hasStatement } from '../layout/sentences.js';
 import { foldText } from '../layout/text-folding.js';
 import { compilePhrases, findMatches, hasMatch, buildPhrase } from '../parsers/phrases.js';
 import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
@@ -7,8 +7,12 @@ import { STATUS_RULES, UNRELATED_RULES } from './blocking-rules.js';
 const MIN_UNTITLED_PROMINENCE = 0.7;
 const MIN_LARGE_STAMP_SIZE = 1.6;
 const MAIN_HEADING_RATIO = 1.15;
+// A heading outranks the title with this share of its prominence, by its position.
+const ABOVE_TITLE_RATIO = 0.85;
+const BELOW_TITLE_RATIO = 1.08;
 const MAX_HEADING_LENGTH = 70;
 const SUBJECT_REACH = 100;
+const DATE_CELL_PATTERN = /^[\d/-]{8,10}$/;
 const STAMP_AFFIX_PATTERN = compilePhrases(
   /^[^a-z]*((estatus|estado|situacion|resultado)( del? [a-z]+)? |(documento|recibo|poliza|licencia|cfdi|pago|tramite|obra|establecimiento|permiso)\s)?/,
   /[^a-z]+$/,
@@ -33,7 +37,7 @@ export function findBlockingRule(layout, headings, type) {
         hasHeadingWord(headings, candidate, type) ||
         hasMainHeading(headings, candidate, type) ||
         hasStamp(layout, candidate) ||
-        hasStatement(layout, candidate) ||
+        hasStatement(layout, compilePhrases(...(candidate.statements ?? []))) ||
         hasOtherSubject(layout, candidate),
     );
   if (rule) return { ...rule, reason: rule.reason.replace('{noun}', definition.noun) };
@@ -79,30 +83,24 @@ function hasMainHeading(headings, { mainHeadings = [] }, { title, documentType }
 
 function outranksTitle({ line, prominence }, title) {
   if (!title) return prominence >= MIN_UNTITLED_PROMINENCE;
-  if (line.y <= title.line.y) return prominence >= 0.85 * title.prominence;
-  return prominence > 1.08 * title.prominence;
+  if (line.y <= title.line.y) return prominence >= ABOVE_TITLE_RATIO * title.prominence;
+  return prominence > BELOW_TITLE_RATIO * title.prominence;
 }
 
 function hasStamp(layout, { stamps = [], largeStamps = [] }) {
-  const patterns = [compilePhrases(...stamps), compilePhrases(...stamps, ...largeStamps)];
+  const stampPattern = compilePhrases(...stamps);
+  const largeStampPattern = compilePhrases(...stamps, ...largeStamps);
   return layout.lines.some((line) => {
-    // A status after a date is a row of the document's history.
-    if (
-      /^\p{Ll}/u.test(line.text) ||
-      (/^[\d/-]{8,10}$/.test(line.left?.text) &&
-        line.below?.left?.text.length === line.left.text.length)
-    )
-      return false;
+    if (/^\p{Ll}/u.test(line.text) || isHistoryRow(line)) return false;
     const text = line.folded.replace(STAMP_AFFIX_PATTERN, '');
-    const pattern = patterns[line.size >= MIN_LARGE_STAMP_SIZE ? 1 : 0];
+    const pattern = line.size >= MIN_LARGE_STAMP_SIZE ? largeStampPattern : stampPattern;
     return findMatches(text, pattern)[0]?.text === text;
   });
 }
 
-function hasStatement(layout, { statements = [] }) {
-  return findMatches(layout.folded, compilePhrases(...statements)).some(
-    (span) => !isConditional(layout, span),
-  );
+/** A status beside a date, with another dated row under it, is no longer the document's. */
+function isHistoryRow({ left, below }) {
+  return [left, below?.left].every((cell) => cell && DATE_CELL_PATTERN.test(cell.text));
 }
 
 function hasOtherSubject(layout, { subjects = [], unless }) {
@@ -113,9 +111,10 @@ function hasOtherSubject(layout, { subjects = [], unless }) {
 
 /** Finds "este acuse no constituye la licencia". */
 function hasDisclaimer(layout, { titles, noun, validity }) {
-  const ownNoun = new RegExp(`${foldText(noun).replace(/^\w+ /, '')}(?! (de|para|que|fiscal)\\b)`);
+  const nounWithoutArticle = foldText(noun).replace(/^\w+ /, '');
+  const ownNoun = new RegExp(`${nounWithoutArticle}(?! (de|para|que|fiscal)\\b)`);
   const names = validity === 'printed' ? [...titles, ownNoun] : titles;
   return findMatches(layout.folded, compilePhrases(...names)).some((span) =>
-    hasMatch(getFoldedText(layout, getSentenceBefore(layout, span)), DISCLAIMER_PATTERN),
+    hasMatch(getSentenceTextBefore(layout, span), DISCLAIMER_PATTERN),
   );
 }

@@ -1,14 +1,17 @@
 import { findReferenceNumber } from '../fields/reference-number.js';
+import { listNeighbors } from '../layout/geometry.js';
 import { MIN_TITLE_SIZE } from '../layout/headings.js';
-import { isConditional } from '../layout/labels.js';
+import { hasStatement } from '../layout/sentences.js';
 import { findAmounts } from '../parsers/amounts.js';
-import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
+import { compilePhrases, hasMatch } from '../parsers/phrases.js';
+import { UNCLEAR_TYPE_REASON } from '../types/identify-type.js';
 import { findBlockingRule } from './find-blocking-rule.js';
 import { findPaymentProblem } from './payment-evidence.js';
 import { hasSeveralDocuments } from './several-documents.js';
 
 const MIN_TITLE_PROMINENCE = 0.8;
 const SUBJECT_LINE_PATTERN = /^(?:asunto|concepto|(?:tipo de )?tramite|ref)\b/m;
+const DATE_CELL_PATTERN = /^\d\d\/\d\d\/\d+$/;
 const DECISION_PATTERN = compilePhrases(
   /(?<!\bno\s(se\s)?)\b(se|le) (otorga|concede|autoriza|expide|extiende|emite|aprueba|asigna|ratifica|dictamina|renueva|refrenda|revalida|certifica|resuelve)\b/,
   /\b(otorgo|expido|extiendo|certific[ao]|dictamino)\b|ha(ce|go|cemos) constar|otorguese/,
@@ -35,8 +38,7 @@ export function findContentProblem(layout, { headings, type, dates }) {
     return { reason: requiredEvidence.reason, keepsType: true };
   if (definition.requiresNumber && !findReferenceNumber(layout, type))
     return { reason: `No encontramos el número de ${definition.noun}`, keepsType: true };
-  if (isCitedInTable(type))
-    return { reason: 'No queda claro qué documento es. Confirma el tipo', keepsType: true };
+  if (isCitedInTable(type)) return { reason: UNCLEAR_TYPE_REASON, keepsType: true };
   if (definition.validity === 'paidPeriod')
     return findPaymentProblem(layout, headings, dates.issue);
   if (isOnlyAboutType(layout, type, dates))
@@ -47,28 +49,24 @@ export function findContentProblem(layout, { headings, type, dates }) {
 /** A paper lists the others that it required, each beside its number or date. A charge has an amount. */
 function isCitedInTable({ title, isGranted, candidates }) {
   if (!title || isGranted || candidates.length < 2) return false;
-  let lastCell = title.line;
-  while (lastCell.right) lastCell = lastCell.right;
+  const lastCell = listNeighbors(title.line, 'right').at(-1);
   return isTableRow(title) && findAmounts(lastCell.folded).length === 0;
 }
 
 /** A request or a reminder has the subject line and the vocabulary of the paper that it is about. */
 function isOnlyAboutType(layout, type, dates) {
   const { documentType, title, nameSpan, isGranted } = type;
-  if (!documentType || isGranted) return false;
-  const hasDecision = findMatches(layout.folded, DECISION_PATTERN).some(
-    (span) => !isConditional(layout, span),
-  );
-  if (hasDecision) return false;
+  if (!documentType || isGranted || hasStatement(layout, DECISION_PATTERN)) return false;
   if (title) return isTableRow(title) || isSubjectLine(title);
   return !nameSpan && !statesOwnTerm(layout, dates);
 }
 
 function isTableRow({ line, prominence }) {
-  const isBesideDate = line.size < MIN_TITLE_SIZE && /^\d\d\/\d\d\/\d+$/.test(line.right?.text);
+  if (!line.right) return false;
+  const isBesideDate = line.size < MIN_TITLE_SIZE && DATE_CELL_PATTERN.test(line.right.text);
   return (
     (isBesideDate && Boolean(line.above?.right)) ||
-    (prominence < MIN_TITLE_PROMINENCE && /\d/.test(line.right?.text))
+    (prominence < MIN_TITLE_PROMINENCE && /\d/.test(line.right.text))
   );
 }
 

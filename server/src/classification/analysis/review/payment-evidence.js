@@ -1,6 +1,11 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { matchHeadings } from '../layout/headings.js';
-import { getFoldedText, getSentenceBefore, isConditional } from '../layout/labels.js';
+import {
+  getFoldedText,
+  getSentenceTextBefore,
+  hasStatement,
+  isConditional,
+} from '../layout/sentences.js';
 import { findAmounts } from '../parsers/amounts.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 
@@ -38,6 +43,12 @@ const DISCLAIMER_PATTERN = compilePhrases(
   /no (es|constituye|representa|sirve como|(es valido|tiene validez) como) (un |el )?(comprobante|recibo)(?! fiscal)/,
   /no (acredita|ampara|comprueba) (el |su )?pago(?! de)/,
 );
+const PAYMENT_DATE_LABEL_PATTERN = /pag|cobr|liquid|operacion|transaccion|aplicacion/;
+const OVERDUE_PATTERN = /vencido|inmediato/;
+const PAID_STAMP_PATTERN = /^pagad[oa]\b/;
+// The "no" of "No. 4471" is not a negation.
+const NUMBER_SIGN_PATTERN = /\bno\.? ?\S*\d/g;
+const OTHER_PAYMENT_SUFFIX_PATTERN = /^[a-z]* (?:anterior|puntual|oportuno)/;
 const PREVIOUS_PAYMENT_PATTERN =
   /ultimos? pago|(?:pago|periodo|mes|recibo|saldo) anterior|historial de pago/;
 const NOT_THIS_PAYMENT_PATTERN = compilePhrases(
@@ -48,12 +59,9 @@ const NOT_THIS_PAYMENT_PATTERN = compilePhrases(
 export function findPaymentProblem(layout, headings, issueDate) {
   const issueLabel = issueDate?.label ? getFoldedText(layout, issueDate.label) : '';
   const hasPaymentDate =
-    /pag|cobr|liquid|operacion|transaccion|aplicacion/.test(issueLabel) &&
-    isThisPayment(layout, issueDate.label);
+    PAYMENT_DATE_LABEL_PATTERN.test(issueLabel) && isThisPayment(layout, issueDate.label);
   const isPaid = hasPaymentDate || hasEvidence(layout, PAID_PATTERN);
-  const isDisclaimed = findMatches(layout.folded, DISCLAIMER_PATTERN).some(
-    (span) => !isConditional(layout, span),
-  );
+  const isDisclaimed = hasStatement(layout, DISCLAIMER_PATTERN);
   const hasBillHeading =
     matchHeadings(headings, BILL_HEADING_PATTERN)[0]?.prominence >= MIN_BILL_HEADING_PROMINENCE;
   if (isDisclaimed || (hasBillHeading && !hasPaymentDate))
@@ -63,8 +71,7 @@ export function findPaymentProblem(layout, headings, issueDate) {
     issueDate && findAmounts(layout.folded).length > 0 && hasEvidence(layout, RECEIPT_PATTERN);
   if (isPaid || (isReceipt && !isBill)) return undefined;
   // OCR can miss a stamp, whereas a digital bill has none.
-  const keepsType =
-    !isBill || (layout.lines[0].page.source === 'ocr' && !/vencido|inmediato/.test(layout.folded));
+  const keepsType = !isBill || (layout.isScanned && !OVERDUE_PATTERN.test(layout.folded));
   return { reason: 'No encontramos el sello ni la constancia de pago', keepsType };
 }
 
@@ -75,15 +82,12 @@ function hasEvidence(layout, pattern) {
 /** A bill also reports the previous payment, and says what a paid copy would bear. */
 function isThisPayment(layout, span) {
   const line = getLineAt(layout, span.start);
-  const before = getFoldedText(layout, getSentenceBefore(layout, span)).replace(
-    /\bno\.? ?\S*\d/g,
-    '',
-  );
-  const isStamp = /^pagad[oa]\b/.test(line.folded) && !/\p{Ll}/u.test(line.text);
+  const before = getSentenceTextBefore(layout, span).replace(NUMBER_SIGN_PATTERN, '');
+  const isStamp = PAID_STAMP_PATTERN.test(line.folded) && !/\p{Ll}/u.test(line.text);
   const nearbyLines = isStamp ? [] : [line.left, line.above, line.left?.above];
   return (
     !hasMatch(before, NOT_THIS_PAYMENT_PATTERN) &&
-    !/^[a-z]* (?:anterior|puntual|oportuno)/.test(layout.folded.slice(span.end, line.end)) &&
+    !OTHER_PAYMENT_SUFFIX_PATTERN.test(layout.folded.slice(span.end, line.end)) &&
     !nearbyLines.some((nearby) => nearby && PREVIOUS_PAYMENT_PATTERN.test(nearby.folded)) &&
     !isConditional(layout, span)
   );

@@ -1,5 +1,5 @@
 import { foldText } from '../layout/text-folding.js';
-import { buildPhrase } from '../parsers/phrases.js';
+import { buildPhrase, compilePhrases } from '../parsers/phrases.js';
 import agua from './agua.js';
 import alineamiento from './alineamiento.js';
 import avaluo from './avaluo.js';
@@ -37,6 +37,7 @@ export const DEFAULT_DEFINITION = {
   issueLabels: [],
   amountLabels: FEE_LABELS,
   otherAmountLabels: [],
+  otherAmountSuffixes: [],
   referenceLabels: [/licencia|permiso|dictamen|constancia|certificado|contrato|poliza/],
   fields: {},
   partyFields: {},
@@ -60,6 +61,13 @@ export const BUILT_IN_DEFINITIONS = [
   cedulaCatastral,
 ].map(completeDefinition);
 
+const OTHER_TITLE_PATTERNS_BY_KEY = new Map(
+  [DEFAULT_DEFINITION, ...BUILT_IN_DEFINITIONS].map(({ key }) => {
+    const otherDefinitions = BUILT_IN_DEFINITIONS.filter((other) => other.key !== key);
+    return [key, compilePhrases(...otherDefinitions.flatMap(({ titles }) => titles))];
+  }),
+);
+
 /**
  * Returns the definition of an organization's `documentType`, with `keywords` as phrases.
  * The name of an organization's own type is its title.
@@ -70,6 +78,11 @@ export function getDefinition({ key, name, keywords }) {
     titles: key === null ? buildLiteralPhrases(name) : [],
   };
   return { ...definition, keywords: keywords.flatMap(buildLiteralPhrases) };
+}
+
+/** Returns the pattern of the titles of every built-in type except that of `definition`. */
+export function getOtherTitlePattern(definition) {
+  return OTHER_TITLE_PATTERNS_BY_KEY.get(definition.key);
 }
 
 /** Each town picks its own noun, so any credential that is named after the topic is a title. */

@@ -1,4 +1,4 @@
-import { compilePhrases } from '../parsers/phrases.js';
+import { buildPhrase, compilePhrases } from '../parsers/phrases.js';
 import { LAND_AREA_LABEL, REGISTRY_FOLIO_LABEL } from './shared-labels.js';
 
 const TRANSFER_ACT = compilePhrases(
@@ -48,7 +48,7 @@ export default {
         /contrato de (arrendamiento|comodato)/,
       ],
       // A mortgage recalls the purchase by which the debtor acquired the property.
-      unless: new RegExp(`(?<!adquiri(o|do|eron).{0,60})(${TRANSFER_ACT.source}|\\bvende\\b)`),
+      unless: buildPhrase`(?<!adquiri(o|do|eron).{0,60})(${TRANSFER_ACT}|\bvende\b)`,
     },
     {
       reason: 'Parece un contrato privado o un aviso, no la escritura',
@@ -63,7 +63,7 @@ export default {
     },
   ],
   requiredEvidence: {
-    phrase: new RegExp(`${TRANSFER_ACT.source}|\\bvende|enajena|en venta|adquiere`),
+    phrase: buildPhrase`${TRANSFER_ACT}|\bvende|enajena|en venta|adquiere`,
     reason: 'No encontramos el acto que transmite la propiedad',
   },
   hasAnnexes: true,

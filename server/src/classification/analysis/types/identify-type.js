@@ -1,5 +1,5 @@
 import { CONFIDENCE_THRESHOLD } from '@lindero/domain/documents';
-import { quoteSpans } from '../layout/labels.js';
+import { quoteSpans } from '../layout/quotes.js';
 import { DEFAULT_DEFINITION, getDefinition } from './catalog.js';
 import { findTypeEvidence, getIssuerText } from './type-evidence.js';
 
@@ -10,6 +10,8 @@ const MIN_FILING_MARGIN = 2.5;
 const CITED_RIVAL_WEIGHT = 0.65;
 const CITED_TITLE_RATIO = 0.75;
 const MAX_CANDIDATE_COUNT = 3;
+
+export const UNCLEAR_TYPE_REASON = 'No queda claro qué documento es. Confirma el tipo';
 
 /**
  * Returns the best of `documentTypes` as `documentType`, if one fits, with its `definition`, the
@@ -36,7 +38,7 @@ export function identifyType(layout, headings, documentTypes) {
     candidates,
     confidence: 1 - (1 - CONFIDENCE_THRESHOLD) ** strength,
     source: span && quoteSpans(layout, span),
-    problem: strength < 1 ? 'No queda claro qué documento es. Confirma el tipo' : undefined,
+    problem: strength < 1 ? UNCLEAR_TYPE_REASON : undefined,
   };
 }
 
@@ -66,10 +68,11 @@ function rankTypes(layout, headings, documentTypes) {
   const topProminence = Math.max(...evidenceByType.map(({ title }) => title?.prominence ?? 0));
   return evidenceByType
     .map((evidence) => {
+      const { title, titleWeight } = evidence;
       // A title under a more prominent one is usually a field or a cited document.
-      const prominence = evidence.title?.prominence ?? 0;
-      const titleScore =
-        prominence && evidence.titleWeight * prominence * (prominence / topProminence);
+      const titleScore = title
+        ? titleWeight * title.prominence * (title.prominence / topProminence)
+        : 0;
       return { ...evidence, score: titleScore + evidence.textScore };
     })
     .sort((first, second) => second.score - first.score);

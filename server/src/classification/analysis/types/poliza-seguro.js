@@ -1,4 +1,4 @@
-import { TOTAL_LABELS } from './shared-labels.js';
+import { EXPLICIT_TOTAL_LABELS } from './shared-labels.js';
 
 export default {
   key: 'poliza_seguro',
@@ -56,7 +56,7 @@ export default {
   selfNames: /poliza|seguro|cobertura|contrato|proteccion|protegid|certificado/,
   amountLabels: [
     /prima (anual )?(total|con (iva|impuestos))|total de (la )?prima|(costo|precio|pago) (total|anual|del seguro)/,
-    ...TOTAL_LABELS.slice(0, 3),
+    ...EXPLICIT_TOTAL_LABELS,
     /prima(?! neta)/,
   ],
   referenceLabels: [/poliza( nueva|.{0,20}con el)?/, /contrato( de seguro)?|certificado/],

@@ -1,4 +1,4 @@
-import { compilePhrases } from '../parsers/phrases.js';
+import { buildPhrase, compilePhrases } from '../parsers/phrases.js';
 import {
   OWNER_LABEL,
   PAYMENT_DATE_LABELS,
@@ -23,9 +23,7 @@ export default {
   ],
   declarations: [
     /predial del (ano|ejercicio)|(mpio|municipio)[a-z\s.]{0,30}predial\n/,
-    new RegExp(
-      String.raw`(?<!(base|corriente|calculo|\bno\s(es|comprende|incluye)|adeudos?)\b.{0,40})${TAX_NAME.source}`,
-    ),
+    buildPhrase`(?<!(base|corriente|calculo|\bno\s(es|comprende|incluye)|adeudos?)\b.{0,40})${TAX_NAME}`,
     /(?<!(cuenta|clave|cta\.?)\s?)predial (urbano|rustico|corriente|anual|20\d\d)/,
   ],
   issuers: [

@@ -1,5 +1,5 @@
 import { listWords, buildPhrase } from '../parsers/phrases.js';
-import { ENGINEER_LABEL, FEE_LABELS, RESULT_LABEL } from './shared-labels.js';
+import { ENGINEER_LABEL, PAID_FEE_LABEL, PAID_TOTAL_LABEL, RESULT_LABEL } from './shared-labels.js';
 import { QUALIFIERS } from './title-words.js';
 
 const REPORT = listWords(`constancia, dictamen, certificado, carta, carta responsiva, responsiva,
@@ -34,7 +34,7 @@ export default {
   validity: 'printed',
   maxValidityYears: 10,
   selfNames: /constancia|dictamen|responsiva|peritaje|informe|certificado|opinion/,
-  amountLabels: FEE_LABELS.slice(0, 2).concat(/derechos|honorarios/),
+  amountLabels: [PAID_FEE_LABEL, PAID_TOTAL_LABEL, /derechos|honorarios/],
   referenceLabels: [/constancia|dictamen|informe|reporte|peritaje/],
   fields: {
     engineer: ENGINEER_LABEL,

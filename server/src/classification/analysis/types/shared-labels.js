@@ -1,12 +1,15 @@
 /** Phrases that several types use. */
 import { compilePhrases } from '../parsers/phrases.js';
 
-export const TOTAL_LABELS = [
-  compilePhrases(
-    /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]/,
-    /(total|importe|monto) del? (pago|cobro|recibo|la operacion)|pago (total|recibido)|pagaste/,
-    /abonaste|^recibimos$|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
-  ),
+export const PAID_TOTAL_LABEL = compilePhrases(
+  /(total|importe|monto|cantidad|neto|cuota) (total )?(pagad|cobrad|recibid|cubiert|abonad|enterad|liquidad|aplicad)[oa]/,
+  /(total|importe|monto) del? (pago|cobro|recibo|la operacion)|pago (total|recibido)|pagaste/,
+  /abonaste|^recibimos$|bueno por|cargo a (su|tu) (tarjeta|cuenta)|\bsu pago(?! anterior)/,
+);
+
+/** Like each list of amount labels here, in order of preference. */
+export const EXPLICIT_TOTAL_LABELS = [
+  PAID_TOTAL_LABEL,
   compilePhrases(
     /(total|neto|importe|monto|cantidad) (neto )?(a|por) pagar|^a pagar$|gran total/,
     /total (neto|general)|(importe|monto|cargo|costo) (total|neto)/,
@@ -15,6 +18,10 @@ export const TOTAL_LABELS = [
     /(?<!sub-?|sub\s|valor\s|superficie\s)total(?! (de )?(descuento|recargo|impuestos tras))/,
     /\bneto\b|^suma$/,
   ),
+];
+
+export const TOTAL_LABELS = [
+  ...EXPLICIT_TOTAL_LABELS,
   compilePhrases(
     /la (cantidad|suma) de|pago (aplicado|exitoso|realizado|aprobado|por|de)|pagad[oa]/,
     /\bpago\b|cubrio/,
@@ -22,12 +29,14 @@ export const TOTAL_LABELS = [
   /importe|monto/,
 ];
 
+export const PAID_FEE_LABEL = compilePhrases(
+  /total de derechos|derechos (pagados|cubiertos|causados|enterados)/,
+  /(pago|importe|monto|costo) (total )?de (los )?derechos/,
+);
+
 export const FEE_LABELS = [
-  compilePhrases(
-    /total de derechos|derechos (pagados|cubiertos|causados|enterados)/,
-    /(pago|importe|monto|costo) (total )?de (los )?derechos/,
-  ),
-  ...TOTAL_LABELS.slice(0, 3),
+  PAID_FEE_LABEL,
+  ...EXPLICIT_TOTAL_LABELS,
   compilePhrases(
     /derechos|costo(?! (total )?(estimado|aproximado|de (la )?(obra|repar|constr)))|cuota/,
     /tarifa|arancel|cubrio|\bpago\b|pag(ad[oa]|aron)|entero|cubiert[oa]|^importe$|^recibo$|recibo\b.{0,20}\bpor$/,

@@ -1,4 +1,5 @@
 import { matchHeadings } from '../layout/headings.js';
+import { getPrecedingText } from '../layout/sentences.js';
 import {
   compilePhrases,
   findMatches,
@@ -25,6 +26,7 @@ const MIN_LETTERHEAD_PROMINENCE = 0.75;
 const MAX_LETTERHEAD_LINE_COUNT = 4;
 const MAX_SHORT_LINE_LENGTH = 60;
 const GRANT_REACH = 60;
+const TOP_HEADING_RATIO = 0.95;
 
 const WRAPPER_NOUN = listWords(`renovacion, refrendo, revalidacion, prorroga, registro, constancia,
   certificado, cedula, caratula, dictamen, autorizacion, resolucion, resolutivo, oficio, expedicion,
@@ -82,8 +84,8 @@ export function findTypeEvidence({ layout, headings, issuerText }, definition) {
   const namedTitle = findTitle(headings, titles);
   const title = namedTitle ?? findTitle(headings, definition.keywords);
   const citations = findPhrases(titles);
-  const grant = citations.find(({ start }) =>
-    hasMatch(layout.folded.slice(Math.max(0, start - GRANT_REACH), start), GRANT_PATTERN),
+  const grant = citations.find((span) =>
+    hasMatch(getPrecedingText(layout, span, GRANT_REACH), GRANT_PATTERN),
   );
   const [declaration] = findPhrases(definition.declarations);
   const [topic] = findPhrases([definition.topic]);
@@ -116,7 +118,7 @@ function hasTopicHeading(headings, { topic }) {
   const topProminence = Math.max(...headings.map(({ prominence }) => prominence));
   return headings.some(
     ({ line, prominence }) =>
-      prominence >= 0.95 * topProminence &&
+      prominence >= TOP_HEADING_RATIO * topProminence &&
       isShortBlock(line) &&
       hasMatch(line.folded, compilePhrases(topic)),
   );
