@@ -1,6 +1,7 @@
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import { PermanentError, RetryAfterError } from '../errors.js';
+import { connectClient } from './migrations.js';
 
 const POOL_SIZE = 4;
 const WORKER_OPTIONS = { pollingIntervalSeconds: 0.5, includeMetadata: true };
@@ -28,13 +29,14 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
-  await boss.start();
+  await startBoss(boss, { databaseUrl, jobDefinitions });
 
-  const queues = new Map();
-  for (const { name, options } of jobDefinitions) {
-    await boss.createQueue(name);
-    queues.set(name, { options: { ...DEFAULT_JOB_OPTIONS, ...options }, workerIds: [] });
-  }
+  const queues = new Map(
+    jobDefinitions.map(({ name, options }) => [
+      name,
+      { options: { ...DEFAULT_JOB_OPTIONS, ...options }, workerIds: [] },
+    ]),
+  );
 
   /** Makes this process's workers fetch now. Other processes find the job when they poll. */
   function notifyWorkers(name) {
@@ -116,4 +118,16 @@ export async function createJobQueue({ databaseUrl, jobDefinitions, logger }) {
     /** Waits for the running jobs. One that exceeds DRAIN_TIMEOUT_MS is retried later. */
     close: () => boss.stop({ timeout: DRAIN_TIMEOUT_MS }),
   };
+}
+
+/** Holds a lock until the queues exist, because processes that create them together deadlock. */
+async function startBoss(boss, { databaseUrl, jobDefinitions }) {
+  const lockClient = await connectClient(databaseUrl);
+  try {
+    await lockClient.query(`select pg_advisory_lock(hashtext('start_job_queue'))`);
+    await boss.start();
+    for (const { name } of jobDefinitions) await boss.createQueue(name);
+  } finally {
+    await lockClient.end();
+  }
 }
