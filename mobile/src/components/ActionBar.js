@@ -2,15 +2,19 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING } from '../constants/layout.js';
 import { createStyles } from '../styles/createStyles.js';
+import { ToastOutlet } from './ToastFrame.js';
 
 /** The bar of buttons at the bottom of a stack screen, above the home indicator. */
 export function ActionBar({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, SPACING.sm) + SPACING.xs }]}>
-      {children}
-    </View>
+    <>
+      <ToastOutlet />
+      <View style={[styles.bar, { paddingBottom: Math.max(bottom, SPACING.sm) + SPACING.xs }]}>
+        {children}
+      </View>
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { layoutStyles } from '../styles/layoutStyles.js';
 import { HeaderTitle } from './HeaderTitle.js';
 import { useDismissHandler } from './OverlayProvider.js';
 import { OVERLAY_ANIMATION_MS } from './Scrim.js';
+import { ToastFrame } from './ToastFrame.js';
 import { IconButton } from './ui/IconButton.js';
 
 /** The dark frame of an overlay that shows a file or a photo. Other props go to its root view. */
@@ -39,7 +40,7 @@ export function FullScreenOverlay({
         <IconButton icon="close" label={closeLabel} variant="dark" onPress={onDismiss} />
         <HeaderTitle title={title} subtitle={subtitle} isOnDark />
       </View>
-      {children}
+      <ToastFrame>{children}</ToastFrame>
     </Animated.View>
   );
 }

@@ -2,7 +2,7 @@ import { getLocalTime } from '@lindero/domain/calendar-dates';
 import { formatRelativeDate, formatTime } from '@lindero/domain/date-formatting';
 import { View } from 'react-native';
 import { usePortfolio, useSnapshotQuery } from '../api/portfolio.js';
-import { RADIUS, SPACING } from '../constants/layout.js';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../constants/layout.js';
 import { useIsOnline } from '../lib/connectivity.js';
 import { createStyles } from '../styles/createStyles.js';
 import { layoutStyles } from '../styles/layoutStyles.js';
@@ -25,7 +25,7 @@ export function OfflineBanner() {
       <AppText
         variant="label"
         color="onDark"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={layoutStyles.fill}
       >{`${cause} · datos de ${age}`}</AppText>
     </View>

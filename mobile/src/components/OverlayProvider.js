@@ -10,13 +10,14 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBackButton } from '../lib/useBackButton.js';
 import { layoutStyles } from '../styles/layoutStyles.js';
+import { ToastScope } from './ToastProvider.js';
 
 const OverlayContext = createContext(null);
 const DismissHandlersContext = createContext(null);
 
 /**
  * Stacks sheets and dialogs above the navigator. They are ordinary views, not native modals: iOS
- * cannot present a picker while a modal is closing, and a modal would cover the lock and toasts.
+ * cannot present a picker while a modal is closing, and a modal would cover the lock.
  */
 export function OverlayProvider({ children }) {
   const [overlays, setOverlays] = useState([]);
@@ -41,21 +42,24 @@ export function OverlayProvider({ children }) {
   return (
     <OverlayContext value={openOverlay}>
       <DismissHandlersContext value={dismissHandlers}>
-        <View aria-hidden={overlays.length > 0} collapsable={false} style={layoutStyles.fill}>
+        <Layer isOnTop={overlays.length === 0} style={layoutStyles.fill}>
           {children}
-        </View>
+        </Layer>
         {overlays.map(({ key, element }, index) => (
-          <View
-            key={key}
-            aria-hidden={index < overlays.length - 1}
-            collapsable={false}
-            style={StyleSheet.absoluteFill}
-          >
+          <Layer key={key} isOnTop={index === overlays.length - 1} style={StyleSheet.absoluteFill}>
             {element}
-          </View>
+          </Layer>
         ))}
       </DismissHandlersContext>
     </OverlayContext>
+  );
+}
+
+function Layer({ isOnTop, style, children }) {
+  return (
+    <View aria-hidden={!isOnTop} collapsable={false} style={style}>
+      <ToastScope isActive={isOnTop}>{children}</ToastScope>
+    </View>
   );
 }
 

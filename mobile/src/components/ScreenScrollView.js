@@ -3,13 +3,16 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACING } from '../constants/layout.js';
 import { useScrollProps } from './useScrollProps.js';
 
+// Leaves room under the focused field for its error, its button or a toast.
+const KEYBOARD_CLEARANCE = 96;
+
 /** The body of a screen with a bounded amount of content. An unbounded list uses ScreenList. */
 export function ScreenScrollView({ children, ...scrollViewProps }) {
   const { contentContainerStyle, ...scrollProps } = useScrollProps();
   return (
     <KeyboardAwareScrollView
       {...scrollProps}
-      bottomOffset={SPACING.xxxl}
+      bottomOffset={KEYBOARD_CLEARANCE}
       contentContainerStyle={[contentContainerStyle, styles.content]}
       {...scrollViewProps}
     >
@@ -18,4 +21,4 @@ export function ScreenScrollView({ children, ...scrollViewProps }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.md } });
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

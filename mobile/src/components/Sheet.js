@@ -16,6 +16,7 @@ import { useConfirmDiscard } from './ConfirmDialog.js';
 import { HeaderTitle } from './HeaderTitle.js';
 import { OVERLAY_ANIMATION_MS, Scrim } from './Scrim.js';
 import { SheetScrollView } from './SheetScrollView.js';
+import { Toast } from './Toast.js';
 import { IconButton } from './ui/IconButton.js';
 
 const DISMISS_DRAG_DISTANCE = 50;
@@ -27,7 +28,8 @@ const DISCARD_QUESTION = {
 
 /**
  * The frame of a bottom sheet. `leading` sits before the title and `headerDetail` under it; `footer`
- * stays above the keyboard. With `isFullHeight`, `children` bring their own scrolling list.
+ * stays above the keyboard. With `isFullHeight`, `children` bring their own scrolling list. While
+ * `isSaving`, the user cannot close the sheet, because it is where a failure would be shown.
  */
 export function Sheet({
   title,
@@ -37,6 +39,7 @@ export function Sheet({
   footer,
   isFullHeight,
   hasUnsavedChanges,
+  isSaving,
   onClose,
   children,
 }) {
@@ -47,6 +50,7 @@ export function Sheet({
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
 
   async function dismissSheet() {
+    if (isSaving) return;
     if (!hasUnsavedChanges || (await confirmDiscard(DISCARD_QUESTION))) onClose();
   }
 
@@ -68,6 +72,7 @@ export function Sheet({
         pointerEvents="box-none"
         style={[styles.container, { paddingTop: top + SPACING.md }]}
       >
+        <Toast />
         <Animated.View
           entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
           exiting={SlideOutDown.duration(OVERLAY_ANIMATION_MS)}

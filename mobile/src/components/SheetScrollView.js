@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { GUTTER, SPACING } from '../constants/layout.js';
 
 const SPACE_ABOVE_INPUT = 48;
@@ -10,7 +11,8 @@ export function SheetScrollView({ children }) {
   const contentRef = useRef(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // On Android, React Native's own event precedes the shrinking and omits a change of focus.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (left, top) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACE_ABOVE_INPUT) });
       });

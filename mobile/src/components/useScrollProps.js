@@ -25,6 +25,7 @@ export function useScrollProps() {
   return {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
+      flexGrow: 1,
       paddingHorizontal: GUTTER,
       paddingTop: SPACING.xs,
       paddingBottom: isInTab ? ASK_PILL_CLEARANCE : bottom + SPACING.xl,

@@ -8,3 +8,6 @@ export const TOUCH_TARGET = 44;
 
 /** The largest font scale for text inside a shape that cannot grow, such as a ring or a tab. */
 export const FIXED_SHAPE_FONT_SCALE = 1.2;
+
+/** The largest font scale for text that must leave room for the content, such as a banner's. */
+export const COMPACT_FONT_SCALE = 1.4;

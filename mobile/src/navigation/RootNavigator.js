@@ -1,7 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { OverlayProvider } from '../components/OverlayProvider.js';
+import { ToastFrame } from '../components/ToastFrame.js';
+import { ToastScope } from '../components/ToastProvider.js';
 import { ALERT_ROUTES } from '../screens/Alerts/routes.js';
 import { CHAT_ROUTES } from '../screens/Chat/routes.js';
 import { DOCUMENT_ROUTES } from '../screens/Document/routes.js';
@@ -29,24 +31,36 @@ const ROUTES = {
 };
 
 export function RootNavigator() {
-  const { scheme, colors } = useTheme();
+  const { scheme, gradients } = useTheme();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
       dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, background: colors.background },
+      // It shows around a toast, where it continues the bottom edge of the screen's backdrop.
+      colors: { ...DefaultTheme.colors, background: gradients.backdrop.at(-1) },
     }),
-    [scheme, colors],
+    [scheme, gradients],
   );
   return (
     <NavigationContainer theme={navigationTheme}>
       <OverlayProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+        >
           {Object.entries(ROUTES).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Navigator>
       </OverlayProvider>
     </NavigationContainer>
+  );
+}
+
+function ScreenLayout({ children }) {
+  return (
+    <ToastScope isActive={useIsFocused()}>
+      <ToastFrame>{children}</ToastFrame>
+    </ToastScope>
   );
 }

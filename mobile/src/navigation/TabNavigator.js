@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ToastOutlet } from '../components/ToastFrame.js';
 import { usePushNotifications } from '../screens/Alerts/usePushNotifications.js';
 import { ApprovalsScreen } from '../screens/Approvals/ApprovalsScreen.js';
 import { AskPill } from '../screens/Chat/AskPill.js';
@@ -25,13 +26,22 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={renderTabLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={renderTabBar}
     >
       <Tab.Screen name="Portfolio" component={PortfolioScreen} />
       <Tab.Screen name="Procedures" component={ProceduresScreen} />
       <Tab.Screen name="Approvals" component={ApprovalsScreen} />
       <Tab.Screen name="Reports" component={ReportsScreen} />
     </Tab.Navigator>
+  );
+}
+
+function renderTabBar(props) {
+  return (
+    <>
+      <ToastOutlet />
+      <TabBar {...props} />
+    </>
   );
 }
 

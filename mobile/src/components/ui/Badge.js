@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/layout.js';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '../../constants/layout.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 import { useTheme } from '../../styles/ThemeProvider.js';
 import { AppText } from './AppText.js';
@@ -10,7 +10,12 @@ export function Badge({ text, tone = 'neutral', icon, style }) {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].fill }, style]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.4} style={layoutStyles.shrink}>
+      <AppText
+        variant="badge"
+        color={tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={layoutStyles.shrink}
+      >
         {text}
       </AppText>
     </View>

@@ -1,14 +1,17 @@
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { IconButton } from './IconButton.js';
 import { TextField } from './TextField.js';
 
-export function SearchField({ placeholder, value, onChange }) {
+/** Other props go to the TextField. */
+export function SearchField({ placeholder, value, onChange, ...fieldProps }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <TextField
       label={placeholder}
       isLabelHidden
-      placeholder={placeholder}
+      placeholder={hasLargeText ? 'Buscar' : placeholder}
       icon="search-outline"
       value={value}
       onChange={onChange}
@@ -27,6 +30,7 @@ export function SearchField({ placeholder, value, onChange }) {
           />
         )
       }
+      {...fieldProps}
     />
   );
 }

@@ -1,9 +1,23 @@
+import { useState } from 'react';
 import { Switch } from 'react-native';
 import { useTheme } from '../../styles/ThemeProvider.js';
 import { ListRow } from './ListRow.js';
 
+/** Shows the new value until the promise of `onChange` settles, so the switch does not jump back. */
 export function SwitchRow({ icon, title, subtitle, value, disabled, onChange }) {
   const { colors, tones } = useTheme();
+  const [pendingValue, setPendingValue] = useState(null);
+
+  async function changeValue(newValue) {
+    if (pendingValue !== null) return;
+    setPendingValue(newValue);
+    try {
+      await onChange(newValue);
+    } finally {
+      setPendingValue(null);
+    }
+  }
+
   return (
     <ListRow
       icon={icon}
@@ -12,9 +26,9 @@ export function SwitchRow({ icon, title, subtitle, value, disabled, onChange }) 
       action={
         <Switch
           aria-label={title}
-          value={value}
+          value={pendingValue ?? value}
           disabled={disabled}
-          onValueChange={onChange}
+          onValueChange={changeValue}
           thumbColor={colors.paper}
           trackColor={{ false: tones.neutral.chart, true: tones.accent.chart }}
         />

@@ -16,6 +16,7 @@ export function TextField({
   icon,
   action,
   onChange,
+  onFocus,
   boxStyle,
   style,
   ...inputProps
@@ -24,6 +25,12 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <FieldFrame label={isLabelHidden ? null : label} error={error} footer={footer}>
       <View
@@ -41,7 +48,7 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
           {...inputProps}
