@@ -1,5 +1,6 @@
 import { groupRows, indexById, listChangedRows } from './collections.js';
 import { countSlotStatuses, createSlotBuilder } from './slots.js';
+import { isPurged } from './trash.js';
 
 /** Returns `properties`, each with its `slots` and `statusCounts` on `today`. */
 export function attachSlots({ properties, documents, documentTypes, defaultLeadDays, today }) {
@@ -15,11 +16,13 @@ export function attachSlots({ properties, documents, documentTypes, defaultLeadD
 /**
  * Returns the view of `snapshot` on `today` that screens, reports and the assistant read.
  * `properties`, `slots`, `procedures` and `statusCounts` exclude archived properties; the maps by
- * id include them. `documents` has every state, and deleted documents too.
+ * id include them. `documents` has every state, and the documents in Papelera too.
  * With `previousPortfolio`, the result is the same, but unchanged properties keep their slots.
  */
 export function buildPortfolio(snapshot, today, previousPortfolio = null) {
-  const { organization, users, documents } = snapshot;
+  const { organization, users } = snapshot;
+  // The change feed reports a deletion, but not the purge that follows it.
+  const documents = snapshot.documents.filter((document) => !isPurged(document, today));
   const documentTypes = [...snapshot.documentTypes].sort(
     (first, second) => first.position - second.position,
   );

@@ -55,3 +55,14 @@ test('reusing the previous portfolio gives the same properties as building from 
     }),
   );
 });
+
+test.each([
+  ['keeps', '2027-01-31', 1],
+  ['omits', '2027-02-01', 0],
+])('%s a document deleted on 1 January when today is %s', (_verb, today, expectedCount) => {
+  const documents = [{ id: 'deed', state: 'superseded', deletedAt: '2027-01-02T05:00:00.000Z' }];
+
+  const portfolio = buildPortfolio({ ...INITIAL_SNAPSHOT, documents }, today);
+
+  expect(portfolio.documents).toHaveLength(expectedCount);
+});
