@@ -10,7 +10,8 @@ export function groupRows(rows, getKey) {
   const groups = new Map();
   for (const row of rows) {
     const key = getKey(row);
-    if (groups.has(key)) groups.get(key).push(row);
+    const group = groups.get(key);
+    if (group) group.push(row);
     else groups.set(key, [row]);
   }
   return groups;

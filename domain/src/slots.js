@@ -52,16 +52,16 @@ export function createSlotBuilder({ documentTypes, defaultLeadDays, today }) {
     documentTypes.forEach((documentType, index) => {
       const typeId = documentType.id;
       const getStatus = statusRules[index];
-      let isMissing = isTypeRequired(property, documentType);
+      const isRequired = isTypeRequired(property, documentType);
+      let isMissing = isRequired;
       documentsByTypeId.get(typeId)?.forEach((document) => {
         const fillsSlot = isMissing && document.label === null;
         if (fillsSlot) isMissing = false;
         addSlot(fillsSlot ? 'required' : 'other', typeId, document, getStatus(document));
       });
       if (isMissing) addSlot('required', typeId, null, getStatus(null));
-      const override = findSlotOverride(property, documentType);
-      if (override?.isRequired === false)
-        addSlot('not_applicable', typeId, null, null, override.reason);
+      const exemption = isRequired ? undefined : findSlotOverride(property, documentType);
+      if (exemption) addSlot('not_applicable', typeId, null, null, exemption.reason);
     });
     return slots;
   };

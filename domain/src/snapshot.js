@@ -2,6 +2,7 @@
  * A snapshot is a JSON copy of an organization's metadata. The phone and the server both keep one
  * current by applying the pages of the change feed (`GET /sync`).
  */
+import { indexById } from './collections.js';
 
 export const SNAPSHOT_COLLECTIONS = [
   'users',
@@ -14,8 +15,22 @@ export const SNAPSHOT_COLLECTIONS = [
 export const EMPTY_SNAPSHOT = {
   cursor: null,
   organization: null,
-  ...Object.fromEntries(SNAPSHOT_COLLECTIONS.map((collection) => [collection, []])),
+  ...mapCollections(() => []),
 };
+
+/** Calls `fetchPage(cursor)` until the feed ends, and returns all the changes as one page. */
+export async function fetchAllChanges(fetchPage, cursor) {
+  let pages = [await fetchPage(cursor)];
+  while (pages.at(-1).hasMore) {
+    const page = await fetchPage(pages.at(-1).cursor);
+    pages = page.isReset ? [page] : [...pages, page];
+  }
+  // A row that changes during the loop is in two pages, and the later copy replaces the earlier.
+  const listLatestRows = (collection) => [
+    ...indexById(pages.flatMap((page) => page[collection])).values(),
+  ];
+  return { ...pages.at(-1), isReset: pages[0].isReset, ...mapCollections(listLatestRows) };
+}
 
 /**
  * Returns `snapshot` with the rows of `page` inserted or replaced by id. A page with `isReset`
@@ -24,14 +39,10 @@ export const EMPTY_SNAPSHOT = {
 export function applyChanges(snapshot, page) {
   if (page.cursor === snapshot.cursor) return snapshot;
   const baseSnapshot = page.isReset ? EMPTY_SNAPSHOT : snapshot;
-  const collections = SNAPSHOT_COLLECTIONS.map((collection) => [
-    collection,
-    mergeRows(baseSnapshot[collection], page[collection]),
-  ]);
   return {
     cursor: page.cursor,
     organization: page.organization,
-    ...Object.fromEntries(collections),
+    ...mapCollections((collection) => mergeRows(baseSnapshot[collection], page[collection])),
   };
 }
 
@@ -50,6 +61,12 @@ export function countSnapshotRows(snapshot) {
   return SNAPSHOT_COLLECTIONS.reduce(
     (rowCount, collection) => rowCount + snapshot[collection].length,
     0,
+  );
+}
+
+function mapCollections(getRows) {
+  return Object.fromEntries(
+    SNAPSHOT_COLLECTIONS.map((collection) => [collection, getRows(collection)]),
   );
 }
 

@@ -1,6 +1,6 @@
 import { buildPortfolio } from '@lindero/domain/portfolio';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { POLL_INTERVAL_MS } from './api/polling.js';
 import { PortfolioContext, useSnapshotQuery } from './api/portfolio.js';
 import { OverlayProvider } from './components/OverlayProvider.js';
@@ -27,12 +27,7 @@ export function SignedInApp({ session }) {
 
 /** Mounts the navigator once a snapshot exists, so no screen has to handle its absence. */
 function PortfolioGate() {
-  const today = useToday();
-  const { data: snapshot } = useSnapshotQuery({
-    refetchOnMount: 'always',
-    refetchInterval: POLL_INTERVAL_MS,
-  });
-  const portfolio = useMemo(() => snapshot && buildPortfolio(snapshot, today), [snapshot, today]);
+  const portfolio = useCurrentPortfolio();
   if (!portfolio)
     return (
       <OverlayProvider>
@@ -44,4 +39,17 @@ function PortfolioGate() {
       <RootNavigator />
     </PortfolioContext>
   );
+}
+
+/** Returns null before the first synchronization. After a change, it rebuilds only what changed. */
+function useCurrentPortfolio() {
+  const today = useToday();
+  const { data: snapshot } = useSnapshotQuery({
+    refetchOnMount: 'always',
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  const [portfolio, setPortfolio] = useState(null);
+  if (snapshot && (portfolio?.snapshot !== snapshot || portfolio.today !== today))
+    setPortfolio(buildPortfolio(snapshot, today, portfolio));
+  return portfolio;
 }

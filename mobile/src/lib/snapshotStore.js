@@ -1,6 +1,12 @@
-import { applyChanges, countSnapshotRows, EMPTY_SNAPSHOT } from '@lindero/domain/snapshot';
+import {
+  applyChanges,
+  countSnapshotRows,
+  EMPTY_SNAPSHOT,
+  fetchAllChanges,
+} from '@lindero/domain/snapshot';
+import { packDocuments, unpackDocuments } from './documentPacking.js';
 
-const MAX_JOURNAL_ROW_COUNT = 500;
+export const MAX_JOURNAL_ROW_COUNT = 500;
 
 /**
  * Keeps the organization's snapshot in files, because it outgrows Android's AsyncStorage. The base
@@ -9,59 +15,54 @@ const MAX_JOURNAL_ROW_COUNT = 500;
 export async function createSnapshotStore({ device, api, sessionDirectory, signal }) {
   const basePath = `${sessionDirectory}/snapshot.json`;
   const journalPath = `${sessionDirectory}/snapshot-journal.json`;
-  let state = await readState();
+  const readJson = async (path) => JSON.parse(await device.files.readText(path));
+  const writeJson = (path, value) => device.files.writeText(path, JSON.stringify(value));
+
+  // Without a readable base file, the next synchronization loads everything.
+  let { snapshot, syncedAt, journal } = await readFiles().catch(() => ({}));
   let previousRun = null;
 
-  async function readState() {
-    try {
-      const base = JSON.parse(await device.files.readText(basePath));
-      const journal = JSON.parse(await device.files.readText(journalPath));
-      if (journal.baseCursor === base.cursor)
-        return { snapshot: applyChanges(base, journal.changes), journal };
-      return null;
-    } catch {
-      // Without both files intact, the next synchronization loads everything.
-      return null;
-    }
+  async function readFiles() {
+    const { packedDocuments, syncedAt: baseSyncedAt, ...rows } = await readJson(basePath);
+    const base = { ...rows, documents: unpackDocuments(packedDocuments) };
+    const storedJournal = await readJson(journalPath).catch(() => null);
+    if (storedJournal?.baseCursor !== base.cursor)
+      return { snapshot: base, syncedAt: baseSyncedAt, journal: createJournal(base) };
+    return {
+      snapshot: applyChanges(base, storedJournal.changes),
+      syncedAt: storedJournal.syncedAt,
+      journal: storedJournal,
+    };
   }
 
-  async function fetchChanges() {
-    let snapshot = state?.snapshot ?? EMPTY_SNAPSHOT;
-    let changes = state?.journal.changes ?? null;
-    let page;
-    do {
-      page = await api.get('/sync', { cursor: snapshot.cursor });
-      snapshot = applyChanges(snapshot, page);
-      const isJournalUsable =
-        changes !== null &&
-        !page.isReset &&
-        countSnapshotRows(changes) + countSnapshotRows(page) <= MAX_JOURNAL_ROW_COUNT;
-      changes = isJournalUsable ? applyChanges(changes, page) : null;
-    } while (page.hasMore);
-    return { snapshot, changes };
+  async function writeFiles(changes) {
+    if (canAppendChanges(journal, changes)) {
+      journal = { ...journal, changes: applyChanges(journal.changes, changes) };
+    } else {
+      // If this write fails, the next synchronization finds no journal and repeats it.
+      journal = undefined;
+      const { documents, ...rows } = snapshot;
+      await writeJson(basePath, { ...rows, packedDocuments: packDocuments(documents), syncedAt });
+      journal = createJournal(snapshot);
+    }
+    await writeJson(journalPath, { ...journal, syncedAt });
   }
 
   async function runSynchronization() {
-    const { snapshot, changes } = await fetchChanges();
-    if (signal.aborted) return snapshot;
-    const syncedAt = device.now().getTime();
-    const journal = changes
-      ? { ...state.journal, changes, syncedAt }
-      : {
-          baseCursor: snapshot.cursor,
-          changes: { ...EMPTY_SNAPSHOT, cursor: snapshot.cursor },
-          syncedAt,
-        };
-    if (!changes) await device.files.writeText(basePath, JSON.stringify(snapshot));
-    await device.files.writeText(journalPath, JSON.stringify(journal));
-    state = { snapshot, journal };
+    const previousSnapshot = snapshot ?? EMPTY_SNAPSHOT;
+    const fetchPage = (cursor) => api.get('/sync', { cursor });
+    const changes = await fetchAllChanges(fetchPage, previousSnapshot.cursor);
+    snapshot = applyChanges(previousSnapshot, changes);
+    syncedAt = device.now().getTime();
+    // On a full disk the app stays current from memory, and the files keep their data and its age.
+    if (!signal.aborted) await Promise.allSettled([writeFiles(changes)]);
     return snapshot;
   }
 
   return {
     /** Both return undefined before the first synchronization. */
-    getSnapshot: () => state?.snapshot,
-    getSyncedAt: () => state?.journal.syncedAt,
+    getSnapshot: () => snapshot,
+    getSyncedAt: () => syncedAt,
 
     /** Resolves to the current snapshot. Runs are sequential, so the files never go back in time. */
     synchronizeSnapshot() {
@@ -69,4 +70,16 @@ export async function createSnapshotStore({ device, api, sessionDirectory, signa
       return previousRun;
     },
   };
+}
+
+function createJournal({ cursor }) {
+  return { baseCursor: cursor, changes: { ...EMPTY_SNAPSHOT, cursor } };
+}
+
+function canAppendChanges(journal, changes) {
+  return (
+    journal !== undefined &&
+    !changes.isReset &&
+    countSnapshotRows(journal.changes) + countSnapshotRows(changes) <= MAX_JOURNAL_ROW_COUNT
+  );
 }

@@ -4,6 +4,7 @@ import {
   applyChanges,
   countSnapshotRows,
   EMPTY_SNAPSHOT,
+  fetchAllChanges,
   hasSameContent,
 } from '@lindero/domain/snapshot';
 import { LRUCache } from 'lru-cache';
@@ -26,18 +27,18 @@ export function createPortfolioCache({ database, clock }) {
     ignoreFetchAbort: true,
   });
 
-  async function refreshEntry(orgId, entry) {
-    let { snapshot } = entry;
-    let page;
-    do {
-      page = await listChanges({ database }, orgId, {
-        cursor: snapshot.cursor,
-        limit: PAGE_ROW_COUNT,
-      });
-      // V8 stores a wide query row as a hash table. A parsed copy is smaller and faster to scan.
-      snapshot = applyChanges(snapshot, JSON.parse(JSON.stringify(page)));
-    } while (page.hasMore);
+  async function fetchPage(orgId, cursor) {
+    const page = await listChanges({ database }, orgId, { cursor, limit: PAGE_ROW_COUNT });
+    // V8 stores a wide query row as a hash table. A parsed copy is smaller and faster to scan.
+    return JSON.parse(JSON.stringify(page));
+  }
 
+  async function refreshEntry(orgId, entry) {
+    const changes = await fetchAllChanges(
+      (cursor) => fetchPage(orgId, cursor),
+      entry.snapshot.cursor,
+    );
+    const snapshot = applyChanges(entry.snapshot, changes);
     const today = getToday(clock.now());
     const isUnchanged =
       entry.portfolio?.today === today && hasSameContent(snapshot, entry.snapshot);

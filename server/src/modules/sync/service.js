@@ -1,9 +1,23 @@
 import { EMPTY_SNAPSHOT, SNAPSHOT_COLLECTIONS } from '@lindero/domain/snapshot';
+import { z } from 'zod';
+import { decodeCursor, encodeCursor } from '../../pagination.js';
 import { fetchOrganization } from '../organizations/repository.js';
-import { decodeCursor, encodeCursor } from './cursor.js';
 import { fetchChangedRows } from './repository.js';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+/**
+ * `version` is the organization's change_version when the snapshot was last complete, or when its
+ * first page was read. `positions` holds the last row sent of each collection while pages remain,
+ * and is null once the snapshot is complete.
+ */
+const cursorSchema = z.object({
+  orgId: z.guid(),
+  version: z.int(),
+  positions: z
+    .record(z.enum(SNAPSHOT_COLLECTIONS), z.object({ changeVersion: z.int(), id: z.guid() }))
+    .nullable(),
+});
 
 /**
  * Returns the next page of the change feed: at most `limit` rows that changed after
@@ -12,7 +26,7 @@ const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 export function listChanges({ database }, orgId, { cursor: encodedCursor, limit }) {
   return database.withOrgReadTransaction(orgId, async (transaction) => {
     const organization = await fetchOrganization(transaction, orgId);
-    const clientCursor = encodedCursor ? decodeCursor(encodedCursor) : null;
+    const clientCursor = encodedCursor ? decodeCursor(encodedCursor, cursorSchema) : null;
     const isReset = !canResumeFeed(clientCursor, organization);
     const completeCursor = { orgId, version: organization.changeVersion, positions: null };
     const cursor = isReset
