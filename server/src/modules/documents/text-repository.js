@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { findSnippet } from './text-search.js';
+import { findSnippet, listCompletions } from './text-search.js';
 
 // Keeps the generated tsvector under PostgreSQL's limit of 1 MB.
 const MAX_INDEXED_CHARACTERS = 400_000;
@@ -19,8 +19,13 @@ export async function saveDocumentText(transaction, orgId, documentId, text) {
 
 /** Returns a tsquery for all of `words` or, with the `operator` `|`, any. The last can be a prefix. */
 export function buildTextQuery(words, operator = '&') {
-  const queryText = words.length === 0 ? '' : `${words.join(` ${operator} `)}:*`;
-  return sql`to_tsquery('spanish_unaccent', ${queryText})`;
+  if (words.length === 0) return sql`''::tsquery`;
+  const lastWord = words.at(-1);
+  // Each alternative repeats the other words, so that they match alone if the last is a stop word.
+  const alternatives = [`${lastWord}:*`, ...listCompletions(lastWord)].map((term) =>
+    words.with(-1, term).join(` ${operator} `),
+  );
+  return sql`to_tsquery('spanish_unaccent', ${alternatives.join(' | ')})`;
 }
 
 /** Selects the `documentId` of each document that contains every one of `words`. */
@@ -56,15 +61,4 @@ export async function fetchSnippets(transaction, orgId, documentIds, words) {
     .where('documentId', '=', sql`any(${documentIds})`)
     .execute();
   return new Map(rows.map((row) => [row.documentId, findSnippet(row.passage, words)]));
-}
-
-/** Returns a Map from document id to text. */
-export async function fetchDocumentTexts(transaction, orgId, documentIds) {
-  const rows = await transaction
-    .selectFrom('documentTexts')
-    .select(['documentId', 'content'])
-    .where('orgId', '=', orgId)
-    .where('documentId', '=', sql`any(${documentIds})`)
-    .execute();
-  return new Map(rows.map((row) => [row.documentId, row.content]));
 }
