@@ -7,6 +7,7 @@ import { createClassifier } from '@lindero/server/classification/classifier';
 import { parseConfig } from '@lindero/server/config';
 import { closeContext, createContext } from '@lindero/server/context';
 import { handleShutdownSignals, runCommand } from '@lindero/server/run-command';
+import { startApi } from '@lindero/server/start-api';
 import { startWorker } from '@lindero/server/start-worker';
 import { createDatabaseIfAbsent, getDevelopmentDatabaseUrl } from './database/databases.js';
 import { allowPreviewOrigin, startPhoneBundler, startPreviewBundler } from './expo-process.js';
@@ -36,7 +37,7 @@ await runCommand(async () => {
 
   const server = await buildServer(context);
   await allowPreviewOrigin(server, PREVIEW_PORT);
-  await server.listen({ host: config.HOST, port: config.PORT });
+  const stopApi = await startApi(server, context);
   const stopWorker = await startWorker(context);
   const apiUrl = config.PUBLIC_URL;
   const bundlers = [
@@ -46,7 +47,7 @@ await runCommand(async () => {
   process.on('exit', () => bundlers.forEach((bundler) => bundler.kill()));
 
   handleShutdownSignals(async () => {
-    await server.close();
+    await stopApi();
     await stopWorker();
     await closeContext(context);
   });

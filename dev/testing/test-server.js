@@ -17,7 +17,8 @@ import { registerTestRoutes } from './test-routes.js';
 /**
  * Starts the real server on loopback, with a temporary database and storage directory.
  * `dependencies` replace the default stand-ins, and `extendServer(server)` runs before it listens.
- * Without `hasWorker`, jobs wait for `runPendingJobs`.
+ * Without `hasWorker`, jobs wait for `runPendingJobs`. The API's periodic tasks never run, because
+ * their timers would race with a manual clock.
  */
 export async function startTestServer({ hasWorker = false, extendServer, ...dependencies } = {}) {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();

@@ -9,7 +9,6 @@ import { handleError, handleUnknownRoute } from './http/error-handler.js';
 import { acceptEmptyBodies } from './http/json-body.js';
 import { registerOpenApi } from './http/openapi.js';
 import { limitRequestRate } from './http/rate-limit.js';
-import { startPeriodicTasks } from './periodic-tasks.js';
 
 const MAX_BODY_BYTES = 256 * 1024;
 // Long enough for a 25 MB upload on a slow mobile connection.
@@ -53,15 +52,5 @@ export async function buildServer(context) {
   await server.register(registerConsole, { context, prefix: '/console' });
   await registerOpenApi(server);
   await server.register(registerApiRoutes, { context });
-
-  runPeriodicTasksWhileListening(server, context);
   return server;
-}
-
-function runPeriodicTasksWhileListening(server, context) {
-  let stopPeriodicTasks;
-  server.addHook('onListen', async () => {
-    stopPeriodicTasks = startPeriodicTasks(context, 'api');
-  });
-  server.addHook('onClose', async () => stopPeriodicTasks?.());
 }

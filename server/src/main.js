@@ -2,16 +2,17 @@ import { buildServer } from './build-server.js';
 import { closeContext } from './context.js';
 import { createProductionContext } from './production-context.js';
 import { handleShutdownSignals, runCommand } from './run-command.js';
+import { startApi } from './start-api.js';
 import { startWorker } from './start-worker.js';
 
 await runCommand(async () => {
   const context = await createProductionContext(process.env);
   const server = await buildServer(context);
   const stopWorker = await startWorker(context);
-  await server.listen({ host: context.config.HOST, port: context.config.PORT });
+  const stopApi = await startApi(server, context);
 
   handleShutdownSignals(async () => {
-    await server.close();
+    await stopApi();
     await stopWorker();
     await closeContext(context);
   });
