@@ -9,13 +9,7 @@ const MAX_PASSWORD_LENGTH = 200;
 const INVALID_EMAIL_MESSAGE = 'Escribe un correo válido';
 const INVALID_CODE_MESSAGE = `Escribe los ${MAGIC_CODE_LENGTH} dígitos del código`;
 
-export const emailSchema = z
-  .string('Escribe tu correo')
-  .trim()
-  .toLowerCase()
-  .min(1, 'Escribe tu correo')
-  .max(254, INVALID_EMAIL_MESSAGE)
-  .pipe(z.email(INVALID_EMAIL_MESSAGE));
+export const emailSchema = createEmailSchema('Escribe tu correo');
 
 const passwordSchema = z
   .string('Escribe tu contraseña')
@@ -51,7 +45,7 @@ export const magicLinkVerificationSchema = z.object({
 });
 
 export const newUserSchema = z.object({
-  email: emailSchema,
+  email: createEmailSchema('Escribe el correo'),
   displayName: createRequiredTextSchema(80, 'Escribe el nombre'),
   role: z.enum(ROLES, 'Elige un rol'),
 });
@@ -59,3 +53,13 @@ export const newUserSchema = z.object({
 export const userChangesSchema = newUserSchema.omit({ email: true });
 
 export const organizationNameSchema = createRequiredTextSchema(120, 'Escribe el nombre');
+
+function createEmailSchema(requiredMessage) {
+  return z
+    .string(requiredMessage)
+    .trim()
+    .toLowerCase()
+    .min(1, requiredMessage)
+    .max(254, INVALID_EMAIL_MESSAGE)
+    .pipe(z.email(INVALID_EMAIL_MESSAGE));
+}

@@ -10,7 +10,7 @@ import {
   idSchema,
 } from './field-schemas.js';
 import { hasRole } from './roles.js';
-import { formatCount } from './text.js';
+import { formatCount, uncapitalizeText } from './text.js';
 
 export const PROCEDURE_KIND_LABELS = { tramite: 'Trámite', renovacion: 'Renovación' };
 export const PROCEDURE_KINDS = Object.keys(PROCEDURE_KIND_LABELS);
@@ -130,7 +130,7 @@ export function findOpenProcedure(procedures, documentId) {
 
 /** Returns the fields with which "Renovar" prefills the form. The user supplies the cost. */
 export function buildRenewalFields({ document, documentType, ownerId, today }) {
-  const title = `Renovar ${formatDocumentTitle(documentType, document.label)}`;
+  const title = `Renovar ${uncapitalizeText(formatDocumentTitle(documentType, document.label))}`;
   return {
     propertyId: document.propertyId,
     title: title.slice(0, MAX_TITLE_LENGTH),

@@ -16,6 +16,11 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** "Uso de suelo" becomes "uso de suelo". An initial acronym, as in "DRO anual", stays. */
+export function uncapitalizeText(text) {
+  return text.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
+}
+
 /** "12,345". `integer` is a number or a string of digits. */
 export function formatInteger(integer) {
   return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { formatCount, formatFileSize, formatList, getInitials, normalizeText } from './text.js';
+import {
+  formatCount,
+  formatFileSize,
+  formatList,
+  getInitials,
+  normalizeText,
+  uncapitalizeText,
+} from './text.js';
 
 test('normalizeText removes case, diacritics and extra spaces', () => {
   expect(normalizeText('  Peña   ÁGUILAS ')).toBe('pena aguilas');
@@ -20,6 +27,14 @@ test.each([
   [['agua', 'hielo'], 'agua y hielo'],
 ])('formatList(%j) is "%s"', (items, expected) => {
   expect(formatList(items)).toBe(expected);
+});
+
+test.each([
+  ['Uso de suelo', 'uso de suelo'],
+  ['Área común', 'área común'],
+  ['DRO anual', 'DRO anual'],
+])('uncapitalizeText("%s") is "%s"', (text, expected) => {
+  expect(uncapitalizeText(text)).toBe(expected);
 });
 
 test('formatFileSize does not round a size down to a limit', () => {

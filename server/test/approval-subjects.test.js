@@ -103,6 +103,14 @@ describe('an expense request', () => {
     );
   });
 
+  test('still prevents deleting the expense once approved', async () => {
+    await decideApproval(admin, approval.id);
+
+    const { body } = await member.delete(`/procedures/${procedure.id}/expenses/${expense.id}`);
+
+    expect(body.code).toBe('expense_approved');
+  });
+
   test('is withdrawn when the procedure is cancelled', async () => {
     await transitionProcedure(member, procedure.id, 'cancelado');
 

@@ -153,6 +153,20 @@ describe('requesting and deciding', () => {
     },
   );
 
+  test('the timeline has the state of each request', async () => {
+    await decideApproval(admin, (await requestProcedureApproval(member)).id, REJECTION);
+    await requestProcedureApproval(member);
+
+    const { stageChanges } = await getProcedure(member, procedure.id);
+
+    expect(stageChanges.map(({ approvalState }) => approvalState)).toEqual([
+      null,
+      'rejected',
+      null,
+      'pending',
+    ]);
+  });
+
   test('the change feed carries the approved amount beside the cost', async () => {
     const approval = await requestProcedureApproval(member, { amountMxn: '8,000' });
     const { cursor } = (await admin.get('/sync')).body;

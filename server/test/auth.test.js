@@ -4,6 +4,7 @@ import { createAdmin, TEST_PASSWORD } from '@lindero/dev/testing/fixtures';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { buildServer } from '../src/build-server.js';
 import { closeContext, createContext } from '../src/context.js';
+import { purgeExpiredCredentials } from '../src/modules/auth/session-service.js';
 import { MS_PER_DAY, setUpServer } from './set-up-server.js';
 
 const FIFTEEN_MINUTES_MS = 15 * 60_000;
@@ -210,6 +211,21 @@ describe('a session', () => {
     server.clock.advanceTime(91 * MS_PER_DAY);
 
     expect((await admin.get('/me')).status).toBe(401);
+  });
+
+  test.each([
+    [89, 1],
+    [91, 0],
+  ])('unused for %i days leaves %i rows after the purge', async (dayCount, expectedCount) => {
+    server.clock.advanceTime(dayCount * MS_PER_DAY);
+
+    await purgeExpiredCredentials(server.context);
+
+    const sessions = directory
+      .selectFrom('sessions')
+      .select('id')
+      .where('userId', '=', admin.user.id);
+    expect(await sessions.execute()).toHaveLength(expectedCount);
   });
 
   test('is extended by use', async () => {

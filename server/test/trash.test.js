@@ -36,6 +36,13 @@ describe('deleting a document', () => {
     expect((await member.delete(`/documents/${deed.id}`)).status).toBe(204);
   });
 
+  test('is refused in an archived property', async () => {
+    const deed = await fileDeed();
+    await admin.patch(`/properties/${propertyId}`, { archived: true });
+
+    expect((await admin.delete(`/documents/${deed.id}`)).body.code).toBe('property_archived');
+  });
+
   test('makes its file unavailable', async () => {
     const deed = await createDeletedDeed();
 

@@ -31,6 +31,10 @@ export const UNREAD_OUTCOMES = {
     state: 'needs_review',
     reviewReason: 'Tiene demasiadas páginas para leerlo. Captura sus datos',
   },
+  too_complex: {
+    state: 'needs_review',
+    reviewReason: 'El PDF es demasiado complejo para leerlo. Captura sus datos',
+  },
   interrupted: {
     state: 'needs_review',
     reviewReason: 'No pudimos terminar de leerlo. Captura sus datos',

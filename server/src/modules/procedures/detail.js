@@ -20,7 +20,20 @@ export async function loadProcedureDetail(transaction, actor, procedure) {
   return {
     ...attachLatestApproval(procedure),
     ...entries,
+    stageChanges: attachApprovalStates(entries.stageChanges, approvals),
     expenses,
     expenseTotalMxn: sumAmounts(countedExpenses.map((expense) => expense.amountMxn)),
   };
+}
+
+/** Each request about the procedure itself made one change to `en_aprobacion`, in the same order. */
+function attachApprovalStates(stageChanges, approvals) {
+  const requestChanges = stageChanges.filter(({ stage }) => stage === 'en_aprobacion');
+  const oldestFirstRequests = approvals
+    .filter(({ subjectType }) => subjectType === 'procedure')
+    .reverse();
+  return stageChanges.map((change) => ({
+    ...change,
+    approvalState: oldestFirstRequests[requestChanges.indexOf(change)]?.state ?? null,
+  }));
 }

@@ -1,3 +1,4 @@
+import { APPROVAL_STATES } from '@lindero/domain/approvals';
 import { PROCEDURE_KINDS, PROCEDURE_STAGES } from '@lindero/domain/procedures';
 import { z } from 'zod';
 import { approvalSchema } from '../approvals/schemas.js';
@@ -29,7 +30,14 @@ const latestApprovalSchema = approvalSchema.nullable().describe('The latest requ
 export const procedureDetailSchema = procedureSchema.extend({
   approval: latestApprovalSchema,
   stageChanges: z.array(
-    entrySchema.extend({ stage: z.enum(PROCEDURE_STAGES), note: z.string().nullable() }),
+    entrySchema.extend({
+      stage: z.enum(PROCEDURE_STAGES),
+      note: z.string().nullable(),
+      approvalState: z
+        .enum(APPROVAL_STATES)
+        .nullable()
+        .describe('The state of the request that entered en_aprobacion'),
+    }),
   ),
   expenses: z.array(
     entrySchema.extend({

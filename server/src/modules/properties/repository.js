@@ -27,14 +27,13 @@ export function fetchPropertyAddresses(transaction, orgId) {
     .execute();
 }
 
-/** Returns the name and municipality of the active properties, or of those among `propertyIds`. */
+/** Returns the name and municipality of the active properties among `propertyIds`. */
 export function fetchPropertyNames(transaction, orgId, propertyIds) {
   return transaction
     .selectFrom('properties')
     .select(['id', 'name', 'municipality'])
     .where((builder) => builder.and({ orgId, archived: false }))
-    .$if(propertyIds !== undefined, (builder) => builder.where('id', '=', sql`any(${propertyIds})`))
-    .orderBy('name')
+    .where('id', '=', sql`any(${propertyIds})`)
     .execute();
 }
 
