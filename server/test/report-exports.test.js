@@ -32,7 +32,8 @@ describe('the PDF', () => {
     beforeAll(async () => {
       const admin = await createAdmin(server);
       const { id: propertyId } = await createProperty(admin, { name: 'Peñón Águila' });
-      await Promise.all(Array.from({ length: 4 }, () => createProperty(admin)));
+      await createProperty(admin, { name: 'Łódź Ωмега ≥ 500 m²' });
+      await Promise.all(Array.from({ length: 3 }, () => createProperty(admin)));
       await createFiledDocument(admin, { propertyId, typeKey: 'predial', expiresOn: '2026-12-31' });
       const items = buildReviewItems({ totalCount: 4, doneCount: 1 });
       await createReview(admin, { propertyId, items });
@@ -47,6 +48,10 @@ describe('the PDF', () => {
 
     test('lists an expired document with its property and date', () => {
       expect(pageTexts.join(' ')).toContain('Peñón Águila Predial 31 dic 2026');
+    });
+
+    test('prints characters beyond the Spanish alphabet', () => {
+      expect(pageTexts.join(' ')).toContain('Łódź Ωмега ≥ 500 m²');
     });
 
     test('shows the progress of a review', () => {

@@ -1,8 +1,9 @@
+import { Readable } from 'node:stream';
 import { getDocumentFileName } from '@lindero/domain/file-names';
 import { REVIEW_FLAG_LABELS } from '@lindero/domain/reviews';
 import { DETAIL_COLUMNS, STATUS_COLUMNS, TITLE_COLUMN } from './document-columns.js';
 import { createWorkbook } from './workbook.js';
-import { createZipStream } from './zip-stream.js';
+import { addStoredFiles, createZipStream } from './zip-stream.js';
 
 const INDEX_FILE_NAME = 'Índice.xlsx';
 // A document with one of these flags is not in the property's expediente, so it is never shared.
@@ -45,7 +46,8 @@ function createIndexedZip(context, { property, rows, columns }) {
       entryPath: getDocumentFileName({ document, documentType, property }),
     }));
 
-  async function createIndexFiles(entryPathsByStorageKey) {
+  return createZipStream(context.clock, async (zip) => {
+    const entryPathsByStorageKey = await addStoredFiles(context, zip, storedFiles);
     const fileColumn = {
       header: 'Archivo',
       width: 70,
@@ -54,10 +56,8 @@ function createIndexedZip(context, { property, rows, columns }) {
         (entryPathsByStorageKey.get(document.storageKey) ?? 'No incluido: archivo no disponible'),
     };
     const sheet = { name: 'Índice', columns: [...columns, fileColumn], rows };
-    return [{ entryPath: INDEX_FILE_NAME, bytes: await createWorkbook([sheet]) }];
-  }
-
-  return createZipStream(context, { storedFiles, createIndexFiles });
+    await zip.addFile(INDEX_FILE_NAME, Readable.from(await createWorkbook([sheet])));
+  });
 }
 
 function describeItemProblem({ flag, document }) {

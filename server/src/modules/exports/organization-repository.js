@@ -1,34 +1,16 @@
-import { fetchOrganization } from '../organizations/repository.js';
-import { fetchUsers } from '../users/repository.js';
+import { sql } from 'kysely';
 
-/** Credentials, and each user's alerts and conversations, are not the organization's to export. */
-const EXPORTED_TABLES = [
-  'documentTypes',
-  'properties',
-  'documents',
-  'procedures',
-  'procedureDocuments',
-  'procedureStageChanges',
-  'procedureExpenses',
-  'procedureComments',
-  'approvals',
-  'reviews',
-  'reviewItems',
-  'auditEvents',
-];
+const BATCH_ROW_COUNT = 1000;
 
-/** Returns the organization's rows, keyed by table name. */
-export async function fetchOrganizationTables(transaction, orgId) {
-  const tables = {
-    organizations: [await fetchOrganization(transaction, orgId)],
-    users: await fetchUsers(transaction, orgId),
-  };
-  for (const table of EXPORTED_TABLES) {
-    tables[table] = await transaction
-      .selectFrom(table)
-      .selectAll()
-      .where('orgId', '=', orgId)
-      .execute();
-  }
-  return tables;
+/** Yields every row that the organization has in `table`, in non-empty batches. */
+export async function* fetchRowBatches(transaction, orgId, table) {
+  const query = transaction.selectFrom(table).selectAll().where('orgId', '=', orgId);
+  await sql`declare exported_rows no scroll cursor for ${query}`.execute(transaction);
+  const fetchStatement = sql`fetch ${sql.lit(BATCH_ROW_COUNT)} from exported_rows`;
+  let rows;
+  do {
+    ({ rows } = await fetchStatement.execute(transaction));
+    if (rows.length > 0) yield rows;
+  } while (rows.length === BATCH_ROW_COUNT);
+  await sql`close exported_rows`.execute(transaction);
 }

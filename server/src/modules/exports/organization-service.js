@@ -1,86 +1,69 @@
+import { spawn } from 'node:child_process';
+import { PassThrough } from 'node:stream';
+import { fileURLToPath } from 'node:url';
 import { getToday } from '@lindero/domain/calendar-dates';
-import { groupRows, indexById } from '@lindero/domain/collections';
 import { formatDate } from '@lindero/domain/date-formatting';
-import {
-  buildFileName,
-  getDocumentFileName,
-  sanitizeFileName,
-  ZIP_MIME_TYPE,
-} from '@lindero/domain/file-names';
+import { buildFileName, ZIP_MIME_TYPE } from '@lindero/domain/file-names';
+import { RequestError } from '../../errors.js';
 import { recordAuditEvent } from '../audit/service.js';
-import { fetchOrganizationTables } from './organization-repository.js';
-import { buildOrganizationSheets } from './organization-sheets.js';
-import { createWorkbook } from './workbook.js';
-import { createZipStream } from './zip-stream.js';
+import { fetchOrganization } from '../organizations/repository.js';
+
+const PROCESS_PATH = fileURLToPath(new URL('organization-process.js', import.meta.url));
+// Not 1: the second request of a double click can arrive before the first one is cancelled.
+const MAX_EXPORT_COUNT_PER_ORGANIZATION = 2;
+
+const orgIdsByOpenStream = new Map();
 
 /** Returns `{ fileName, mimeType, body }` of a ZIP with every file, a workbook and JSON tables. */
 export async function exportOrganization(context, actor) {
-  const { database, clock } = context;
-  const { orgId } = actor;
-  await database.withOrgTransaction(orgId, (transaction) =>
-    recordAuditEvent(context, transaction, actor, {
-      action: 'organization.exported',
-      subjectId: orgId,
-      summary: 'Exportó todos los archivos y datos',
-    }),
-  );
-  const tables = await database.withOrgReadTransaction(orgId, (transaction) =>
-    fetchOrganizationTables(transaction, orgId),
-  );
-  const [organization] = tables.organizations;
-  return {
-    fileName: buildFileName(
-      ['Lindero', organization.name, formatDate(getToday(clock.now()))],
-      'zip',
-    ),
-    mimeType: ZIP_MIME_TYPE,
-    body: createZipStream(context, {
-      storedFiles: listStoredFiles(tables),
-      createIndexFiles: (entryPathsByStorageKey) => createDataFiles(tables, entryPathsByStorageKey),
-    }),
-  };
+  const body = openExportStream(actor.orgId);
+  try {
+    const organization = await recordExport(context, actor);
+    startExportProcess(context, actor.orgId, body);
+    const nameParts = ['Lindero', organization.name, formatDate(getToday(context.clock.now()))];
+    return { fileName: buildFileName(nameParts, 'zip'), mimeType: ZIP_MIME_TYPE, body };
+  } catch (error) {
+    body.destroy();
+    throw error;
+  }
 }
 
-function listStoredFiles({ documents, properties, documentTypes }) {
-  const propertiesById = indexById(properties);
-  const documentTypesById = indexById(documentTypes);
-  const directoriesByPropertyId = assignPropertyDirectories(properties);
-  const getDirectory = ({ deletedAt, version, propertyId }) => {
-    if (deletedAt) return 'Papelera';
-    return version === null
-      ? 'Por revisar'
-      : `Inmuebles/${directoriesByPropertyId.get(propertyId)}`;
-  };
-  return documents.map((document) => {
-    const fileName = getDocumentFileName({
-      document,
-      documentType: documentTypesById.get(document.typeId),
-      property: propertiesById.get(document.propertyId),
+/** Throws 429 when the organization already has the maximum number of open streams. */
+function openExportStream(orgId) {
+  const openCount = [...orgIdsByOpenStream.values()].filter((id) => id === orgId).length;
+  if (openCount >= MAX_EXPORT_COUNT_PER_ORGANIZATION) {
+    throw new RequestError(429, 'export_in_progress', 'Ya hay una exportación en curso');
+  }
+  const stream = new PassThrough();
+  orgIdsByOpenStream.set(stream, orgId);
+  return stream.on('close', () => orgIdsByOpenStream.delete(stream));
+}
+
+/** Returns the organization. */
+function recordExport(context, actor) {
+  return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
+    await recordAuditEvent(context, transaction, actor, {
+      action: 'organization.exported',
+      subjectId: actor.orgId,
+      summary: 'Exportó todos los archivos y datos',
     });
-    return { storageKey: document.storageKey, entryPath: `${getDirectory(document)}/${fileName}` };
+    return fetchOrganization(transaction, actor.orgId);
   });
 }
 
-/** Properties with the same name must not share a directory. */
-function assignPropertyDirectories(properties) {
-  const groups = groupRows(properties, ({ name }) => sanitizeFileName(name).toLowerCase());
-  const entries = [...groups.values()].flatMap((group) =>
-    group.map(({ id, name, municipality }, index) => {
-      const suffix =
-        group.length === 1 ? '' : ` - ${sanitizeFileName(municipality)} (${index + 1})`;
-      return [id, `${sanitizeFileName(name)}${suffix}`];
-    }),
-  );
-  return new Map(entries);
-}
-
-async function createDataFiles(tables, entryPathsByStorageKey) {
-  const workbookBytes = await createWorkbook(
-    buildOrganizationSheets(tables, entryPathsByStorageKey),
-  );
-  const tableFiles = Object.entries(tables).map(([table, rows]) => ({
-    entryPath: `Datos/${table}.json`,
-    bytes: Buffer.from(JSON.stringify(rows)),
-  }));
-  return [{ entryPath: 'Datos.xlsx', bytes: workbookBytes }, ...tableFiles];
+/** A child process keeps the export's CPU time and memory out of the process that serves requests. */
+function startExportProcess({ config, logger }, orgId, outputStream) {
+  const { DATABASE_URL, STORAGE_DIRECTORY } = config;
+  const child = spawn(process.execPath, [PROCESS_PATH, orgId], {
+    env: { ...process.env, DATABASE_URL, STORAGE_DIRECTORY, LOG_LEVEL: logger.level },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  child.on('error', (error) => outputStream.destroy(error));
+  // Only a successful exit ends the download, so that a partial ZIP never looks complete.
+  child.stdout.pipe(outputStream, { end: false });
+  child.on('close', (exitCode, signalName) => {
+    if (exitCode === 0) outputStream.end();
+    else outputStream.destroy(new Error(`Export process exited with ${signalName ?? exitCode}`));
+  });
+  outputStream.on('close', () => child.kill());
 }

@@ -38,12 +38,7 @@ export function createPortfolioWorkbook({ properties, documentTypesById, today }
   const sortedProperties = properties.toSorted((first, second) =>
     nameCollator.compare(first.name, second.name),
   );
-  const slotRows = sortedProperties.flatMap((property) =>
-    property.slots.map(({ kind, status, reason, document, typeId }) => {
-      const documentType = documentTypesById.get(typeId);
-      return { kind, status, reason, document, documentType, property };
-    }),
-  );
+  const slotRows = generateSlotRows(sortedProperties, documentTypesById);
   return createWorkbook([
     { name: 'Documentos', columns: buildSlotColumns(today), rows: slotRows },
     {
@@ -52,6 +47,15 @@ export function createPortfolioWorkbook({ properties, documentTypesById, today }
       rows: sortedProperties.map((property) => ({ property })),
     },
   ]);
+}
+
+function* generateSlotRows(properties, documentTypesById) {
+  for (const property of properties) {
+    for (const { kind, status, reason, document, typeId } of property.slots) {
+      const documentType = documentTypesById.get(typeId);
+      yield { kind, status, reason, document, documentType, property };
+    }
+  }
 }
 
 function buildSlotColumns(today) {

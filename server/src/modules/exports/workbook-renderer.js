@@ -17,12 +17,13 @@ const CELL_BUILDERS = {
   date: (value) => ({ type: Date, value: new Date(value), format: 'dd/mm/yyyy' }),
 };
 
-/** The worker thread's half of `createWorkbook`. Each row is an array of values. */
+/** The worker thread's half of `createWorkbook`. */
 export default function renderWorkbook(sheets) {
   return writeExcelFile(sheets.map(buildSheet)).toBuffer();
 }
 
-function buildSheet({ name, columns, rows }) {
+function buildSheet({ name, columns, valueBatches }) {
+  const rows = valueBatches.flatMap((batch) => JSON.parse(batch));
   const headerCells = columns.map(({ header }) => ({ value: header, ...HEADER_STYLE }));
   const buildCell = (value, index) =>
     value === null ? null : CELL_BUILDERS[columns[index].type](value);

@@ -3,32 +3,36 @@ import { renderInThread } from './render-pool.js';
 
 const RENDERER_URL = new URL('workbook-renderer.js', import.meta.url);
 const DEFAULT_COLUMN_WIDTH = 16;
-const ROW_BATCH_SIZE = 5000;
+const ROW_BATCH_SIZE = 500;
 
 /**
  * Resolves to the bytes of an XLSX file. A sheet is `{ name, columns, rows }`, and a column is
  * `{ header, getValue(row), type, width }`, with `width` in characters. `type` is `text` (the
  * default), `integer`, `percent` (0 to 100), `amount` (a decimal string) or `date` (YYYY-MM-DD).
- * A null or undefined value leaves its cell empty.
+ * `rows` is any iterable. A null or undefined value leaves its cell empty.
  */
 export async function createWorkbook(sheets) {
   return renderInThread(RENDERER_URL, await Promise.all(sheets.map(evaluateSheet)));
 }
 
-/** Replaces each row by its values, because `getValue` cannot be sent to another thread. */
+/**
+ * Replaces `rows` by `valueBatches`, the JSON texts of their values: `getValue` cannot be sent to
+ * another thread, and cloning every value at once would block the event loop.
+ */
 async function evaluateSheet({ name, columns, rows }) {
-  const valueRows = [];
+  const valueBatches = [];
+  let batch = [];
   for (const row of rows) {
-    valueRows.push(columns.map(({ getValue }) => getValue(row) ?? null));
-    if (valueRows.length % ROW_BATCH_SIZE === 0) await setImmediate();
+    batch.push(columns.map(({ getValue }) => getValue(row) ?? null));
+    if (batch.length < ROW_BATCH_SIZE) continue;
+    valueBatches.push(JSON.stringify(batch));
+    batch = [];
+    await setImmediate();
   }
-  return {
-    name,
-    columns: columns.map(({ header, type = 'text', width = DEFAULT_COLUMN_WIDTH }) => ({
-      header,
-      type,
-      width,
-    })),
-    rows: valueRows,
-  };
+  valueBatches.push(JSON.stringify(batch));
+  return { name, columns: columns.map(describeColumn), valueBatches };
+}
+
+function describeColumn({ header, type = 'text', width = DEFAULT_COLUMN_WIDTH }) {
+  return { header, type, width };
 }

@@ -1,51 +1,50 @@
 import path from 'node:path';
 import { addAbortSignal } from 'node:stream';
-import { finished } from 'node:stream/promises';
-import yazl from 'yazl';
+import ZipStream from 'zip-stream';
 
 /**
- * Returns a readable stream of a ZIP file. It opens one stored file at a time, and destroying the
- * stream closes that file.
- *
- * `storedFiles` is an iterable of `{ storageKey, entryPath }`, where each segment of `entryPath`
- * comes from `@lindero/domain/file-names`. A repeated key is written once, a repeated path gets a
- * number, and a file that is missing from storage is logged and omitted.
- *
- * `createIndexFiles(entryPathsByStorageKey)` runs last, with a Map of the files that were written,
- * and resolves to more entries: `[{ entryPath, bytes }]`.
+ * Returns a readable stream of the ZIP file that `writeEntries(zip)` writes, one entry at a time.
+ * `zip.addFile(entryPath, source, { compress })` resolves to the entry's final path once the
+ * stream `source` has been written: a repeated path gets a number. Each segment of `entryPath` must
+ * come from `@lindero/domain/file-names`. Destroying the returned stream destroys the open source.
  */
-export function createZipStream(context, { storedFiles, createIndexFiles }) {
-  const zipFile = new yazl.ZipFile();
-  const { outputStream } = zipFile;
+export function createZipStream(clock, writeEntries) {
+  const zipStream = new ZipStream();
   const abortController = new AbortController();
-  // PDF, JPEG and XLSX files are already compressed.
-  const entryOptions = { mtime: context.clock.now(), compress: false };
-  // A failure aborts the download, so that a partial ZIP never looks complete.
-  const failStream = (error) => outputStream.destroy(error);
+  const allocatePath = createPathAllocator();
+  const date = clock.now();
 
-  async function writeEntries() {
-    const entryPathsByStorageKey = new Map();
-    const allocatePath = createPathAllocator();
-    for (const { storageKey, entryPath } of storedFiles) {
-      if (entryPathsByStorageKey.has(storageKey)) continue;
-      const fileStream = await openStoredFile(context, storageKey);
-      if (fileStream === null) continue;
-      const uniquePath = allocatePath(entryPath);
-      addAbortSignal(abortController.signal, fileStream).on('error', failStream);
-      zipFile.addReadStream(fileStream, uniquePath, entryOptions);
-      await finished(fileStream);
-      entryPathsByStorageKey.set(storageKey, uniquePath);
-    }
-    for (const { entryPath, bytes } of await createIndexFiles(entryPathsByStorageKey)) {
-      zipFile.addBuffer(bytes, allocatePath(entryPath), entryOptions);
-    }
-    zipFile.end();
+  function addFile(entryPath, source, { compress = false } = {}) {
+    const name = allocatePath(entryPath);
+    return new Promise((resolve, reject) => {
+      addAbortSignal(abortController.signal, source).on('error', reject);
+      zipStream.entry(source, { name, date, store: !compress }, (error) =>
+        error ? reject(error) : resolve(name),
+      );
+    });
   }
 
-  outputStream.on('close', () => abortController.abort());
-  zipFile.on('error', failStream);
-  writeEntries().catch(failStream);
-  return outputStream;
+  zipStream.on('close', () => abortController.abort());
+  writeEntries({ addFile }).then(
+    () => zipStream.finalize(),
+    // A failure aborts the download, so that a partial ZIP never looks complete.
+    (error) => zipStream.destroy(error),
+  );
+  return zipStream;
+}
+
+/**
+ * Adds each `{ storageKey, entryPath }` of `storedFiles` to `zip`, and returns a Map from storage
+ * key to final path. A repeated key is written once, and a missing file is logged and omitted.
+ */
+export async function addStoredFiles(context, zip, storedFiles) {
+  const entryPathsByStorageKey = new Map();
+  for (const { storageKey, entryPath } of storedFiles) {
+    if (entryPathsByStorageKey.has(storageKey)) continue;
+    const source = await openStoredFile(context, storageKey);
+    if (source) entryPathsByStorageKey.set(storageKey, await zip.addFile(entryPath, source));
+  }
+  return entryPathsByStorageKey;
 }
 
 /** Returns null when the file is missing. */

@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { formatLongDate } from '@lindero/domain/date-formatting';
 import PDFDocument from 'pdfkit';
+import decompressWoff2 from 'woff2-encoder/decompress';
 import { drawText } from './drawing.js';
 import { drawSummaryPage } from './summary-page.js';
 import { drawTables } from './table-layout.js';
@@ -11,7 +13,7 @@ const PAGE_NUMBER_WIDTH = 90;
 const require = createRequire(import.meta.url);
 
 /** Resolves to the bytes of the report's PDF. It runs in a worker thread. */
-export default function renderReportPdf({ organizationName, report, tables }) {
+export default async function renderReportPdf({ organizationName, report, tables }) {
   const title = `Reporte del portafolio al ${formatLongDate(report.today)}`;
   const pdf = new PDFDocument({
     size: [PAGE.width, PAGE.height],
@@ -21,14 +23,20 @@ export default function renderReportPdf({ organizationName, report, tables }) {
     displayTitle: true,
     info: { Title: title, Author: organizationName, Creator: 'Lindero' },
   });
-  for (const [name, moduleName] of Object.entries(FONT_MODULES)) {
-    pdf.registerFont(name, require.resolve(moduleName));
-  }
+  await registerFonts(pdf);
   drawSummaryPage(pdf, { organizationName, report });
   drawTables(pdf, tables);
   drawFooters(pdf, `${title} · ${organizationName}`);
   pdf.end();
   return buffer(pdf);
+}
+
+/** Converts each font to TrueType, because pdfkit cannot subset the accented glyphs of WOFF2. */
+async function registerFonts(pdf) {
+  for (const [name, moduleName] of Object.entries(FONT_MODULES)) {
+    const woff2Bytes = await readFile(require.resolve(moduleName));
+    pdf.registerFont(name, await decompressWoff2(woff2Bytes));
+  }
 }
 
 function drawFooters(pdf, text) {

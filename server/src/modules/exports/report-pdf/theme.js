@@ -27,11 +27,10 @@ export const STATUS_COLORS = {
   faltante: '#C3CEDC',
 };
 
-/** TrueType files, because pdfkit cannot subset the accented glyphs of a WOFF2 file. */
 export const FONT_MODULES = {
-  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  semibold: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
-  extrabold: '@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf',
+  regular: 'inter-ui/web/Inter-Regular.woff2',
+  semibold: 'inter-ui/web/Inter-SemiBold.woff2',
+  extrabold: 'inter-ui/web/Inter-ExtraBold.woff2',
 };
 
 export const TEXT_STYLES = {
