@@ -98,6 +98,13 @@ async function captureReview({ page, captureState }) {
   await page.getByRole('link', { name: 'IMG_0412.pdf' }).click();
   await clickButton(page, 'Guardar en el expediente');
   await captureState('review-item-error');
+  const propertyPicker = page.getByRole('combobox', { name: 'Inmueble' });
+  await propertyPicker.fill('za');
+  await page.getByRole('option', { name: 'Torre Niza' }).waitFor();
+  await captureState('review-item-search');
+  await propertyPicker.fill('Hotel');
+  await page.getByRole('status').getByText('Ningún inmueble coincide').waitFor();
+  await captureState('review-item-no-results');
 }
 
 async function captureDocumentTypes({ page, captureState }) {

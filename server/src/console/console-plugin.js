@@ -6,10 +6,11 @@ import staticFiles from '@fastify/static';
 import { convertToRequestError, handleError, handleUnknownRoute } from '../http/error-handler.js';
 import { createTaskPool } from '../modules/imports/task-pool.js';
 import { registerCookies } from './cookies.js';
-import { isScriptRequest, registerViews, renderPage } from './rendering.js';
+import { isScriptRequest, registerViews, renderAdminPage, renderPage } from './rendering.js';
 import { registerActivityRoutes } from './routes/activity.js';
 import { registerBulkUploadRoutes } from './routes/bulk-upload.js';
 import { registerDocumentTypeRoutes } from './routes/document-types.js';
+import { registerExportRoutes } from './routes/export.js';
 import { registerHomeRoute } from './routes/home.js';
 import { registerPasswordRoutes } from './routes/passwords.js';
 import { registerPropertyImportRoutes } from './routes/property-import.js';
@@ -18,10 +19,10 @@ import { registerSignInRoutes } from './routes/sign-in.js';
 import { registerUserRoutes } from './routes/users.js';
 import { createSessionHook, requireAdmin } from './session.js';
 
+const STALE_FORM_MESSAGE = 'El formulario venció. Ábrelo de nuevo';
 const ASSET_DIRECTORY = fileURLToPath(new URL('assets', import.meta.url));
-const FONT_DIRECTORY = path.join(
-  createRequire(import.meta.url).resolve('@fontsource/inter'),
-  '../files',
+const FONT_DIRECTORY = path.dirname(
+  createRequire(import.meta.url).resolve('inter-ui/web-latin/Inter-Regular-subset.woff2'),
 );
 
 /** Register with the prefix `/console`. */
@@ -40,7 +41,7 @@ async function registerPages(server, { context }) {
   await registerCookies(server, context.config);
   await registerViews(server);
   server.addHook('onRequest', createSessionHook(context));
-  server.setErrorHandler(handlePageError);
+  server.setErrorHandler((error, request, reply) => handlePageError(context, error, reply));
 
   registerHomeRoute(server, context);
   registerSignInRoutes(server, context);
@@ -57,17 +58,22 @@ async function registerAdminPages(server, { context }) {
   registerBulkUploadRoutes(server, context);
   registerReviewRoutes(server, context);
   registerActivityRoutes(server, context);
+  registerExportRoutes(server, context);
 }
 
-/** The error page reads nothing from the database, so it also renders during an outage. */
-function handlePageError(error, request, reply) {
+function handlePageError(context, error, reply) {
+  const { request } = reply;
   if (isScriptRequest(request)) return handleError(error, request, reply);
   const { statusCode, code, message } = convertToRequestError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
   const isStaleForm = String(error.code).startsWith('FST_CSRF');
-  return renderPage(reply.status(statusCode), 'error', {
-    statusCode,
-    code,
-    message: isStaleForm ? 'El formulario venció. Ábrelo de nuevo' : message,
-  });
+  const data = { statusCode, code, message: isStaleForm ? STALE_FORM_MESSAGE : message };
+  // A download that fails before its first byte has already set these headers.
+  reply.status(statusCode).removeHeader('content-disposition').removeHeader('content-type');
+
+  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  // The navigation reads the database, which can be the cause of a server error.
+  const hasNavigation = request.actor && statusCode < 500;
+  return hasNavigation
+    ? renderAdminPage(context, reply, 'error', data)
+    : renderPage(reply, 'error', data);
 }

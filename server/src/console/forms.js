@@ -1,4 +1,8 @@
+import { createOptionalTextSchema } from '@lindero/domain/field-schemas';
+import { z } from 'zod';
 import { RequestError } from '../errors.js';
+
+export const searchQuerySchema = z.object({ q: createOptionalTextSchema(200) });
 
 /**
  * Validates the posted form with `schema` and calls `submit(fields)`. When either refuses it, calls

@@ -8,12 +8,13 @@ import {
   idSchema,
 } from '@lindero/domain/field-schemas';
 import { z } from 'zod';
+import { listCandidatePropertyIds } from '../modules/imports/review-suggestions.js';
+import { formatPropertyLabel } from './template-helpers.js';
 
 // With three fields that offer choices, each choice gets one of the keys 1 to 9.
 const MAX_CHOICES_PER_FIELD = 3;
 const EDITABLE_EXTRACTED_KEYS = ['amountMxn', 'referenceNumber'];
 
-const { compare: compareNames } = new Intl.Collator('es', { numeric: true });
 const createNullableSchema = (schema) => z.preprocess((value) => value || null, schema.nullable());
 
 /** Outputs the fields of `confirmReviewItem`. */
@@ -45,7 +46,7 @@ export function createReviewFormSchema(documentTypesById) {
 
 /** Returns what the review page shows for a result of `getReviewItem`. */
 export function buildReviewForm(item) {
-  const { document, suggestion, propertiesById, documentTypesById } = item;
+  const { document, suggestion, documentTypesById } = item;
   const { amountMxn, referenceNumber } = document.extracted;
   return {
     values: {
@@ -54,9 +55,6 @@ export function buildReviewForm(item) {
       referenceNumber,
       keepsNewerVersion: true,
     },
-    propertyOptions: [...propertiesById.values()]
-      .map(({ id, name, municipality }) => ({ value: id, label: `${name} · ${municipality}` }))
-      .sort((first, second) => compareNames(first.label, second.label)),
     typeOptions: [...documentTypesById.values()].map(({ id, name }) => ({
       value: id,
       label: name,
@@ -74,17 +72,15 @@ function listChoices({ document, suggestion, propertiesById, documentTypesById }
       .filter((value) => value && value !== suggestion.fields[field] && getLabel(value))
       .slice(0, MAX_CHOICES_PER_FIELD)
       .map((value) => ({ field, value, label: getLabel(value) }));
-  const propertyIds = [
-    document.requestedPropertyId,
-    document.propertyId,
-    ...candidates.propertyIds,
-  ];
+  const propertyIds = listCandidatePropertyIds(document).filter((id) => propertiesById.has(id));
   const typeIds = [document.requestedTypeId, document.typeId, ...candidates.typeIds];
   const dates = candidates.dates
     .map(({ date }) => date)
     .filter((date) => date !== document.issuedOn);
   return [
-    ...listFieldChoices('propertyId', propertyIds, (id) => propertiesById.get(id)?.name),
+    ...listFieldChoices('propertyId', propertyIds, (id) =>
+      formatPropertyLabel(propertiesById.get(id)),
+    ),
     ...listFieldChoices('typeId', typeIds, (id) => documentTypesById.get(id)?.name),
     ...listFieldChoices('expiresOn', dates, formatDate),
   ];

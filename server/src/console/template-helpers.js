@@ -27,6 +27,18 @@ export function renderIcon(name) {
   return `<svg class="icon" viewBox="0 0 512 512" aria-hidden="true">${icons[name].body}</svg>`;
 }
 
+export function formatPropertyLabel({ name, municipality }) {
+  return `${name} · ${municipality}`;
+}
+
+/** Returns `{ tone, message }`. "No identificamos el inmueble" would contradict a path's hint. */
+export function describeReviewReason({ reviewReason, path }, { isRecommended }) {
+  if (isRecommended && path) {
+    return { tone: 'accent', message: 'Identificado por su carpeta. Solo falta confirmarlo' };
+  }
+  return { tone: 'warning', message: reviewReason };
+}
+
 /** Appends the `parameters` that have a value to `path`, as its query. */
 export function buildUrl(path, parameters) {
   const query = new URLSearchParams(Object.entries(parameters).filter(([, value]) => value));

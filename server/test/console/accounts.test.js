@@ -96,6 +96,20 @@ describe('sessions', () => {
     expect(response.headers.get('location')).toBe(expectedLocation);
   });
 
+  test.each(['member', 'approver'])('refuses a user with the role %s', async (role) => {
+    const { user } = await createColleague(admin, role);
+
+    const response = await consoleClient.submitForm('', {
+      email: user.email,
+      password: TEST_PASSWORD,
+    });
+
+    expect(response).toMatchObject({
+      status: 403,
+      text: expect.stringContaining('solo para administradores'),
+    });
+  });
+
   test('ends at sign-out', async () => {
     await consoleClient.submitForm('/sign-out');
 
@@ -221,6 +235,14 @@ describe('deactivation', () => {
     return { owner, procedure: await createProcedure(owner, { propertyId: property.id }) };
   }
 
+  test("ends the user's sessions", async () => {
+    const member = await createColleague(admin, 'member');
+
+    await deactivateUser(member);
+
+    expect((await member.get('/me')).status).toBe(401);
+  });
+
   test('gives the open procedures to the successor', async () => {
     const { owner, procedure } = await createProcedureOwner();
 
@@ -245,13 +267,21 @@ describe('deactivation', () => {
     expect((await deactivateUser(await createAdmin(server))).status).toBe(404);
   });
 
-  test('is undone by reactivation, which does not revive old sessions', async () => {
+  test('leaves the old sessions ended after reactivation', async () => {
     const member = await createColleague(admin, 'member');
     await deactivateUser(member);
 
     await consoleClient.submitForm(`/users/${member.user.id}/reactivation`);
 
     expect((await member.get('/me')).status).toBe(401);
+  });
+
+  test('lets the user sign in again after reactivation', async () => {
+    const member = await createColleague(admin, 'member');
+    await deactivateUser(member);
+
+    await consoleClient.submitForm(`/users/${member.user.id}/reactivation`);
+
     const response = await member.post('/auth/login', {
       email: member.user.email,
       password: TEST_PASSWORD,

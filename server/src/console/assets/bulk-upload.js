@@ -6,20 +6,20 @@ import { getErrorMessage, postJson } from './http.js';
 const SYSTEM_FILE_PATTERN = /^(\._|~\$|(\.ds_store|thumbs\.db|desktop\.ini)$)/i;
 
 const { format: formatInteger } = new Intl.NumberFormat('es-MX');
+const { compare: comparePaths } = new Intl.Collator('es', { numeric: true });
 const dropZone = document.getElementById('drop-zone');
 const progressPanel = document.getElementById('upload-progress');
 let abortController = null;
 
 function handleFiles(allFiles) {
   if (abortController) return;
-  const files = allFiles.filter(({ file }) => !SYSTEM_FILE_PATTERN.test(file.name));
+  const files = allFiles
+    .filter(({ file }) => !SYSTEM_FILE_PATTERN.test(file.name))
+    .sort((first, second) => comparePaths(first.path, second.path));
   // `crypto.subtle` exists only on https and on localhost.
   if (!window.isSecureContext) showError('La carga masiva necesita una conexión segura (https)');
   else if (files.length === 0) showError('La carpeta no tiene archivos');
-  else
-    runUpload(
-      files.sort((first, second) => first.path.localeCompare(second.path, 'es', { numeric: true })),
-    );
+  else runUpload(files);
 }
 
 async function runUpload(files) {
@@ -38,7 +38,7 @@ async function runUpload(files) {
     abortController.abort();
     abortController = null;
     showProgressPanel(false);
-    showError(`${cause}. Suelta la carpeta otra vez y solo se enviará lo que falta.`);
+    showError(`${cause}. Vuelve a subir la carpeta y solo se enviará lo que falta.`);
   }
 }
 

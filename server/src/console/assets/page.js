@@ -19,6 +19,13 @@ function preventRepeatedSubmit(event) {
   hasUnsavedInput = false;
 }
 
+/** A field's error and source describe the value that it had when the page loaded. */
+function clearFieldFeedback({ target }) {
+  const field = target.closest('.field');
+  field?.querySelector('.field-error, .field-source')?.remove();
+  field?.querySelector('[aria-invalid]')?.setAttribute('aria-invalid', 'false');
+}
+
 menuButton?.addEventListener('click', () => toggleAriaState(menuButton, 'aria-expanded'));
 
 for (const button of document.querySelectorAll('[data-reveal]')) {
@@ -38,6 +45,7 @@ for (const output of document.querySelectorAll('.date-text')) {
   renderDate();
 }
 
+document.addEventListener('input', clearFieldFeedback);
 document.addEventListener('submit', preventRepeatedSubmit);
 document.querySelector('[data-confirm-leave]')?.addEventListener('input', () => {
   hasUnsavedInput = true;
@@ -50,4 +58,5 @@ window.addEventListener('pageshow', () => {
   for (const form of document.forms) form.ariaBusy = null;
 });
 
-document.querySelector('[aria-invalid="true"]')?.focus();
+// A refused form comes back without its passwords, so typing starts again at the first one.
+document.querySelector('[aria-invalid="true"], [type="password"][autofocus]')?.focus();

@@ -1,7 +1,8 @@
+import { focusPropertyPicker, selectProperty } from './property-picker.js';
 import { registerShortcuts } from './shortcuts.js';
 
 const form = document.getElementById('review-form');
-const { propertyId, expiresOn, hasNoExpiry } = form.elements;
+const { expiresOn, hasNoExpiry } = form.elements;
 const pageImage = document.getElementById('page-image');
 const zoomButton = document.getElementById('zoom-button');
 const deleteDialog = document.getElementById('delete-dialog');
@@ -19,15 +20,18 @@ function renderImageState() {
   document.getElementById('page-error').hidden = !hasFailed;
 }
 
-function applyChoice(button) {
-  const control = form.elements[button.dataset.field];
-  control.value = button.value;
-  control.dispatchEvent(new Event('input', { bubbles: true }));
+function applyChoice({ field, value, label }) {
+  if (field === 'propertyId') {
+    selectProperty({ value, label });
+    return;
+  }
+  form.elements[field].value = value;
+  form.elements[field].dispatchEvent(new Event('input', { bubbles: true }));
 }
 
 function submitOnEnter(event) {
-  if (event.key !== 'Enter' || deleteDialog.open || event.target.matches('a, button, summary'))
-    return;
+  if (event.key !== 'Enter' || event.defaultPrevented) return;
+  if (deleteDialog.open || event.target.matches('a, button, summary')) return;
   event.preventDefault();
   // A key that is held down must not also confirm the next document.
   if (!event.repeat) form.requestSubmit();
@@ -44,7 +48,7 @@ pageImage.addEventListener('error', renderImageState);
 renderImageState();
 
 for (const button of form.querySelectorAll('[data-field]')) {
-  button.addEventListener('click', () => applyChoice(button));
+  button.addEventListener('click', () => applyChoice(button.dataset));
 }
 expiresOn.addEventListener('input', () => {
   hasNoExpiry.checked = false;
@@ -56,4 +60,4 @@ hasNoExpiry.addEventListener('input', () => {
 document.getElementById('delete-button').addEventListener('click', () => deleteDialog.showModal());
 document.getElementById('cancel-button').addEventListener('click', () => deleteDialog.close());
 document.addEventListener('keydown', submitOnEnter);
-registerShortcuts({ e: () => propertyId.focus() });
+registerShortcuts({ e: focusPropertyPicker });

@@ -7,14 +7,9 @@ const TEXT_ENTRY_SELECTOR = 'input:not([type="checkbox"]), select';
 export function registerShortcuts(handlersByKey) {
   document.addEventListener('keydown', (event) => {
     const key = event.key?.toLowerCase();
-    if (
-      !key ||
-      event.ctrlKey ||
-      event.metaKey ||
-      event.altKey ||
-      document.querySelector('dialog[open]')
-    )
-      return;
+    const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
+    if (!key || hasModifier || event.defaultPrevented) return;
+    if (document.querySelector('dialog[open]')) return;
     if (key === 'escape') document.activeElement.blur();
     if (event.target.matches(TEXT_ENTRY_SELECTOR)) return;
 

@@ -6,10 +6,8 @@ import {
   idSchema,
 } from '@lindero/domain/field-schemas';
 import { z } from 'zod';
-import { sendDownload } from '../../http/downloads.js';
 import { createOptionalParameterSchema, pageQuerySchema } from '../../http/schemas.js';
 import { listActivity } from '../../modules/audit/activity-service.js';
-import { exportOrganization } from '../../modules/exports/organization-service.js';
 import { listUsers } from '../../modules/users/service.js';
 import { renderAdminPage } from '../rendering.js';
 
@@ -50,18 +48,5 @@ export function registerActivityRoutes(server, context) {
         subjectTypes: SUBJECT_TYPES,
       });
     },
-  );
-
-  server.get('/export', async ({ actor }, reply) => {
-    const { propertiesById, documents } = await context.portfolioCache.loadPortfolio(actor.orgId);
-    return renderAdminPage(context, reply, 'export', {
-      propertyCount: propertiesById.size,
-      documentCount: documents.length,
-      totalBytes: documents.reduce((total, { sizeBytes }) => total + sizeBytes, 0),
-    });
-  });
-
-  server.post('/export', async ({ actor }, reply) =>
-    sendDownload(reply, await exportOrganization(context, actor)),
   );
 }

@@ -8,10 +8,7 @@ import {
   importProperties,
   previewPropertyImport,
 } from '../../modules/imports/property-import-service.js';
-import {
-  createPropertyTemplate,
-  TEMPLATE_COLUMNS,
-} from '../../modules/imports/property-template.js';
+import { getPropertyTemplate, TEMPLATE_COLUMNS } from '../../modules/imports/property-template.js';
 import { receiveSpreadsheet } from '../../modules/imports/spreadsheet-receiver.js';
 import { renderAdminPage, renderFragment } from '../rendering.js';
 
@@ -34,7 +31,7 @@ export function registerPropertyImportRoutes(server, context) {
     sendDownload(reply, {
       fileName: 'Plantilla de inmuebles.xlsx',
       mimeType: WORKBOOK_MIME_TYPE,
-      body: await createPropertyTemplate(),
+      body: await getPropertyTemplate(),
     }),
   );
 

@@ -16,10 +16,11 @@ import {
   confirmSuggestions,
   getReviewItem,
   listReviewQueue,
+  searchProperties,
 } from '../../modules/imports/review-service.js';
 import { redirectWithFlash } from '../cookies.js';
-import { processForm, readCheckedValues } from '../forms.js';
-import { renderAdminPage } from '../rendering.js';
+import { processForm, readCheckedValues, searchQuerySchema } from '../forms.js';
+import { renderAdminPage, renderFragment } from '../rendering.js';
 import { buildReviewForm, createReviewFormSchema } from '../review-form.js';
 import { buildUrl } from '../template-helpers.js';
 
@@ -42,6 +43,7 @@ const selectionSchema = z.object({
 export function registerReviewRoutes(server, context) {
   registerQueueRoutes(server, context);
   registerItemRoutes(server, context);
+  registerPropertySearchRoute(server, context);
   registerFileRoutes(server, context);
 }
 
@@ -56,24 +58,27 @@ function registerQueueRoutes(server, context) {
       }),
   );
 
-  server.post('/review', { schema: { body: selectionSchema } }, async ({ actor, body }, reply) => {
-    const confirmedCount = await confirmSuggestions(context, actor, body.documentIds);
-    const message = `Guardamos ${formatCount(confirmedCount, 'documento', 'documentos')}`;
-    if (confirmedCount === body.documentIds.length)
-      return redirectWithFlash(reply, QUEUE_URL, message);
-    return redirectWithFlash(
-      reply,
-      QUEUE_URL,
-      `${message}. El resto ya se había revisado o le faltan datos`,
-      'danger',
-    );
-  });
+  server.post(
+    '/review',
+    { schema: { querystring: reasonQuerySchema, body: selectionSchema } },
+    async ({ actor, query, body }, reply) => {
+      const confirmedCount = await confirmSuggestions(context, actor, body.documentIds);
+      const url = buildUrl(QUEUE_URL, query);
+      const message = `Guardamos ${formatCount(confirmedCount, 'documento', 'documentos')}`;
+      if (confirmedCount === body.documentIds.length) return redirectWithFlash(reply, url, message);
+      const partialMessage = `${message}. Los demás ya se habían revisado o les faltan datos`;
+      return redirectWithFlash(reply, url, partialMessage, 'danger');
+    },
+  );
 }
 
 function registerItemRoutes(server, context) {
   const options = { schema: { params: idParamsSchema, querystring: reasonQuerySchema } };
-  const loadItem = ({ actor, params, query }) =>
-    getReviewItem(context, actor, params.id, query.reason);
+  const loadItem = ({ actor, params, query, body }) =>
+    getReviewItem(context, actor, params.id, {
+      reason: query.reason,
+      selectedPropertyId: idSchema.catch(null).parse(body?.propertyId),
+    });
   const renderItem = (reply, item, form) =>
     renderAdminPage(context, reply, 'review-item', {
       ...item,
@@ -111,6 +116,19 @@ function registerItemRoutes(server, context) {
       `Enviamos ${item.document.fileName} a la papelera`,
     );
   });
+}
+
+function registerPropertySearchRoute(server, context) {
+  server.get(
+    '/properties',
+    { schema: { querystring: searchQuerySchema } },
+    async ({ actor, query }, reply) =>
+      renderFragment(
+        reply,
+        'property-options',
+        await searchProperties(context, actor, query.q ?? ''),
+      ),
+  );
 }
 
 function registerFileRoutes(server, context) {

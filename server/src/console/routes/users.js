@@ -1,5 +1,5 @@
 import { newUserSchema, userChangesSchema } from '@lindero/domain/accounts';
-import { createOptionalTextSchema, idSchema } from '@lindero/domain/field-schemas';
+import { idSchema } from '@lindero/domain/field-schemas';
 import { normalizeText } from '@lindero/domain/text';
 import { z } from 'zod';
 import { RequestError } from '../../errors.js';
@@ -14,13 +14,12 @@ import {
 } from '../../modules/users/account-service.js';
 import { createUser } from '../../modules/users/service.js';
 import { redirectWithFlash } from '../cookies.js';
-import { processForm } from '../forms.js';
+import { processForm, searchQuerySchema } from '../forms.js';
 import { renderAdminPage } from '../rendering.js';
 
 const LIST_URL = '/console/users';
 const USER_OPTIONS = { schema: { params: idParamsSchema } };
 
-const searchQuerySchema = z.object({ q: createOptionalTextSchema(200) });
 const deactivationSchema = z.object({ successorId: createOptionalParameterSchema(idSchema) });
 
 export function registerUserRoutes(server, context) {

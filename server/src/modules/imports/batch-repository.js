@@ -2,14 +2,6 @@ import { sql } from 'kysely';
 import { createNotFoundError } from '../../errors.js';
 import { fetchPage } from '../../pagination.js';
 
-/** An uploaded entry takes its outcome from its document. */
-const ENTRY_OUTCOME = sql`case
-  when upload_entries.state <> 'uploaded' then upload_entries.state
-  when documents.id is null or documents.deleted_at is not null then 'deleted'
-  when documents.state = 'superseded' then 'filed'
-  when documents.state = 'failed' then 'rejected'
-  else documents.state end`;
-
 export function insertBatch(transaction, values) {
   return transaction
     .insertInto('uploadBatches')
@@ -90,8 +82,10 @@ export function fetchStoredCopies(transaction, orgId, checksums) {
 
 /** Returns the entry count of each outcome that the batch has. */
 export async function countEntryOutcomes(transaction, orgId, batchId) {
-  const rows = await selectEntriesWithDocuments(transaction, orgId, batchId)
-    .select((builder) => [ENTRY_OUTCOME.as('outcome'), builder.fn.countAll().as('entryCount')])
+  const rows = await transaction
+    .selectFrom('uploadEntries')
+    .select((builder) => ['outcome', builder.fn.countAll().as('entryCount')])
+    .where((builder) => builder.and({ orgId, batchId }))
     .groupBy('outcome')
     .execute();
   return Object.fromEntries(rows.map(({ outcome, entryCount }) => [outcome, entryCount]));
@@ -104,18 +98,22 @@ export function fetchEntryPage(transaction, orgId, batchId, { outcome, cursor, l
       .select('name')
       .where(`${table}.orgId`, '=', orgId)
       .whereRef(`${table}.id`, '=', idColumn);
-  const query = selectEntriesWithDocuments(transaction, orgId, batchId)
+  const query = transaction
+    .selectFrom('uploadEntries')
+    .leftJoin('documents', joinEntryToDocument)
     .select((builder) => [
       'uploadEntries.id',
       'path',
       'documentId',
-      ENTRY_OUTCOME.as('outcome'),
+      'outcome',
       builder.fn.coalesce('reason', 'reviewReason').as('reason'),
       builder('documents.state', '=', 'superseded').as('isSuperseded'),
       selectName('properties', 'documents.propertyId').as('propertyName'),
       selectName('documentTypes', 'documents.typeId').as('typeName'),
     ])
-    .$if(outcome !== undefined, (builder) => builder.where(ENTRY_OUTCOME, '=', outcome));
+    .where('uploadEntries.orgId', '=', orgId)
+    .where('batchId', '=', batchId)
+    .$if(outcome !== undefined, (builder) => builder.where('outcome', '=', outcome));
   return fetchPage(query, { table: 'uploadEntries', sortColumn: 'path', cursor, limit });
 }
 
@@ -133,14 +131,6 @@ function selectEntries(transaction, criteria) {
     .selectFrom('uploadEntries')
     .selectAll()
     .where((builder) => builder.and(criteria));
-}
-
-function selectEntriesWithDocuments(transaction, orgId, batchId) {
-  return transaction
-    .selectFrom('uploadEntries')
-    .leftJoin('documents', joinEntryToDocument)
-    .where('uploadEntries.orgId', '=', orgId)
-    .where('batchId', '=', batchId);
 }
 
 function joinEntryToDocument(join) {

@@ -20,7 +20,10 @@ const TYPE_ALIASES = {
   cedula_catastral: ['cédula catastral', 'cédulas catastrales'],
 };
 const CONNECTING_WORDS = new Set(['de', 'del', 'el', 'la', 'las', 'los', 'y']);
+const TOKEN_PATTERN = /\p{L}+|\d+/gu;
 const MAX_PHRASE_TOKEN_COUNT = 16;
+// A shorter cadastral key could be a year or a date.
+const MIN_KEY_LENGTH = 9;
 
 /**
  * Returns a function from a relative file path to the `{ propertyId, typeId }` that it names. The
@@ -62,24 +65,26 @@ export function createPathHintFinder({ properties, documentTypes }) {
 }
 
 function listPropertyPhrases({ name, cadastralKey }) {
-  const compactKey = splitTokens(cadastralKey ?? '').join('');
-  // A shorter key could be a year or a date.
-  return compactKey.length > 8 ? [name, cadastralKey, compactKey] : [name];
+  const keyTokens = splitTokens(cadastralKey ?? '');
+  const compactKey = keyTokens.join('');
+  if (compactKey.length < MIN_KEY_LENGTH) return [splitTokens(name)];
+  return [splitTokens(name), keyTokens, compactKey.match(TOKEN_PATTERN)];
 }
 
 function listTypePhrases({ key, name, keywords }) {
-  return [name, ...keywords, ...(TYPE_ALIASES[key] ?? [])];
+  return [name, ...keywords, ...(TYPE_ALIASES[key] ?? [])].map(splitTokens);
 }
 
 function splitTokens(text) {
-  const spacedText = text.normalize('NFC').replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
-  const tokens = normalizeText(spacedText).match(/\p{L}+|\d+/gu) ?? [];
+  const spacedText = text.normalize('NFC').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
+  const tokens = normalizeText(spacedText).match(TOKEN_PATTERN) ?? [];
   return tokens.filter((token) => !CONNECTING_WORDS.has(token));
 }
 
+/** `listPhrases(row)` returns arrays of tokens. */
 function indexPhrases(rows, listPhrases) {
-  const entries = rows.flatMap((row) => listPhrases(row).map((phrase) => ({ row, phrase })));
-  return groupRows(entries, ({ phrase }) => splitTokens(phrase).join(' '));
+  const entries = rows.flatMap((row) => listPhrases(row).map((tokens) => ({ row, tokens })));
+  return groupRows(entries, ({ tokens }) => tokens.join(' '));
 }
 
 /** Returns the token ranges that are phrases of `index`, except those inside a longer one. */

@@ -1,7 +1,7 @@
 import { EMPTY_FILE_MESSAGE } from '@lindero/domain/uploads';
-import { formatInteger, formatList } from '@lindero/domain/text';
+import { formatList } from '@lindero/domain/text';
 import { createValidationError } from '../../errors.js';
-import { MAX_PROPERTY_ROW_COUNT } from './limits.js';
+import { MAX_PROPERTY_ROW_COUNT, TOO_MANY_ROWS_MESSAGE } from './limits.js';
 import { findColumnIndexes, getHeadingKey, PROPERTY_COLUMNS } from './property-columns.js';
 import { parsePropertyRow, readCellText } from './property-row.js';
 import { HEADER_SEARCH_ROW_COUNT, readSheets } from './spreadsheet-reader.js';
@@ -68,11 +68,7 @@ function assertHeadingsAreDistinct({ headings, columnIndexes }) {
 
 function assertRowCount(rowCount) {
   if (rowCount === 0) throw createValidationError('No hay inmuebles debajo de los encabezados');
-  if (rowCount > MAX_PROPERTY_ROW_COUNT) {
-    throw createValidationError(
-      `El archivo tiene ${formatInteger(rowCount)} filas; el máximo es ${formatInteger(MAX_PROPERTY_ROW_COUNT)}. Divídelo en varios`,
-    );
-  }
+  if (rowCount > MAX_PROPERTY_ROW_COUNT) throw createValidationError(TOO_MANY_ROWS_MESSAGE);
 }
 
 function listRecords(table) {

@@ -123,7 +123,12 @@ describe('refuses a file', () => {
     ['that is empty', [], 'está vacío'],
     ['without a required column', [HEADER.slice(1), ROW.slice(1)], 'Falta la columna «Nombre»'],
     ['with a column twice', [[...HEADER, 'TIPO'], ROW], 'dos columnas «Tipo»'],
-    ['with 20,001 rows', [HEADER, ...Array(20_001).fill(ROW)], 'el máximo es 20,000'],
+    ['with 20,001 rows', [HEADER, ...Array(20_001).fill(ROW)], 'más de 20,000 filas'],
+    [
+      'with rows beyond those that are parsed',
+      [HEADER, ROW, ...Array(100_000).fill([]), ROW],
+      'más de 20,000 filas',
+    ],
   ])('%s', async (description, rows, expectedText) => {
     await expect(parseRows(buildCsv(rows))).rejects.toThrow(expectedText);
   });

@@ -1,21 +1,28 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { createValidationError, RequestError } from '../../errors.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { selectProperties } from '../properties/repository.js';
 import { OVERSIZED_WORKBOOK_MESSAGE } from './limits.js';
-import { planPropertyImport } from './property-plan.js';
-import { upsertProperties } from './property-repository.js';
+import { fetchPropertiesVersion, upsertProperties } from './property-repository.js';
 
-// PostgreSQL accepts 65,535 parameters in a statement.
-const ROWS_PER_STATEMENT = 1000;
+// Compiling a statement blocks the event loop in proportion to its rows.
+const ROWS_PER_STATEMENT = 250;
+const STALE_PREVIEW_MESSAGE =
+  'Los inmuebles cambiaron después de la vista previa. Elige el archivo de nuevo';
 
-/** Returns `{ rows, ignoredColumns, ignoredSheets, checksum }` and writes nothing. */
-export async function previewPropertyImport(context, actor, bytes) {
-  const file = await readPropertyFile(context, bytes);
-  const rows = await context.database.withOrgReadTransaction(actor.orgId, (transaction) =>
-    planRows(transaction, actor.orgId, file.rows),
+/**
+ * Returns `{ rows, ignoredColumns, ignoredSheets, checksum }`, and the `propertiesVersion` that
+ * they were computed from. Writes nothing.
+ */
+export async function previewPropertyImport(context, { orgId }, bytes) {
+  const { properties, propertiesVersion } = await context.database.withOrgReadTransaction(
+    orgId,
+    async (transaction) => ({
+      properties: await selectProperties(transaction, orgId).execute(),
+      propertiesVersion: await fetchPropertiesVersion(transaction, orgId),
+    }),
   );
-  return { ...file, rows, checksum: computePlanChecksum(rows) };
+  return { ...(await planInChildProcess(context, { bytes, properties })), propertiesVersion };
 }
 
 /**
@@ -23,46 +30,31 @@ export async function previewPropertyImport(context, actor, bytes) {
  * plan is still the one whose `checksum` the preview returned.
  */
 export async function importProperties(context, actor, { bytes, checksum }) {
-  const file = await readPropertyFile(context, bytes);
-  return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
-    const rows = await planRows(transaction, actor.orgId, file.rows);
-    if (computePlanChecksum(rows) !== checksum) {
-      throw new RequestError(
-        409,
-        'stale_preview',
-        'Los inmuebles cambiaron después de la vista previa. Elige el archivo de nuevo',
-      );
+  const plan = await previewPropertyImport(context, actor, bytes);
+  const changedRows = plan.rows.filter(({ action }) => action === 'create' || action === 'update');
+  await context.database.withOrgTransaction(actor.orgId, async (transaction) => {
+    const propertiesVersion = await fetchPropertiesVersion(transaction, actor.orgId);
+    if (plan.checksum !== checksum || plan.propertiesVersion !== propertiesVersion) {
+      throw new RequestError(409, 'stale_preview', STALE_PREVIEW_MESSAGE);
     }
-    const changedRows = rows.filter(({ action }) => action === 'create' || action === 'update');
     for (let index = 0; index < changedRows.length; index += ROWS_PER_STATEMENT) {
-      await saveRows(
-        context,
-        transaction,
-        actor,
-        changedRows.slice(index, index + ROWS_PER_STATEMENT),
-      );
+      const rows = changedRows.slice(index, index + ROWS_PER_STATEMENT);
+      await saveRows(context, transaction, actor, rows);
     }
-    return rows;
   });
+  return plan.rows;
 }
 
-async function readPropertyFile({ taskPool, logger }, bytes) {
-  const { file, errorMessage } = await taskPool
-    .runTask('readPropertyFile', bytes)
+async function planInChildProcess({ taskPool, logger }, input) {
+  const { plan, refusalMessage, unexpectedError } = await taskPool
+    .runTask('planPropertyFile', input)
     .catch((error) => {
       logger.warn({ err: error }, 'Reading a spreadsheet exceeded its memory limit or timeout');
-      return { errorMessage: OVERSIZED_WORKBOOK_MESSAGE };
+      return { refusalMessage: OVERSIZED_WORKBOOK_MESSAGE };
     });
-  if (errorMessage) throw createValidationError(errorMessage);
-  return file;
-}
-
-async function planRows(transaction, orgId, rows) {
-  return planPropertyImport(rows, await selectProperties(transaction, orgId).execute());
-}
-
-function computePlanChecksum(rows) {
-  return createHash('sha256').update(JSON.stringify(rows)).digest('hex');
+  if (unexpectedError) throw unexpectedError;
+  if (refusalMessage) throw createValidationError(refusalMessage);
+  return plan;
 }
 
 async function saveRows(context, transaction, actor, plannedRows) {

@@ -1,6 +1,6 @@
 import { findStateName } from '@lindero/domain/mexican-states';
 import { newPropertySchema, PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
-import { normalizeText } from '@lindero/domain/text';
+import { formatList, normalizeText } from '@lindero/domain/text';
 import { PROPERTY_COLUMNS } from './property-columns.js';
 
 const TYPE_ALIASES = {
@@ -17,7 +17,12 @@ const TYPE_ALIASES = {
   terreno: ['terreno', 'terrenos', 'lote'],
   oficinas: ['oficinas', 'oficina'],
 };
-const TYPE_MESSAGE = `Usa uno de estos: ${Object.values(PROPERTY_TYPE_LABELS).join(', ')}`;
+// The form's own messages for these fields would repeat the column's name.
+const CORRECTIONS = {
+  type: `los tipos válidos son ${formatList(Object.values(PROPERTY_TYPE_LABELS))}`,
+  state: 'escribe el nombre o la abreviatura de un estado de México',
+  postalCode: 'debe tener 5 dígitos',
+};
 const EMPTY_VALUE_PATTERN =
   /^([-–—?.]+|n[/.]?[ad]\.?|s\/[cdn]|null|none|nan|no aplica|pendiente|sin (clave|datos?)|#n\/[ad]|#\S+[!?])$/i;
 // Except the zero-width joiner, which is part of some emoji.
@@ -108,5 +113,5 @@ function listConversionErrors(field, cell) {
 function describeIssue({ path: [field], message }, texts) {
   const { label } = PROPERTY_COLUMNS[field];
   if (!texts[field]) return `${label}: falta el dato`;
-  return `${label} «${texts[field].slice(0, 60)}»: ${field === 'type' ? TYPE_MESSAGE : message}`;
+  return `${label} «${texts[field].slice(0, 60)}»: ${CORRECTIONS[field] ?? message}`;
 }

@@ -24,8 +24,15 @@ export const TEMPLATE_COLUMNS = [
   },
 ];
 
+let templateBytes;
+
+export async function getPropertyTemplate() {
+  templateBytes ??= await createPropertyTemplate();
+  return templateBytes;
+}
+
 /** The examples have a sheet of their own, so that nobody imports one by mistake. */
-export function createPropertyTemplate() {
+function createPropertyTemplate() {
   return createWorkbook([
     {
       name: 'Inmuebles',

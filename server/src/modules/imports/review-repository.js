@@ -32,14 +32,31 @@ export function findReviewDocument(transaction, orgId, documentId) {
   return selectQueuedDocuments(transaction, orgId).where('id', '=', documentId).executeTakeFirst();
 }
 
-/** Returns the ids in the order of `fetchReviewPage`. */
-export async function fetchReviewIds(transaction, orgId, reason) {
-  const rows = await selectQueue(transaction, orgId, reason)
-    .select('id')
-    .orderBy('uploadedAt')
-    .orderBy('id')
-    .execute();
-  return rows.map(({ id }) => id);
+/** Returns `{ index, length, previousId, nextId }` of `document` in the order of `fetchReviewPage`. */
+export async function fetchQueuePosition(transaction, { orgId, uploadedAt, id }, reason) {
+  const selectNeighbors = (operator) =>
+    selectQueue(transaction, orgId, reason).where(
+      sql`(uploaded_at, id)`,
+      operator,
+      sql`(${uploadedAt}, ${id})`,
+    );
+  const countNeighbors = (operator) => selectNeighbors(operator).select(sql`count(*)`.as('count'));
+  const selectNearestId = (operator, direction) =>
+    selectNeighbors(operator)
+      .select('id')
+      .orderBy('uploadedAt', direction)
+      .orderBy('id', direction)
+      .limit(1);
+
+  const { earlierCount, laterCount, ...neighborIds } = await transaction
+    .selectNoFrom([
+      countNeighbors('<').as('earlierCount'),
+      countNeighbors('>').as('laterCount'),
+      selectNearestId('<', 'desc').as('previousId'),
+      selectNearestId('>', 'asc').as('nextId'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { index: earlierCount, length: earlierCount + 1 + laterCount, ...neighborIds };
 }
 
 function selectQueue(transaction, orgId, reviewReason) {

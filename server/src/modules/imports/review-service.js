@@ -2,16 +2,20 @@ import { indexById } from '@lindero/domain/collections';
 import { isOlderDocument, isSameSeries } from '@lindero/domain/documents';
 import { RequestError } from '../../errors.js';
 import { fetchDocumentTypes } from '../document-types/repository.js';
-import { confirmDocument } from '../documents/filing-service.js';
+import { applyConfirmation } from '../documents/filing-service.js';
 import { fetchDocument, fetchFiledDocuments } from '../documents/repository.js';
+import { splitSearchWords } from '../documents/text-search.js';
 import { fetchPropertyNames } from '../properties/repository.js';
+import { fetchMatchingProperties } from './property-repository.js';
 import {
   countReviewReasons,
-  fetchReviewIds,
+  fetchQueuePosition,
   fetchReviewPage,
   findReviewDocument,
 } from './review-repository.js';
-import { buildSuggestion } from './review-suggestions.js';
+import { buildSuggestion, listCandidatePropertyIds } from './review-suggestions.js';
+
+const MAX_SEARCH_RESULT_COUNT = 20;
 
 /** Returns a page of the documents in `needs_review`, each with its `suggestion`. */
 export function listReviewQueue({ database }, { orgId }, filters) {
@@ -31,68 +35,84 @@ export function listReviewQueue({ database }, { orgId }, filters) {
   });
 }
 
-/** Returns one queued document, with its position among those that have the optional `reason`. */
-export function getReviewItem({ database }, { orgId }, documentId, reason) {
+/**
+ * Returns one queued document, with its position among those that have the optional `reason`.
+ * `propertiesById` holds the document's candidates and the optional `selectedPropertyId`.
+ */
+export function getReviewItem({ database }, { orgId }, documentId, { reason, selectedPropertyId }) {
   return database.withOrgReadTransaction(orgId, async (transaction) => {
-    await fetchDocument(transaction, orgId, documentId);
-    const document = await findReviewDocument(transaction, orgId, documentId);
-    if (!document)
-      throw new RequestError(409, 'already_reviewed', 'Este documento ya no está por revisar');
-    const catalog = await loadCatalog(transaction, orgId);
+    const document = await fetchQueuedDocument(transaction, orgId, documentId);
+    const propertyIds = [...listCandidatePropertyIds(document), selectedPropertyId];
+    const catalog = await loadCatalog(transaction, orgId, propertyIds);
     const suggestion = buildSuggestion(document, catalog);
-    const queueIds = await fetchReviewIds(transaction, orgId, reason);
-    const index = queueIds.indexOf(documentId);
     return {
       ...catalog,
       document,
       suggestion,
       isOlder: await hasNewerVersion(transaction, orgId, suggestion.fields),
-      queue: {
-        index,
-        length: queueIds.length,
-        previousId: queueIds[index - 1],
-        nextId: queueIds[index + 1],
-      },
+      queue: await fetchQueuePosition(transaction, document, reason),
     };
   });
 }
 
-/** With `keepsNewerVersion`, a document older than the current one is filed as history. */
-export async function confirmReviewItem(
-  context,
-  actor,
-  documentId,
-  { keepsNewerVersion, ...fields },
-) {
-  const isHistory =
-    keepsNewerVersion &&
-    (await context.database.withOrgReadTransaction(actor.orgId, (transaction) =>
-      hasNewerVersion(transaction, actor.orgId, fields),
-    ));
-  return confirmDocument(context, actor, documentId, { ...fields, isHistory });
+/** Returns `{ properties, hasMore }`: the first active ones that have every word of `searchText`. */
+export async function searchProperties({ database }, { orgId }, searchText) {
+  const properties = await database.withOrgReadTransaction(orgId, (transaction) =>
+    fetchMatchingProperties(transaction, orgId, {
+      searchWords: splitSearchWords(searchText),
+      limit: MAX_SEARCH_RESULT_COUNT + 1,
+    }),
+  );
+  return {
+    properties: properties.slice(0, MAX_SEARCH_RESULT_COUNT),
+    hasMore: properties.length > MAX_SEARCH_RESULT_COUNT,
+  };
+}
+
+/** With `fields.keepsNewerVersion`, a document older than the current one is filed as history. */
+export function confirmReviewItem(context, actor, documentId, fields) {
+  return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
+    const document = await fetchQueuedDocument(transaction, actor.orgId, documentId);
+    return fileQueuedDocument(context, transaction, actor, { document, ...fields });
+  });
 }
 
 /** Files those of `documentIds` that are still queued with a complete suggestion, and counts them. */
 export async function confirmSuggestions(context, actor, documentIds) {
-  const { orgId } = actor;
-  const { database } = context;
-  const catalog = await database.withOrgReadTransaction(orgId, (transaction) =>
-    loadCatalog(transaction, orgId),
-  );
   let confirmedCount = 0;
   for (const documentId of documentIds) {
-    const document = await database.withOrgReadTransaction(orgId, (transaction) =>
-      findReviewDocument(transaction, orgId, documentId),
-    );
-    const suggestion = document && buildSuggestion(document, catalog);
-    if (!suggestion?.isComplete) continue;
-    await confirmReviewItem(context, actor, documentId, {
-      ...suggestion.fields,
-      keepsNewerVersion: true,
-    });
-    confirmedCount += 1;
+    if (await confirmSuggestion(context, actor, documentId)) confirmedCount += 1;
   }
   return confirmedCount;
+}
+
+/** Resolves to the filed document, or to null when it was skipped. */
+function confirmSuggestion(context, actor, documentId) {
+  const { orgId } = actor;
+  return context.database.withOrgTransaction(orgId, async (transaction) => {
+    const document = await findReviewDocument(transaction, orgId, documentId);
+    if (!document) return null;
+    const catalog = await loadCatalog(transaction, orgId, [document.propertyId]);
+    const { fields, isComplete } = buildSuggestion(document, catalog);
+    if (!isComplete) return null;
+    const values = { document, ...fields, keepsNewerVersion: true };
+    return fileQueuedDocument(context, transaction, actor, values);
+  });
+}
+
+async function fileQueuedDocument(context, transaction, actor, values) {
+  const { document, keepsNewerVersion, ...fields } = values;
+  const isHistory = keepsNewerVersion && (await hasNewerVersion(transaction, actor.orgId, fields));
+  const input = { ...fields, isHistory };
+  return applyConfirmation(context, transaction, actor, { document, input });
+}
+
+/** Throws 404 for an unknown document, and 409 for one that was filed or discarded. */
+async function fetchQueuedDocument(transaction, orgId, documentId) {
+  const document = await findReviewDocument(transaction, orgId, documentId);
+  if (document) return document;
+  await fetchDocument(transaction, orgId, documentId, { includeDeleted: true });
+  throw new RequestError(409, 'already_reviewed', 'Este documento ya se revisó');
 }
 
 async function loadCatalog(transaction, orgId, propertyIds) {

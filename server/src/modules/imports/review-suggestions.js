@@ -29,6 +29,11 @@ export function buildSuggestion(document, { propertiesById, documentTypesById })
   return { fields, isComplete, isRecommended };
 }
 
+/** Returns the ids that the path or the reading proposes, the most likely first. Some can be null. */
+export function listCandidatePropertyIds({ requestedPropertyId, propertyId, candidates }) {
+  return [requestedPropertyId, propertyId, ...candidates.propertyIds];
+}
+
 /** An id is preselected when the path agrees with it or, without a path hint, the reading is clear. */
 function selectTrustedId(document, suggestedId, requestedId) {
   const isTrusted = requestedId ? requestedId === suggestedId : !needsManualSelection(document);

@@ -5,10 +5,16 @@ import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/universal';
 import { createValidationError } from '../../errors.js';
-import { OVERSIZED_WORKBOOK_MESSAGE } from './limits.js';
+import {
+  MAX_PROPERTY_ROW_COUNT,
+  OVERSIZED_WORKBOOK_MESSAGE,
+  TOO_MANY_ROWS_MESSAGE,
+} from './limits.js';
 
 const MAX_UNZIPPED_BYTES = 60 * 1024 ** 2;
 const MAX_CELL_COUNT = 10_000_000;
+// Leaves room for titles, subtotals and blank rows between the properties.
+const MAX_CSV_ROW_COUNT = 5 * MAX_PROPERTY_ROW_COUNT;
 const FILLED_CELL_PATTERN = /<c r="([A-Z]+)(\d+)"[^<>/]*>/g;
 const CSV_DELIMITERS = [',', ';', '\t', '|'];
 // Excel writes up to a million empty rows when whole columns have a format.
@@ -88,7 +94,8 @@ function readCsvRows(bytes, scoreHeader) {
     return Math.max(0, ...data.map(scoreHeader));
   });
   const delimiter = CSV_DELIMITERS[scores.indexOf(Math.max(...scores))];
-  const { data, errors } = Papa.parse(text, { delimiter });
+  const { data, errors } = Papa.parse(text, { delimiter, preview: MAX_CSV_ROW_COUNT + 1 });
+  if (data.length > MAX_CSV_ROW_COUNT) throw createValidationError(TOO_MANY_ROWS_MESSAGE);
   if (errors.length > 0) {
     throw createValidationError(
       `La fila ${errors[0].row + 1} tiene comillas sin cerrar o fuera de lugar`,

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { formatFileSize } from '@lindero/domain/text';
 import { RequestError } from '../../errors.js';
 import { createMissingFileError, translateMultipartError } from '../../http/multipart-errors.js';
@@ -8,15 +9,14 @@ const OVERSIZE_MESSAGE = `El archivo pesa más de ${formatFileSize(MAX_SPREADSHE
 /** Returns the bytes of the file in the multipart `request`. */
 export async function receiveSpreadsheet(request) {
   try {
-    const part = await request.file({
-      limits: { fileSize: MAX_SPREADSHEET_BYTES, files: 1 },
-      throwFileSizeLimit: false,
-    });
+    const part = await request.file({ limits: { fileSize: MAX_SPREADSHEET_BYTES, files: 1 } });
     if (!part) throw createMissingFileError();
-    const bytes = await part.toBuffer();
-    if (part.file.truncated) throw new RequestError(413, 'file_too_large', OVERSIZE_MESSAGE);
-    return bytes;
+    const refuseFile = () =>
+      part.file.destroy(new RequestError(413, 'file_too_large', OVERSIZE_MESSAGE));
+    return await buffer(part.file.once('limit', refuseFile));
   } catch (error) {
+    // Discards the rest of the body, because some clients read no response until they have sent it.
+    request.raw.unpipe().resume();
     throw translateMultipartError(error);
   }
 }
