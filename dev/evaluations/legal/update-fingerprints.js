@@ -29,7 +29,7 @@ await runCommand(async () => {
     const isNew = !annotation.fingerprint || rewrittenKeys.includes(key);
     fingerprints[key] = isNew ? currentFingerprint : annotation.fingerprint;
     if (!fingerprints[key]) console.log(`${key}: no such article in force`);
-    else if (fingerprints[key] !== (currentFingerprint ?? fingerprints[key])) {
+    else if (currentFingerprint && currentFingerprint !== fingerprints[key]) {
       console.log(`${key}: the text has changed`);
     }
   }

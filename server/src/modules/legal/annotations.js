@@ -8,7 +8,8 @@ import { DATA_DIRECTORY, readDataFile } from './data-files.js';
 export const FINGERPRINTS_FILE = 'annotation-fingerprints.json';
 const FINGERPRINT_LENGTH = 12;
 // Publishers differ in how they mark a misprint or a repealed fraction.
-const PUBLISHER_MARK_PATTERN = /\((?:sic|derogad[oa])\b[^)]*\)|\b(?:se deroga|derogad[oa])\b/g;
+const PUBLISHER_MARK_PATTERN =
+  /\((?:sic|derogad[oa])\b[^)]{0,500}\)|\b(?:se deroga|derogad[oa])\b/g;
 
 /**
  * Returns a Map from `getAnnotationKey` to `{ statuteSlug, article, summary, questions,

@@ -32,10 +32,14 @@ export async function getSource({ database: { directory }, legalIndex }, sourceI
 
 /** Lists the federal statutes and then each state's, by title. */
 export async function listStatutes({ database }) {
-  const getSortKey = ({ jurisdiction, title }) =>
-    jurisdiction === FEDERAL_JURISDICTION ? `0 ${title}` : `${jurisdiction} ${title}`;
+  const isFederal = (statute) => statute.jurisdiction === FEDERAL_JURISDICTION;
   const statutes = await fetchStatutes(database.directory);
-  statutes.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second), 'es'));
+  statutes.sort(
+    (first, second) =>
+      isFederal(second) - isFederal(first) ||
+      first.jurisdiction.localeCompare(second.jurisdiction, 'es') ||
+      first.title.localeCompare(second.title, 'es'),
+  );
   return { items: statutes, nextCursor: null };
 }
 

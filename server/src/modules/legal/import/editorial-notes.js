@@ -9,8 +9,9 @@ const LEADING_NOTE_PATTERN = new RegExp(
   String.raw`${NOTE_START}(?:.*${NOTE_END}|.*(?:\n(?!ART\S+ [\d,]+\.-)[^\p{Ll}\n]*){0,8}?${NOTE_END}|.*)`,
   'gmu',
 );
+// A note's length is bounded, so that a bracket that never closes does not scan the whole text.
 const INLINE_NOTE_PATTERN =
-  / \[N\. ?DE\.? E[^\]\n]*\]|\[En cuanto a los efectos[^\]]{0,2000}\]\.?/g;
+  / \[N\. ?DE\.? E[^\]\n]{0,2000}\]|\[En cuanto a los efectos[^\]]{0,2000}\]\.?/g;
 
 // Other publishers print "Párrafo reformado DOF 19-01-2018" after it.
 const NOTE_SUBJECT_PATTERN =
@@ -22,12 +23,13 @@ const WRAPPED_NOTE_PATTERN = /^(?:DOF )?\d{2}-\d{2}-\d{4}\b/;
 const FOOTNOTE_PATTERN = /^\d+ ?(?:Reforma|Adición|Derogación|Fe de erratas)\b.* publicad[ao] en /i;
 const FOOTNOTE_MARK_PATTERN = /(?<=\D[.;:] ?|[,;] y)\d{1,3}$/;
 
-const INVALIDATION_NOTE_PATTERN = /^(?=\(NOTA[^)]*\sLA\sINVALIDEZ\s|\S+ declarad[oa] inválid)/gm;
+const INVALIDATION_NOTE_PATTERN =
+  /^(?=\(NOTA[^)]{0,2000}\sLA\sINVALIDEZ\s|\S+ declarad[oa] inválid)/gm;
 
 /** A line of its own that precedes a line of an article that a court invalidated in part. */
 export const INVALIDATION_MARK = '<invalidation>';
 
-const REPEAL_PATTERN = /^(?:\S?\(|[\s.-])*(?:se deroga|derogad[oa])(?:[\s).]*$|,| por )/i;
+const REPEAL_PATTERN = /^(?:\S\()?[\s.(-]*(?:se deroga|derogad[oa])(?:[\s).]*$|,| por )/i;
 
 /** Returns the lines of `text`, which must be trimmed, without the publisher's notes. */
 export function removeEditorialNotes(text) {

@@ -25,9 +25,10 @@ export async function upsertSources(transaction, sources) {
     'position',
     'headings',
     'hasVoidedText',
+    'chunkEmbedding',
   ];
   const changes = Object.fromEntries(
-    [...editionColumns, 'chunkEmbedding'].map((column) => [column, sql.ref(`excluded.${column}`)]),
+    editionColumns.map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
   for (let offset = 0; offset < sources.length; offset += ROWS_PER_INSERT) {
     await transaction

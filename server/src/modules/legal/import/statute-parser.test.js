@@ -126,6 +126,31 @@ describe('paginated text', () => {
   });
 });
 
+test('any sequence of statute fragments parses into articles with a label and a text', () => {
+  const fragment = fc.oneof(
+    fc.constantFrom(
+      '\nArtículo 1',
+      '\nArt. 2,448',
+      ' Bis',
+      '.- ',
+      ' (sic)',
+      'Se deroga',
+      '\n',
+      '\f',
+    ),
+    fc.constantFrom('\nCAPITULO I', '\nTRANSITORIOS', '\n(NOTA ', ' LA INVALIDEZ ', '('.repeat(80)),
+    fc.string({ unit: 'grapheme' }),
+  );
+  fc.assert(
+    fc.property(fc.array(fragment, { maxLength: 40, size: 'max' }), (fragments) => {
+      for (const { article, text } of parseStatute(fragments.join('')).articles) {
+        expect(article).toMatch(/^\d/);
+        expect(text).not.toBe('');
+      }
+    }),
+  );
+});
+
 test.each([
   ['Última reforma publicada DOF 14-11-2025', '2025-11-14'],
   ['ULTIMA REFORMA PUBLICADA EN EL PERIODICO OFICIAL: 7 DE \nMARZO DE 2005.', '2005-03-07'],

@@ -27,6 +27,16 @@ const ARTICLE_REFERENCE_PATTERNS = [
 ];
 const INSTRUMENT_PATTERN = /\b(?:ley|codigo|reglamento)\b/;
 const NATIONAL_LAW_PATTERN = /\b(?:ley|codigo) (?:federal|general|nacional) (?:del?|para|sobre) /;
+// No statute gives a recommendation, compares offers or quotes a market price.
+const ADVICE_PATTERNS = [
+  /\b(?:conviene|convendria|recomienda[ns]?|recomiendame|sugieres|opinas|vale la pena|tips|ideas)\b/,
+  /\b(?:mejor|peor)(?:es)?\b(?! (?:postor|postura|titulo))/,
+  /\bmas (?:barat|car|economic|rapid|bonit|rentabl)[aeo]s?\b/,
+  /\bcuanto (?:valen?|ganan?|andan?|se (?:renta|vende)n?)\b/,
+];
+// With one of these, advice is a legal matter: "¿conviene inscribir el contrato?".
+const LEGAL_WORD_PATTERN =
+  /\b(?:pued|podemos|deb[eo]|oblig|permi|prohib|ley|legal|derecho|contrat|clausul|inscri|escritur|cancel|demand|licencia|impuesto)/;
 const [REGULATION_TERM] = extractTerms('reglamento');
 
 /** `statutes` are the imported ones, with their `aliases`. */
@@ -73,12 +83,17 @@ export function createQuestionParser({ statutes, localities, otherInstruments })
       article: reference && buildArticleLabel(reference[1], reference[2]),
       namedStatutes: getMatchedValues(statuteMatches),
       namesInstrument: statuteMatches.length > 0 || INSTRUMENT_PATTERN.test(normalizedText),
+      asksForAdvice: asksForAdvice(normalizedText),
       needsOtherInstrument:
         findOtherInstruments(splitWords(text)).length > 0 ||
         namesUnknownLaw ||
         namesUnknownRegulation,
     };
   };
+}
+
+function asksForAdvice(text) {
+  return ADVICE_PATTERNS.some((pattern) => pattern.test(text)) && !LEGAL_WORD_PATTERN.test(text);
 }
 
 /** Matches whole words, because a match refuses the question and "afore" has the stem of "aforo". */

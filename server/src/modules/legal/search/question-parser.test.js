@@ -40,6 +40,17 @@ test.each([
   expect(parseQuestion(question).article).toBe(article);
 });
 
+test.each([
+  ['¿Me conviene comprar o rentar?', true],
+  ['¿Qué seguro es más barato?', true],
+  ['¿En cuánto se renta un local?', true],
+  ['¿Conviene inscribir el contrato?', false],
+  ['¿Se adjudica al mejor postor?', false],
+  ['¿Quién paga las mejoras?', false],
+])('asksForAdvice of "%s" is %s', (question, expected) => {
+  expect(parseQuestion(question).asksForAdvice).toBe(expected);
+});
+
 test('a subject needs another instrument only until its statute is imported', () => {
   const statutes = [{ title: 'Ley Federal del Trabajo', aliases: [] }];
   const parsers = [parseQuestion, createQuestionParser({ ...shippedData, statutes })];

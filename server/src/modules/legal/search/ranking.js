@@ -6,6 +6,8 @@ const SCOPED_STATE_BONUS = 3.5;
 const UNSCOPED_STATE_PENALTY = 2;
 const NAMED_STATUTE_BONUS = 1.6;
 const MIN_RELEVANCE = 7.8;
+// A request for advice shares its real estate words with many articles that do not answer it.
+const MIN_ADVICE_RELEVANCE = 13;
 const MAX_OTHER_STATE_LEAD = 4.5;
 const MIN_FEDERAL_LEAD = 3.5;
 const MAX_RUNNER_UP_GAP = 6;
@@ -17,7 +19,7 @@ const MIN_COVERAGE = 0.3;
 const SUFFICIENT_COVERAGE = 0.8;
 const MIN_RUNNER_UP_SHARE = 0.6;
 
-export function rankMatches(matches, { scope, namedStatutes }) {
+export function rankMatches(matches, { scope, namedStatutes, asksForAdvice = false }) {
   const rankedMatches = matches
     .filter((match) => isInScope(match.article.statute, scope))
     .map((match) => ({
@@ -25,7 +27,9 @@ export function rankMatches(matches, { scope, namedStatutes }) {
       score: match.relevance + getStatuteBonus(match.article.statute, { scope, namedStatutes }),
     }))
     .sort((first, second) => second.score - first.score);
-  const hasAdequateMatch = rankedMatches.slice(0, ADEQUACY_CHECK_COUNT).some(isAdequate);
+  const hasAdequateMatch = rankedMatches
+    .slice(0, ADEQUACY_CHECK_COUNT)
+    .some((match) => isAdequate(match, asksForAdvice));
   if (!hasAdequateMatch || belongsToMissingStatute(matches, scope)) return [];
 
   const [best] = rankedMatches;
@@ -39,7 +43,8 @@ function getStatuteBonus(statute, { scope, namedStatutes }) {
   return nameBonus + (scope.jurisdictions ? SCOPED_STATE_BONUS : -UNSCOPED_STATE_PENALTY);
 }
 
-function isAdequate({ relevance, coverage }) {
+function isAdequate({ relevance, coverage }, asksForAdvice) {
+  if (asksForAdvice) return relevance >= MIN_ADVICE_RELEVANCE;
   return (
     coverage >= SUFFICIENT_COVERAGE || (relevance >= MIN_RELEVANCE && coverage >= MIN_COVERAGE)
   );

@@ -33,7 +33,7 @@ export function lacksCounterpart(statute, scope) {
   );
 }
 
-/** The first terms of a title, which the civil codes, say, have in common. */
+/** Returns the first two terms of `title`, which are the same for every state's civil code. */
 export function getStatuteKind(title) {
   return extractTerms(title).slice(0, 2).join(' ');
 }

@@ -42,8 +42,12 @@ export async function createSearchEngine(index) {
     if (question.needsOtherInstrument) return [];
     const concepts = buildConcepts(question.terms);
     if (question.article) return lookUpArticle(index, { question, scope, concepts });
-    const { namedStatutes } = question;
-    return rankMatches(findRelevantArticles(index, concepts), { scope, namedStatutes });
+    const { namedStatutes, asksForAdvice } = question;
+    return rankMatches(findRelevantArticles(index, concepts), {
+      scope,
+      namedStatutes,
+      asksForAdvice,
+    });
   }
 
   return function searchArticles({ text, jurisdiction }) {

@@ -22,7 +22,8 @@ export function createVocabulary({ knownTerms, annotationTerms }) {
 
   function findSimilarTerm(term, editCount) {
     for (const knownTerm of terms) {
-      if (distance(term, knownTerm) === editCount) return knownTerm;
+      const hasSimilarLength = Math.abs(knownTerm.length - term.length) <= editCount;
+      if (hasSimilarLength && distance(term, knownTerm) === editCount) return knownTerm;
     }
     return null;
   }
@@ -34,8 +35,9 @@ export function createVocabulary({ knownTerms, annotationTerms }) {
 
     correctSpelling(term) {
       if (terms.has(term) || term.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(term)) return term;
-      const allowsTwoEdits = term.length >= MIN_LENGTH_FOR_TWO_EDITS;
-      return findSimilarTerm(term, 1) ?? ((allowsTwoEdits && findSimilarTerm(term, 2)) || term);
+      const similarTerm = findSimilarTerm(term, 1);
+      if (similarTerm || term.length < MIN_LENGTH_FOR_TWO_EDITS) return similarTerm ?? term;
+      return findSimilarTerm(term, 2) ?? term;
     },
   };
 }
