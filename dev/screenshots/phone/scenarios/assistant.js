@@ -3,7 +3,7 @@ import { askQuestion, sendQuestion } from '../chat-steps.js';
 import { createLongTextAccount } from '../long-text-account.js';
 import { SMALL_VIEWPORT } from '../phone.js';
 
-// The history is per user, so each scenario signs in as a different one.
+// The history is per user, so each scenario that asks signs in as a different one.
 export const SCENARIOS = [
   {
     name: 'answers',
@@ -22,6 +22,7 @@ export const SCENARIOS = [
       await phone.press(/^Ver \d+ más/);
       await phone.capture('assistant-expanded');
       await phone.press('Opciones de la conversación');
+      await phone.capture('assistant-menu');
       await phone.press('Borrar conversación');
       await phone.capture('assistant-clear');
     },
@@ -36,6 +37,7 @@ export const SCENARIOS = [
       await phone.capture('assistant-error');
       await phone.restoreRequests();
       await askQuestion(phone, '¿Va a llover mañana?');
+      await phone.capture('assistant-refusal');
       await phone.failRequests(/^\/chat/);
       await sendQuestion(phone, '¿Qué trámites llevo?');
       await phone.waitForText('Reintentar');
@@ -46,6 +48,14 @@ export const SCENARIOS = [
       await phone.setOffline(false);
       await phone.press('Reintentar');
       await phone.capture('assistant-pending');
+    },
+  },
+  {
+    name: 'loading',
+    async run(phone) {
+      await phone.stallRequests(/^\/chat/);
+      await phone.press('Preguntar');
+      await phone.capture('assistant-loading');
     },
   },
   {

@@ -41,7 +41,7 @@ async function openRepository(phone) {
   await phone.press('Repositorio legal', 'tab');
 }
 
-// The history is per user, so each scenario signs in as a different one.
+// The history is per user, so each scenario that asks signs in as a different one.
 export const SCENARIOS = [
   {
     name: 'answer',
@@ -96,6 +96,20 @@ export const SCENARIOS = [
       await phone.capture('legal-empty-repository');
       await askQuestion(phone, '¿Cómo se prepara el mole?');
       await phone.capture('legal-no-source');
+      await phone.press('Leyes incluidas');
+      await phone.capture('legal-statutes-empty');
+    },
+  },
+  {
+    name: 'failures',
+    async run(phone) {
+      await phone.failRequests(/^\/legal/);
+      await openRepository(phone);
+      await phone.waitForText('Reintentar');
+      await phone.capture('legal-error');
+      await phone.stallRequests(/^\/legal/);
+      await phone.press('Reintentar');
+      await phone.capture('legal-loading');
     },
   },
 ];

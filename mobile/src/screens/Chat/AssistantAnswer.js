@@ -12,10 +12,11 @@ import { PropertyChips } from './PropertyChips.js';
 const COLLAPSED_ROW_COUNT = 4;
 
 export function AssistantAnswer({ answer }) {
-  const { headline, emphasis, rows } = answer.details;
+  const { headline, emphasis, notice, rows } = answer.details;
   return (
     <>
       <EmphasizedText text={headline} emphasis={emphasis} />
+      {notice && <AppText color="textSecondary">{notice}</AppText>}
       {rows.length > 0 && <AnswerRows answer={answer} />}
       <PropertyChips propertyIds={answer.propertyIds} />
     </>

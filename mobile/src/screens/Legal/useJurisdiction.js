@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
+import { useRunAction } from '../../components/useRunAction.js';
 import { usePreference } from '../../lib/services.js';
 import { findDefaultJurisdiction, listJurisdictionOptions } from './jurisdictions.js';
 
@@ -9,6 +10,7 @@ import { findDefaultJurisdiction, listJurisdictionOptions } from './jurisdiction
 export function useJurisdiction(statutes) {
   const { properties } = usePortfolio();
   const openOverlay = useOpenOverlay();
+  const runAction = useRunAction();
   const [storedValue, setStoredValue] = usePreference(`jurisdiction:${useCurrentUser().id}`);
   const defaultValue = useMemo(
     () => findDefaultJurisdiction(statutes, properties),
@@ -24,7 +26,7 @@ export function useJurisdiction(statutes) {
       options,
       selectedValue: value,
     });
-    if (option) await setStoredValue(option.value);
+    if (option) await runAction(() => setStoredValue(option.value));
   }
 
   return { jurisdiction: value, label, chooseJurisdiction };

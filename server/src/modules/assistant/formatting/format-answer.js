@@ -12,6 +12,7 @@ export const NO_DATA_ANSWER = {
   details: {
     headline: NO_DATA_TEXT,
     emphasis: null,
+    notice: 'Prueba con una pregunta más corta, o revisa el nombre del inmueble.',
     rows: [],
     totalRowCount: 0,
     followUps: GENERAL_QUESTIONS,
@@ -37,6 +38,7 @@ export function formatAnswer(query, result, { portfolio, snippetsByDocumentId })
     details: {
       headline,
       emphasis,
+      notice: null,
       rows: descriptions.map(({ line, summary, ...displayedFields }) => displayedFields),
       totalRowCount: rows.length,
       followUps: suggestFollowUps(query, rows, portfolio),
