@@ -18,6 +18,11 @@ export function createFileStandIns({ fetch, createUri }) {
     return blobsByUri.get(urisByPath.get(path));
   }
 
+  async function linkUri(uri, path) {
+    if (!blobsByUri.has(uri)) throw new Error(`No file at URI "${uri}"`);
+    urisByPath.set(path, uri);
+  }
+
   const listPaths = (directory) =>
     [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`));
 
@@ -27,12 +32,11 @@ export function createFileStandIns({ fetch, createUri }) {
     getSize: (path) => (urisByPath.has(path) ? readBlob(path).size : 0),
     readText: async (path) => readBlob(path).text(),
     readBytes: async (path) => new Uint8Array(await readBlob(path).arrayBuffer()),
-    writeBytes: (path, bytes) => files.copyFrom(registerBlob(new Blob([bytes])), path),
-    writeText: (path, text) => files.copyFrom(registerBlob(new Blob([text])), path),
-    async copyFrom(uri, path) {
-      if (!blobsByUri.has(uri)) throw new Error(`No file at URI "${uri}"`);
-      urisByPath.set(path, uri);
-    },
+    writeBytes: (path, bytes) => linkUri(registerBlob(new Blob([bytes])), path),
+    writeText: (path, text) => linkUri(registerBlob(new Blob([text])), path),
+    copyFrom: linkUri,
+    moveFrom: linkUri,
+    isDiskFull: () => false,
     listDirectory: async (directory) => [
       ...new Set(
         listPaths(directory).map((path) => path.slice(directory.length + 1).split('/')[0]),

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import {
   createOfflineError,
   createStatusError,
+  createStorageError,
   createTransportError,
   parseResponse,
 } from './errors.js';
@@ -87,7 +88,11 @@ export function createApiClient({ device, apiUrl, token, onUnauthorized }) {
 
     /** `options` are `{ filePath, onProgress?, signal? }`. The file appears only when complete. */
     async downloadFile(path, options) {
-      const { status } = await transferFile(device.downloadFile, path, options);
+      const { status } = await transferFile(device.downloadFile, path, options).catch((error) => {
+        // The native download rejects in the same way for a lost connection and a failed write.
+        const isWriteFailure = error.code === 'unreachable' && device.files.isDiskFull();
+        throw isWriteFailure ? createStorageError(error) : error;
+      });
       if (status >= 300) throw createStatusError(status);
     },
   };

@@ -1,7 +1,7 @@
 /** A failure with a Spanish `message` for the user. `status` is null when no response arrived. */
 export class ApiError extends Error {
-  constructor({ status = null, code, message }) {
-    super(message);
+  constructor({ status = null, code, message, cause }) {
+    super(message, { cause });
     this.status = status;
     this.code = code;
   }
@@ -9,6 +9,17 @@ export class ApiError extends Error {
 
 export function createOfflineError() {
   return new ApiError({ code: 'offline', message: 'Requiere conexión' });
+}
+
+/** A failed write to the phone's files or storage, which nearly always means a full disk. */
+export function createStorageError(cause) {
+  const message = 'No pudimos guardar en tu teléfono. Libera espacio e inténtalo de nuevo';
+  return new ApiError({ code: 'storage', message, cause });
+}
+
+/** The rejection handler of a write to the phone's files or storage. */
+export function throwStorageError(cause) {
+  throw createStorageError(cause);
 }
 
 /** Expo's fetch rejects with the same error class for both causes, so only `signal` tells them apart. */

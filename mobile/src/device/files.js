@@ -1,3 +1,4 @@
+import { MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -16,9 +17,13 @@ export const files = {
   readBytes: async (path) => resolveFile(path).bytes(),
   writeBytes: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
   writeText: (path, text) => writeAtomically(path, (file) => file.write(text)),
-
-  /** Copies the file at `uri`, such as a picker's result in the cache, to `path`. */
   copyFrom: (uri, path) => writeAtomically(path, (file) => new File(uri).copy(file)),
+
+  /** Renames the file at `uri`, such as a picker's result in the cache, so it needs no free space. */
+  moveFrom: async (uri, path) => moveFile(new File(uri), path),
+
+  /** Whether the largest document would not fit. */
+  isDiskFull: () => Paths.availableDiskSpace < MAX_UPLOAD_BYTES,
 
   /** Returns the names of the entries of the directory `path`, which need not exist. */
   async listDirectory(path) {
@@ -45,9 +50,13 @@ export async function writeAtomically(path, write) {
     deleteIfPresent(temporaryFile);
     throw error;
   }
+  await moveFile(temporaryFile, path);
+}
+
+async function moveFile(file, path) {
   const destination = resolveFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
-  await temporaryFile.move(destination, { overwrite: true });
+  await file.move(destination, { overwrite: true });
 }
 
 function deleteIfPresent(entry) {

@@ -16,6 +16,14 @@ test('writing replaces an existing file', async () => {
   expect(await files.readText('session/snapshot.json')).toBe('second');
 });
 
+test('moving leaves no copy at the source', async () => {
+  await files.writeText('session/photo.jpg', 'photo');
+
+  await files.moveFrom(files.getUri('session/photo.jpg'), 'session/draft/page.jpg');
+
+  expect(await files.listDirectory('session')).toEqual(['draft']);
+});
+
 test('a directory that does not exist is listed as empty', async () => {
   expect(await files.listDirectory('session')).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { throwStorageError } from '../../api/errors.js';
+import { deleteUnlistedFiles } from '../deleteUnlistedFiles.js';
 import { EMPTY_SELECTION } from './downloadRules.js';
 
 /** Persists `{ selection, filesById }` beside the files that it describes. */
@@ -21,13 +23,9 @@ export function createDownloadIndex({ device: { files }, sessionDirectory, signa
     /** The app can be terminated between changing a file and the index, so both are reconciled. */
     async restoreIndex() {
       const { selection, filesById } = await readStoredIndex();
-      const fileNames = await files.listDirectory(filesDirectory);
-      const existingPaths = new Set(fileNames.map((name) => `${filesDirectory}/${name}`));
-      const indexedPaths = new Set(Object.values(filesById).map(({ path }) => path));
-      for (const path of existingPaths) {
-        if (!indexedPaths.has(path)) await files.deleteFile(path);
-      }
-      const entries = Object.entries(filesById).filter(([, { path }]) => existingPaths.has(path));
+      const indexedPaths = Object.values(filesById).map(({ path }) => path);
+      await deleteUnlistedFiles(files, filesDirectory, indexedPaths);
+      const entries = Object.entries(filesById).filter(([, { path }]) => files.exists(path));
       return { selection, filesById: Object.fromEntries(entries) };
     },
 
@@ -37,7 +35,7 @@ export function createDownloadIndex({ device: { files }, sessionDirectory, signa
         if (!signal.aborted)
           await files.writeText(indexPath, JSON.stringify({ selection, filesById }));
       });
-      return previousWrite;
+      return previousWrite.catch(throwStorageError);
     },
   };
 }

@@ -67,8 +67,8 @@ export async function createDownloadStore(dependencies) {
     return file;
   }
 
+  /** The files go first, because the index cannot be written on a full disk. */
   async function deleteFiles(files) {
-    if (files.length === 0) return;
     const filesById = { ...store.getState().filesById };
     for (const { documentId } of files) delete filesById[documentId];
     store.setState({ filesById });
@@ -77,7 +77,8 @@ export async function createDownloadStore(dependencies) {
   }
 
   async function evictFiles() {
-    if (portfolio) await deleteFiles(listEvictedFiles(store.getState(), portfolio));
+    const evictedFiles = portfolio ? listEvictedFiles(store.getState(), portfolio) : [];
+    if (evictedFiles.length > 0) await deleteFiles(evictedFiles);
   }
 
   /** A file that fails stays missing, which screens show as pending, and a later run retries it. */
@@ -90,12 +91,20 @@ export async function createDownloadStore(dependencies) {
       );
       if (!document) break;
       attemptedIds.add(document.id);
-      await loadFile(document).catch(() => retrySchedule.recordFailure(document.id));
+      try {
+        await loadFile(document);
+      } catch (error) {
+        retrySchedule.recordFailure(document.id);
+        if (error.code === 'storage') throw error;
+      }
     }
     await evictFiles();
   }
 
-  /** Makes the files follow `currentPortfolio`. It must precede any change of the selection. */
+  /**
+   * Makes the files follow `currentPortfolio`. It must precede any change of the selection. It
+   * rejects only for a failure of the disk, which the user has to resolve.
+   */
   function synchronizeFiles(currentPortfolio) {
     portfolio = currentPortfolio;
     // The next connection can be a better one.
@@ -107,7 +116,12 @@ export async function createDownloadStore(dependencies) {
   function updateSelection(getChanges) {
     retrySchedule.clearFailures();
     store.setState(({ selection }) => ({ selection: { ...selection, ...getChanges(selection) } }));
-    return saveIndex(store.getState());
+  }
+
+  async function extendSelection(getChanges) {
+    updateSelection(getChanges);
+    await saveIndex(store.getState());
+    await synchronizeFiles(portfolio);
   }
 
   const listCachedFiles = () => partitionFiles(store.getState(), portfolio).cachedFiles;
@@ -119,30 +133,28 @@ export async function createDownloadStore(dependencies) {
     isPending: (documentId) =>
       listPendingDocuments(store.getState(), portfolio).some(({ id }) => id === documentId),
 
-    async addDocument({ id, state, propertyId, typeId, label }) {
-      await updateSelection(({ documents }) => ({
+    addDocument: ({ id, state, propertyId, typeId, label }) =>
+      extendSelection(({ documents }) => ({
         documents: [...documents, { id, state, propertyId, typeId, label }],
-      }));
-      await synchronizeFiles(portfolio);
-    },
+      })),
 
     /** The file stays in the cache, because the document is on screen. */
-    removeDocument: (documentId) =>
+    removeDocument(documentId) {
       updateSelection(({ documents }) => ({
         documents: documents.filter(
           (document) => resolveSelectedDocument(document, portfolio)?.id !== documentId,
         ),
-      })),
-
-    async addExpediente(propertyId) {
-      await updateSelection(({ propertyIds }) => ({
-        propertyIds: [...new Set([...propertyIds, propertyId])],
       }));
-      await synchronizeFiles(portfolio);
+      return saveIndex(store.getState());
     },
 
+    addExpediente: (propertyId) =>
+      extendSelection(({ propertyIds }) => ({
+        propertyIds: [...new Set([...propertyIds, propertyId])],
+      })),
+
     async removeExpediente(propertyId) {
-      await updateSelection(({ propertyIds }) => ({
+      updateSelection(({ propertyIds }) => ({
         propertyIds: propertyIds.filter((id) => id !== propertyId),
       }));
       const isInExpediente = ({ documentId }) =>
@@ -152,7 +164,7 @@ export async function createDownloadStore(dependencies) {
 
     async removeAllDownloads() {
       const { downloadedFiles } = partitionFiles(store.getState(), portfolio);
-      await updateSelection(() => EMPTY_SELECTION);
+      updateSelection(() => EMPTY_SELECTION);
       await deleteFiles(downloadedFiles);
     },
 

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { createFileStandIns } from '@lindero/dev/stand-ins/memory-files';
 import { createManualClock } from '@lindero/dev/stand-ins/manual-clock';
+import { createTestDevice } from '../../../test/support/device/index.js';
+import { fillDisk, FULL_DISK_MESSAGE } from '../../../test/support/fullDisk.js';
 import { buildDocument, buildPortfolioWithDocuments } from '../../../test/support/portfolios.js';
 import { MAX_CACHE_BYTES } from './downloadRules.js';
 import { createDownloadStore } from './downloadStore.js';
@@ -11,25 +11,24 @@ const SECOND = buildDocument({ id: 'second', version: 2 });
 const DEED = buildDocument({ id: 'deed', typeId: 'escritura' });
 const POLICY = buildDocument({ id: 'policy', typeId: 'poliza_seguro' });
 
-let files;
+let device;
 let clock;
 let api;
 let controller;
 let store;
 
 beforeEach(async () => {
-  ({ files } = createFileStandIns({ createUri: () => randomUUID() }));
-  // Two files fill the cache.
-  files.getSize = () => MAX_CACHE_BYTES / 2;
   clock = createManualClock('2027-01-08T18:00:00Z');
-  api = { downloadFile: jest.fn((path, { filePath }) => files.writeText(filePath, path)) };
+  device = { ...createTestDevice(), now: clock.now };
+  // Two files fill the cache.
+  device.files.getSize = () => MAX_CACHE_BYTES / 2;
+  api = { downloadFile: jest.fn((path, { filePath }) => device.files.writeText(filePath, path)) };
   controller = new AbortController();
   await openStore();
   await synchronizeDocuments([FIRST, DEED, POLICY]);
 });
 
 async function openStore() {
-  const device = { files, now: clock.now };
   const { signal } = controller;
   store = await createDownloadStore({ device, api, sessionDirectory: 'session', signal });
 }
@@ -46,7 +45,7 @@ async function viewDocuments(documents) {
 }
 
 async function listStoredNames() {
-  return (await files.listDirectory('session/downloads')).sort();
+  return (await device.files.listDirectory('session/downloads')).sort();
 }
 
 function failNextDownload() {
@@ -156,7 +155,7 @@ describe('loadFile', () => {
     const file = await store.loadFile({ ...FIRST, mimeType: 'image/heic', hasPreview: true });
 
     expect(file.mimeType).toBe('image/jpeg');
-    expect(await files.readText(file.path)).toBe('/documents/first/preview');
+    expect(await device.files.readText(file.path)).toBe('/documents/first/preview');
   });
 
   test('writes no index after the session has closed', async () => {
@@ -165,14 +164,31 @@ describe('loadFile', () => {
     controller.abort();
     await loading;
 
-    expect(files.exists('session/downloads.json')).toBe(false);
+    expect(device.files.exists('session/downloads.json')).toBe(false);
+  });
+});
+
+describe('on a full disk', () => {
+  test('selecting a document reports the cause', async () => {
+    fillDisk(device);
+
+    await expect(store.addDocument(FIRST)).rejects.toThrow(FULL_DISK_MESSAGE);
+  });
+
+  test('removing the downloads deletes their files', async () => {
+    await store.addExpediente('plaza');
+    fillDisk(device);
+
+    await Promise.allSettled([store.removeAllDownloads()]);
+
+    expect(await listStoredNames()).toEqual([]);
   });
 });
 
 describe('a restart', () => {
   test('downloads a selected file that has disappeared', async () => {
     await store.addDocument(FIRST);
-    await files.deleteFile('session/downloads/first.pdf');
+    await device.files.deleteFile('session/downloads/first.pdf');
 
     await openStore();
     await synchronizeDocuments([FIRST]);
@@ -180,8 +196,15 @@ describe('a restart', () => {
     expect(await listStoredNames()).toEqual(['first.pdf']);
   });
 
+  test('succeeds when an unlisted file cannot be deleted', async () => {
+    await device.files.writeText('session/downloads/unlisted.pdf', '');
+    device.files.deleteFile = () => Promise.reject(new Error('Unable to delete the file'));
+
+    await expect(openStore()).resolves.toBeUndefined();
+  });
+
   test('deletes a file that the index does not list', async () => {
-    await files.writeText('session/downloads/unlisted.pdf', '');
+    await device.files.writeText('session/downloads/unlisted.pdf', '');
 
     await openStore();
 

@@ -25,11 +25,13 @@ export function startBackgroundTask(runStep, signal) {
     else if (delayMs !== null && !signal.aborted) timer = setTimeout(requestStep, delayMs);
   }
 
-  for (const manager of [onlineManager, focusManager]) {
-    const unsubscribe = manager.subscribe((isActive) => isActive && requestStep());
-    signal.addEventListener('abort', unsubscribe);
-  }
-  signal.addEventListener('abort', () => clearTimeout(timer));
+  const unsubscribers = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isActive) => isActive && requestStep()),
+  );
+  signal.addEventListener('abort', () => {
+    clearTimeout(timer);
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  });
   requestStep();
   return requestStep;
 }

@@ -1,6 +1,6 @@
+import { throwStorageError } from '../../api/errors.js';
 import { createPersistedStore } from '../persistedStore.js';
 import { FULL_CROP, rotateCrop } from './cropGeometry.js';
-import { moveFromCache } from './localFiles.js';
 
 const EMPTY_DRAFT = { source: null, target: null, pages: [] };
 
@@ -14,9 +14,13 @@ export async function createCaptureDraftStore({ device, user }) {
   const store = await createPersistedStore(device.storage, `capture-draft:${user.id}`, EMPTY_DRAFT);
   const getPages = () => store.getState().pages;
   const listOtherPages = (page) => getPages().filter(({ id }) => id !== page.id);
+  const saveDraft = (changes) => store.saveState(changes).catch(throwStorageError);
+
+  // A page is removed by deleting its file, which unlike a write also succeeds on a full disk.
+  store.setState({ pages: getPages().filter(({ filePath }) => device.files.exists(filePath)) });
 
   const updatePage = ({ id }, changes) =>
-    store.saveState({
+    saveDraft({
       pages: getPages().map((page) => (page.id === id ? { ...page, ...changes } : page)),
     });
 
@@ -24,7 +28,7 @@ export async function createCaptureDraftStore({ device, user }) {
     const id = device.generateId();
     // Image decoders detect the format from the content, which can also be HEIC or PNG.
     const filePath = `${directory}/${id}.jpg`;
-    await moveFromCache(device, uri, filePath);
+    await device.files.moveFrom(uri, filePath).catch(throwStorageError);
     return { id, filePath, rotationDegrees: 0, crop: FULL_CROP };
   }
 
@@ -33,12 +37,16 @@ export async function createCaptureDraftStore({ device, user }) {
     directory,
 
     /** Call it before opening a picker, during which Android can destroy the activity. */
-    beginDraft: ({ source, target }) => store.saveState({ source, target }),
+    beginDraft: ({ source, target }) => saveDraft({ source, target }),
 
+    /** Moves a picker's `uris` out of the cache. If it rejects, the draft has those already moved. */
     async addPages(uris) {
       const newPages = [];
-      for (const uri of uris) newPages.push(await createPage(uri));
-      await store.saveState({ pages: [...getPages(), ...newPages] });
+      try {
+        for (const uri of uris) newPages.push(await createPage(uri));
+      } finally {
+        if (newPages.length > 0) await saveDraft({ pages: [...getPages(), ...newPages] });
+      }
     },
 
     cropPage: (page, crop) => updatePage(page, { crop }),
@@ -52,16 +60,16 @@ export async function createCaptureDraftStore({ device, user }) {
     movePage(page, index) {
       const pages = listOtherPages(page);
       pages.splice(index, 0, page);
-      return store.saveState({ pages });
+      return saveDraft({ pages });
     },
 
     async removePage(page) {
-      await store.saveState({ pages: listOtherPages(page) });
+      store.setState({ pages: listOtherPages(page) });
       await device.files.deleteFile(page.filePath);
     },
 
     async clearDraft() {
-      await store.saveState(EMPTY_DRAFT);
+      store.setState(EMPTY_DRAFT);
       await device.files.deleteDirectory(directory);
     },
   };

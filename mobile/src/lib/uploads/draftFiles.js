@@ -2,14 +2,15 @@ import { getToday } from '@lindero/domain/calendar-dates';
 import { formatDayAndMonth, formatTime } from '@lindero/domain/date-formatting';
 // The package's `main`. Its `module` build imports tslib 1 in a way that fails under Metro.
 import { PDFDocument } from 'pdf-lib/cjs/index.js';
-import { ApiError } from '../../api/errors.js';
+import { ApiError, createStorageError, throwStorageError } from '../../api/errors.js';
 import { fitSize } from './cropGeometry.js';
-import { findSizeProblem, moveFromCache } from './localFiles.js';
+import { findSizeProblem } from './sizeLimit.js';
 
 const JPEG_QUALITY = 0.8;
 // A long document is compressed further, to stay under the upload limit.
 const LONG_DOCUMENT_PAGE_COUNT = 20;
 const LONG_DOCUMENT_JPEG_QUALITY = 0.5;
+const JPEG_END_MARKER = [0xff, 0xd9];
 // The long edge of a letter sheet, in points.
 const PDF_PAGE_BOUNDS = { width: 792, height: 792 };
 
@@ -38,7 +39,8 @@ export async function renderDraftFiles(device, { pages, directory, isSingleDocum
     });
   }
   const pdfPath = `${directory}/output.pdf`;
-  await device.files.writeBytes(pdfPath, await buildPdf(device.files, jpegPaths));
+  const pdfBytes = await buildPdf(device.files, jpegPaths);
+  await device.files.writeBytes(pdfPath, pdfBytes).catch(throwStorageError);
   return [describeFile(pdfPath, `Escaneo del ${timestamp}.pdf`, 'application/pdf')];
 }
 
@@ -49,14 +51,23 @@ async function renderPages({ capture, files }, { pages, directory, quality }) {
     const uri = await capture
       .renderJpeg({ uri: files.getUri(filePath), rotationDegrees, crop, quality })
       .catch((cause) => {
+        if (files.isDiskFull()) throw createStorageError(cause);
         const message = `No pudimos abrir la foto ${index + 1}. Quítala o tómala de nuevo`;
-        throw Object.assign(new ApiError({ code: 'unreadable_photo', message }), { cause });
+        throw new ApiError({ code: 'unreadable_photo', message, cause });
       });
     const jpegPath = `${directory}/output-${index}.jpg`;
-    await moveFromCache({ capture, files }, uri, jpegPath);
+    await files.moveFrom(uri, jpegPath).catch(throwStorageError);
+    await assertCompleteJpeg(files, jpegPath);
     jpegPaths.push(jpegPath);
   }
   return jpegPaths;
+}
+
+/** Android's image manipulator ignores a failed write, and returns the truncated file. */
+async function assertCompleteJpeg(files, path) {
+  const lastBytes = (await files.readBytes(path)).slice(-JPEG_END_MARKER.length);
+  if (!JPEG_END_MARKER.every((byte, index) => byte === lastBytes[index]))
+    throw createStorageError(new Error(`The JPEG at path "${path}" has no end marker`));
 }
 
 /** Throws for an oversized result, so that the user can still remove pages from the draft. */

@@ -1,4 +1,6 @@
 import { FILE_EXTENSIONS_BY_MIME_TYPE } from '@lindero/domain/uploads';
+import { throwStorageError } from '../../api/errors.js';
+import { deleteUnlistedFiles } from '../deleteUnlistedFiles.js';
 import { createPersistedStore } from '../persistedStore.js';
 
 /** Whether the server does not have the upload's file. */
@@ -21,11 +23,16 @@ export async function restoreUploadList({ storage, files }, user) {
     `${directory}/${id}.${FILE_EXTENSIONS_BY_MIME_TYPE[mimeType] ?? 'bin'}`;
 
   store.setState({ uploads: getUploads().filter(({ status }) => status !== 'finished') });
-  // Termination between a change to the list and the change to its file leaves the file behind.
-  const listedPaths = new Set(getUploads().filter(isUnsent).map(getFilePath));
-  for (const name of await files.listDirectory(directory)) {
-    const path = `${directory}/${name}`;
-    if (!listedPaths.has(path)) await files.deleteFile(path);
+  await deleteUnlistedFiles(files, directory, getUploads().filter(isUnsent).map(getFilePath));
+
+  const saveUploads = (uploads) => store.saveState({ uploads }).catch(throwStorageError);
+
+  /** The files go first, because the list cannot be written on a full disk. */
+  async function removeUploads(uploads) {
+    const removedIds = new Set(uploads.map(({ id }) => id));
+    store.setState({ uploads: getUploads().filter(({ id }) => !removedIds.has(id)) });
+    for (const upload of uploads) await files.deleteFile(getFilePath(upload));
+    await saveUploads(getUploads());
   }
 
   return {
@@ -33,16 +40,11 @@ export async function restoreUploadList({ storage, files }, user) {
     getFilePath,
     findUpload: (uploadId) => getUploads().find(({ id }) => id === uploadId),
     listUploads: (status) => getUploads().filter((upload) => upload.status === status),
-    addUploads: (uploads) => store.saveState({ uploads: [...getUploads(), ...uploads] }),
+    addUploads: (uploads) => saveUploads([...getUploads(), ...uploads]),
     updateUpload: (uploadId, changes) =>
-      store.saveState({
-        uploads: getUploads().map((upload) =>
-          upload.id === uploadId ? { ...upload, ...changes } : upload,
-        ),
-      }),
-    async removeUpload(upload) {
-      await store.saveState({ uploads: getUploads().filter(({ id }) => id !== upload.id) });
-      await files.deleteFile(getFilePath(upload));
-    },
+      saveUploads(
+        getUploads().map((upload) => (upload.id === uploadId ? { ...upload, ...changes } : upload)),
+      ),
+    removeUploads,
   };
 }

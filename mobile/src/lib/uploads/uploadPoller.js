@@ -22,7 +22,7 @@ export async function pollSentUploads({ api, queryClient, signal }, list) {
     await invalidateAfterWrite(queryClient, [['documents'], ['reviews'], ['procedures']]);
     if (signal.aborted) return null;
     if (document) await list.updateUpload(upload.id, { status: 'finished' });
-    else await list.removeUpload(upload);
+    else await list.removeUploads([upload]);
   }
   return null;
 }
@@ -41,8 +41,7 @@ async function linkReviewItem(api, { reviewId, itemId }, documentId) {
 /** Resolves to undefined for a document that was deleted. */
 async function findDocument(api, documentId) {
   try {
-    const document = await api.get(`/documents/${documentId}`);
-    return document.deletedAt ? undefined : document;
+    return await api.get(`/documents/${documentId}`);
   } catch (error) {
     if (error.status === 404) return undefined;
     throw error;

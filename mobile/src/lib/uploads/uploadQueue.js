@@ -1,5 +1,6 @@
+import { createStorageError } from '../../api/errors.js';
 import { startBackgroundTask } from './backgroundTask.js';
-import { findSizeProblem, moveFromCache } from './localFiles.js';
+import { findSizeProblem } from './sizeLimit.js';
 import { isUnsent, restoreUploadList } from './uploadList.js';
 import { pollSentUploads } from './uploadPoller.js';
 import { createUploadSender } from './uploadSender.js';
@@ -19,8 +20,15 @@ export async function createUploadQueue(dependencies) {
       device.capture.deleteResult(uri);
       return { ...upload, status: 'refused', errorMessage, hasFile: false };
     }
-    await moveFromCache(device, uri, list.getFilePath(upload));
+    // The system can purge the cache, where a picker leaves its result.
+    await device.files.moveFrom(uri, list.getFilePath(upload));
     return { ...upload, status: 'queued', hasFile: true };
+  }
+
+  /** The server can accept an upload while the user is still deciding about it. */
+  function findUnsentUpload(uploadId) {
+    const upload = list.findUpload(uploadId);
+    return upload && isUnsent(upload) ? upload : undefined;
   }
 
   return {
@@ -30,29 +38,34 @@ export async function createUploadQueue(dependencies) {
 
     /**
      * Resolves to the new uploads once they are stored. `files` are `{ uri, fileName, mimeType,
-     * sizeBytes }`, and `target` is `{ propertyId?, typeId?, label?, reviewItem? }`.
+     * sizeBytes }`, and `target` is `{ propertyId?, typeId?, label?, reviewItem? }`. A failure
+     * queues none of them, so that the user's next attempt creates no duplicate.
      */
     async enqueueFiles(files, target) {
       const uploads = [];
-      for (const file of files) uploads.push(await createUpload(file, target));
-      await list.addUploads(uploads);
+      try {
+        for (const file of files) uploads.push(await createUpload(file, target));
+        await list.addUploads(uploads);
+      } catch (error) {
+        await list.removeUploads(uploads);
+        throw createStorageError(error);
+      }
       requestSend();
       return uploads;
     },
 
     /** Sends an unsent upload to `target` without waiting for its retry delay. */
     async retryUpload(uploadId, target) {
-      if (!isUnsent(list.findUpload(uploadId))) return;
+      if (!findUnsentUpload(uploadId)) return;
       await list.updateUpload(uploadId, { status: 'queued', target, failureCount: 0 });
       requestSend();
     },
 
-    /** Does nothing if the server has accepted the upload in the meantime. */
     async discardUpload(uploadId) {
-      const upload = list.findUpload(uploadId);
-      if (!upload || !isUnsent(upload)) return;
+      const upload = findUnsentUpload(uploadId);
+      if (!upload) return;
       sender.abortTransfer(uploadId);
-      await list.removeUpload(upload);
+      await list.removeUploads([upload]);
     },
   };
 }

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { createFileStandIns } from '@lindero/dev/stand-ins/memory-files';
-import { createMemoryStorage } from '@lindero/dev/stand-ins/memory-storage';
 import { QueryClient } from '@tanstack/react-query';
+import { createTestDevice } from '../../../test/support/device/index.js';
+import { fillDisk, FULL_DISK_MESSAGE } from '../../../test/support/fullDisk.js';
 import { createStatusError, createTransportError } from '../../api/errors.js';
 import { createUploadQueue } from './uploadQueue.js';
 
@@ -21,12 +20,7 @@ beforeEach(async () => {
     get: jest.fn(async () => ({ state: 'needs_review' })),
     patch: jest.fn(async () => ({})),
   };
-  device = {
-    generateId: randomUUID,
-    storage: createMemoryStorage(),
-    capture: { deleteResult: jest.fn() },
-    ...createFileStandIns({ createUri: () => randomUUID() }),
-  };
+  device = createTestDevice();
   await openQueue();
 });
 
@@ -35,21 +29,24 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-async function openQueue() {
+async function openQueue(userId = 'user-1') {
   sessionController = new AbortController();
   queue = await createUploadQueue({
     device,
     api,
-    user: { id: 'user-1' },
+    user: { id: userId },
     queryClient: new QueryClient(),
     signal: sessionController.signal,
   });
 }
 
-async function enqueueFile({ fileName = 'predial.pdf', sizeBytes = 3, target = {} } = {}) {
+function createPickedFile(fields) {
   const uri = device.blobs.register(new Blob(['pdf']));
-  const file = { uri, fileName, mimeType: 'application/pdf', sizeBytes };
-  const [upload] = await queue.enqueueFiles([file], target);
+  return { uri, fileName: 'predial.pdf', mimeType: 'application/pdf', sizeBytes: 3, ...fields };
+}
+
+async function enqueueFile({ target = {}, ...fields } = {}) {
+  const [upload] = await queue.enqueueFiles([createPickedFile(fields)], target);
   await jest.advanceTimersByTimeAsync(0);
   return upload;
 }
@@ -82,10 +79,13 @@ test.each([413, 415])('does not retry after a %i', async (status) => {
   expect(api.uploadFile).toHaveBeenCalledTimes(1);
 });
 
-test('refuses an oversized file without a request', async () => {
-  const upload = await enqueueFile({ sizeBytes: 41 * 1024 ** 2 });
+test.each([
+  [0, 'El archivo está vacío'],
+  [41 * 1024 ** 2, 'Pesa 41 MB; el máximo es 25 MB'],
+])('refuses a file of %i bytes without a request', async (sizeBytes, expectedMessage) => {
+  const upload = await enqueueFile({ sizeBytes });
 
-  expect(upload.errorMessage).toBe('Pesa 41 MB; el máximo es 25 MB');
+  expect(upload.errorMessage).toBe(expectedMessage);
   expect(api.uploadFile).not.toHaveBeenCalled();
 });
 
@@ -112,8 +112,21 @@ test('keeps a refused file across a restart', async () => {
   expect(device.files.exists(queue.getFilePath(upload))).toBe(true);
 });
 
-test("deletes the picker's copy of a queued file", async () => {
+test("sends a user's file when that user returns after another user's session", async () => {
+  api.uploadFile.mockRejectedValueOnce(createStatusError(503));
   await enqueueFile();
+  sessionController.abort();
+  await openQueue('user-2');
+  sessionController.abort();
+
+  await openQueue();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getStatuses()).toEqual(['finished']);
+});
+
+test("deletes the picker's copy of an oversized file", async () => {
+  await enqueueFile({ sizeBytes: 41 * 1024 ** 2 });
 
   expect(device.capture.deleteResult).toHaveBeenCalledTimes(1);
 });
@@ -168,4 +181,32 @@ test('finishes an upload whose review item was removed', async () => {
   await enqueueFile({ target: REVIEW_TARGET });
 
   expect(getStatuses()).toEqual(['finished']);
+});
+
+test('queues none of several files when one cannot be moved', async () => {
+  const files = [createPickedFile(), createPickedFile({ uri: 'file:///absent' })];
+
+  await expect(queue.enqueueFiles(files, {})).rejects.toThrow();
+
+  expect(await device.files.listDirectory(QUEUE_DIRECTORY)).toEqual([]);
+});
+
+describe('on a full disk', () => {
+  test('a file whose upload cannot be stored is not queued', async () => {
+    fillDisk(device);
+
+    await expect(enqueueFile()).rejects.toThrow(FULL_DISK_MESSAGE);
+
+    expect(getStatuses()).toEqual([]);
+  });
+
+  test('an upload that was already queued finishes', async () => {
+    api.uploadFile.mockRejectedValueOnce(createStatusError(503));
+    await enqueueFile();
+
+    fillDisk(device);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(getStatuses()).toEqual(['finished']);
+  });
 });

@@ -75,10 +75,12 @@ export function createUploadSender({ device, api, signal }, list, onSent) {
       if (signal.aborted) return null;
 
       transferStore.setState(NO_TRANSFER);
-      await list.updateUpload(upload.id, changes);
+      // A full disk must not stop the queue, which continues from the list in memory.
+      const [listWrite] = await Promise.allSettled([list.updateUpload(upload.id, changes)]);
       if (!changes.documentId) return getRetryDelayMs(findNextUpload()?.failureCount ?? 0);
       onSent();
-      await device.files.deleteFile(list.getFilePath(upload));
+      // While the stored list says `queued`, the next session needs the file to repeat the request.
+      if (listWrite.status === 'fulfilled') await device.files.deleteFile(list.getFilePath(upload));
       return 0;
     },
   };

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { usePortfolio } from '../../api/portfolio.js';
-import { useSession } from '../../lib/services.js';
 import { resolveSelectedDocument } from '../../lib/downloads/downloadRules.js';
+import { useSession } from '../../lib/services.js';
 
 export function useDownloadState(selectValue) {
   return useStore(useSession().downloadStore, selectValue);

@@ -1,5 +1,6 @@
 import { getDocumentFileName } from '@lindero/domain/file-names';
 import { useMutation } from '@tanstack/react-query';
+import { throwStorageError } from '../../api/errors.js';
 import { usePortfolio } from '../../api/portfolio.js';
 import { useSession } from '../../lib/services.js';
 import { useShareDownload } from '../../lib/useShareDownload.js';
@@ -22,7 +23,7 @@ export function useShareDocument(document) {
     const shareDirectory = `${sessionDirectory}/share`;
     await device.files.deleteDirectory(shareDirectory);
     const filePath = `${shareDirectory}/${getFileName(mimeType)}`;
-    await device.files.copyFrom(device.files.getUri(path), filePath);
+    await device.files.copyFrom(device.files.getUri(path), filePath).catch(throwStorageError);
     await device.shareFile({ filePath, mimeType });
   }
 

@@ -5,7 +5,7 @@ import { useShowToast } from '../../components/ToastProvider.js';
 import { useSession } from '../../lib/services.js';
 import { CameraDeniedSheet } from './CameraDeniedSheet.js';
 import { CaptureEditor } from './editor/CaptureEditor.js';
-import { pickPhotos } from './pickPhotos.js';
+import { pickFiles, pickPhotos } from './pickers.js';
 import { SourceSheet } from './SourceSheet.js';
 import { acceptsMultipleDocuments } from './uploadTarget.js';
 import { useFollowUpload } from './useFollowUpload.js';
@@ -19,15 +19,25 @@ export function useUploadFlow() {
   const showToast = useShowToast();
   const followUpload = useFollowUpload();
 
-  const openUploadsScreen = () => navigation.navigate('Uploads', {}, { pop: true });
   const showError = (error) => showToast({ text: getErrorMessage(error), tone: 'danger' });
-  const hasDraftPages = () => draftStore.getState().pages.length > 0;
+
+  function openUploadsScreen() {
+    // The upload can start from another sheet, which would cover the screen.
+    dismissOverlays();
+    navigation.navigate('Uploads', {}, { pop: true });
+  }
+
+  /** Resolves to whether the draft has pages, which the editor must show even after a failure. */
+  async function addDraftPages(uris) {
+    await draftStore.addPages(uris).catch(showError);
+    return draftStore.getState().pages.length > 0;
+  }
 
   /** Resolves to the uploads that the user queues from `source`. */
   async function collectUploads(source, target) {
     if (source === 'files') {
       const allowsMultiple = acceptsMultipleDocuments(target);
-      return uploadQueue.enqueueFiles(await device.capture.pickFiles({ allowsMultiple }), target);
+      return uploadQueue.enqueueFiles(await pickFiles(device, { allowsMultiple }), target);
     }
     await draftStore.beginDraft({ source, target });
     const { isDenied, uris } = await pickPhotos(device, source);
@@ -35,8 +45,7 @@ export function useUploadFlow() {
       const otherSource = await openOverlay(CameraDeniedSheet);
       return otherSource ? collectUploads(otherSource, target) : [];
     }
-    await draftStore.addPages(uris);
-    return hasDraftPages() ? openOverlay(CaptureEditor) : [];
+    return (await addDraftPages(uris)) ? openOverlay(CaptureEditor) : [];
   }
 
   function followUploads(uploads) {
@@ -46,19 +55,14 @@ export function useUploadFlow() {
 
   async function startUpload(target) {
     const choice = await openOverlay(SourceSheet, { target });
-    if (choice === 'uploads') {
-      // The upload can start from another sheet, which would cover the screen.
-      dismissOverlays();
-      return openUploadsScreen();
-    }
+    if (choice === 'uploads') return openUploadsScreen();
     return choice && followUploads(await collectUploads(choice, target));
   }
 
   async function recoverCapture() {
     const pendingUris = await device.capture.takePendingPhotos();
     if (draftStore.getState().source === null) return;
-    await draftStore.addPages(pendingUris);
-    if (!hasDraftPages()) return;
+    if (!(await addDraftPages(pendingUris))) return;
     showToast({ text: 'Recuperamos lo que estabas capturando' });
     await followUploads(await openOverlay(CaptureEditor));
   }

@@ -4,7 +4,7 @@ import { useShowToast } from '../../../components/ToastProvider.js';
 import { useRunAction } from '../../../components/useRunAction.js';
 import { useSession } from '../../../lib/services.js';
 import { renderDraftFiles } from '../../../lib/uploads/draftFiles.js';
-import { pickPhotos } from '../pickPhotos.js';
+import { pickPhotos } from '../pickers.js';
 
 /** Returns the capture draft, its selected `page` and the actions on them. */
 export function useCaptureEditor(onClose) {
