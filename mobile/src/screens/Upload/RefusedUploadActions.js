@@ -29,19 +29,19 @@ export function RefusedUploadActions({ upload }) {
           <Button title="Guardar copia" icon="share-outline" size="medium" onPress={shareFile} />
         )}
       </Columns>
-      {canRetry && Boolean(target.propertyId) && (
-        <Button
-          title="Subir y elegir el inmueble después"
-          size="medium"
-          onPress={() => retryUpload({ typeId: target.typeId, label: target.label })}
-        />
-      )}
       {canRetry && (
         <Button
           title="Reintentar"
           icon="refresh"
-          variant="filled"
+          variant={target.propertyId ? 'tinted' : 'filled'}
           onPress={() => retryUpload(target)}
+        />
+      )}
+      {canRetry && Boolean(target.propertyId) && (
+        <Button
+          title="Subir y elegir el inmueble después"
+          variant="filled"
+          onPress={() => retryUpload({ typeId: target.typeId, label: target.label })}
         />
       )}
     </>

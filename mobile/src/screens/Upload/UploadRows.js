@@ -9,6 +9,7 @@ import { useSentFraction } from '../../lib/uploads/useUploads.js';
 import { ReviewSheet } from '../Document/ReviewSheet.js';
 import { TransferStatus } from './TransferStatus.js';
 import { PROCESSING_TEXT } from './UploadSteps.js';
+import { useTargetDescription } from './uploadTarget.js';
 import { useDiscardUpload } from './useDiscardUpload.js';
 import { useFollowUpload } from './useFollowUpload.js';
 
@@ -18,6 +19,7 @@ const FAILURE_PROPS = { icon: 'alert-circle-outline', tone: 'danger' };
 export function UploadRow({ upload }) {
   const followUpload = useFollowUpload();
   const isTransferring = useSentFraction(upload.id) !== null;
+  const targetDescription = useTargetDescription(upload.target);
   const rowProps = { title: upload.fileName, onPress: () => followUpload(upload.id) };
 
   if (upload.status === 'processing')
@@ -43,6 +45,7 @@ export function UploadRow({ upload }) {
       {...rowProps}
       icon={isTransferring ? 'cloud-upload-outline' : 'time-outline'}
       tone={isTransferring ? 'accent' : 'neutral'}
+      subtitle={targetDescription}
       action={<DiscardButton upload={upload} icon="close" />}
     >
       <TransferStatus upload={upload} />

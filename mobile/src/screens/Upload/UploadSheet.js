@@ -49,6 +49,7 @@ function UploadProgress({ upload, onClose }) {
       <UploadSteps upload={upload} />
       {!isOnline && (
         <Notice
+          tone="neutral"
           icon="cloud-offline-outline"
           text={
             isQueued

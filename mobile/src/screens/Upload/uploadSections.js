@@ -4,6 +4,7 @@ import { sortNewestFirst } from './pendingUploads.js';
 const COLLAPSED_ROW_COUNT = 5;
 const MS_PER_HOUR = 3_600_000;
 
+/** Compares instants, because converting every `uploadedAt` to a local date is slow. */
 export function listDocumentsFiledToday(documents, { userId, today }) {
   const startOfDay = getStartOfDay(today);
   return sortNewestFirst(

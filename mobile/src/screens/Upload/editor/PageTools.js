@@ -35,14 +35,14 @@ export function PageTools({ editor }) {
       {hasSeveralPages ? (
         <>
           <ToolButton
-            title="Mover"
+            title="Antes"
             label="Mover la página antes"
             icon="arrow-back"
             disabled={pageIndex === 0}
             onPress={() => editor.movePage(pageIndex - 1)}
           />
           <ToolButton
-            title="Mover"
+            title="Después"
             label="Mover la página después"
             icon="arrow-forward"
             disabled={pageIndex === pages.length - 1}
