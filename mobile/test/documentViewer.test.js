@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { uploadAndClassify } from '@lindero/dev/testing/document-fixtures';
@@ -11,8 +12,11 @@ import {
   getTypeId,
 } from '@lindero/dev/testing/fixtures';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openDocument, reconnectDevice } from './support/documents.js';
-import { pressControl, typeText, waitUntilTextDisappears } from './support/interactions.js';
+import { createTestDevice } from './support/device/index.js';
+import { openDocument, readDisplayedPdf, reconnectDevice } from './support/documents.js';
+import { fillDisk, FULL_DISK_MESSAGE } from './support/fullDisk.js';
+import { pressControl, typeText } from './support/interactions.js';
+import { overrideResponses } from './support/interceptRequests.js';
 import { renderSignedInApp } from './support/renderApp.js';
 import { readingServer, server } from './support/servers.js';
 
@@ -44,22 +48,11 @@ async function chooseMenuAction(title) {
   await pressControl(title);
 }
 
-async function readDisplayedPdf() {
-  const { props } = await screen.findByTestId('pdf-view');
-  return device.blobs.get(props.uri).text();
-}
-
 /** Resolves to the file name that the share sheet receives. */
 async function shareDocument() {
   await pressControl('Compartir');
   await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
   return path.basename(device.shareFile.mock.lastCall[0].filePath);
-}
-
-async function restartOffline() {
-  await device.network.setIsConnected(false);
-  screen.unmount();
-  await renderSignedInApp(admin, { device });
 }
 
 describe('the viewer', () => {
@@ -68,7 +61,7 @@ describe('the viewer', () => {
   test('shows the file and its fields', async () => {
     await openPredial();
 
-    expect(await readDisplayedPdf()).toBe(String(PREDIAL_BYTES));
+    expect(await readDisplayedPdf(device)).toBe(String(PREDIAL_BYTES));
     for (const text of ['Vigente', '31 dic 2099', '$48,316.00'])
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
@@ -102,13 +95,23 @@ describe('the viewer', () => {
     await pressControl(/^Versión 1/);
 
     await screen.findByText(/^Estás viendo la versión 1/);
-    expect(await readDisplayedPdf()).toBe(String(PREDIAL_BYTES));
+    expect(await readDisplayedPdf(device)).toBe(String(PREDIAL_BYTES));
   });
 
   test('shares the file under a readable name', async () => {
     await openPredial();
 
     expect(await shareDocument()).toBe('Predial - Plaza Los Fresnos - v1.pdf');
+  });
+
+  test('reports a full disk when sharing', async () => {
+    await openPredial();
+    await screen.findByTestId('pdf-view');
+    fillDisk(device);
+
+    await pressControl('Compartir');
+
+    expect(await screen.findByText(FULL_DISK_MESSAGE)).toBeOnTheScreen();
   });
 
   test('shows an edited field', async () => {
@@ -218,65 +221,54 @@ describe('deleting', () => {
   });
 });
 
-describe('offline', () => {
-  beforeEach(createAccountWithPredial);
-
-  async function downloadExpediente() {
-    device = await renderSignedInApp(admin);
-    await pressControl(/^Plaza Los Fresnos/);
-    await pressControl('Opciones del inmueble');
-    await pressControl('Descargar expediente');
-    await screen.findByText('Expediente disponible sin conexión');
+describe('a link to a document', () => {
+  async function followLink(targetId) {
+    await device.notifications.emitTap({ userId: admin.user.id, targetType: 'document', targetId });
   }
 
-  test('a document without a copy says so, and still shows its fields', async () => {
+  test('that is processing shows it once it is read', async () => {
+    await createAccountWithPredial();
+    device = createTestDevice();
+    const documents = [{ ...predial, state: 'processing', version: null }];
+    const removeOverride = overrideResponses(device, /^GET \/sync/, { documents });
+    await renderSignedInApp(admin, { device });
+    await followLink(predial.id);
+    await screen.findByText('Leyendo el documento…');
+
+    removeOverride();
+    await admin.post(`/documents/${predial.id}/confirm`, { issuedOn: '2027-01-06' });
+
+    expect(await screen.findByText('6 ene 2027')).toBeOnTheScreen();
+  });
+
+  test('that failed gives the reason', async () => {
+    admin = await createAdmin(readingServer);
+    const { id } = await uploadAndClassify(admin, { bytes: PREDIAL_BYTES.subarray(0, 60) });
     device = await renderSignedInApp(admin);
-    await device.network.setIsConnected(false);
 
-    await openDocument('Predial');
+    await followLink(id);
 
-    await screen.findByText('Sin conexión; no descargado');
-    expect(screen.getByText('$48,316.00')).toBeOnTheScreen();
+    expect(await screen.findByText(/dañado o incompleto.*Súbelo de nuevo/)).toBeOnTheScreen();
   });
 
-  test('a downloaded expediente opens after a restart', async () => {
-    await downloadExpediente();
+  test('that is deleted offers to restore it', async () => {
+    await createAccountWithPredial();
+    await admin.delete(`/documents/${predial.id}`);
+    device = await renderSignedInApp(admin);
+    await followLink(predial.id);
+    await screen.findByText('Está en la papelera');
 
-    await restartOffline();
-    await openDocument('Predial');
+    await pressControl('Restaurar');
 
-    expect(await readDisplayedPdf()).toBe(String(PREDIAL_BYTES));
+    expect(await readDisplayedPdf(device)).toBe(String(PREDIAL_BYTES));
   });
 
-  test('a downloaded document opens in its newest version', async () => {
-    await openPredial();
-    await pressControl('Descargar');
-    await screen.findByText('Descargado');
-    await pressControl('Regresar');
-    const bytes = createPdfBytes();
-    await filePredial({ bytes });
-    await reconnectDevice(device);
-    await screen.findByText(/versión 2$/);
-    await screen.findByLabelText('Disponible sin conexión');
+  test('that was purged says that it no longer exists', async () => {
+    admin = await createAdmin(server);
+    device = await renderSignedInApp(admin);
 
-    await restartOffline();
-    await openDocument('Predial');
+    await followLink(randomUUID());
 
-    expect(await readDisplayedPdf()).toBe(String(bytes));
-  });
-
-  test('a download that was freed in Ajustes no longer opens', async () => {
-    await downloadExpediente();
-    await restartOffline();
-    await pressControl('Ajustes');
-    await screen.findByText('1 documento · 1 kB');
-
-    await pressControl('Liberar las descargas');
-    await pressControl('Quitar');
-
-    await waitUntilTextDisappears('1 documento · 1 kB');
-    await pressControl('Regresar');
-    await openDocument('Predial');
-    expect(await screen.findByText('Sin conexión; no descargado')).toBeOnTheScreen();
+    expect(await screen.findByText('Este documento ya no existe')).toBeOnTheScreen();
   });
 });

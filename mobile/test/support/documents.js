@@ -22,6 +22,11 @@ export async function openDocument(title) {
   await screen.findByText('Datos del documento');
 }
 
+export async function readDisplayedPdf(device) {
+  const { props } = await screen.findByTestId('pdf-view');
+  return device.blobs.get(props.uri).text();
+}
+
 /** A reconnection makes the app fetch what has changed on the server. */
 export async function reconnectDevice(device) {
   await device.network.setIsConnected(false);
