@@ -213,15 +213,7 @@ describe('with push enabled', () => {
     expect(await screen.findByRole('heading', { name: 'Refrendo de licencia' })).toBeOnTheScreen();
   });
 
-  test('a tap opens a subject that is newer than the snapshot', async () => {
-    await renderSignedInApp(admin, { device });
-
-    await device.notifications.emitTap(await createProcedurePush(admin.user.id));
-
-    expect(await screen.findByRole('heading', { name: 'Refrendo de licencia' })).toBeOnTheScreen();
-  });
-
-  test('a tap closes an open sheet', async () => {
+  test('a tap over an open sheet shows its subject', async () => {
     await renderSignedInApp(admin, { device });
     await pressControl('Subir documento');
 

@@ -14,6 +14,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { openDocument } from './support/documents.js';
 import { pressControl, typeText } from './support/interactions.js';
+import { renderProcedure } from './support/procedures.js';
 import { renderSignedInApp } from './support/renderApp.js';
 import { server } from './support/servers.js';
 
@@ -28,9 +29,9 @@ beforeEach(async () => {
   ({ id: propertyId } = await createProperty(admin));
 });
 
-async function createPendingRequest(requester) {
+async function createPendingRequest(requester, fields) {
   const procedure = await createProcedure(requester, { propertyId });
-  return requestApproval(requester, { subjectId: procedure.id });
+  return requestApproval(requester, { subjectId: procedure.id, ...fields });
 }
 
 async function openApprovalsTab(account) {
@@ -129,6 +130,32 @@ describe('a member', () => {
     await pressControl('Retirar');
 
     expect(await screen.findByText('Retirada')).toBeOnTheScreen();
+  });
+});
+
+describe('after a rejection', () => {
+  const CHOICES = { approverRole: 'admin', targetStage: 'concluido' };
+  let procedureId;
+
+  beforeEach(async () => {
+    const member = await createColleague(admin, 'member');
+    const approval = await createPendingRequest(member, CHOICES);
+    procedureId = approval.procedureId;
+    await decideApproval(admin, approval.id, { state: 'rejected', note: 'Pide otra cotización' });
+    await renderProcedure(member);
+  });
+
+  test('the timeline names the outcome', () => {
+    expect(screen.getByText('Solicitud rechazada')).toBeOnTheScreen();
+  });
+
+  test('a second request starts with the choices of the first', async () => {
+    await pressControl('Solicitar aprobación');
+    await pressControl('Enviar solicitud');
+    await screen.findByText('Solicitud enviada');
+
+    const { approval } = await getProcedure(admin, procedureId);
+    expect(approval).toMatchObject({ ...CHOICES, state: 'pending' });
   });
 });
 

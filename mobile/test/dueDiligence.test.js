@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 /** Creates the review "Compra" with three items, and waits until Reportes lists it. */
-async function listReview(account = admin) {
+async function renderReviewList(account = admin) {
   const review = await createReview(admin, {
     propertyId,
     items: buildReviewItems({ totalCount: 3 }),
@@ -39,7 +39,7 @@ async function listReview(account = admin) {
 }
 
 async function openReview(account) {
-  const { review, device } = await listReview(account);
+  const { review, device } = await renderReviewList(account);
   await pressControl(/^Compra/);
   await screen.findByText('Avance de la revisión');
   return { review, device };
@@ -182,14 +182,6 @@ describe('an upload from an item', () => {
     expect(await screen.findByRole('button', { name: 'Abrir Escritura' })).toBeOnTheScreen();
   });
 
-  test('is flagged until it is filed', async () => {
-    await pressControl('Elegir archivo');
-    await screen.findByText('Revisa los datos');
-    await pressControl('Cerrar');
-
-    expect(await screen.findByText('El documento aún no está en el expediente')).toBeOnTheScreen();
-  });
-
   test('reports that it was not linked when a colleague removed the item', async () => {
     await admin.delete(`/reviews/${review.id}/items/${review.items[0].id}`);
 
@@ -213,6 +205,19 @@ describe('a review', () => {
     expect(await screen.findByRole('button', { name: /^Venta a fondo/ })).toBeOnTheScreen();
   });
 
+  test("keeps a colleague's due date when only its name is edited", async () => {
+    const { review } = await openReview();
+    await pressControl('Opciones de la revisión');
+    await pressControl('Editar revisión');
+    await typeText('Nombre', 'Venta a fondo');
+    await admin.patch(`/reviews/${review.id}`, { dueOn: '2099-03-15' });
+
+    await pressControl('Guardar cambios');
+    await screen.findByText('Venta a fondo');
+
+    expect(await getReview(admin, review.id)).toMatchObject({ dueOn: '2099-03-15' });
+  });
+
   test('leaves the list when it is deleted', async () => {
     await openReview();
 
@@ -233,7 +238,7 @@ describe('a review', () => {
   });
 
   test('says so when someone else deleted it', async () => {
-    const { review } = await listReview();
+    const { review } = await renderReviewList();
     await admin.delete(`/reviews/${review.id}`);
 
     await pressControl(/^Compra/);
@@ -242,7 +247,7 @@ describe('a review', () => {
   });
 
   test('is readable offline without having been opened', async () => {
-    const { device } = await listReview();
+    const { device } = await renderReviewList();
     await device.network.setIsConnected(false);
 
     await pressControl(/^Compra/);

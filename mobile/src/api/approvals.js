@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useApi, useDevice } from '../lib/services.js';
 import { POLL_INTERVAL_MS } from './polling.js';
+import { WORKFLOW_QUERY_KEYS } from './procedures.js';
 import { useApiMutation, usePagedQuery } from './queries.js';
 
-// A request and its resolution both change the stage of a procedure.
-const MUTATION_OPTIONS = { invalidatedKeys: [['approvals'], ['procedures']] };
+const MUTATION_OPTIONS = { invalidatedKeys: WORKFLOW_QUERY_KEYS };
 
 const LIST_PARAMETERS = {
   pending: { state: 'pending' },
@@ -28,6 +28,7 @@ export function useApproval(approvalId) {
   return useQuery({
     queryKey: ['approvals', 'detail', approvalId],
     queryFn: () => api.get(`/approvals/${approvalId}`),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -37,6 +38,7 @@ export function useDocumentApprovals(documentId) {
   return useQuery({
     queryKey: ['approvals', 'document', documentId],
     queryFn: async () => (await api.get(`/documents/${documentId}/approvals`)).items,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

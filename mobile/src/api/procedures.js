@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useApi } from '../lib/services.js';
+import { useIdempotentPost } from './idempotentPost.js';
 import { POLL_INTERVAL_MS } from './polling.js';
 import { usePortfolio } from './portfolio.js';
 import { useApiMutation } from './queries.js';
 
-// Cancelling a procedure withdraws the requests of its expenses.
-const MUTATION_OPTIONS = { invalidatedKeys: [['procedures'], ['approvals']] };
+// A request changes the stage of its procedure, and cancelling a procedure withdraws its requests.
+export const WORKFLOW_QUERY_KEYS = [['procedures'], ['approvals']];
+
+const MUTATION_OPTIONS = { invalidatedKeys: WORKFLOW_QUERY_KEYS };
 
 /**
  * `detailQuery` loads the timeline, expenses, comments and latest request. `procedure` is its data,
@@ -35,7 +38,7 @@ export function useProcedure(procedureId) {
 }
 
 export function useCreateProcedure() {
-  return useApiMutation((api, fields) => api.post('/procedures', fields));
+  return useApiMutation(useIdempotentPost('/procedures'));
 }
 
 export function useEditProcedure(procedureId) {
@@ -53,17 +56,11 @@ export function useTransitionProcedure(procedureId) {
 }
 
 export function useAddComment(procedureId) {
-  return useApiMutation(
-    (api, comment) => api.post(`/procedures/${procedureId}/comments`, comment),
-    MUTATION_OPTIONS,
-  );
+  return useApiMutation(useIdempotentPost(`/procedures/${procedureId}/comments`), MUTATION_OPTIONS);
 }
 
 export function useAddExpense(procedureId) {
-  return useApiMutation(
-    (api, expense) => api.post(`/procedures/${procedureId}/expenses`, expense),
-    MUTATION_OPTIONS,
-  );
+  return useApiMutation(useIdempotentPost(`/procedures/${procedureId}/expenses`), MUTATION_OPTIONS);
 }
 
 export function useDeleteExpense(procedureId) {

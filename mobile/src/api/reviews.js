@@ -1,6 +1,10 @@
 import { summarizeReviewItems } from '@lindero/domain/reviews';
+import { useNavigation } from '@react-navigation/native';
 import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useApi } from '../lib/services.js';
+import { useIdempotentPost } from './idempotentPost.js';
+import { POLL_INTERVAL_MS } from './polling.js';
 import { invalidateAfterWrite, useApiMutation, usePagedQuery } from './queries.js';
 
 const LIST_QUERY_KEY = ['reviews', 'list'];
@@ -8,8 +12,18 @@ const LIST_QUERY_KEY = ['reviews', 'list'];
 const getDetailQueryKey = (reviewId) => ['reviews', 'detail', reviewId];
 const getToggleMutationKey = (reviewId) => ['reviews', 'toggle', reviewId];
 
+/** A covered screen stays mounted, so the query also refetches each time its screen gains focus. */
 export function useReviews() {
-  return usePagedQuery({ queryKey: LIST_QUERY_KEY, path: '/reviews' });
+  const query = usePagedQuery({ queryKey: LIST_QUERY_KEY, path: '/reviews' });
+  const navigation = useNavigation();
+  const { refetch } = query;
+
+  useEffect(
+    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
+
+  return query;
 }
 
 /** Starts from the copy in the list, so a review that was never opened is readable offline. */
@@ -22,6 +36,7 @@ export function useReview(reviewId) {
     initialData: () =>
       listState?.data?.pages.flatMap((page) => page.items).find(({ id }) => id === reviewId),
     initialDataUpdatedAt: listState?.dataUpdatedAt,
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 
@@ -42,7 +57,7 @@ export function useOptimisticReview(review) {
 }
 
 export function useCreateReview() {
-  return useApiMutation((api, fields) => api.post('/reviews', fields), {
+  return useApiMutation(useIdempotentPost('/reviews'), {
     invalidatedKeys: [LIST_QUERY_KEY],
   });
 }
@@ -58,9 +73,7 @@ export function useEditReview(reviewId) {
 }
 
 export function useAddReviewItem(reviewId) {
-  return useReviewMutation(reviewId, (api, fields) =>
-    api.post(`/reviews/${reviewId}/items`, fields),
-  );
+  return useReviewMutation(reviewId, useIdempotentPost(`/reviews/${reviewId}/items`));
 }
 
 export function useEditReviewItem(reviewId, mutationOptions) {

@@ -60,6 +60,10 @@ export const SCENARIOS = [
       await phone.press(/^Solicitud por aprobar/);
       await phone.waitForText('Incluye derechos');
       await phone.capture('approval-small');
+      await phone.press(/^Aprobar/);
+      await phone.press('Sí, aprobar');
+      await phone.waitForText('Solicitud aprobada');
+      await phone.capture('approval-approved-small');
     },
   },
 ];

@@ -1,6 +1,19 @@
+import { getSuccessBody } from '../../../testing/api-client.js';
+import { createColleague } from '../../../testing/fixtures.js';
+import {
+  createExpense,
+  createProcedure,
+  decideApproval,
+  requestApproval,
+  transitionProcedure,
+} from '../../../testing/workflow-fixtures.js';
 import { createPropertyLogin, fileLicence } from '../document-accounts.js';
 import { SMALL_VIEWPORT } from '../phone.js';
 import { createLongWorkflowAccount, createRenewalAccount } from '../workflow-accounts.js';
+
+const createExpiringLicenceAccount = createPropertyLogin((admin, property) =>
+  fileLicence(admin, property, { daysUntilExpiry: 20 }),
+);
 
 export const SCENARIOS = [
   {
@@ -21,6 +34,11 @@ export const SCENARIOS = [
       await phone.capture('procedure-form-locked');
       await phone.press('Cerrar');
       await phone.press('Regresar');
+      await phone.type('Buscar trámite, inmueble o folio', 'fresnos');
+      await phone.capture('procedures-search');
+      await phone.type('Buscar trámite, inmueble o folio', 'anuncio');
+      await phone.capture('procedures-search-no-results');
+      await phone.press('Borrar búsqueda');
       await phone.press(/^Etapa:/);
       await phone.capture('procedures-stage-filter');
       await phone.press('Cancelado', 'radio');
@@ -52,9 +70,7 @@ export const SCENARIOS = [
   },
   {
     name: 'form',
-    login: createPropertyLogin((admin, property) =>
-      fileLicence(admin, property, { daysUntilExpiry: 20 }),
-    ),
+    login: createExpiringLicenceAccount,
     async run(phone) {
       await phone.press('Trámites', 'tab');
       await phone.capture('procedures-empty');
@@ -94,6 +110,49 @@ export const SCENARIOS = [
     },
   },
   {
+    name: 'rejected',
+    login: createPropertyLogin(createRejectedRequests),
+    async run(phone) {
+      await phone.press('Trámites', 'tab');
+      await phone.press(/^Refrendo de licencia,/);
+      await phone.waitForText('Solicitud rechazada');
+      await phone.capture('procedure-rejected');
+      await captureSheet(phone, 'Solicitar aprobación', 'approval-second-request');
+      await captureSheet(phone, 'Vincular documentos', 'procedure-link-documents-empty');
+      await phone.press(/^Honorarios/);
+      await phone.press('Eliminar gasto');
+      await phone.capture('procedure-expense-delete');
+      await phone.press('Cancelar');
+      await phone.type('Comentario', 'Ya pedí otra cotización');
+      await phone.scrollToText('Comentarios');
+      await phone.capture('procedure-expenses');
+      await phone.press('Regresar');
+      await phone.capture('procedure-comment-discard');
+    },
+  },
+  {
+    name: 'conflicts',
+    login: createExpiringLicenceAccount,
+    async run(phone) {
+      await phone.press(/^Plaza Los Fresnos/);
+      await phone.press(/^Renovar/);
+      await phone.setOffline(true);
+      const { id } = await createRenewal(phone.account);
+      await phone.setOffline(false);
+      await phone.waitForText('ya está en trámite');
+      await phone.capture('procedure-form-duplicate');
+      await phone.press(/ya está en trámite/);
+      await phone.press('Iniciar trámite');
+      await phone.press('Avanzar etapa');
+      await transitionProcedure(phone.account, id, 'cancelado');
+      await phone.press('Cambiar etapa');
+      await phone.waitForText('ya pasó');
+      await phone.capture('procedure-stage-conflict');
+      await phone.press('Cerrar');
+      await phone.capture('procedure-cancelled');
+    },
+  },
+  {
     name: 'small',
     login: createLongWorkflowAccount,
     viewport: SMALL_VIEWPORT,
@@ -104,7 +163,7 @@ export const SCENARIOS = [
       await phone.press('Retirar solicitud');
       await phone.capture('approval-withdrawal-dialog');
       await phone.press('Retirar');
-      await phone.waitForText('Avanzar etapa');
+      await phone.waitForText('Iniciar trámite');
       await phone.scrollToText('Costo (MXN)');
       await phone.capture('procedure-small');
       await phone.scrollToText('Total');
@@ -112,6 +171,25 @@ export const SCENARIOS = [
     },
   },
 ];
+
+async function createRejectedRequests(admin, property) {
+  const approver = await createColleague(admin, 'approver');
+  const procedure = await createProcedure(admin, { propertyId: property.id });
+  const expense = await createExpense(admin, procedure.id);
+  await createExpense(admin, procedure.id, { concept: 'Pago de derechos', amountMxn: '6420.00' });
+  const approvals = [
+    await requestApproval(admin, { subjectId: procedure.id }),
+    await requestApproval(admin, { subjectType: 'expense', subjectId: expense.id }),
+  ];
+  for (const { id } of approvals)
+    await decideApproval(approver, id, { state: 'rejected', note: 'Pide otra cotización.' });
+}
+
+async function createRenewal(account) {
+  const { items: documents } = await getSuccessBody(account.get('/documents'));
+  const [{ id, propertyId }] = documents;
+  return createProcedure(account, { propertyId, kind: 'renovacion', documentIds: [id] });
+}
 
 async function captureSheet(phone, buttonName, screenshotName) {
   await phone.press(buttonName);

@@ -1,4 +1,5 @@
 import { getSuccessBody } from '../../../testing/api-client.js';
+import { createPropertyLogin, fileLicence } from '../document-accounts.js';
 import { createLongTextAccount } from '../long-text-account.js';
 import { SMALL_VIEWPORT } from '../phone.js';
 
@@ -56,6 +57,15 @@ export const SCENARIOS = [
     async run(phone) {
       await phone.press('Reportes', 'tab');
       await phone.capture('reports-empty');
+    },
+  },
+  {
+    name: 'empty-list',
+    login: createPropertyLogin(fileLicence),
+    async run(phone) {
+      await phone.press('Reportes', 'tab');
+      await phone.press('Vencidos: 0');
+      await phone.capture('reports-slots-empty');
     },
   },
   {

@@ -11,7 +11,7 @@ import { StackHeader } from '../../components/StackHeader.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
 import { PROPERTY_TYPE_ICONS } from '../../constants/icons.js';
-import { RenewalButton } from './RenewalButton.js';
+import { RenewalButton } from '../Procedures/RenewalButton.js';
 
 /** The documents behind one row of the inbox, which share a type and an expiry date. */
 export function AlertGroupScreen({ route }) {

@@ -8,8 +8,8 @@ import { ListRow } from '../../components/ui/ListRow.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
+import { RenewalButton } from '../Procedures/RenewalButton.js';
 import { getTargetRoute } from './alertTargets.js';
-import { RenewalButton } from './RenewalButton.js';
 
 const APPROVAL_ICONS_BY_TONE = {
   info: 'checkmark-done-outline',

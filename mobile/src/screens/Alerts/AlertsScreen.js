@@ -4,7 +4,7 @@ import { groupRows } from '@lindero/domain/collections';
 import { formatInteger } from '@lindero/domain/text';
 import { Fragment, useState } from 'react';
 import { useAlertGroups, useMarkAllAlertsRead, useUnreadAlertCount } from '../../api/alerts.js';
-import { usePortfolio } from '../../api/portfolio.js';
+import { usePortfolio, useSnapshotQuery } from '../../api/portfolio.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { LoadMoreButton } from '../../components/LoadMoreButton.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
@@ -22,7 +22,16 @@ import { PushOffer } from './PushOffer.js';
 
 const DAYS_PER_WEEK = 7;
 
+const EMPTY_MESSAGES = {
+  all: 'Aquí verás los próximos vencimientos, las fechas límite y las aprobaciones.',
+  expiry: 'Te avisaremos antes de que venza un documento a tu cargo.',
+  due: 'Te avisaremos cuando se acerque la fecha límite de tus trámites.',
+  approval: 'Aquí verás las solicitudes por resolver y la respuesta a las tuyas.',
+};
+
 export function AlertsScreen() {
+  // The renewal button of a new alert needs its document, which can be newer than the snapshot.
+  useSnapshotQuery({ refetchOnMount: 'always' });
   const [kind, setKind] = useState(null);
   const unreadCount = useUnreadAlertCount();
   const runAction = useRunAction();
@@ -68,7 +77,7 @@ function Inbox({ kind }) {
       <EmptyState
         icon="notifications-outline"
         title={kind ? `Sin alertas de ${ALERT_KIND_LABELS[kind].toLowerCase()}` : 'Sin alertas'}
-        message="Te avisaremos aquí antes de cada vencimiento y cuando haya algo por aprobar."
+        message={EMPTY_MESSAGES[kind ?? 'all']}
       />
     );
   const sections = groupRows(query.data, ({ createdAt }) => getSectionTitle(createdAt, today));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useMarkTargetRead } from '../../api/alerts.js';
+import { WORKFLOW_QUERY_KEYS } from '../../api/procedures.js';
 import { invalidateAfterWrite } from '../../api/queries.js';
 import { useDismissOverlays } from '../../components/OverlayProvider.js';
 import { useSession } from '../../lib/services.js';
@@ -30,7 +31,7 @@ export function usePushNotifications() {
   useEffect(
     () =>
       device.notifications.subscribeToDeliveries(() =>
-        invalidateAfterWrite(queryClient, [['approvals'], ['procedures']]),
+        invalidateAfterWrite(queryClient, WORKFLOW_QUERY_KEYS),
       ),
     [device, queryClient],
   );

@@ -3,7 +3,7 @@ import { PROCEDURE_STAGE_LABELS } from '@lindero/domain/procedures';
 import { hasRole } from '@lindero/domain/roles';
 import { StyleSheet, View } from 'react-native';
 import { useDecideApproval, useWithdrawApproval } from '../../api/approvals.js';
-import { useCurrentUser } from '../../api/portfolio.js';
+import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { useConfirm } from '../../components/ConfirmDialog.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { AppText } from '../../components/ui/AppText.js';
@@ -18,6 +18,9 @@ import { RejectionSheet } from './RejectionSheet.js';
 /** What the user can do with a pending `approval`. A member gets no decision buttons. */
 export function ApprovalActions({ approval, isInSubject }) {
   const isApprover = hasRole(useCurrentUser(), 'approver');
+  const property = usePortfolio().propertiesById.get(approval.propertyId);
+  if (property?.archived) return <PendingStatus />;
+
   // An admin can withdraw any request; beside a decision, that is offered only on its subject.
   const offersWithdrawal = approval.canWithdraw && (isInSubject || !approval.canDecide);
   const withdrawButton = offersWithdrawal && <WithdrawButton approval={approval} />;
@@ -28,10 +31,14 @@ export function ApprovalActions({ approval, isInSubject }) {
         {withdrawButton}
       </>
     );
+  return <PendingStatus action={withdrawButton} />;
+}
+
+function PendingStatus({ action }) {
   return (
     <View style={styles.status}>
-      <ApprovalStateBadge state={approval.state} />
-      {withdrawButton}
+      <ApprovalStateBadge state="pending" />
+      {action}
     </View>
   );
 }

@@ -52,7 +52,7 @@ export function ApprovalsScreen() {
     <Screen>
       <TabHeader title="Aprobaciones" caption={formatCaption(summary)} />
       <ScreenList
-        items={sortDecidableFirst(query.data ?? [])}
+        items={sortByPriority(query.data ?? [])}
         renderItem={(approval) => <ApprovalCard approval={approval} />}
         header={
           isApprover ? (
@@ -78,16 +78,21 @@ export function ApprovalsScreen() {
   );
 }
 
-function sortDecidableFirst(approvals) {
+/** Returns the requests that the user can decide, then the other pending ones, and then the rest. */
+function sortByPriority(approvals) {
+  const pendingApprovals = approvals.filter(({ state }) => state === 'pending');
   return [
-    ...approvals.filter(({ canDecide }) => canDecide),
-    ...approvals.filter(({ canDecide }) => !canDecide),
+    ...pendingApprovals.filter(({ canDecide }) => canDecide),
+    ...pendingApprovals.filter(({ canDecide }) => !canDecide),
+    ...approvals.filter(({ state }) => state !== 'pending'),
   ];
 }
 
-/** "2 pendientes · $30,950.00" */
+/** "2 pendientes · $30,950.00". A document's sign-off has no amount. */
 function formatCaption(summary) {
   if (!summary) return 'Trámites, gastos y documentos';
-  if (summary.pendingCount === 0) return 'Sin pendientes';
-  return `${formatCount(summary.pendingCount, 'pendiente', 'pendientes')} · ${formatMxn(summary.pendingAmountMxn)}`;
+  const { pendingCount, pendingAmountMxn } = summary;
+  if (pendingCount === 0) return 'Sin pendientes';
+  const countText = formatCount(pendingCount, 'pendiente', 'pendientes');
+  return pendingAmountMxn === '0.00' ? countText : `${countText} · ${formatMxn(pendingAmountMxn)}`;
 }

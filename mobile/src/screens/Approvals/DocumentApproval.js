@@ -24,7 +24,7 @@ export function DocumentApproval({ document }) {
       {canRequest && (
         <RowGroup>
           {query.data ? (
-            <RequestRow document={document} />
+            <RequestRow document={document} latestApproval={latestApproval} />
           ) : (
             <QueryPlaceholderRow query={query} title="Visto bueno" />
           )}
@@ -34,7 +34,7 @@ export function DocumentApproval({ document }) {
   );
 }
 
-function RequestRow({ document }) {
+function RequestRow({ document, latestApproval }) {
   const openOverlay = useOpenOverlay();
   const documentType = usePortfolio().documentTypesById.get(document.typeId);
   const subject = {
@@ -48,7 +48,7 @@ function RequestRow({ document }) {
       title="Solicitar aprobación"
       subtitle="Pide el visto bueno de esta versión"
       label="Solicitar aprobación"
-      onPress={() => openOverlay(RequestApprovalSheet, { subject })}
+      onPress={() => openOverlay(RequestApprovalSheet, { subject, latestApproval })}
     />
   );
 }

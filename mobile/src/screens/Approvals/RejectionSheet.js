@@ -2,9 +2,9 @@ import { decisionSchema } from '@lindero/domain/approvals';
 import { useDecideApproval } from '../../api/approvals.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { useShowToast } from '../../components/ToastProvider.js';
-import { useForm } from '../../lib/useForm.js';
 import { NoteField } from '../../components/ui/NoteField.js';
 import { getFirstName } from '../../lib/personNames.js';
+import { useForm } from '../../lib/useForm.js';
 
 export function RejectionSheet({ approval, onClose }) {
   const showToast = useShowToast();
@@ -30,6 +30,7 @@ export function RejectionSheet({ approval, onClose }) {
       <NoteField
         label="Motivo del rechazo"
         placeholder={`Dile a ${getFirstName(approval.requesterName)} qué debe cambiar`}
+        autoFocus
         {...form.getFieldProps('note')}
       />
     </EditorSheet>

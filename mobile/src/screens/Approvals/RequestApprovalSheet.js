@@ -5,11 +5,12 @@ import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { AmountField } from '../../components/AmountField.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { useShowToast } from '../../components/ToastProvider.js';
-import { LabeledValue } from '../../components/ui/LabeledValue.js';
-import { useForm } from '../../lib/useForm.js';
 import { ChoiceField } from '../../components/ui/ChoiceField.js';
+import { LabeledValue } from '../../components/ui/LabeledValue.js';
 import { NoteField } from '../../components/ui/NoteField.js';
+import { useForm } from '../../lib/useForm.js';
 import { NoDeciderNotice } from './NoDeciderNotice.js';
+import { RejectionNotice } from './RejectionNotice.js';
 
 const TARGET_STAGE_OPTIONS = [
   { value: 'en_proceso', label: 'Sigue en proceso' },
@@ -20,20 +21,27 @@ const APPROVER_ROLE_OPTIONS = [
   { value: 'admin', label: 'Un administrador' },
 ];
 
-/** `subject` is `{ type, id, title, amountMxn? }`. */
-export function RequestApprovalSheet({ subject, onClose }) {
+/**
+ * `subject` is `{ type, id, title, amountMxn? }`. If its `latestApproval` was rejected, the form
+ * shows the reason and starts with the same choices.
+ */
+export function RequestApprovalSheet({ subject, latestApproval, onClose }) {
   const user = useCurrentUser();
   const { users } = usePortfolio();
   const showToast = useShowToast();
   const requestApproval = useRequestApproval();
   const isProcedure = subject.type === 'procedure';
+  const rejectedApproval = latestApproval?.state === 'rejected' ? latestApproval : null;
   const form = useForm({
     initialValues: {
       subjectType: subject.type,
       subjectId: subject.id,
-      approverRole: 'approver',
+      approverRole: rejectedApproval?.approverRole ?? 'approver',
       requestNote: '',
-      ...(isProcedure && { amountMxn: formatMxn(subject.amountMxn), targetStage: 'en_proceso' }),
+      ...(isProcedure && {
+        amountMxn: formatMxn(subject.amountMxn),
+        targetStage: rejectedApproval?.targetStage ?? 'en_proceso',
+      }),
     },
     schema: newApprovalSchema,
     async onSubmit(fields) {
@@ -52,6 +60,7 @@ export function RequestApprovalSheet({ subject, onClose }) {
       submitTitle="Enviar solicitud"
       onClose={onClose}
     >
+      {rejectedApproval && <RejectionNotice approval={rejectedApproval} />}
       {isProcedure && (
         <>
           <AmountField label="Importe por aprobar (MXN)" {...form.getTextFieldProps('amountMxn')} />

@@ -9,19 +9,20 @@ import { useProcedure, useTransitionProcedure } from '../../api/procedures.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { useShowToast } from '../../components/ToastProvider.js';
 import { Checkbox } from '../../components/ui/Checkbox.js';
-import { Notice } from '../../components/ui/Notice.js';
-import { useForm } from '../../lib/useForm.js';
 import { ChoiceField } from '../../components/ui/ChoiceField.js';
 import { NoteField } from '../../components/ui/NoteField.js';
+import { Notice } from '../../components/ui/Notice.js';
+import { useForm } from '../../lib/useForm.js';
 import { useRenewalUpload } from './useRenewalUpload.js';
 
 export function AdvanceStageSheet({ procedureId, onClose }) {
   const { procedure } = useProcedure(procedureId);
+  const [initialStage] = useState(procedure.stage);
   const showToast = useShowToast();
   const transitionProcedure = useTransitionProcedure(procedureId);
   const renewalUpload = useRenewalUpload(procedure);
   const [isUploadDeferred, setIsUploadDeferred] = useState(false);
-  const stageOptions = getNextStages(procedure.stage)
+  const stageOptions = getNextStages(initialStage)
     .filter((stage) => stage !== 'cancelado')
     .map((stage) => ({ value: stage, label: PROCEDURE_STAGE_LABELS[stage] }));
   const asksForDocument = (stage) => stage === 'concluido' && renewalUpload !== null;
@@ -39,6 +40,9 @@ export function AdvanceStageSheet({ procedureId, onClose }) {
       onClose();
     },
   });
+  // A colleague can change the stage while the sheet is open.
+  const hasConcurrentChange = procedure.stage !== initialStage && !form.isSubmitting;
+  const isTransitionAllowed = getNextStages(procedure.stage).includes(form.values.stage);
 
   return (
     <EditorSheet
@@ -46,9 +50,17 @@ export function AdvanceStageSheet({ procedureId, onClose }) {
       subtitle={`Etapa actual: ${PROCEDURE_STAGE_LABELS[procedure.stage]}`}
       form={form}
       hasUnsavedChanges={form.values.note !== ''}
+      isSaving={transitionProcedure.isPending}
       submitTitle={needsUpload(form.values.stage) ? 'Subir documento y concluir' : 'Cambiar etapa'}
+      submitButtonProps={{ disabled: !isTransitionAllowed }}
       onClose={onClose}
     >
+      {hasConcurrentChange && (
+        <Notice
+          tone="warning"
+          text={`El trámite ya pasó a «${PROCEDURE_STAGE_LABELS[procedure.stage]}»`}
+        />
+      )}
       <ChoiceField label="Nueva etapa" options={stageOptions} {...form.getFieldProps('stage')} />
       {asksForDocument(form.values.stage) && (
         <View>

@@ -29,7 +29,11 @@ export function CancelProcedureSheet({ procedureId, onClose }) {
       onClose={onClose}
     >
       <Notice tone="warning" text="No podrá reabrirse, y sus solicitudes pendientes se retirarán" />
-      <NoteField label="Motivo (opcional)" {...form.getFieldProps('note')} />
+      <NoteField
+        label="Motivo (opcional)"
+        placeholder="Quedará en el historial del trámite"
+        {...form.getFieldProps('note')}
+      />
     </EditorSheet>
   );
 }

@@ -23,6 +23,7 @@ export function ExpenseSheet({ procedureId, onClose }) {
       <TextField
         label="Concepto"
         placeholder="Derechos, honorarios, copias…"
+        autoFocus
         {...form.getTextFieldProps('concept', 'amountMxn')}
       />
       <AmountField label="Importe (MXN)" {...form.getTextFieldProps('amountMxn')} />

@@ -5,15 +5,18 @@ import { usePortfolio } from '../../api/portfolio.js';
 import { useEditProcedure, useProcedure } from '../../api/procedures.js';
 import { EditorSheet } from '../../components/EditorSheet.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { Button } from '../../components/ui/Button.js';
 import { Checkbox } from '../../components/ui/Checkbox.js';
 import { getDocumentHeading } from '../../lib/documentSummary.js';
 import { useForm } from '../../lib/useForm.js';
+import { useStartUpload } from '../Upload/useStartUpload.js';
 
 export function LinkDocumentsSheet({ procedureId, onClose }) {
   const portfolio = usePortfolio();
   const { procedure } = useProcedure(procedureId);
   const [initialIds] = useState(procedure.documentIds);
   const editProcedure = useEditProcedure(procedureId);
+  const startUpload = useStartUpload();
   const form = useForm({
     initialValues: { documentIds: initialIds },
     schema: procedureChangesSchema,
@@ -37,6 +40,11 @@ export function LinkDocumentsSheet({ procedureId, onClose }) {
   function setIsLinked(documentId, isLinked) {
     const otherIds = documentIds.filter((id) => id !== documentId);
     form.setFieldValue('documentIds', isLinked ? [...otherIds, documentId] : otherIds);
+  }
+
+  async function uploadDocument() {
+    const document = await startUpload({ propertyId: procedure.propertyId });
+    if (document?.propertyId === procedure.propertyId) setIsLinked(document.id, true);
   }
 
   return (
@@ -65,6 +73,12 @@ export function LinkDocumentsSheet({ procedureId, onClose }) {
           message="Sube un documento de este inmueble para poder vincularlo."
         />
       )}
+      <Button
+        title="Subir un documento"
+        icon="cloud-upload-outline"
+        size="medium"
+        onPress={uploadDocument}
+      />
     </EditorSheet>
   );
 }

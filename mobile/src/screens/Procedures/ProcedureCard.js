@@ -42,7 +42,7 @@ export function ProcedureCard({ procedure, subtitle }) {
     <Card
       label={[title, subtitle, PROCEDURE_STAGE_LABELS[stage], ownerName, deadline, cost].join(', ')}
       onPress={() => navigation.navigate('Procedure', { procedureId: id })}
-      style={styles.card}
+      style={[styles.card, isOverdue && styles.overdueCard]}
     >
       <View style={[styles.heading, !hasLargeText && styles.headingRow]}>
         <View style={!hasLargeText && layoutStyles.fill}>
@@ -91,6 +91,7 @@ function StageBar({ stage }) {
 
 const useStyles = createStyles(({ tones }) => ({
   card: { gap: 10, paddingVertical: 14 },
+  overdueCard: { borderColor: tones.danger.border },
   heading: { alignItems: 'flex-start', gap: SPACING.sm },
   headingRow: { flexDirection: 'row' },
   bar: { flexDirection: 'row', gap: 3, borderRadius: RADIUS.pill, overflow: 'hidden' },

@@ -1,19 +1,18 @@
 import { formatElapsedTime } from '@lindero/domain/date-formatting';
 import { formatMxn } from '@lindero/domain/money';
 import { StyleSheet, View } from 'react-native';
-import { MenuSheet } from '../../components/MenuSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
+import { SectionButton } from '../../components/ui/SectionButton.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
+import { formatShortName } from '../../lib/personNames.js';
 import { useDevice } from '../../lib/services.js';
 import { ApprovalStateBadge } from '../Approvals/ApprovalStateBadge.js';
 import { ExpenseSheet } from './ExpenseSheet.js';
-import { formatShortName } from '../../lib/personNames.js';
-import { SectionButton } from '../../components/ui/SectionButton.js';
-import { useExpenseActions } from './useExpenseActions.js';
+import { useOpenExpense } from './useOpenExpense.js';
 
 const EXPENSE_STATE_LABELS = {
   pending: 'En aprobación',
@@ -71,12 +70,9 @@ export function ProcedureExpenses({
 
 function ExpenseRow({ procedureId, expense, canEdit }) {
   const device = useDevice();
-  const openOverlay = useOpenOverlay();
-  const actions = useExpenseActions({ procedureId, expense, canEdit });
+  const openExpense = useOpenExpense({ procedureId, expense, canEdit });
   const { concept, amountMxn, authorName, createdAt, approval } = expense;
   const stateLabel = EXPENSE_STATE_LABELS[approval?.state];
-  const openMenu = () =>
-    openOverlay(MenuSheet, { title: concept, subtitle: formatMxn(amountMxn), actions });
   return (
     <ListRow
       title={concept}
@@ -87,7 +83,7 @@ function ExpenseRow({ procedureId, expense, canEdit }) {
           {stateLabel && <ApprovalStateBadge state={approval.state} text={stateLabel} />}
         </View>
       }
-      onPress={actions.length > 0 ? openMenu : undefined}
+      onPress={openExpense}
     >
       {approval?.state === 'rejected' && (
         <AppText variant="secondary" color="danger">

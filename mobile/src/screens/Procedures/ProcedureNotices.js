@@ -3,6 +3,7 @@ import { formatDelay, isProcedureOpen, isProcedureOverdue } from '@lindero/domai
 import { usePortfolio } from '../../api/portfolio.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { formatShortName } from '../../lib/personNames.js';
+import { RejectionNotice } from '../Approvals/RejectionNotice.js';
 import { useRenewalUpload } from './useRenewalUpload.js';
 
 export function ProcedureNotices({ procedure, property, canEdit }) {
@@ -17,13 +18,7 @@ export function ProcedureNotices({ procedure, property, canEdit }) {
       {isProcedureOverdue(procedure, today) && (
         <Notice tone="danger" text={formatDelay(dueOn, today)} />
       )}
-      {isOpen && approval?.state === 'rejected' && (
-        <Notice
-          tone="warning"
-          icon="close-circle"
-          text={`${formatShortName(approval.deciderName)} rechazó la solicitud: ${approval.note}`}
-        />
-      )}
+      {isOpen && approval?.state === 'rejected' && <RejectionNotice approval={approval} />}
       {isOpen && approval?.state === 'approved' && (
         <Notice
           tone="success"

@@ -1,22 +1,16 @@
 import { canEditProcedure, getNextStages, PROCEDURE_KIND_LABELS } from '@lindero/domain/procedures';
-import { StyleSheet, View } from 'react-native';
 import { useCurrentUser, usePortfolio, useSnapshotQuery } from '../../api/portfolio.js';
 import { useProcedure } from '../../api/procedures.js';
-import { ActionBar } from '../../components/ActionBar.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
+import { QueryPlaceholderRow } from '../../components/QueryPlaceholderRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
-import { Skeleton } from '../../components/Skeleton.js';
 import { StackHeader } from '../../components/StackHeader.js';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
-import { Notice } from '../../components/ui/Notice.js';
-import { useHasLargeText } from '../../lib/useHasLargeText.js';
-import { layoutStyles } from '../../styles/layoutStyles.js';
+import { RowGroup } from '../../components/ui/RowGroup.js';
 import { ApprovalCard } from '../Approvals/ApprovalCard.js';
-import { RequestApprovalSheet } from '../Approvals/RequestApprovalSheet.js';
-import { AdvanceStageSheet } from './AdvanceStageSheet.js';
 import { CancelProcedureSheet } from './CancelProcedureSheet.js';
 import { EditProcedureSheet } from './EditProcedureSheet.js';
 import { LinkedDocuments } from './LinkedDocuments.js';
@@ -24,15 +18,18 @@ import { ProcedureComments } from './ProcedureComments.js';
 import { ProcedureExpenses } from './ProcedureExpenses.js';
 import { ProcedureNotices } from './ProcedureNotices.js';
 import { ProcedureSummary } from './ProcedureSummary.js';
+import { StageActions } from './StageActions.js';
 import { StageTimeline } from './StageTimeline.js';
 
 export function ProcedureScreen({ route }) {
   const { procedure, detailQuery } = useProcedure(route.params.procedureId);
-  const { propertiesById, usersById } = usePortfolio();
+  // The detail can be newer than the snapshot, which holds its property, owner and documents.
+  const snapshotQuery = useSnapshotQuery({ refetchOnMount: 'always' });
+  const { propertiesById } = usePortfolio();
   if (!procedure) return <PlaceholderScreen query={detailQuery} />;
 
   const property = propertiesById.get(procedure.propertyId);
-  if (!property || !usersById.has(procedure.ownerId)) return <UnsyncedProcedure />;
+  if (!property) return <PlaceholderScreen query={snapshotQuery} />;
   return (
     <ProcedureDetail
       key={procedure.id}
@@ -81,7 +78,9 @@ function ProcedureDetail({ procedure, property, detailQuery }) {
             <ProcedureComments detail={detail} canComment={!property.archived} />
           </>
         ) : (
-          <DetailPlaceholder query={detailQuery} />
+          <RowGroup>
+            <QueryPlaceholderRow query={detailQuery} title="Historial, gastos y comentarios" />
+          </RowGroup>
         )}
         {canChangeStage && (
           <Button
@@ -98,55 +97,6 @@ function ProcedureDetail({ procedure, property, detailQuery }) {
   );
 }
 
-function StageActions({ procedure: { id, title, costMxn } }) {
-  const openOverlay = useOpenOverlay();
-  const hasLargeText = useHasLargeText();
-  const subject = { type: 'procedure', id, title, amountMxn: costMxn };
-  return (
-    <ActionBar>
-      <View style={hasLargeText ? layoutStyles.stack : layoutStyles.row}>
-        <Button
-          title="Solicitar aprobación"
-          onPress={() => openOverlay(RequestApprovalSheet, { subject })}
-          style={styles.action}
-        />
-        <Button
-          title="Avanzar etapa"
-          variant="filled"
-          onPress={() => openOverlay(AdvanceStageSheet, { procedureId: id })}
-          style={styles.action}
-        />
-      </View>
-    </ActionBar>
-  );
-}
-
-/** Stands for the sections that the snapshot lacks. */
-function DetailPlaceholder({ query }) {
-  if (query.isPaused)
-    return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline"
-        text="Requiere conexión para ver el historial, los gastos y los comentarios"
-      />
-    );
-  if (query.isError)
-    return (
-      <Notice
-        tone="danger"
-        text="No pudimos cargar el historial, los gastos ni los comentarios. Reintentar"
-        onPress={query.refetch}
-      />
-    );
-  return <Skeleton cardCount={1} />;
-}
-
-/** A push can name a procedure whose property or owner is newer than the snapshot. */
-function UnsyncedProcedure() {
-  return <PlaceholderScreen query={useSnapshotQuery({ refetchOnMount: 'always' })} />;
-}
-
 function PlaceholderScreen({ query }) {
   return (
     <Screen>
@@ -157,5 +107,3 @@ function PlaceholderScreen({ query }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -14,6 +14,7 @@ import { formatShortName } from '../../lib/personNames.js';
 const MAX_HEADER_TITLE_LENGTH = 40;
 
 export function ProcedureSummary({ procedure }) {
+  // A new owner can be missing until the next synchronization.
   const owner = usePortfolio().usersById.get(procedure.ownerId);
   const { title, dueOn, costMxn, approvedAmountMxn, authority, referenceNumber } = procedure;
   return (
@@ -22,7 +23,7 @@ export function ProcedureSummary({ procedure }) {
       <View style={styles.values}>
         <LabeledValue
           label="Responsable"
-          value={formatShortName(owner.displayName)}
+          value={owner ? formatShortName(owner.displayName) : '…'}
           style={styles.value}
         />
         <LabeledValue label="Fecha límite" value={formatDate(dueOn)} style={styles.value} />

@@ -8,11 +8,30 @@ import { ScreenList } from '../../components/ScreenList.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { Button } from '../../components/ui/Button.js';
+import { SearchField } from '../../components/ui/SearchField.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { NewProcedureButton } from './NewProcedureButton.js';
 import { ProcedureCard } from './ProcedureCard.js';
 import { ProcedureFilterChips } from './ProcedureFilterChips.js';
-import { DEFAULT_FILTERS, filterProcedures, sortProcedures } from './procedureList.js';
+import {
+  createProcedureSearch,
+  DEFAULT_FILTERS,
+  filterProcedures,
+  sortProcedures,
+} from './procedureList.js';
+
+const NO_FILTER_MATCHES = {
+  icon: 'funnel-outline',
+  title: 'Ningún trámite con estos filtros',
+  message: 'Cambia la etapa o el responsable para ver los demás.',
+  buttonTitle: 'Ver todos los trámites',
+};
+const NO_SEARCH_MATCHES = {
+  icon: 'search-outline',
+  title: 'Sin resultados',
+  message: 'Prueba con otra palabra.',
+  buttonTitle: 'Buscar en todos los trámites',
+};
 
 export function ProceduresScreen() {
   const { procedures, today } = usePortfolio();
@@ -27,13 +46,19 @@ export function ProceduresScreen() {
 function ProcedureList() {
   const { procedures, propertiesById, today } = usePortfolio();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const visibleProcedures = useMemo(
+  const [searchText, setSearchText] = useState('');
+  const filteredProcedures = useMemo(
     () => sortProcedures(filterProcedures(procedures, filters, today)),
     [procedures, filters, today],
   );
+  const searchProcedures = useMemo(
+    () => createProcedureSearch(filteredProcedures, propertiesById),
+    [filteredProcedures, propertiesById],
+  );
+  const { buttonTitle, ...emptyState } = searchText === '' ? NO_FILTER_MATCHES : NO_SEARCH_MATCHES;
   return (
     <ScreenList
-      items={visibleProcedures}
+      items={searchProcedures(searchText)}
       renderItem={(procedure) => (
         <ProcedureCard
           procedure={procedure}
@@ -42,20 +67,23 @@ function ProcedureList() {
       )}
       header={
         <>
+          <SearchField
+            placeholder="Buscar trámite, inmueble o folio"
+            value={searchText}
+            onChange={setSearchText}
+          />
           <ProcedureFilterChips filters={filters} onChange={setFilters} />
           <SectionHeader title="Por fecha límite" action={<NewProcedureButton size="small" />} />
         </>
       }
       empty={
-        <EmptyState
-          icon="funnel-outline"
-          title="Ningún trámite con estos filtros"
-          message="Cambia la etapa o el responsable para ver los demás."
-        >
-          <Button
-            title="Ver todos los trámites"
-            onPress={() => setFilters({ ...DEFAULT_FILTERS, stage: 'all' })}
-          />
+        <EmptyState {...emptyState}>
+          {filteredProcedures.length < procedures.length && (
+            <Button
+              title={buttonTitle}
+              onPress={() => setFilters({ ...DEFAULT_FILTERS, stage: 'all' })}
+            />
+          )}
         </EmptyState>
       }
     />
@@ -83,7 +111,9 @@ function NoProcedures() {
 
 /** "9 abiertos · 1 atrasado" */
 function formatCaption(procedures, today) {
-  const openText = formatCount(procedures.filter(isProcedureOpen).length, 'abierto', 'abiertos');
+  const openCount = procedures.filter(isProcedureOpen).length;
+  if (openCount === 0) return 'Ninguno abierto';
+  const openText = formatCount(openCount, 'abierto', 'abiertos');
   const overdueCount = procedures.filter((procedure) =>
     isProcedureOverdue(procedure, today),
   ).length;

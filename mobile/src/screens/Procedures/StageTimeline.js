@@ -1,3 +1,4 @@
+import { APPROVAL_STATE_LABELS } from '@lindero/domain/approvals';
 import { getLocalTime } from '@lindero/domain/calendar-dates';
 import { formatShortDate } from '@lindero/domain/date-formatting';
 import { buildTimeline, PROCEDURE_STAGE_LABELS } from '@lindero/domain/procedures';
@@ -7,9 +8,9 @@ import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { Icon } from '../../components/ui/Icon.js';
 import { SPACING } from '../../constants/layout.js';
+import { formatShortName } from '../../lib/personNames.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { formatShortName } from '../../lib/personNames.js';
 
 const MARKER_SIZE = 22;
 
@@ -18,7 +19,8 @@ const MARKERS = {
   current: { name: 'radio-button-on', color: 'accent' },
   upcoming: { name: 'ellipse-outline', color: 'textSecondary' },
 };
-const CANCELLATION_MARKER = { name: 'close-circle', color: 'danger' };
+const FAILURE_MARKER = { name: 'close-circle', color: 'danger' };
+const WITHDRAWAL_MARKER = { name: 'arrow-undo-circle', color: 'textSecondary' };
 const STATUS_LABELS = {
   done: 'Etapa registrada',
   current: 'Etapa actual',
@@ -38,17 +40,15 @@ export function StageTimeline({ procedure: { stage, stageChanges = [{ stage }] }
   );
 }
 
-function TimelineStep({ step: { stage, status, createdAt, authorName, note }, isLast }) {
+function TimelineStep({ step, isLast }) {
   const styles = useStyles();
   const { today } = usePortfolio();
+  const { status, createdAt, authorName, note } = step;
   const date = createdAt && formatShortDate(getLocalTime(createdAt).date, today);
   return (
     <View accessible accessibilityHint={STATUS_LABELS[status]} style={styles.step}>
       <View style={styles.marker}>
-        <Icon
-          size={MARKER_SIZE}
-          {...(stage === 'cancelado' ? CANCELLATION_MARKER : MARKERS[status])}
-        />
+        <Icon size={MARKER_SIZE} {...getMarker(step)} />
         {!isLast && <View style={[styles.connector, status === 'done' && styles.doneConnector]} />}
       </View>
       <View style={[styles.description, !isLast && styles.spacedDescription]}>
@@ -58,7 +58,7 @@ function TimelineStep({ step: { stage, status, createdAt, authorName, note }, is
             color={status === 'upcoming' ? 'textSecondary' : 'text'}
             style={layoutStyles.shrink}
           >
-            {PROCEDURE_STAGE_LABELS[stage]}
+            {formatStepTitle(step)}
           </AppText>
           {date && (
             <AppText variant="secondary">
@@ -70,6 +70,18 @@ function TimelineStep({ step: { stage, status, createdAt, authorName, note }, is
       </View>
     </View>
   );
+}
+
+function getMarker({ stage, status, approvalState }) {
+  if (stage === 'cancelado' || approvalState === 'rejected') return FAILURE_MARKER;
+  return approvalState === 'withdrawn' ? WITHDRAWAL_MARKER : MARKERS[status];
+}
+
+/** A past `en_aprobacion` is named after its outcome: "Solicitud rechazada". */
+function formatStepTitle({ stage, status, approvalState }) {
+  return approvalState && status === 'done'
+    ? `Solicitud ${APPROVAL_STATE_LABELS[approvalState].toLowerCase()}`
+    : PROCEDURE_STAGE_LABELS[stage];
 }
 
 const useStyles = createStyles(({ tones }) => ({

@@ -1,4 +1,5 @@
 import { isProcedureOpen, isProcedureOverdue } from '@lindero/domain/procedures';
+import { normalizeText } from '@lindero/domain/text';
 
 /** `stage` is a stage, `open` or `all`. A null `ownerId` selects every owner. */
 export const DEFAULT_FILTERS = { stage: 'open', ownerId: null, isOverdueOnly: false };
@@ -19,6 +20,24 @@ export function sortProcedures(procedures) {
     ...byDueDate.filter(isProcedureOpen),
     ...byDueDate.filter((procedure) => !isProcedureOpen(procedure)).reverse(),
   ];
+}
+
+/** Returns `searchProcedures(searchText)`, which selects the `procedures` that contain every word. */
+export function createProcedureSearch(procedures, propertiesById) {
+  // Normalizing is too slow to repeat on each keystroke, and is needless without a search.
+  let texts;
+  return function searchProcedures(searchText) {
+    const query = normalizeText(searchText);
+    if (query === '') return procedures;
+    texts ??= procedures.map((procedure) => buildSearchableText(procedure, propertiesById));
+    const words = query.split(' ');
+    return procedures.filter((_, index) => words.every((word) => texts[index].includes(word)));
+  };
+}
+
+function buildSearchableText({ title, propertyId, authority, referenceNumber }, propertiesById) {
+  const propertyName = propertiesById.get(propertyId).name;
+  return normalizeText([title, propertyName, authority, referenceNumber].join(' '));
 }
 
 function matchesStage(procedure, stage) {

@@ -7,11 +7,14 @@ import { capitalizeText } from '@lindero/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { usePortfolio } from '../../api/portfolio.js';
 import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { RowGroup } from '../../components/ui/RowGroup.js';
 import { SLOT_STATUS_TONES } from '../../constants/slotStatuses.js';
+import { RenewalButton } from '../Procedures/RenewalButton.js';
+import { useStartUpload } from '../Upload/useStartUpload.js';
 
-/** Opens the slot's document or, if it is missing, the property where it can be uploaded. */
+/** Opens the slot's document or, if it is missing, its property. */
 export function SlotCard({ slot }) {
   const navigation = useNavigation();
   const portfolio = usePortfolio();
@@ -30,6 +33,7 @@ export function SlotCard({ slot }) {
         tone={SLOT_STATUS_TONES[status]}
         title={formatDocumentTitle(documentType, document?.label)}
         subtitle={portfolio.propertiesById.get(propertyId).name}
+        action={status !== 'vigente' && <SlotAction slot={slot} />}
         onPress={openSlot}
       >
         <AppText variant="secondaryStrong" color={SLOT_STATUS_TONES[status]}>
@@ -40,8 +44,23 @@ export function SlotCard({ slot }) {
   );
 }
 
+function SlotAction({ slot: { propertyId, typeId, document } }) {
+  const { documentTypesById, propertiesById } = usePortfolio();
+  const startUpload = useStartUpload();
+  if (document) return <RenewalButton document={document} />;
+  return (
+    <Button
+      title="Subir"
+      label={`Subir: ${documentTypesById.get(typeId).name}, ${propertiesById.get(propertyId).name}`}
+      icon="cloud-upload-outline"
+      size="small"
+      onPress={() => startUpload({ propertyId, typeId })}
+    />
+  );
+}
+
 function formatValidity(status, expiresOn, today) {
   if (!expiresOn) return capitalizeText(SLOT_STATUS_LABELS[status].singular);
   if (status === 'vigente') return `Vigente hasta el ${formatDate(expiresOn)}`;
-  return `${formatExpiry(expiresOn, today)} · ${formatDate(expiresOn)}`;
+  return formatExpiry(expiresOn, today);
 }

@@ -67,7 +67,7 @@ function ItemControls({ reviewId, propertyId, item }) {
           label={item.label}
           value={item.done}
           onChange={(done) => runAction(() => toggleItem.mutateAsync({ itemId: item.id, done }))}
-          textStyle={item.done && styles.doneLabel}
+          textStyle={[styles.label, item.done && styles.doneLabel]}
         />
       </View>
       <IconButton
@@ -126,6 +126,7 @@ function CompletionNote({ item, style }) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, paddingVertical: 6, paddingLeft: 14, paddingRight: SPACING.xs },
+  label: { paddingVertical: 6 },
   readOnlyLabel: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
   doneLabel: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   details: { alignItems: 'flex-start', paddingLeft: SPACING.xxxl, paddingRight: SPACING.md },

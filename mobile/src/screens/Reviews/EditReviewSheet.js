@@ -9,8 +9,12 @@ export function EditReviewSheet({ review, onClose }) {
   const form = useForm({
     initialValues: { name: review.name, dueOn: review.dueOn },
     schema: reviewChangesSchema,
-    async onSubmit(fields) {
-      await editReview.mutateAsync(fields);
+    async onSubmit({ name, dueOn }) {
+      // Sending an unchanged field would revert a colleague's concurrent edit of it.
+      await editReview.mutateAsync({
+        ...(name !== review.name && { name }),
+        ...(dueOn !== review.dueOn && { dueOn }),
+      });
       onClose();
     },
   });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useReviews } from '../../api/reviews.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { Button } from '../../components/ui/Button.js';
@@ -15,14 +14,7 @@ export function RecentReviews() {
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const query = useReviews();
-  const { data: reviews = [], refetch } = query;
-
-  // A tab stays mounted, so nothing else would load the changes of other users on a return to it.
-  useEffect(
-    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
-    [navigation, refetch],
-  );
-
+  const reviews = query.data ?? [];
   return (
     <>
       <SectionHeader

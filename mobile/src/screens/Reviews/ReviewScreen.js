@@ -98,6 +98,7 @@ function Checklist({ savedReview }) {
 }
 
 function ChecklistHeader({ review, isReadOnly }) {
+  const ratio = `${review.doneCount} de ${formatCount(review.totalCount, 'punto', 'puntos')}`;
   return (
     <>
       {isReadOnly && (
@@ -110,7 +111,7 @@ function ChecklistHeader({ review, isReadOnly }) {
       <ReviewProgressCard
         review={review}
         title="Avance de la revisión"
-        subtitle={`${review.doneCount} de ${formatCount(review.totalCount, 'punto', 'puntos')}`}
+        subtitle={review.totalCount === 0 ? 'Sin puntos' : ratio}
       />
       {review.totalCount > 0 && <SectionHeader title="Lista de revisión" />}
     </>

@@ -4,12 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useCurrentUser } from '../../api/portfolio.js';
 import { useDeleteExpense } from '../../api/procedures.js';
 import { useConfirm } from '../../components/ConfirmDialog.js';
+import { MenuSheet } from '../../components/MenuSheet.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { useRunAction } from '../../components/useRunAction.js';
 import { RequestApprovalSheet } from '../Approvals/RequestApprovalSheet.js';
 
-/** Returns the MenuSheet actions that the user has on `expense`. */
-export function useExpenseActions({ procedureId, expense, canEdit }) {
+/**
+ * Returns a function that opens the menu of `expense` or, if it cannot change, its request. Returns
+ * undefined when the user has access to neither.
+ */
+export function useOpenExpense({ procedureId, expense, canEdit }) {
   const user = useCurrentUser();
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
@@ -32,25 +36,18 @@ export function useExpenseActions({ procedureId, expense, canEdit }) {
     if (isConfirmed) await runAction(() => deleteExpense.mutateAsync(id), 'Gasto eliminado');
   }
 
-  return [
-    canViewRequest && {
-      title: 'Ver la solicitud',
-      icon: 'eye-outline',
-      onPress: () => navigation.navigate('Approval', { approvalId: approval.id }),
-    },
-    canChange && {
+  const openRequest = () => navigation.navigate('Approval', { approvalId: approval.id });
+  if (!canChange) return canViewRequest ? openRequest : undefined;
+
+  const subject = { type: 'expense', id, title: concept, amountMxn };
+  const actions = [
+    canViewRequest && { title: 'Ver la solicitud', icon: 'eye-outline', onPress: openRequest },
+    {
       title: 'Solicitar aprobación',
       icon: 'checkmark-done-outline',
-      onPress: () =>
-        openOverlay(RequestApprovalSheet, {
-          subject: { type: 'expense', id, title: concept, amountMxn },
-        }),
+      onPress: () => openOverlay(RequestApprovalSheet, { subject, latestApproval: approval }),
     },
-    canChange && {
-      title: 'Eliminar gasto',
-      icon: 'trash-outline',
-      tone: 'danger',
-      onPress: confirmDeletion,
-    },
-  ].filter(Boolean);
+    { title: 'Eliminar gasto', icon: 'trash-outline', tone: 'danger', onPress: confirmDeletion },
+  ];
+  return () => openOverlay(MenuSheet, { title: concept, subtitle: formatMxn(amountMxn), actions });
 }
