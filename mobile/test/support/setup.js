@@ -12,6 +12,9 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack trace for each element, which is slow with Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // Responses of the real server update the app at any moment, so they cannot be wrapped in act().
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
