@@ -1,7 +1,12 @@
 import { createAdmin, TEST_PASSWORD } from '@lindero/dev/testing/fixtures';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { THEMES } from '../src/constants/themes.js';
-import { createTestDevice } from './support/device/index.js';
+import {
+  createDeviceWithBiometrics,
+  enableBiometricLock,
+  stayInBackground,
+} from './support/biometricLock.js';
+import { fillDisk, FULL_DISK_MESSAGE } from './support/fullDisk.js';
 import { pressControl, typeText } from './support/interactions.js';
 import { renderApp, renderSignedInApp } from './support/renderApp.js';
 import { server } from './support/servers.js';
@@ -11,8 +16,7 @@ let device;
 
 beforeEach(async () => {
   admin = await createAdmin(server);
-  device = createTestDevice();
-  device.biometrics.isAvailable.mockResolvedValue(true);
+  device = createDeviceWithBiometrics();
 });
 
 async function openSettings() {
@@ -25,7 +29,18 @@ test('choosing the dark theme applies it without a restart', async () => {
 
   await pressControl('Oscuro', 'tab');
 
+  await screen.findByRole('tab', { name: 'Oscuro', selected: true });
   expect(screen.getByText('Mariana Ríos')).toHaveStyle({ color: THEMES.dark.colors.text });
+});
+
+test('a theme that cannot be stored is reported and not applied', async () => {
+  await openSettings();
+  fillDisk(device);
+
+  await pressControl('Oscuro', 'tab');
+
+  await screen.findByText(FULL_DISK_MESSAGE);
+  expect(screen.getByRole('tab', { name: 'Automático' })).toBeSelected();
 });
 
 describe('signing out', () => {
@@ -43,7 +58,15 @@ describe('signing out', () => {
   test("erases the session's files", async () => {
     await confirmSignOut();
 
-    expect(await device.files.listDirectory('session')).toEqual([]);
+    await waitFor(async () => expect(await device.files.listDirectory('session')).toEqual([]));
+  });
+
+  test('reaches the server when the keychain cannot be written', async () => {
+    jest.spyOn(device.secureStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+
+    await confirmSignOut();
+
+    await waitFor(async () => expect((await admin.get('/me')).status).toBe(401));
   });
 
   test('offline reaches the server at the next launch', async () => {
@@ -71,17 +94,8 @@ test('the biometric lock is offered after the first sign-in', async () => {
 describe('the biometric lock', () => {
   beforeEach(async () => {
     await openSettings();
-    await screen.findByText('Se pide al abrir Lindero');
-    fireEvent(screen.getByLabelText('Bloqueo con rostro o huella'), 'valueChange', true);
-    await waitFor(() => expect(device.biometrics.setWindowSecure).toHaveBeenCalledWith(true));
-    device.biometrics.authenticate.mockResolvedValue(false);
+    await enableBiometricLock(device);
   });
-
-  async function stayInBackground(durationMs) {
-    await device.appState.emit('background');
-    device.now = () => new Date(Date.now() + durationMs);
-    await device.appState.emit('active');
-  }
 
   test('is shown at the next launch', async () => {
     screen.unmount();
@@ -98,7 +112,7 @@ describe('the biometric lock', () => {
   });
 
   test('is shown after 30 s in the background', async () => {
-    await stayInBackground(30_000);
+    await stayInBackground(device, 30_000);
 
     expect(screen.getByText('Desbloquear')).toBeOnTheScreen();
   });
@@ -106,13 +120,13 @@ describe('the biometric lock', () => {
   test('is not triggered by five minutes in the camera', async () => {
     device.appState.isSystemViewOpen.mockReturnValue(true);
 
-    await stayInBackground(5 * 60_000);
+    await stayInBackground(device, 5 * 60_000);
 
     expect(screen.getByText('Mariana Ríos')).toBeOnTheScreen();
   });
 
   test('asks before signing out', async () => {
-    await stayInBackground(30_000);
+    await stayInBackground(device, 30_000);
 
     await pressControl('Cerrar sesión');
 
@@ -120,7 +134,7 @@ describe('the biometric lock', () => {
   });
 
   test('returns to the same screen once passed', async () => {
-    await stayInBackground(30_000);
+    await stayInBackground(device, 30_000);
     device.biometrics.authenticate.mockResolvedValue(true);
 
     await pressControl('Desbloquear');

@@ -15,11 +15,11 @@ export function useDevice() {
   return useServices().device;
 }
 
-/** Returns `[value, setValue]` of a preference that is stored on this phone. */
+/** Returns `[value, setValue]` of a preference of this phone. `setValue` rejects if it cannot store it. */
 export function usePreference(name) {
   const { preferenceStore } = useServices();
   const value = useStore(preferenceStore, (preferences) => preferences[name]);
-  return [value, (newValue) => preferenceStore.saveState({ [name]: newValue })];
+  return [value, (newValue) => preferenceStore.savePreference(name, newValue)];
 }
 
 export function useSession() {

@@ -33,13 +33,16 @@ export function createSessionStore({ device, apiUrl }) {
   }
 
   /** The server keeps sending push messages until it receives the sign-out, so a failure is retried. */
-  async function revokePreviousToken() {
-    const token = await secureStore.getItem(UNREVOKED_TOKEN_KEY);
-    if (!token) return;
+  async function revokeToken(token) {
     const isRevoked = await createApiClient({ device, apiUrl, token })
       .post('/auth/logout')
       .then(() => true, isRefusal);
     if (isRevoked) await secureStore.removeItem(UNREVOKED_TOKEN_KEY);
+  }
+
+  async function revokePreviousToken() {
+    const token = await secureStore.getItem(UNREVOKED_TOKEN_KEY);
+    if (token) await revokeToken(token);
   }
 
   return {
@@ -67,9 +70,10 @@ export function createSessionStore({ device, apiUrl }) {
 
     async signOut() {
       const { token } = store.getState().session;
-      await secureStore.setItem(UNREVOKED_TOKEN_KEY, token);
+      // A failed write loses only the retry, and must not keep the user signed in.
+      await Promise.allSettled([secureStore.setItem(UNREVOKED_TOKEN_KEY, token)]);
       await endSession(token, { hasSessionExpired: false });
-      await revokePreviousToken();
+      await revokeToken(token);
     },
   };
 }

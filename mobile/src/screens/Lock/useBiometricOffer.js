@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useConfirm } from '../../components/ConfirmDialog.js';
+import { useRunAction } from '../../components/useRunAction.js';
 import { useSession } from '../../lib/services.js';
 import { useBiometricLock } from './useBiometricLock.js';
 
@@ -14,10 +15,14 @@ const OFFER = {
 /** Offers the lock once, after a user's first sign-in on this phone. */
 export function useBiometricOffer() {
   const confirm = useConfirm();
+  const runAction = useRunAction();
   const { isRestored } = useSession();
   const { isAvailable, isEnabled, setIsEnabled } = useBiometricLock();
   const shouldOffer = !isRestored && isAvailable && isEnabled === undefined;
-  const offerLock = useEffectEvent(async () => setIsEnabled(await confirm(OFFER)));
+  const offerLock = useEffectEvent(async () => {
+    const isAccepted = await confirm(OFFER);
+    await runAction(() => setIsEnabled(isAccepted));
+  });
 
   useEffect(() => {
     if (shouldOffer) offerLock();

@@ -27,15 +27,13 @@ const THEME_OPTIONS = [
 ];
 
 export function SettingsScreen() {
-  const [theme, setTheme] = usePreference('theme');
   const confirmSignOut = useConfirmSignOut();
   return (
     <Screen>
       <StackHeader title="Ajustes" />
       <ScreenScrollView>
         <ProfileCard />
-        <SectionHeader title="Tema" />
-        <SegmentedControl options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+        <ThemeSettings />
         <AlertSettings />
         <LockSettings />
         <DownloadSettings />
@@ -65,6 +63,21 @@ function ProfileCard() {
         >{`${ROLE_LABELS[user.role]} · ${organization.name}`}</AppText>
       </View>
     </Card>
+  );
+}
+
+function ThemeSettings() {
+  const [theme, setTheme] = usePreference('theme');
+  const runAction = useRunAction();
+  return (
+    <>
+      <SectionHeader title="Tema" />
+      <SegmentedControl
+        options={THEME_OPTIONS}
+        value={theme}
+        onChange={(value) => runAction(() => setTheme(value))}
+      />
+    </>
   );
 }
 
