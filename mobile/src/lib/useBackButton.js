@@ -1,17 +1,21 @@
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
+/** False under the lock screen, where an overlay can open and so subscribe later than the lock. */
+export const IsBackButtonEnabledContext = createContext(true);
 
 /** Calls `onPress` for Android's back button, and overrides the handlers mounted earlier. */
 export function useBackButton(onPress) {
-  const handlePress = useEffectEvent(onPress);
+  const isEnabled = useContext(IsBackButtonEnabledContext);
+  const handlePress = useEffectEvent(() => {
+    if (isEnabled) onPress();
+    return isEnabled;
+  });
 
   // Subscribes once, because the latest subscription runs first and must be the top overlay's.
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handlePress();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
     return () => subscription.remove();
   }, []);
 }
