@@ -7,6 +7,7 @@ import {
 import { addDays, getToday } from '@lindero/domain/calendar-dates';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressControl, typeText } from './support/interactions.js';
+import { holdRequests } from './support/interceptRequests.js';
 import { renderSignedInApp } from './support/renderApp.js';
 import { server } from './support/servers.js';
 
@@ -19,8 +20,9 @@ beforeEach(async () => {
 });
 
 async function openProperty(account = admin) {
-  await renderSignedInApp(account);
+  const device = await renderSignedInApp(account);
   await pressControl(/^Terreno La Loma/);
+  return device;
 }
 
 async function chooseMenuAction(title) {
@@ -77,6 +79,15 @@ test('a type that is required for one property becomes a missing slot', async ()
   await pressControl('Cerrar');
 
   expect(await screen.findByLabelText('Subir Avalúo')).toBeOnTheScreen();
+});
+
+test("a requirement's switch shows its new value while it is saved", async () => {
+  holdRequests(await openProperty(), /^PUT /);
+  await chooseMenuAction('Documentos requeridos');
+
+  fireEvent(await screen.findByLabelText('Avalúo'), 'valueChange', true);
+
+  expect(screen.UNSAFE_getByProps({ 'aria-label': 'Avalúo' }).props.value).toBe(true);
 });
 
 test('an archived property offers no upload', async () => {

@@ -56,6 +56,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     marginBottom: SPACING.sm,
     paddingHorizontal: 10,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.onDarkBorder,
     backgroundColor: colors.inverse,
     boxShadow: shadows.floating,
   },

@@ -18,7 +18,7 @@ export const SCENARIOS = [
       await phone.type(SEARCH_LABEL, 'helipuerto');
       await phone.waitForText('Ningún documento');
       await phone.capture('portfolio-no-results');
-      await phone.press('Borrar búsqueda');
+      await phone.press('Cerrar búsqueda');
       await phone.setOffline(true);
       await phone.capture('portfolio-offline');
     },

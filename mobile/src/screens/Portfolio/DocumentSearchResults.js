@@ -20,11 +20,7 @@ export function DocumentSearchResults({ searchText }) {
       <SectionHeader title="En el texto de los documentos" />
       {!documents && <QueryPlaceholder query={query} cardCount={1} />}
       {documents?.length === 0 && (
-        <Notice
-          tone="neutral"
-          icon="search-outline"
-          text={`Ningún documento menciona «${searchText}»`}
-        />
+        <Notice tone="neutral" text={`Ningún documento menciona «${searchText}»`} />
       )}
       {documents?.length > 0 && (
         <RowGroup>

@@ -1,5 +1,6 @@
 import { hasRole } from '@lindero/domain/roles';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useCurrentUser, usePortfolio } from '../../api/portfolio.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
@@ -8,6 +9,7 @@ import { ScreenList } from '../../components/ScreenList.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { Button } from '../../components/ui/Button.js';
+import { IconButton } from '../../components/ui/IconButton.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { SearchField } from '../../components/ui/SearchField.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
@@ -33,7 +35,9 @@ export function PortfolioScreen() {
 }
 
 function PropertyList() {
+  const listRef = useRef(null);
   const [filter, setFilter] = useState('all');
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
   const settledQuery = useDebouncedValue(query, SEARCH_DEBOUNCE_MS);
@@ -44,18 +48,42 @@ function PropertyList() {
   });
   const isSearching = query !== '';
 
+  /** Moves the field to the top, where the keyboard covers neither it nor the first results. */
+  function openSearch() {
+    setIsSearchOpen(true);
+    listRef.current.scrollToTop({ animated: false });
+  }
+
+  function closeSearch() {
+    Keyboard.dismiss();
+    setSearchText('');
+    setIsSearchOpen(false);
+  }
+
   return (
     <ScreenList
+      ref={listRef}
       items={properties}
       renderItem={(property) => <PropertyCard property={property} />}
       header={
         <>
-          {!isSearching && <PortfolioSummary />}
-          {!isSearching && <UploadsBanner />}
+          {!isSearchOpen && <PortfolioSummary />}
+          {!isSearchOpen && <UploadsBanner />}
           <SearchField
             placeholder="Buscar inmueble o documento"
             value={searchText}
             onChange={setSearchText}
+            onFocus={openSearch}
+            action={
+              isSearchOpen && (
+                <IconButton
+                  icon="close-circle"
+                  label="Cerrar búsqueda"
+                  variant="plain"
+                  onPress={closeSearch}
+                />
+              )
+            }
           />
           <PropertyFilterChips filter={filter} onChange={setFilter} />
           <SectionHeader
@@ -68,8 +96,7 @@ function PropertyList() {
         isSearching ? (
           <Notice
             tone="neutral"
-            icon="search-outline"
-            text={`Ningún inmueble coincide con «${query}»`}
+            text={`Ningún inmueble${filter === 'all' ? '' : ' de este filtro'} coincide con «${query}»`}
           />
         ) : (
           <EmptyState

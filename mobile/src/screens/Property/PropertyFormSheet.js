@@ -23,7 +23,7 @@ const TYPE_OPTIONS = PROPERTY_TYPES.map((type) => ({
 }));
 const STATE_OPTIONS = STATE_NAMES.map((name) => ({ value: name, label: name }));
 
-/** Edits `property` or, without one, creates a property. */
+/** Edits `property` or, without one, creates a property. After saving, it closes with the id. */
 export function PropertyFormSheet({ property, onClose }) {
   const navigation = useNavigation();
   const showToast = useShowToast();
@@ -47,7 +47,7 @@ export function PropertyFormSheet({ property, onClose }) {
       );
       const action = { title: 'Abrir', onPress: () => openProperty(propertyId) };
       showToast(property ? { text: 'Cambios guardados' } : { text: 'Inmueble agregado', action });
-      onClose();
+      onClose(propertyId);
     },
   });
 
