@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApi } from '../lib/services.js';
+import { isRefusal } from './errors.js';
 import { SNAPSHOT_QUERY_KEY } from './queryClient.js';
 
 // Almost any write adds activity and can change the alerts.
@@ -30,7 +31,7 @@ export function usePagedQuery({ queryKey, path, parameters, ...queryOptions }) {
 /**
  * A write through `sendRequest(api, variables)`. It settles once the portfolio and
  * `invalidatedKeys` are refetched, so the screen behind a closing form is already current. A
- * conflict refetches too, because it means that someone else changed the data.
+ * refusal refetches too, because it usually means that someone else changed the data.
  */
 export function useApiMutation(sendRequest, { invalidatedKeys = [], ...mutationOptions } = {}) {
   const api = useApi();
@@ -38,7 +39,7 @@ export function useApiMutation(sendRequest, { invalidatedKeys = [], ...mutationO
   return useMutation({
     mutationFn: (variables) => sendRequest(api, variables),
     async onSettled(data, error) {
-      if (!error || error.status === 409)
+      if (!error || isRefusal(error))
         await waitWhileOnline(invalidateAfterWrite(queryClient, invalidatedKeys));
     },
     ...mutationOptions,
