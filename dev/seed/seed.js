@@ -35,6 +35,9 @@ async function sortAuditEvents(transaction) {
         first.createdAt.localeCompare(second.createdAt) ||
         first.sequenceNumber - second.sequenceNumber,
     )
-    .map(({ sequenceNumber, ...event }) => ({ ...event, changes: JSON.stringify(event.changes) }));
+    .map(({ sequenceNumber, foldedSummary, ...event }) => ({
+      ...event,
+      changes: JSON.stringify(event.changes),
+    }));
   await transaction.insertInto('auditEvents').values(sortedEvents).execute();
 }

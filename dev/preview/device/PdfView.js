@@ -49,15 +49,16 @@ export function PdfView({ uri, password, style, onLoad, onPageChange, onError })
   );
 }
 
-async function loadLibrary() {
-  // Loaded on demand, because it weighs 5 MB.
-  const { PDFiumLibrary } = await import('@hyzyla/pdfium/browser/base64');
-  return PDFiumLibrary.init({ disableBase64Warning: true });
+/** Loads PDFium once, and on demand because it weighs 5 MB. */
+export function loadPdfLibrary() {
+  libraryPromise ??= import('@hyzyla/pdfium/browser/base64').then(({ PDFiumLibrary }) =>
+    PDFiumLibrary.init({ disableBase64Warning: true }),
+  );
+  return libraryPromise;
 }
 
 async function renderPages(uri, password) {
-  libraryPromise ??= loadLibrary();
-  const library = await libraryPromise;
+  const library = await loadPdfLibrary();
   const response = await fetch(uri);
   const pdf = await library.loadDocument(new Uint8Array(await response.arrayBuffer()), password);
   const pages = [];

@@ -3,7 +3,7 @@ import { Calendar } from './Calendar.js';
 import { capture } from './capture.js';
 import { downloadFile, files, uploadFile } from './files.js';
 import { notifications } from './notifications.js';
-import { PdfView } from './PdfView.js';
+import { loadPdfLibrary, PdfView } from './PdfView.js';
 
 const storage = {
   getItem: async (key) => localStorage.getItem(key),
@@ -44,9 +44,13 @@ export const browserDevice = {
       download: filePath.split('/').at(-1),
     }).click();
   },
+  async downloadFile(options) {
+    // A downloaded PDF must open offline, when PDFium could no longer be fetched.
+    await loadPdfLibrary();
+    return downloadFile(options);
+  },
   biometrics,
   capture,
-  downloadFile,
   files,
   notifications,
   PdfView,

@@ -34,9 +34,8 @@ export async function openPhone({
   const page = await browserContext.newPage();
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   page.on('pageerror', (error) => console.error(`Page error: ${error.message}`));
-  await (
-    await browserContext.newCDPSession(page)
-  ).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const devToolsSession = await browserContext.newCDPSession(page);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
   // Metro would reload the page whenever a source file changes.
   await page.routeWebSocket(/./, () => {});
   if (account)
