@@ -35,7 +35,7 @@ export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filt
     .selectAll('auditEvents')
     .select(['users.displayName as actorName', 'properties.name as propertyName'])
     .where('auditEvents.orgId', '=', orgId)
-    .where((builder) => builder.and(listConditions(builder, filters)));
+    .where((builder) => builder.and(listConditions(builder, orgId, filters)));
   return fetchPage(query, {
     table: 'auditEvents',
     sortColumn: 'sequenceNumber',
@@ -60,16 +60,24 @@ export async function fetchNamesById(transaction, orgId, ids) {
 
 function listConditions(
   builder,
+  orgId,
   { propertyId, actorId, subjectType, startDate, endDate, searchText },
 ) {
   const getDayStart = (date) => sql`${date}::timestamp at time zone ${TIME_ZONE}`;
-  const searchedText = sql`lower(unaccent(concat_ws(' ', summary, properties.name)))`;
   return [
     propertyId && builder('propertyId', '=', propertyId),
     actorId && builder('actorId', '=', actorId),
     subjectType && builder(sql`split_part(action, '.', 1)`, '=', subjectType),
     startDate && builder('auditEvents.createdAt', '>=', getDayStart(startDate)),
     endDate && builder('auditEvents.createdAt', '<', getDayStart(addDays(endDate, 1))),
-    searchText && sql`strpos(${searchedText}, lower(unaccent(${searchText}))) > 0`,
+    searchText && buildTextCondition(orgId, searchText),
   ].filter(Boolean);
+}
+
+/** Matches the events whose summary or property name contains `searchText`. */
+function buildTextCondition(orgId, searchText) {
+  return sql`(
+    strpos(folded_summary, fold_text(${searchText})) > 0 or property_id in (
+      select id from properties
+      where org_id = ${orgId} and strpos(fold_text(name), fold_text(${searchText})) > 0))`;
 }
