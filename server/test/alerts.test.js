@@ -12,6 +12,7 @@ import {
   transitionProcedure,
 } from '@lindero/dev/testing/workflow-fixtures';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { deactivateUser } from '../src/modules/users/account-service.js';
 import { MS_PER_DAY, setUpServer } from './set-up-server.js';
 
 const IN_20_DAYS = '2027-01-28';
@@ -135,6 +136,14 @@ describe('expiry alerts', () => {
     expect(await listAlerts(admin)).toMatchObject([{ leadDayCount: 90 }]);
   });
 
+  test("shortening the type's lead days cancels an alert that is now early", async () => {
+    const licence = await fileLicence(IN_20_DAYS);
+
+    await admin.patch(`/document-types/${licence.typeId}`, { leadDays: [7] });
+
+    expect(await listAlerts(admin)).toEqual([]);
+  });
+
   test('changing the default lead days alerts at once', async () => {
     await fileLicence(IN_90_DAYS);
 
@@ -189,6 +198,15 @@ describe('due alerts', () => {
 
     expect(await listAlerts(member)).toMatchObject([{ kind: 'due', procedureId: procedure.id }]);
     expect(await listAlerts(admin)).toEqual([]);
+  });
+
+  test('move to the successor of a deactivated owner', async () => {
+    const { user } = await createColleague(admin, 'member');
+    await admin.patch(`/procedures/${procedure.id}`, { ownerId: user.id });
+
+    await deactivateUser(server.context, admin.user, user.id, { successorId: admin.user.id });
+
+    expect(await listAlerts(admin)).toMatchObject([{ kind: 'due', procedureId: procedure.id }]);
   });
 
   test('are cancelled when the procedure closes', async () => {

@@ -131,6 +131,12 @@ describe('a pending procedure request', () => {
     expect(await listAlerts(member)).toEqual([]);
   });
 
+  test('alerts an approver who joins later', async () => {
+    const approver = await createColleague(admin, 'approver');
+
+    expect(await listAlerts(approver)).toMatchObject([{ approvalId: approval.id }]);
+  });
+
   test('once decided, alerts the requester and not the deciders', async () => {
     await decideApproval(admin, approval.id, REJECTION);
 

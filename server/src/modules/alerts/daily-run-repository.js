@@ -12,15 +12,6 @@ export async function fetchPendingOrganizationIds(directory, runOn) {
   return organizations.map((organization) => organization.id);
 }
 
-export async function fetchActivePropertyIds(transaction, orgId) {
-  const properties = await transaction
-    .selectFrom('properties')
-    .select('id')
-    .where((builder) => builder.and({ orgId, archived: false }))
-    .execute();
-  return properties.map((property) => property.id);
-}
-
 /** Records the run of `runOn`. Returns false when another process has already recorded it. */
 export async function recordRun(transaction, orgId, runOn) {
   const { numUpdatedRows } = await transaction

@@ -2,15 +2,11 @@ import { getLatestRunDate } from '@lindero/domain/alerts';
 import { getToday } from '@lindero/domain/calendar-dates';
 import {
   assignAlertsToDigest,
-  fetchActivePropertyIds,
   fetchPendingOrganizationIds,
   recordRun,
 } from './daily-run-repository.js';
 import { enqueueEmail, enqueuePushes } from './delivery-queue.js';
-import { reconcileAlerts } from './reconciliation.js';
-
-// Each batch holds the organization's write lock, so users' writes wait for one batch at most.
-const PROPERTY_BATCH_SIZE = 200;
+import { reconcileInBatches } from './reconciliation.js';
 
 /** Completes the latest daily run that is due, in every organization. Safe to repeat. */
 export async function runDailyAlerts(context) {
@@ -18,7 +14,7 @@ export async function runDailyAlerts(context) {
   const errors = [];
   for (const orgId of await fetchPendingOrganizationIds(context.database.directory, runOn)) {
     try {
-      await reconcileInBatches(context, orgId);
+      await reconcileInBatches(context, { orgId });
       await completeRun(context, orgId, runOn);
     } catch (error) {
       // One organization's failure must not delay the others.
@@ -27,18 +23,6 @@ export async function runDailyAlerts(context) {
   }
   if (errors.length > 0)
     throw new AggregateError(errors, `The alert run of ${runOn} is incomplete`);
-}
-
-async function reconcileInBatches(context, orgId) {
-  const allPropertyIds = await context.database.withOrgReadTransaction(orgId, (transaction) =>
-    fetchActivePropertyIds(transaction, orgId),
-  );
-  for (let index = 0; index < allPropertyIds.length; index += PROPERTY_BATCH_SIZE) {
-    const propertyIds = allPropertyIds.slice(index, index + PROPERTY_BATCH_SIZE);
-    await context.database.withOrgTransaction(orgId, (transaction) =>
-      reconcileAlerts(context, transaction, orgId, { propertyIds }),
-    );
-  }
 }
 
 function completeRun(context, orgId, runOn) {

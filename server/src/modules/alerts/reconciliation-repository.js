@@ -27,6 +27,36 @@ export function fetchStoredAlerts(transaction, orgId, propertyIds) {
     .execute();
 }
 
+export async function countActiveProperties(transaction, orgId) {
+  const { propertyCount } = await transaction
+    .selectFrom('properties')
+    .select(sql`count(*)`.as('propertyCount'))
+    .where((builder) => builder.and({ orgId, archived: false }))
+    .executeTakeFirstOrThrow();
+  return propertyCount;
+}
+
+export async function fetchActivePropertyIds(transaction, orgId) {
+  const properties = await transaction
+    .selectFrom('properties')
+    .select('id')
+    .where((builder) => builder.and({ orgId, archived: false }))
+    .execute();
+  return properties.map((property) => property.id);
+}
+
+/** Returns the properties where a user who is not an admin can have or need an alert. */
+export async function fetchUserPropertyIds(transaction, orgId, userId) {
+  const { rows } = await sql`
+    select property_id from procedures where org_id = ${orgId} and owner_id = ${userId}
+    union
+    select property_id from approvals
+    where org_id = ${orgId} and (state = 'pending' or requested_by = ${userId})`.execute(
+    transaction,
+  );
+  return rows.map((row) => row.propertyId);
+}
+
 /** Of `alerts`, the nearest date gets the highest sequence number, so the inbox lists it first. */
 export async function insertAlerts(transaction, orgId, alerts, createdAt) {
   const columns = sql`user_id, kind, document_id, procedure_id, approval_id, target_on,

@@ -3,11 +3,20 @@ import { getToday } from '@lindero/domain/calendar-dates';
 import { fetchUsers } from '../users/repository.js';
 import { enqueuePushes } from './delivery-queue.js';
 import {
+  countActiveProperties,
+  fetchActivePropertyIds,
   fetchAlertSources,
   fetchStoredAlerts,
+  fetchUserPropertyIds,
   insertAlerts,
   updateAlerts,
 } from './reconciliation-repository.js';
+
+export const RECONCILIATION_JOB_NAME = 'reconcile-alerts';
+
+const MAX_INLINE_PROPERTY_COUNT = 1000;
+// Each batch holds the organization's write lock, so users' writes wait for one batch at most.
+const PROPERTY_BATCH_SIZE = 200;
 
 /**
  * Makes the alerts of `propertyIds`, or of the whole organization without them, match today's
@@ -34,4 +43,35 @@ export async function reconcileAlerts(context, transaction, orgId, { propertyIds
 
 export function reconcilePropertyAlerts(context, transaction, { orgId, propertyId }) {
   return reconcileAlerts(context, transaction, orgId, { propertyIds: [propertyId] });
+}
+
+/** Reconciles every property: in `transaction` or, if that would delay other writes, in a job. */
+export async function reconcileOrganizationAlerts(context, transaction, orgId) {
+  const propertyCount = await countActiveProperties(transaction, orgId);
+  if (propertyCount <= MAX_INLINE_PROPERTY_COUNT)
+    await reconcileAlerts(context, transaction, orgId);
+  else await context.jobQueue.enqueueJob(transaction, RECONCILIATION_JOB_NAME, { orgId });
+}
+
+/** Call it after creating `user`, or after changing their role or their access. */
+export async function reconcileUserAlerts(context, transaction, user, previousRole) {
+  const { id, orgId, role } = user;
+  if (role === 'admin' || previousRole === 'admin') {
+    await reconcileOrganizationAlerts(context, transaction, orgId);
+  } else {
+    const propertyIds = await fetchUserPropertyIds(transaction, orgId, id);
+    await reconcileAlerts(context, transaction, orgId, { propertyIds });
+  }
+}
+
+export async function reconcileInBatches(context, { orgId }) {
+  const allPropertyIds = await context.database.withOrgReadTransaction(orgId, (transaction) =>
+    fetchActivePropertyIds(transaction, orgId),
+  );
+  for (let index = 0; index < allPropertyIds.length; index += PROPERTY_BATCH_SIZE) {
+    const propertyIds = allPropertyIds.slice(index, index + PROPERTY_BATCH_SIZE);
+    await context.database.withOrgTransaction(orgId, (transaction) =>
+      reconcileAlerts(context, transaction, orgId, { propertyIds }),
+    );
+  }
 }

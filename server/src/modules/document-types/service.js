@@ -1,7 +1,7 @@
 import { OTHER_TYPE_KEY } from '@lindero/domain/document-types';
 import { normalizeText } from '@lindero/domain/text';
 import { createValidationError, RequestError } from '../../errors.js';
-import { reconcileAlerts } from '../alerts/reconciliation.js';
+import { reconcileOrganizationAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import {
   fetchDocumentType,
@@ -54,7 +54,7 @@ export function editDocumentType(context, actor, typeId, fields) {
       changes,
     });
     if (changes.some(({ field }) => field === 'leadDays' || field === 'expires')) {
-      await reconcileAlerts(context, transaction, actor.orgId);
+      await reconcileOrganizationAlerts(context, transaction, actor.orgId);
     }
     return documentType;
   });

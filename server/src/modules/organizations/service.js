@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_DOCUMENT_TYPES, DEFAULT_LEAD_DAYS } from '@lindero/domain/document-types';
-import { reconcileAlerts } from '../alerts/reconciliation.js';
+import { reconcileOrganizationAlerts } from '../alerts/reconciliation.js';
 import { createSystemActor, listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { insertDocumentTypes } from '../document-types/repository.js';
 import { addUser } from '../users/service.js';
@@ -51,7 +51,7 @@ export function setDefaultLeadDays(context, actor, defaultLeadDays) {
       summary: 'Cambió los días de aviso',
       changes,
     });
-    await reconcileAlerts(context, transaction, actor.orgId);
+    await reconcileOrganizationAlerts(context, transaction, actor.orgId);
     return organization;
   });
 }

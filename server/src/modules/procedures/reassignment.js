@@ -1,11 +1,9 @@
+import { reconcileAlerts } from '../alerts/reconciliation.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { fetchAssignableUser } from './guards.js';
 import { updateOpenProcedureOwner } from './repository.js';
 
-/**
- * Gives the open procedures of `fromUserId` to the active user `toUserId`. The caller then runs
- * `reconcileAlerts`.
- */
+/** Gives the open procedures of `fromUserId` to the active user `toUserId`. */
 export async function reassignOpenProcedures(
   context,
   transaction,
@@ -26,4 +24,6 @@ export async function reassignOpenProcedures(
     changes: [{ field: 'ownerId', oldValue: fromUserId, newValue: toUserId }],
   }));
   await recordAuditEvents(context, transaction, actor, events);
+  const propertyIds = procedures.map((procedure) => procedure.propertyId);
+  await reconcileAlerts(context, transaction, actor.orgId, { propertyIds });
 }

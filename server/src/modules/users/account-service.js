@@ -1,6 +1,6 @@
 /** What an admin does to accounts. Only the web console calls these functions. */
 import { createValidationError, RequestError } from '../../errors.js';
-import { reconcileAlerts } from '../alerts/reconciliation.js';
+import { reconcileUserAlerts } from '../alerts/reconciliation.js';
 import { listFieldChanges, recordAuditEvent } from '../audit/service.js';
 import { sendInvitation } from '../auth/password-service.js';
 import { deleteUserCredentials } from '../auth/repository.js';
@@ -105,7 +105,7 @@ async function saveUser(context, transaction, actor, { user, values, ...event })
   const savedUser = await updateUser(transaction, actor.orgId, user.id, values);
   await recordAuditEvent(context, transaction, actor, { ...event, subjectId: user.id, changes });
   if (changes.some(({ field }) => field === 'role' || field === 'active'))
-    await reconcileAlerts(context, transaction, actor.orgId);
+    await reconcileUserAlerts(context, transaction, savedUser, user.role);
   return savedUser;
 }
 

@@ -1,5 +1,5 @@
 import { RequestError } from '../../errors.js';
-import { reconcileAlerts } from '../alerts/reconciliation.js';
+import { reconcileUserAlerts } from '../alerts/reconciliation.js';
 import { recordAuditEvent } from '../audit/service.js';
 import { fetchOrganization } from '../organizations/repository.js';
 import { fetchUsers, insertUser } from './repository.js';
@@ -15,8 +15,7 @@ export function createUser(context, actor, fields) {
   return context.database.withOrgTransaction(actor.orgId, async (transaction) => {
     await fetchOrganization(transaction, actor.orgId);
     const user = await addUser(context, transaction, actor, fields);
-    // A member is alerted only about their own procedures and requests, and a new one has none.
-    if (user.role !== 'member') await reconcileAlerts(context, transaction, actor.orgId);
+    await reconcileUserAlerts(context, transaction, user);
     return user;
   });
 }
