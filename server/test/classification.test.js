@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { buildClassifierResult } from '@lindero/dev/stand-ins/fixed-classifier';
 import {
   createAdmin,
   createFiledDocument,
@@ -80,7 +81,7 @@ describe('a document needs review', () => {
       { reviewReason: 'Parece una solicitud' },
       'Parece una solicitud',
     ],
-  ])('%s', async (description, overrides, reviewReason) => {
+  ])('%s', async (_, overrides, reviewReason) => {
     expect(await uploadAnalyzedAs(overrides)).toMatchObject({
       state: 'needs_review',
       reviewReason,
@@ -162,8 +163,23 @@ test('a deleted copy does not make an upload a duplicate', async () => {
 test.each([
   ['corrupt', 'failed'],
   ['password_protected', 'needs_review'],
+  ['too_many_pixels', 'needs_review'],
+  ['too_many_pages', 'needs_review'],
+  ['too_complex', 'needs_review'],
 ])('the outcome %s gives the state %s', async (outcome, state) => {
   expect(await uploadWithResult(server, admin, { outcome })).toMatchObject({ state });
+});
+
+test('an image whose classification was interrupted still gets its preview', async () => {
+  const { id } = await uploadDocument(admin);
+  vi.spyOn(context.classifier, 'classifyDocument').mockRejectedValueOnce(new Error('Timed out'));
+  vi.spyOn(context.classifier, 'readAllPages').mockResolvedValueOnce(
+    buildClassifierResult({ preview: Buffer.from('preview') }),
+  );
+
+  await server.runPendingJobs();
+
+  expect((await admin.get(`/documents/${id}/preview`)).status).toBe(200);
 });
 
 test('a late result does not overwrite what a user entered', async () => {

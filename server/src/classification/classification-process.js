@@ -8,7 +8,7 @@ import { warmUpAnalysis } from './warm-up.js';
 
 // No page starts after maxDurationMs, which leaves the last one over half of the job's timeout.
 const CLASSIFICATION_OCR_BUDGET = { maxPageCount: 6, maxDurationMs: 25_000 };
-const TASK_HANDLERS = { classifyDocument, readFullText };
+const TASK_HANDLERS = { classifyDocument, readAllPages };
 
 const { threadCount, shouldPreloadModels } = JSON.parse(process.argv[2]);
 const ocrEngine = createOcrEngine(threadCount);
@@ -34,7 +34,7 @@ async function classifyDocument({ filePath, mimeType, documentTypes, properties,
   return { ...result, text: joinPageText(pages), analysis };
 }
 
-async function readFullText({ filePath, mimeType }) {
-  const { pages } = await readDocument({ filePath, mimeType, ocrEngine });
-  return joinPageText(pages);
+async function readAllPages({ filePath, mimeType }) {
+  const { pages, ...result } = await readDocument({ filePath, mimeType, ocrEngine });
+  return { ...result, text: joinPageText(pages) };
 }

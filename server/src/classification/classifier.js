@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { availableParallelism, constants, getPriority, setPriority } from 'node:os';
 import { PROCESS_COUNTS } from './process-counts.js';
 import { createProcessPool } from './process-pool.js';
+import { WASM_MEMORY_LIMIT_OPTION } from './reading/limits.js';
 
 // Each thread holds its own copy of the recognition model, and a fourth brings a process near 1 GB.
 const MAX_THREAD_COUNT = 3;
@@ -45,9 +46,12 @@ export function createClassifier() {
       return pools[origin].runTask({ name: 'classifyDocument', input }, signal);
     },
 
-    /** Takes `{ filePath, mimeType, signal }`, and resolves to the text of every page. */
-    readFullText({ signal, ...input }) {
-      return pools.fullText.runTask({ name: 'readFullText', input }, signal);
+    /**
+     * Takes `{ filePath, mimeType, signal }`. Resolves as `classifyDocument` does, but with the
+     * text of every page and no `analysis`.
+     */
+    readAllPages({ signal, ...input }) {
+      return pools.fullText.runTask({ name: 'readAllPages', input }, signal);
     },
 
     async close() {
@@ -72,7 +76,7 @@ function forkChild(settings, niceness) {
     {
       // The child parses untrusted files, so it does not inherit the server's secrets.
       env: CHILD_ENVIRONMENT,
-      execArgv: [],
+      execArgv: [WASM_MEMORY_LIMIT_OPTION],
       serialization: 'advanced',
     },
   );

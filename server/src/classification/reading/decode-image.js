@@ -2,7 +2,12 @@ import { MAX_PHOTO_EDGE_PIXELS } from '@lindero/domain/uploads';
 import sharp from 'sharp';
 import { Tinypool } from 'tinypool';
 import { renderPageBitmap } from './bitmaps.js';
-import { assertPixelCount, MAX_HEIC_PIXEL_COUNT, UnreadableFileError } from './limits.js';
+import {
+  assertPixelCount,
+  MAX_HEIC_PIXEL_COUNT,
+  MAX_PROGRESSIVE_PIXEL_COUNT,
+  UnreadableFileError,
+} from './limits.js';
 
 /**
  * Returns `{ bitmap, isDisplayable }`. `bitmap` is RGB, with the EXIF orientation applied.
@@ -20,8 +25,9 @@ export async function decodeImage(bytes, mimeType) {
 async function decodeJpegOrPng(bytes) {
   // The default `failOn` also rejects the harmless JPEG warnings that some phone cameras cause.
   const pipeline = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { format, space, autoOrient: size } = await pipeline.metadata();
+  const { format, space, isProgressive, autoOrient: size } = await pipeline.metadata();
   assertPixelCount(size);
+  if (isProgressive) assertPixelCount(size, MAX_PROGRESSIVE_PIXEL_COUNT);
   const isWithinPreviewSize = Math.max(size.width, size.height) <= MAX_PHOTO_EDGE_PIXELS;
   return {
     bitmap: await renderPageBitmap(pipeline, size),

@@ -1,5 +1,5 @@
 import { UnreadableFileError } from '../limits.js';
-import { pdfium } from './pdfium.js';
+import { pdfium, startPdfium } from './pdfium.js';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
@@ -15,6 +15,17 @@ const FORM_INFO_VERSION = 1;
  */
 export async function withPdf(bytes, callback) {
   assertNotTruncated(bytes);
+  try {
+    return await withLoadedPdf(bytes, callback);
+  } catch (error) {
+    if (!(error instanceof WebAssembly.RuntimeError)) throw error;
+    // PDFium traps when an allocation fails, which leaves its heap full and its state undefined.
+    await startPdfium();
+    throw new UnreadableFileError('too_complex', 'PDFium trapped', { cause: error });
+  }
+}
+
+async function withLoadedPdf(bytes, callback) {
   const bytesPointer = copyToHeap(bytes);
   const document = pdfium._FPDF_LoadMemDocument(bytesPointer, bytes.length, 0);
   if (!document) {

@@ -1,4 +1,5 @@
 import { QUARTER_TURN } from '../geometry.js';
+import { MAX_PAGE_CHARACTER_COUNT } from '../limits.js';
 import { createDisplayConverter } from './page-coordinates.js';
 import { pdfium, readOutputValues } from './pdfium.js';
 
@@ -18,7 +19,8 @@ export function readPageCharacters(page) {
   const pageAngle = pdfium._FPDFPage_GetRotation(page) * QUARTER_TURN;
   const convertToDisplay = createDisplayConverter(page);
   try {
-    return Array.from({ length: pdfium._FPDFText_CountChars(textPage) }, (_, index) => index)
+    const length = Math.min(pdfium._FPDFText_CountChars(textPage), MAX_PAGE_CHARACTER_COUNT);
+    return Array.from({ length }, (_, index) => index)
       .filter((index) => isVisible(textPage, index))
       .map((index) => ({
         text: readText(textPage, index),

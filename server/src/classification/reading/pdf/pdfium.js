@@ -8,14 +8,20 @@ const VALUE_BYTES = 4;
 // The largest output is an FS_MATRIX.
 const MAX_OUTPUT_COUNT = 6;
 
-export const pdfium = await PDFiumModule();
-pdfium._FPDF_InitLibrary();
+export let pdfium;
+let outputPointers;
+await startPdfium();
 
-const outputPointer = pdfium._malloc(MAX_OUTPUT_COUNT * VALUE_BYTES);
-const outputPointers = Array.from(
-  { length: MAX_OUTPUT_COUNT },
-  (_, index) => outputPointer + index * VALUE_BYTES,
-);
+/** Creates the instance behind `pdfium`. Only needed again after one has trapped. */
+export async function startPdfium() {
+  pdfium = await PDFiumModule();
+  pdfium._FPDF_InitLibrary();
+  const firstPointer = pdfium._malloc(MAX_OUTPUT_COUNT * VALUE_BYTES);
+  outputPointers = Array.from(
+    { length: MAX_OUTPUT_COUNT },
+    (_, index) => firstPointer + index * VALUE_BYTES,
+  );
+}
 
 /**
  * Reads the output parameters of a C function. Calls `writeValues` with an array of pointers to
@@ -23,7 +29,7 @@ const outputPointers = Array.from(
  * floats and 'HEAP32' for integers.
  */
 export function readOutputValues(heapName, count, writeValues) {
-  const startIndex = outputPointer / VALUE_BYTES;
+  const startIndex = outputPointers[0] / VALUE_BYTES;
   pdfium[heapName].fill(0, startIndex, startIndex + count);
   writeValues(outputPointers);
   // The heap view is read again because a call that grows the memory replaces it.

@@ -1,4 +1,6 @@
+import { assertPixelCount } from '../limits.js';
 import { getPageSize } from './page-coordinates.js';
+import { readPageGraphics } from './page-graphics.js';
 import { pdfium } from './pdfium.js';
 
 const CHANNEL_COUNT = 4;
@@ -7,6 +9,8 @@ const FPDF_REVERSE_BYTE_ORDER = 0x10;
 
 /** Returns `page` as an opaque RGBA bitmap with a long edge of `edgePixels`. */
 export function renderPage(page, edgePixels) {
+  for (const image of readPageGraphics(page).images) assertPixelCount(image.pixelSize);
+
   const size = getPageSize(page);
   const scale = edgePixels / Math.max(size.width, size.height);
   const width = Math.max(1, Math.round(size.width * scale));

@@ -1,5 +1,4 @@
 import { createUprightFrame, getBounds } from '../geometry.js';
-import { assertPixelCount } from '../limits.js';
 import { isSameRow } from '../reading-order.js';
 import { hasInvalidEncoding, requiresOcr } from './ocr-decision.js';
 import { readPageCharacters } from './page-characters.js';
@@ -10,8 +9,6 @@ import { buildTextRuns } from './text-runs.js';
 /** Returns `{ textLayer, isOcrRequired }`, with `textLayer` as `buildTextRuns` returns it. */
 export function inspectPage(page) {
   const { hasGraphics, images } = readPageGraphics(page);
-  for (const image of images) assertPixelCount(image.pixelSize);
-
   const size = getPageSize(page);
   const textLayer = buildTextRuns(readPageCharacters(page), size);
   const { convertPoint } = createUprightFrame(size, (-textLayer.rotationDegrees * Math.PI) / 180);
