@@ -1,8 +1,8 @@
-import { countDaysBetween, getLocalTime } from '@lindero/domain/calendar-dates';
 import { getLeadDays } from '@lindero/domain/document-types';
-import { formatDocumentTitle, TRASH_RETENTION_DAYS } from '@lindero/domain/documents';
+import { formatDocumentTitle, isSameSeries } from '@lindero/domain/documents';
 import { getSlotStatus } from '@lindero/domain/slots';
-import { formatCount, formatFileSize, normalizeText } from '@lindero/domain/text';
+import { formatCount, formatFileSize } from '@lindero/domain/text';
+import { countDaysUntilPurge } from '@lindero/domain/trash';
 
 /** Until a document has a version, its property and type are only suggestions. */
 export function getDocumentHeading(document, { documentTypesById, propertiesById }) {
@@ -20,15 +20,10 @@ export function getDocumentStatus(document, { documentTypesById, organization, t
   return getSlotStatus({ document, expires: documentType.expires, leadDays, today });
 }
 
-/**
- * Returns the versions of a series that are not deleted, highest first. As when filing, a typed
- * `label` matches without regard to case or accents.
- */
-export function listVersions({ propertyId, typeId, label }, { documents }) {
+/** Returns the versions of the `series` `{ propertyId, typeId, label }` that are not deleted, highest first. */
+export function listVersions(series, { documents }) {
   return documents
-    .filter((other) => other.propertyId === propertyId && other.typeId === typeId)
-    .filter((other) => other.version !== null && !other.deletedAt)
-    .filter((other) => normalizeText(other.label ?? '') === normalizeText(label ?? ''))
+    .filter((other) => other.version !== null && !other.deletedAt && isSameSeries(other, series))
     .sort((first, second) => second.version - first.version);
 }
 
@@ -38,8 +33,7 @@ export function isInArchivedProperty(document, { propertiesById }) {
 
 /** "Quedan 12 días", "Queda 1 día" or "Último día", for a deleted `document`. */
 export function formatDaysUntilPurge(document, today) {
-  const elapsedDays = countDaysBetween(getLocalTime(document.deletedAt).date, today);
-  const dayCount = TRASH_RETENTION_DAYS - elapsedDays;
+  const dayCount = countDaysUntilPurge(document, today);
   if (dayCount <= 0) return 'Último día';
   return `${dayCount === 1 ? 'Queda' : 'Quedan'} ${formatCount(dayCount, 'día', 'días')}`;
 }

@@ -12,13 +12,17 @@ import {
   listVersions,
 } from '../../lib/documentSummary.js';
 import { DocumentApproval } from '../Approvals/DocumentApproval.js';
+import {
+  FailedState,
+  PROCESSING_POLL_INTERVAL_MS,
+  ProcessingState,
+} from './ClassificationStates.js';
 import { DocumentActions } from './DocumentActions.js';
 import { DocumentFieldsCard } from './DocumentFieldsCard.js';
 import { DocumentMenuButton } from './DocumentMenuButton.js';
 import { DocumentNotices, RenewalPrompt } from './DocumentNotices.js';
 import { DocumentPreview } from './DocumentPreview.js';
 import { RestoreButton, useRestoreRestriction } from './RestoreButton.js';
-import { FailedState, PROCESSING_POLL_INTERVAL_MS, ProcessingState } from './UnreadStates.js';
 import { VersionHistory } from './VersionHistory.js';
 
 export function DocumentScreen({ route, navigation }) {

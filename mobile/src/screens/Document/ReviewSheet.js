@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { useDocument } from '../../api/documents.js';
 import { useSnapshotQuery } from '../../api/portfolio.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { Sheet } from '../../components/Sheet.js';
+import {
+  FailedState,
+  PROCESSING_POLL_INTERVAL_MS,
+  ProcessingState,
+} from './ClassificationStates.js';
 import { ReviewForm } from './review/ReviewForm.js';
-import { FailedState, PROCESSING_POLL_INTERVAL_MS, ProcessingState } from './UnreadStates.js';
 
 /**
  * Confirms or corrects a document. `onClose` receives the document if it is filed by then.
@@ -29,11 +34,7 @@ export function ReviewSheet({ documentId, isEditing = false, onClose }) {
   if (!document)
     return (
       <Sheet title={isEditing ? 'Editar datos' : 'Documento'} onClose={onClose}>
-        {isLoaded && !query.isPaused ? (
-          <ProcessingState />
-        ) : (
-          <QueryPlaceholder query={query} cardCount={3} />
-        )}
+        {isLoaded && !query.isPaused ? <ProcessingState /> : <DocumentPlaceholder query={query} />}
       </Sheet>
     );
   if (document.state === 'failed')
@@ -43,6 +44,18 @@ export function ReviewSheet({ documentId, isEditing = false, onClose }) {
       </Sheet>
     );
   return <ReviewForm document={document} mode={getMode(document, isEditing)} onClose={onClose} />;
+}
+
+function DocumentPlaceholder({ query }) {
+  if (query.error?.status !== 404) return <QueryPlaceholder query={query} cardCount={3} />;
+  return (
+    <EmptyState
+      icon="trash-outline"
+      tone="neutral"
+      title="Este documento se eliminó"
+      message="Lo encontrarás en la papelera, dentro de Ajustes."
+    />
+  );
 }
 
 function getMode(document, isEditing) {

@@ -14,8 +14,8 @@ import { SPACING } from '../../../constants/layout.js';
 import { SLOT_STATUS_TONES } from '../../../constants/slotStatuses.js';
 import { useDevice } from '../../../lib/services.js';
 import { useHasLargeText } from '../../../lib/useHasLargeText.js';
+import { DiscardDocumentButton } from '../DiscardDocumentButton.js';
 import { DateFields } from './DateFields.js';
-import { DiscardButton } from './DiscardButton.js';
 import { DocumentThumbnail } from './DocumentThumbnail.js';
 import { ExtractedFields } from './ExtractedFields.js';
 import { ReviewReason } from './ReviewReason.js';
@@ -58,20 +58,33 @@ export function ReviewForm({ document, mode, onClose }) {
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const getTexts = ({ isHistory }) => ({ ...TEXTS_BY_MODE[mode], ...(isHistory && HISTORY_TEXTS) });
 
-  const { form, plan, historyProps, cadastralKeyOffer } = useReviewForm(
+  function handleFiled(filedDocument) {
+    device.playSuccessHaptic();
+    showToast({ text: getTexts(filedDocument).successText });
+    onClose(filedDocument);
+  }
+
+  const { form, plan, hasUnsavedChanges, historyProps, cadastralKeyOffer } = useReviewForm(
     document,
-    (filedDocument) => {
-      device.playSuccessHaptic();
-      showToast({ text: getTexts(filedDocument).successText });
-      onClose(filedDocument);
-    },
+    handleFiled,
   );
   const { title, subtitle, badge, submitTitle } = getTexts(plan);
   const documentType = documentTypesById.get(form.values.typeId);
   const isLabelProminent =
     [OTHER_TYPE_KEY, LEASE_TYPE_KEY].includes(documentType?.key) || document.label !== null;
   const labelField = <LabelField documentType={documentType} form={form} />;
-  const outcomeNotice = <OutcomeNotice form={form} effect={plan.effect} />;
+  const effectNotice = plan.effect && <EffectNotice {...plan.effect} />;
+  // Discarding is the usual answer to a duplicate, so it precedes the fields.
+  const isUnfiledDuplicate = mode === 'review' && document.duplicateOfId !== null;
+  const discardButton = (
+    <DiscardDocumentButton
+      document={document}
+      variant={isUnfiledDuplicate ? 'tinted' : 'text'}
+      size="medium"
+      disabled={form.isSubmitting}
+      onDiscarded={onClose}
+    />
+  );
 
   return (
     <EditorSheet
@@ -80,12 +93,14 @@ export function ReviewForm({ document, mode, onClose }) {
       leading={<DocumentThumbnail document={document} />}
       headerDetail={badge && <Badge {...badge} style={styles.badge} />}
       form={form}
+      hasUnsavedChanges={hasUnsavedChanges}
       submitTitle={submitTitle}
       // The footer does not scroll, so the notice leaves it when the fields need the space.
-      footerNotice={!hasLargeText && !isKeyboardVisible && outcomeNotice}
+      footerNotice={!hasLargeText && !isKeyboardVisible && effectNotice}
       onClose={() => onClose(mode === 'review' ? undefined : document)}
     >
       <ReviewReason document={document} />
+      {isUnfiledDuplicate && discardButton}
       {plan.canChooseHistory && (
         <HistoryChoice otherVersion={plan.otherVersion} {...historyProps} />
       )}
@@ -94,16 +109,8 @@ export function ReviewForm({ document, mode, onClose }) {
       <DateFields document={document} documentType={documentType} form={form} />
       <ExtractedFields document={document} documentType={documentType} form={form} />
       {!isLabelProminent && labelField}
-      {hasLargeText && outcomeNotice}
-      {mode !== 'edit' && (
-        <DiscardButton
-          document={document}
-          variant="text"
-          size="medium"
-          disabled={form.isSubmitting}
-          onDiscarded={onClose}
-        />
-      )}
+      {hasLargeText && effectNotice}
+      {mode !== 'edit' && !isUnfiledDuplicate && discardButton}
     </EditorSheet>
   );
 }
@@ -138,13 +145,9 @@ function HistoryChoice({ otherVersion, ...checkboxProps }) {
   );
 }
 
-/** An invalid field can be out of view, so a refused submission is also announced here. */
-function OutcomeNotice({ form, effect }) {
-  if (form.submitCount > 0 && !form.isValid)
-    return <Notice tone="danger" text="Revisa los campos marcados en rojo" />;
-  if (!effect) return null;
-  const tone = SLOT_STATUS_TONES[effect.status] ?? 'accent';
-  return <Notice tone={tone} icon="arrow-forward-circle" text={effect.text} />;
+function EffectNotice({ status, text }) {
+  const tone = SLOT_STATUS_TONES[status] ?? 'accent';
+  return <Notice tone={tone} icon="arrow-forward-circle" text={text} />;
 }
 
 const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

@@ -5,11 +5,15 @@ import { Checkbox } from '../../../components/ui/Checkbox.js';
 import { usePropertyOptions } from '../../../lib/propertyOptions.js';
 import { SourceHint } from './SourceHint.js';
 import { Suggestions } from './Suggestions.js';
+import { UnknownPropertyPrompt } from './UnknownPropertyPrompt.js';
 
 export function SlotFields({ document, form, cadastralKeyOffer }) {
   const { documentTypes } = usePortfolio();
   const { sources, candidates } = document;
   const isFiled = document.version !== null;
+  const propertyField = form.getFieldProps('propertyId');
+  const isPropertyUnknown =
+    !propertyField.value && !document.propertyId && !document.requestedPropertyId;
   const propertyOptions = usePropertyOptions();
   const typeOptions = documentTypes.map(({ id, name, key }) => ({
     value: id,
@@ -25,8 +29,9 @@ export function SlotFields({ document, form, cadastralKeyOffer }) {
         readId={document.propertyId}
         source={sources.propertyId}
         candidateIds={isFiled ? [] : [document.requestedPropertyId, ...candidates.propertyIds]}
-        {...form.getFieldProps('propertyId')}
+        {...propertyField}
       />
+      {isPropertyUnknown && <UnknownPropertyPrompt onCreated={propertyField.onChange} />}
       {cadastralKeyOffer && <Checkbox {...cadastralKeyOffer} />}
       <SuggestingField
         label="Tipo de documento"

@@ -24,8 +24,8 @@ const PAST_VERBS = { change: 'pasó', remain: 'sigue', replace: 'Reemplazó', ad
  * "Guardar en el historial", or null before they give one. Returns:
  * - `otherVersion`: the version that is current when `document` is not, if any.
  * - `canChooseHistory` and `isHistory`: whether the question applies, and its answer.
- * - `effect`: `{ text, status }`, or null while `fields` are incomplete. `status` is the slot's new
- *   status, or null when the document does not become current.
+ * - `effect`: `{ text, status }`, or null if `fields` are incomplete or change no slot. `status` is
+ *   the slot's new status, or null when the document does not become current.
  */
 export function planFiling({ document, fields, historyChoice, portfolio }) {
   const otherVersion = listVersions(fields, portfolio).find(
@@ -76,7 +76,8 @@ function describeSlotEffect({ document, fields, otherVersion, isCorrection, port
       ? `El estado de ${title} ${verbs.remain} siendo «${statusLabel}»`
       : `El estado de ${title} ${verbs.change} de ${SLOT_STATUS_LABELS[previousStatus].singular} a ${statusLabel}`;
 
-  if (currentStatus && !isAlreadyApplied) return { status, text: describeChange(currentStatus) };
+  if (currentStatus && !isAlreadyApplied)
+    return currentStatus === status ? null : { status, text: describeChange(currentStatus) };
   if (otherVersion) {
     const change = describeChange(getDocumentStatus(otherVersion, portfolio));
     return { status, text: `${verbs.replace} la versión ${otherVersion.version}. ${change}` };

@@ -93,6 +93,10 @@ test('compares a correction with the present status', () => {
   expect(effect.text).toBe('El estado de Predial pasará de vigente a por vencer');
 });
 
+test('has no effect when a correction keeps the status', () => {
+  expect(getPlan({ document: EXPIRED, changes: { expiresOn: '2026-11-30' } }).effect).toBeNull();
+});
+
 test('names the property that a moved document leaves', () => {
   const { effect } = getPlan({ document: CURRENT, changes: { propertyId: 'torre' } });
 

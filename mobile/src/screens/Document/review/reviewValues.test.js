@@ -31,3 +31,18 @@ test('an ambiguous amount is an error of its own field', () => {
     amountMxn: 'Escribe un importe de 0 o más, como 12,500.00',
   });
 });
+
+test('the type "Otro" needs a label that is not blank', () => {
+  const confirmation = buildEditedConfirmation({ typeId: 'otro', label: ' ' });
+
+  expect(getConfirmationErrors(confirmation, PORTFOLIO)).toMatchObject({
+    label: 'Escribe una etiqueta para identificarlo',
+  });
+});
+
+test('"Sin vencimiento" replaces the expiry date', () => {
+  expect(buildEditedConfirmation({ hasNoExpiry: true })).toMatchObject({
+    hasNoExpiry: true,
+    expiresOn: null,
+  });
+});

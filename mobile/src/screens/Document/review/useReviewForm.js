@@ -56,6 +56,7 @@ export function useReviewForm(document, onFiled) {
   return {
     form,
     plan,
+    hasUnsavedChanges: form.dirty || historyChoice !== null || keyRecipientId !== null,
     historyProps: { value: plan.isHistory, onChange: setHistoryChoice },
     cadastralKeyOffer: cadastralKey
       ? {

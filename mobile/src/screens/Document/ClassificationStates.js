@@ -1,6 +1,6 @@
 import { EmptyState } from '../../components/EmptyState.js';
 import { Spinner } from '../../components/ui/Spinner.js';
-import { DiscardButton } from './review/DiscardButton.js';
+import { DiscardDocumentButton } from './DiscardDocumentButton.js';
 
 export const PROCESSING_POLL_INTERVAL_MS = 1000;
 
@@ -9,7 +9,7 @@ export function ProcessingState() {
     <EmptyState
       icon="sparkles-outline"
       title="Leyendo el documento…"
-      message="Ya está a salvo en el servidor. Si sales, lo encontrarás en Cargas."
+      message="Ya lo recibimos. Sus datos aparecerán aquí en cuanto terminemos."
     >
       <Spinner label="Leyendo" />
     </EmptyState>
@@ -24,7 +24,7 @@ export function FailedState({ document, onDiscarded }) {
       title="No se pudo abrir el archivo"
       message={`${document.reviewReason}. Súbelo de nuevo desde el original.`}
     >
-      <DiscardButton document={document} onDiscarded={onDiscarded} />
+      <DiscardDocumentButton document={document} onDiscarded={onDiscarded} />
     </EmptyState>
   );
 }

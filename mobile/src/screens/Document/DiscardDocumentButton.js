@@ -1,14 +1,14 @@
 import { canDeleteDocument } from '@lindero/domain/documents';
-import { useCurrentUser } from '../../../api/portfolio.js';
-import { Button } from '../../../components/ui/Button.js';
-import { useTrashActions } from '../useTrashActions.js';
+import { useCurrentUser } from '../../api/portfolio.js';
+import { Button } from '../../components/ui/Button.js';
+import { useTrashActions } from './useTrashActions.js';
 
-export function DiscardButton({ document, onDiscarded, ...buttonProps }) {
+export function DiscardDocumentButton({ document, onDiscarded, ...buttonProps }) {
   const user = useCurrentUser();
   const { deleteDocument, isPending } = useTrashActions(document.id);
   if (!canDeleteDocument(user, document)) return null;
 
-  async function discardUpload() {
+  async function discardDocument() {
     if (await deleteDocument()) onDiscarded();
   }
 
@@ -18,7 +18,7 @@ export function DiscardButton({ document, onDiscarded, ...buttonProps }) {
       icon="trash-outline"
       tone="danger"
       isLoading={isPending}
-      onPress={discardUpload}
+      onPress={discardDocument}
       {...buttonProps}
     />
   );
