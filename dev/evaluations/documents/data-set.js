@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { DEFAULT_DOCUMENT_TYPES } from '@lindero/domain/document-types';
+import { DOCUMENT_TYPES } from '../../testing/text-analysis.js';
 
 /** Reads the labels and the portfolio in `directory`. The id of a type or a property is its key. */
 export async function loadDataSet(directory) {
@@ -10,6 +10,6 @@ export async function loadDataSet(directory) {
   return {
     samples: await readJson('manifest.json'),
     properties: properties.map((property) => ({ ...property, id: property.key })),
-    documentTypes: DEFAULT_DOCUMENT_TYPES.map((type) => ({ ...type, id: type.key, keywords: [] })),
+    documentTypes: DOCUMENT_TYPES,
   };
 }

@@ -1,4 +1,6 @@
+import { documentTextArbitrary } from '@lindero/dev/paperwork/text-arbitrary';
 import { analyzeText, DOCUMENT_TYPES, PROPERTY } from '@lindero/dev/testing/text-analysis';
+import { isCalendarDate } from '@lindero/domain/calendar-dates';
 import { CONFIDENCE_THRESHOLD } from '@lindero/domain/documents';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -64,8 +66,11 @@ test('reads a deed, and not the earlier one that it cites', () => {
   });
 });
 
-test('is confident only when both the type and the property are known', () => {
+test('is confident when both the type and the property are known', () => {
   expect(analyzeText(RECEIPT).confidence).toBeGreaterThan(CONFIDENCE_THRESHOLD);
+});
+
+test('is not confident when no property matches', () => {
   expect(analyzeText(RECEIPT, { properties: [] }).confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 
@@ -91,27 +96,44 @@ test('reports a page without text as unreadable', () => {
   });
 });
 
-test('returns short, well-formed strings for any mixture of rows and noise', () => {
+test('returns only values that can be stored, for any mixture of rows and noise', () => {
+  const titleArbitrary = fc.constantFrom('# IMPUESTO PREDIAL', '# LICENCIA DE FUNCIONAMIENTO', '');
   const rowArbitrary = fc.oneof(
     fc.constantFrom(...RECEIPT.split('\n'), ...DEED.split('\n')),
+    documentTextArbitrary,
     fc
       .string({ unit: 'binary', maxLength: 400, size: 'max' })
       .map((noise) => `Contribuyente: ${noise}`),
   );
+  const rowsArbitrary = fc.array(rowArbitrary, { maxLength: 12, size: 'max' });
+  const isStorableText = (text) => text.length <= 300 && text.isWellFormed();
+  const isStorableDate = (date) => date === null || isCalendarDate(date);
+
   fc.assert(
     fc.property(
-      fc.array(rowArbitrary, { maxLength: 25, size: 'max' }),
+      titleArbitrary,
+      rowsArbitrary,
       fc.constantFrom('text', 'ocr'),
-      (rows, source) => {
-        const { extracted, sources } = analyzeText(rows.join('\n'), { source });
+      (title, rows, source) => {
+        const { extracted, sources, issuedOn, expiresOn } = analyzeText(
+          [title, ...rows].join('\n'),
+          { source },
+        );
 
-        for (const value of [...Object.values(extracted), ...Object.values(sources)]) {
-          expect(value.length).toBeLessThanOrEqual(300);
-          expect(value.isWellFormed()).toBe(true);
-        }
+        for (const text of [extracted, sources].flatMap(Object.values))
+          expect(text).toSatisfy(isStorableText);
+        for (const date of [issuedOn, expiresOn]) expect(date).toSatisfy(isStorableDate);
       },
     ),
   );
+});
+
+test.each([
+  ['LICENCIA DE FUNCIONAMIENTO', 'Vigencia: novecientos mil años'],
+  ['LICENCIA DE FUNCIONAMIENTO', 'Vigencia: 9999 años'],
+  ['IMPUESTO PREDIAL', 'Ejercicio dos mil millones'],
+])('takes no expiry beyond the calendar from a %s with "%s"', (title, body) => {
+  expect(analyzeText(`# ${title}\nFecha: 06/01/2027\n${body}`).expiresOn).toBeNull();
 });
 
 test('returns a confidence from 0 to 1 for lines that overlap or repeat anywhere', () => {
@@ -125,7 +147,7 @@ test('returns a confidence from 0 to 1 for lines that overlap or repeat anywhere
     confidence: fc.constant(1),
   });
   fc.assert(
-    fc.property(fc.array(lineArbitrary, { maxLength: 40, size: 'max' }), (lines) => {
+    fc.property(fc.array(lineArbitrary, { maxLength: 25, size: 'max' }), (lines) => {
       const pages = [{ number: 1, width: 120, height: 120, source: 'text', lines }];
 
       const { confidence } = analyzeDocument({

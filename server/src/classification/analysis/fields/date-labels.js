@@ -7,6 +7,8 @@ import { isOverlapping } from '../parsers/spans.js';
 import { DATE_RULES } from './date-rules.js';
 import { isAboutOtherSubject } from './other-subjects.js';
 
+// Labelling is quadratic in the number of dates.
+const MAX_DATE_COUNT = 300;
 const MAX_STANDALONE_BLOCK_LENGTH = 70;
 const ISSUE_LABEL_REACH = 45;
 const MAX_RANGE_CONNECTOR_LENGTH = 60;
@@ -23,12 +25,13 @@ const MONTH = new RegExp(MONTH_SOURCE);
 const YEARLESS_START_PATTERN = buildPhrase`(?<![\d:/-])(\d\d?o?|primero)(( (de )?${MONTH}|/\d\d) (al?|hasta el|-)|\sal) $`;
 
 /**
- * Adds to each of `dates` its `label` and `role`. The roles are `preferred` (one of the type's
+ * Adds to each of `spans` its `label` and `role`. The roles are `preferred` (one of the type's
  * `issueLabels`), `issue`, `registration`, `dateline`, `start`, `expiry`, `until`, `validity`,
  * `other` (a deadline, or a date of something else), `standalone` and `unlabelled`.
  * The last day of a range has the first as `rangeStart`.
  */
-export function labelDates(layout, dates, definition) {
+export function labelDates(layout, spans, definition) {
+  const dates = spans.slice(0, MAX_DATE_COUNT);
   const rules = [
     {
       role: 'preferred',

@@ -1,9 +1,10 @@
 import { countDaysBetween } from '@lindero/domain/calendar-dates';
-import { getLineAt } from '../layout/build-layout.js';
+import { getBlockLength, getLineAt } from '../layout/build-layout.js';
 import { quoteSpans } from '../layout/quotes.js';
 
 // A delivery stamp can be some days later than the paper.
 const MAX_DELIVERY_DAYS = 45;
+const MAX_FIELD_LENGTH = 120;
 const ISSUE_CAPTION_PATTERN = /^(?:fecha ?de ?|[a-z]+ y )?(?:expedicion|emision)(?::|$)/;
 const ISSUE_ROLES_BY_PRIORITY = [
   'preferred',
@@ -33,13 +34,21 @@ export function findIssueDate(layout, labelledDates, { validity }) {
     source: quoteSpans(layout, role === 'dateline' ? undefined : best.label, best),
     isCertain:
       role !== 'unlabelled' &&
+      !isCitedRegistration(layout, best) &&
       !labelledDates.some((other) => isRivalDate(layout, other, best)) &&
       !hasUnreadIssueField(layout, role),
   };
 }
 
+/** In a paragraph, "registrado el" is usually said of the property. */
+function isCitedRegistration(layout, { role, start }) {
+  return role === 'registration' && getBlockLength(getLineAt(layout, start)) > MAX_FIELD_LENGTH;
+}
+
 function isRivalDate(layout, other, best) {
   if (other.role === best.role) return other.date !== best.date;
+  // A date with no label is the date of issue only when no later one has lost its own label.
+  if (best.role === 'standalone' && other.role === 'unlabelled') return other.date > best.date;
   const isInTableRow =
     other.role === 'standalone' && getLineAt(layout, other.start).left !== undefined;
   return (

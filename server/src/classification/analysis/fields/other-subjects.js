@@ -1,7 +1,7 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { isCaption } from '../layout/captions.js';
 import { listNeighbors } from '../layout/geometry.js';
-import { getFoldedText, getSentenceBefore } from '../layout/sentences.js';
+import { getFoldedText, getSentenceBefore, getSentenceTextBefore } from '../layout/sentences.js';
 import { NUMBER_WORDS } from '../parsers/number-words.js';
 import { buildPhrase, compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
 import { isOverlapping } from '../parsers/spans.js';
@@ -47,10 +47,11 @@ const TIME_NOUN = compilePhrases(
   /mediodia|ultimo|primero|expedicion|emision/,
   NUMBER_WORDS,
 );
-// A noun after an article, or a caption, other than the words in which a validity is stated.
+// A noun after an article, or a caption or a name, other than the words in which a validity is stated.
 const SUBJECT_PATTERN = compilePhrases(
   buildPhrase`\b(el|la|los|las|del|sus?|una?)\s(?!${TIME_NOUN})[a-z]{4,}`,
   buildPhrase`^(?!${TIME_NOUN})[a-z\s]{4,40}:`,
+  buildPhrase`^(?!${TIME_NOUN})[a-z]+\sde\s(?!${TIME_NOUN})[a-z]{4,}\s$`,
 );
 
 // In "Ampara la operación del negocio hasta…", the nouns are objects and the subject is the paper.
@@ -87,15 +88,21 @@ export function isAboutOtherSubject(layout, span, { label, definition }) {
 export function isAboutItself(layout, span, { label, definition }) {
   if (isInListOfPapers(getLineAt(layout, span.start))) return false;
   const sentence = getSentenceBefore(layout, span);
-  const end = label && isOverlapping(label, sentence) ? label.start : span.start;
-  const opening = layout.folded.slice(sentence.start, end);
+  const opening = getOpening(layout, sentence, label);
   if (!hasMatch(opening, SUBJECT_PATTERN) || IMPLIED_SUBJECT_PATTERN.test(opening)) return true;
   const selfPattern = compilePhrases(
     SELF_REFERENCE,
     definition.selfNames,
     ...definition.durationLabels,
   );
-  return hasMatch(getFoldedText(layout, sentence), selfPattern);
+  return [opening, getFoldedText(layout, sentence)].some((text) => hasMatch(text, selfPattern));
+}
+
+/** Returns the words before the `label` of a value, which is in its `sentence` or in another cell. */
+function getOpening(layout, sentence, label) {
+  if (!label) return getFoldedText(layout, sentence);
+  if (isOverlapping(label, sentence)) return layout.folded.slice(sentence.start, label.start);
+  return getFoldedText(layout, sentence) || getSentenceTextBefore(layout, label);
 }
 
 /** Whether the first column of the line's table is headed "Documento" or "Requisito". */

@@ -1,10 +1,10 @@
-import { getLineAt } from '../layout/build-layout.js';
 import { quoteSpans } from '../layout/quotes.js';
-import { getFoldedText } from '../layout/sentences.js';
+import { getFoldedText, getSentenceTextBefore } from '../layout/sentences.js';
 import { compilePhrases, findMatches, hasMatch } from '../parsers/phrases.js';
-import { isOverlapping, overlapsAny } from '../parsers/spans.js';
+import { isOverlapping } from '../parsers/spans.js';
 import { isInCell, PERIOD_UNIT_PATTERN } from './period-labels.js';
 import { findPeriodMentions } from './period-mentions.js';
+import { hasUnreadCell } from './period-tables.js';
 import { findFieldValue } from './text-fields.js';
 
 const ANNUAL_PATTERN = compilePhrases(
@@ -15,8 +15,9 @@ const PARTIAL_YEAR_PATTERN = compilePhrases(
   PERIOD_UNIT_PATTERN,
   /pago (bimestral|semestral|trimestral|mensual)|parcialidad|pago \d (de|\/) [2-9]|mitad|\b([1-4][st]|[st][1-4])\b/,
 );
-const RANGE_END_PATTERN = /^\s?(?:al|hasta el) ?(?:\d|bim|trim|sem|mes\b)/;
-const BIMESTER_INDEX_PATTERN = /^[1-6][°o0]?$/;
+// An ordinal and the name of a period that OCR damaged: "segundo trlmcstre de "
+const DAMAGED_PERIOD_PATTERN =
+  /\b(?:primer|segund|tercer|cuart|quint|sext|[1-6](?:°|er|[drt]?o))o?\.? ?[a-z\d]{3,12}\.? ?(?:del? ?)?$/;
 const CURRENT_CHARGE_PATTERN = /corriente|actual/;
 const YEAR_WORD_PATTERN = /20\d\d|ejercicio|fiscal|ano/g;
 const UNCLEAR_PERIOD_REASON = 'No queda claro qué periodo se pagó. Indica hasta cuándo cubre';
@@ -51,7 +52,7 @@ export function findPaidPeriod(layout, context) {
     (best === year
       ? isClearYear(layout, year, { mentions, definition })
       : isClearPeriod(layout, best, { rival, years, definition })) &&
-    !hasUnreadRow(layout, years, periods) &&
+    !hasUnreadCell(layout, best, mentions) &&
     !isMissingCurrentYear(layout, best, context);
   const [result, ...others] = candidates.map((span) => ({
     date: span.date,
@@ -64,7 +65,8 @@ export function findPaidPeriod(layout, context) {
 function isClearYear(layout, year, { mentions, definition }) {
   return (
     !mentions.hasUndatedPeriod &&
-    !hasMatch(getFoldedText(layout, year.label), PERIOD_UNIT_PATTERN) &&
+    !hasUnitLabel(layout, year) &&
+    !DAMAGED_PERIOD_PATTERN.test(getSentenceTextBefore(layout, year)) &&
     !paysOnlyArrears(layout, mentions.years) &&
     isWholeYear(layout, definition)
   );
@@ -77,10 +79,21 @@ function isClearPeriod(layout, period, { rival, years, definition }) {
   return (
     !period.isAmbiguous &&
     period.status !== 'unclear' &&
-    !startsUnreadRange(layout, period) &&
+    !isMonthOfEvent(layout, period) &&
+    !(period.isSingleMonth && definition.isAnnualByDefault && hasUnitLabel(layout, period)) &&
     !(rival && endsInLaterMonth(rival)) &&
     !paidYears.some(endsInLaterMonth)
   );
+}
+
+/** After "semestre", a year or one month is what remains of a period that OCR damaged. */
+function hasUnitLabel(layout, { label }) {
+  return label !== undefined && hasMatch(getFoldedText(layout, label), PERIOD_UNIT_PATTERN);
+}
+
+/** "Se cubre en enero y julio" says when something happens, not what was paid. */
+function isMonthOfEvent(layout, period) {
+  return /\ben $/.test(getSentenceTextBefore(layout, period));
 }
 
 /** A range that starts and ends in one period outranks its own start. */
@@ -99,24 +112,6 @@ function isPaidYear(layout, year, { period, definition }) {
     hasMatch(getFoldedText(layout, year.label), ANNUAL_PATTERN) ||
     (isLaterYear && Boolean(definition.isAnnualByDefault))
   );
-}
-
-/** In a table with a row for each bimester, OCR can lose a one-digit cell or the column's header. */
-function hasUnreadRow(layout, years, periods) {
-  const hasPeriod = (cell) => overlapsAny(cell, periods);
-  return years.some((year) => {
-    const { left, right, above, text } = getLineAt(layout, year.start);
-    if (text !== year.text || [left, right, right?.right].some(hasPeriod)) return false;
-    return (
-      BIMESTER_INDEX_PATTERN.test(right?.text ?? '') ||
-      (above?.text === text && [above.left, above.right].some(hasPeriod))
-    );
-  });
-}
-
-/** In "del bim. 1/2025 al bim. 6/202S", `period` is only the start of a range whose end OCR damaged. */
-function startsUnreadRange({ folded }, period) {
-  return RANGE_END_PATTERN.test(folded.slice(period.end));
 }
 
 /** A tax receipt lists arrears before the current year, whose row OCR can lose. */

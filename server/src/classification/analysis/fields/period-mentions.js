@@ -25,7 +25,8 @@ const YEAR_PATTERN = new RegExp(
 const CURRENT_YEAR_PATTERN = /^ del? (?:presente|este|(?:ano|ejercicio) (?:en curso|actual))/;
 const RANGE_CONNECTOR_PATTERN = /^ ?(?:al?|hasta|y|[,-]) ?(?:el )?$/;
 // The day of a date without a year: "15 de ", "quince días del mes de "
-const DAY_PREFIX_PATTERN = /(?:^|[\s:])\d\d?(?: de |[ /-])$|dias ?[a-z]{2,3} ?mes ?(?:de ?)?$/;
+const DAY_PREFIX_PATTERN =
+  /(?:^|[\s:])\d\d?(?: ?(?:d[a-z]|[a-z]e) ?|[ /-])$|d[a-z]{2}s ?[a-z]{2,3} ?mes ?(?:de ?)?$/;
 // "1 a 6", "1, 2 y 3 de 2026"
 const DIGIT_INDEX_CELL_PATTERN =
   /^(?:del? ?)?(?:0?[1-6][a-z°0]{0,2}\.?(?: ?(?:al?|y|[,-]) ?|$|(?=\/| ?de))){1,6}(?:(?:\/| ?del? ?)?20\d\d)?$/;

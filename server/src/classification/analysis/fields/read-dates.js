@@ -1,13 +1,15 @@
 import { addDays, addMonths } from '@lindero/domain/calendar-dates';
-import { getLineAt } from '../layout/build-layout.js';
+import { getLineAt, isSentenceFragment } from '../layout/build-layout.js';
 import { quoteSpans } from '../layout/quotes.js';
+import { getFollowingText } from '../layout/sentences.js';
 import { findDates } from '../parsers/dates.js';
+import { NUMBER_WORDS } from '../parsers/number-words.js';
+import { buildPhrase, compilePhrases, hasMatch } from '../parsers/phrases.js';
 import { labelDates } from './date-labels.js';
 import { findIssueDate } from './issue-date.js';
 import { findPaidPeriod } from './paid-period.js';
 import { findPrintedValidity } from './printed-validity.js';
 
-const MAX_DATE_COUNT = 300;
 const MAX_CANDIDATE_COUNT = 5;
 const MIN_DATE_LINE_CONFIDENCE = 0.7;
 const MAX_PREPAID_MONTHS = 15;
@@ -16,6 +18,13 @@ const MAX_EXPIRED_MONTHS = 180;
 const MIN_VALIDITY_DAYS = 15;
 // A term can start some time after the date of issue.
 const MAX_START_DELAY_MONTHS = 3;
+const RANGE_END_REACH = 30;
+// In "del bim. 1/2025 al bim. 6/202S", the last readable value is only the start of the range.
+const RANGE_END_PATTERN = compilePhrases(
+  buildPhrase`^\s?(al|hasta el)\s?(bim|trim|sem|(mes|dia|primero|ultimo|${NUMBER_WORDS})\b)`,
+  /^\s?(al|hasta el)(?![a-z]{4}|[-/])\s?.{0,15}\d/,
+  /^\s(a|ol?)\s\d/,
+);
 
 const VALIDITY_READERS = {
   none: () => ({}),
@@ -28,11 +37,7 @@ const VALIDITY_READERS = {
  * found), other `candidates`, and a `problem` when the dates need a person's review.
  */
 export function readDates(layout, definition, today) {
-  const labelledDates = labelDates(
-    layout,
-    findDates(layout.folded).slice(0, MAX_DATE_COUNT),
-    definition,
-  );
+  const labelledDates = labelDates(layout, findDates(layout.folded), definition);
   const issue = findIssueDate(layout, labelledDates, definition);
   const validity = VALIDITY_READERS[definition.validity](layout, {
     labelledDates,
@@ -68,10 +73,7 @@ function listCandidates(dates) {
 function findImplausibleDates(layout, { issue, validity, definition, today }) {
   if (issue?.date > addDays(today, 1)) return 'La fecha de expedición es futura. Revísala';
   if (!validity.date) return undefined;
-  const { confidence, text } = getLineAt(layout, validity.span.end - 1);
-  // The ordinal sign of "6°" alone lowers the confidence of its cell.
-  if (confidence < MIN_DATE_LINE_CONFIDENCE && text.length > 2)
-    return 'La fecha no se lee con claridad. Revísala';
+  if (isDamaged(layout, validity.span)) return 'La fecha no se lee con claridad. Revísala';
 
   // One misread letter shortens "dos mil veintiséis" to the year 2000.
   if (validity.date < addMonths(today, -MAX_EXPIRED_MONTHS))
@@ -87,4 +89,15 @@ function findImplausibleDates(layout, { issue, validity, definition, today }) {
   return isTooLate || isTooEarly
     ? 'El vencimiento no concuerda con la expedición. Revisa las fechas'
     : undefined;
+}
+
+function isDamaged(layout, span) {
+  const { confidence, text } = getLineAt(layout, span.end - 1);
+  // The ordinal sign of "6°" alone lowers the confidence of its cell.
+  const isIllegible = confidence < MIN_DATE_LINE_CONFIDENCE && text.length > 2;
+  return (
+    isIllegible ||
+    hasMatch(getFollowingText(layout, span, RANGE_END_REACH), RANGE_END_PATTERN) ||
+    isSentenceFragment(layout, span)
+  );
 }

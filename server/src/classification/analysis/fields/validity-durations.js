@@ -1,8 +1,7 @@
-import { countDaysBetween } from '@lindero/domain/calendar-dates';
+import { countDaysBetween, splitCalendarDate } from '@lindero/domain/calendar-dates';
 import { findLabel } from '../layout/labels.js';
 import { quoteSpans } from '../layout/quotes.js';
 import {
-  getFoldedText,
   getSentenceAfter,
   getSentenceTextAfter,
   getSentenceTextBefore,
@@ -61,9 +60,9 @@ const ISSUE_EVENT = compilePhrases(
 const DUTY_PATTERN = /\bdebe|obliga|\bpara\b|\bsi\b/;
 const VALIDITY_INTRODUCTION_PATTERN = compilePhrases(/vigencia (es |sera )?de $/);
 const TENTATIVE_PATTERN = /previst|estimad|tentativ|probable/;
-// A day with its month, or the end of a month's name with its year.
+// A day with its month and any year, or the end of a month's name with its year.
 const DATE_FRAGMENT_PATTERN =
-  /\d ?de ?[a-z]{4,10} ?de|(?:ero|zo|il|yo|io|sto|bre) ?del? ?(?:20\d\d|dos ?mil)/g;
+  /\d°? ?de ?[a-z]{4,10} ?de(?:l? ?(?<year>20\d\d))?|(?:ero|zo|il|yo|io|sto|bre) ?del? ?(?:20\d\d|dos ?mil)/g;
 const ISSUE_REFERENCE_PATTERN = buildPhrase`^.{0,45}${ISSUE_EVENT}`;
 
 /**
@@ -87,12 +86,15 @@ export function findValidityDurations(layout, { labelledDates, issueDate, defini
     .filter(
       (duration) => !isAboutOtherSubject(layout, duration, { label: duration.label, definition }),
     );
+  const dateFragments = findMatches(layout.folded, DATE_FRAGMENT_PATTERN).filter(
+    (fragment) => !overlapsAny(fragment, labelledDates),
+  );
   return candidates.map((duration) => ({
     isLabelled: Boolean(duration.label) || hasTrailingLabel(layout, duration),
     isOwn: isAboutItself(layout, duration, { label: duration.label, definition }),
     startsAtIssue: isStatedFrom(layout, duration, THIS_PAPER_DATE_PATTERN),
     source: quoteSpans(layout, duration.label, duration),
-    ...computeEndDate(layout, duration, { labelledDates, issueDate }),
+    ...computeEndDate(layout, duration, { labelledDates, dateFragments, issueDate }),
   }));
 }
 
@@ -113,17 +115,19 @@ function computeEndDate(layout, duration, dates) {
   if (!duration.isExact) return { problem: 'La vigencia no da un día exacto. Indica cuándo vence' };
   const startDate = findStartDate(layout, duration, dates);
   if (!startDate) return { problem: 'No sabemos desde cuándo corre la vigencia' };
-  const isCertain = startDate.isCertain !== false && !hasUnreadDate(layout, duration, dates);
+  const isCertain =
+    startDate.isCertain !== false && !hasUnreadDate(layout, duration, { ...dates, startDate });
   const problem = isCertain ? undefined : 'Confirma desde cuándo corre la vigencia';
   return { date: addDuration(startDate.date, duration), span: startDate, problem };
 }
 
-/** Whether the sentence of `duration` goes on to a date that OCR left unreadable. */
-function hasUnreadDate(layout, duration, { labelledDates }) {
-  const sentence = getSentenceAfter(layout, duration);
-  return findMatches(getFoldedText(layout, sentence), DATE_FRAGMENT_PATTERN)
-    .map(({ start, end }) => ({ start: sentence.start + start, end: sentence.start + end }))
-    .some((fragment) => !overlapsAny(fragment, labelledDates));
+/** An unreadable date can be the end of `duration`, in its sentence, or a later date of issue. */
+function hasUnreadDate(layout, duration, { dateFragments, startDate }) {
+  const startYear = splitCalendarDate(startDate.date).year;
+  return (
+    overlapsAny(getSentenceAfter(layout, duration), dateFragments) ||
+    dateFragments.some(({ groups }) => layout.isScanned && Number(groups.year) > startYear)
+  );
 }
 
 function isDeadline(layout, duration) {

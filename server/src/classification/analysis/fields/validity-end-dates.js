@@ -11,7 +11,7 @@ const TERM_PATTERN = compilePhrases(
   VALIDITY_PHRASE,
   /periodo|plazo|termino|cobertura|se (otorga|concede|autoriza|expide|renueva)/,
   /arrendamiento|autorizad[oa]|protegid[oa]|forzos|inici[ao]|\bcorre|util(izarse|izable)?\b|usarse|\bsirve|operar/,
-  /\bcubre|\b(el|la) presente/,
+  /\bcubre|cubrimos|protegemos|aseguramos|\b(el|la) presente/,
   // Nothing but the words and hours of a range
   /^( (del?|desde|hasta|al?|el|dia|las|fecha|\d\d(:\d\d)?|h[a-z]{0,4})\b){0,12} $/,
 );

@@ -74,6 +74,20 @@ export function isMidPhrase(line) {
   return /^\p{Ll}/u.test(line.text) || UNFINISHED_LINE_PATTERN.test(line.above.folded);
 }
 
+/** Whether `span` ends a sentence that has no start, because OCR lost the line above it. */
+export function isSentenceFragment(layout, span) {
+  const line = getLineAt(layout, span.start);
+  const hasNoStart = span.start === line.start || /^\p{Ll}/u.test(line.text);
+  const endsSentence = span.end === line.end - 1 && line.text.endsWith('.');
+  return (
+    line.page.source === 'ocr' &&
+    line.block.length === 1 &&
+    !line.left &&
+    hasNoStart &&
+    endsSentence
+  );
+}
+
 function groupIntoBlocks(lines) {
   const blocks = [];
   for (const line of lines) {
@@ -94,8 +108,10 @@ function isWrappedLine(upper, lower) {
   const isUnfinished = UNFINISHED_LINE_PATTERN.test(upper.folded) || /^\p{Ll}{2}/u.test(lower.text);
   const maxGap = isUnfinished ? MAX_UNFINISHED_LINE_GAP : MAX_LINE_GAP;
   if (heightRatio > MAX_HEIGHT_RATIO || getVerticalGap(upper, lower) > maxGap) return false;
-  if (isUnfinished && upper.text.length >= MIN_UNFINISHED_LINE_LENGTH && !hasOwnValue(upper, lower))
-    return true;
+  const isLongEnough = upper.text.length >= MIN_UNFINISHED_LINE_LENGTH;
+  const isWrappedCaption =
+    isCaption(upper) && upper.right !== undefined && upper.right === lower.right;
+  if (isUnfinished && (isLongEnough || isWrappedCaption) && !hasOwnValue(upper, lower)) return true;
 
   const isStampAfterSentence = /\p{Ll}{4}\.$/u.test(upper.text) && !/\p{Ll}/u.test(lower.text);
   if (isStampAfterSentence || startsField(lower)) return false;

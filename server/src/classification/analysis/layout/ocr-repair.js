@@ -5,17 +5,18 @@ import { distance } from 'fastest-levenshtein';
  * The words that decide a type, a date's role or a refusal to file, and the real words one letter
  * away from them, which must stay as they are.
  */
-const KEY_WORDS = `administracion alcantarillado alineamiento anterior arrendador arrendamiento
-  arrendatario asegurado autorizacion avaluo ayuntamiento bimestre bonificacion borrador cancelada
-  cancelado caratula catastral catastro certificado clausura compraventa comprobante concluido
-  constancia construccion contratante contribuyente cotizacion dictamen domicilio edificacion
-  ejercicio emision escritura establecimiento estructural expedicion expediente fecha folio
-  funcionamiento gravamen gravamenes hasta improcedente impuesto indefinida inmueble interior
-  licencia limite local manifestacion manzana municipal municipio notificaciones numero pagado
-  partir periodo permanente poliza predial prorrogar proteccion proyeccion refrendo requerimiento
-  seguridad semestre solicitante solicitud suelo termina terminacion testimonio total ubicacion
-  valida valido vencimiento vigencia vigente zonificacion
-  tres cuatro siete dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
+const KEY_WORDS = `acreditacion administracion alcantarillado alineamiento anterior arrendador
+  arrendamiento arrendatario asegurado autorizacion avaluo ayuntamiento bimestre bonificacion
+  borrador cancelada cancelado caratula carnet catastral catastro certificado clausura comparable
+  compraventa comprobante concluido constancia construccion contratante contribuyente cotizacion
+  credencial dictamen domicilio edificacion ejercicio emision escritura establecimiento estructural
+  expedicion expediente expide fecha final folio funcionamiento gravamen gravamenes hasta
+  improcedente impuesto indefinida inicial inmueble interior licencia limite local manifestacion
+  manzana municipal municipio notificaciones numero pagado partir periodo perito permanente poliza
+  predial primer prorrogar proteccion proyeccion publicada publicado refrendo requerimiento segundo
+  seguridad semestre solicitante solicitud suelo tercer termina terminacion testimonio total
+  trimestre ubicacion valida valido vencimiento vigencia vigente zonificacion
+  tres cuatro cinco siete dieciseis diecisiete dieciocho diecinueve veintiuno veintidos veintitres
   veinticuatro veinticinco veintiseis veintisiete veintiocho veintinueve treinta sesenta noventa
   ciento`
   .split(/\s+/)
@@ -50,12 +51,12 @@ const REPAIRS = [
   [/(?<=[A-Z])l(?=[A-Z]{2})|(?<=[A-Z]{2})l(?=[A-Z])|(?<=\b[A-Z])l(?=-\d)/g, 'I'],
   // "N0.88"
   [/\bN0\. ?/g, 'No. '],
-  // "de1", "a1"
-  [/(?<=\b(?:d?e|a))1\b/g, 'l'],
+  // "de1", "a1", "e109/NOV/2026"
+  [/(?<=\b(?:d?e|a))1(?=\b|\d\d[/-]\w+[/-]\d)/g, 'l'],
+  // "dc", "dcl"
+  [/(?<![A-Za-z])dc(?=l?\b)/g, 'de'],
   // "FE8", "A8R"
   [/(?<=\bFE)8\b|(?<=\bA)8(?=R\b)/g, 'B'],
-  // "l2 meses", "l5 de marzo de 2026"
-  [/\b[lI](?=\d ?(?:meses|d.as|a.os|de [a-z]+ del? \d|\/[a-z]{3,10}\/\d))/gi, '1'],
   // "inmueble.Vence"
   [/(?<=[a-z]{4}\.)(?=[A-Z][a-z])/g, ' '],
   // "Folio 447115/MAR/26"
@@ -64,8 +65,14 @@ const REPAIRS = [
   [/(?<=\d de )[a-z]{3,9}(?= del? \d{4})/gi, repairMonth],
   // "vigeneia"
   [/[a-z\d]{4,}/gi, repairWord],
+  // "po1izade"
+  [/\b[a-z\d]{4,20}(?=del?\b)/gi, repairWord],
   // "vigen cia"
   [/\b([a-z]+) (?=([a-z]+)\b)/gi, removeSpaceInKeyWord],
+  // "l2 meses", "l5 de marzo de 2026", "l5-JUL-27"
+  [/\b[lI](?=\d ?(?:meses|d.as|a.os|d. ?[a-z]{4,10} ?d.l? ?\d|[/-][a-z]{3,10}[/-]\d))/gi, '1'],
+  // "bimestres l-6", "l nov. 2026"
+  [/(?<!\S)l(?=-\d| (?:de )?[A-Za-z]{3,10}\.? (?:del? )?\d{4})/g, '1'],
 ];
 
 /** Undoes the substitutions that OCR makes in numbers and in the words that the rules depend on. */

@@ -19,8 +19,10 @@ const WORD_START = '(?<=^|[^a-z]|el|al?|los|hoy|en|de)';
 const DAY = String.raw`(?<day>(?<!\d)\d{1,2}|${WORD_START}(?:${DAY_WORDS}))(?:°|o|ro|ero|\))?(?:\s?\(?(?:${DAY_WORDS})\)?|\s?\(\d{1,2}\))?`;
 const MONTH = `(?<month>${MONTH_SOURCE})`;
 const YEAR_PREFIX = String.raw`(?:del?${GAP})?(?:a[nfi]{0,2}o${GAP})?(?:de${GAP})?`;
-// The lookahead refuses a year whose last word is damaged: "dos mil veint1seis" is not 2000.
-const YEAR_WORDS = String.raw`(?=dos\s?mil|mil\s?nov)${NUMBER_WORDS_SOURCE}(?![a-z\d]|\s?(?:v.{1,2}nt|.{1,2}einti|diec|treint))`;
+// What follows a year whose last word is damaged: "dos mil veint1seis" is not 2000, and "dos mil
+// treinta y circo" is not 2030.
+const DAMAGED_YEAR_END = String.raw`[a-z\d]|\s?(?:v.{1,2}nt|.{1,2}einti|diec|[a-z]{3,5}nta\b)|(?<=nta)\s?y\s?[a-z\d]{3,6}\b`;
+const YEAR_WORDS = String.raw`(?=dos\s?mil|mil\s?nov)${NUMBER_WORDS_SOURCE}(?!${DAMAGED_YEAR_END})`;
 const FULL_YEAR = String.raw`(?:1,?9|2,?[01])\d\d(?!\d)|${YEAR_WORDS}`;
 const SHORT_YEAR = String.raw`\d\d(?![\d:]|[.,/]\d|\s?(?:de|h)\b)`;
 const DAY_AND_MONTH = String.raw`${DAY}${GAP}(?:dias?${GAP})?(?:del${GAP}mes${GAP})?(?:de${GAP})?${MONTH}${GAP}`;

@@ -1,12 +1,13 @@
+import { documentTextArbitrary } from '@lindero/dev/paperwork/text-arbitrary';
 import { spellNumber } from '@lindero/dev/testing/spell-number';
-import { addDays, splitCalendarDate } from '@lindero/domain/calendar-dates';
+import { addDays, isCalendarDate, splitCalendarDate } from '@lindero/domain/calendar-dates';
 import { MONTH_NAMES } from '@lindero/domain/date-formatting';
 import { formatMxn } from '@lindero/domain/money';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findAmounts } from './amounts.js';
 import { findDates } from './dates.js';
-import { findDurations } from './durations.js';
+import { addDuration, findDurations } from './durations.js';
 import { findPeriods } from './periods.js';
 
 describe('findDates', () => {
@@ -57,6 +58,7 @@ describe('findDates', () => {
     'clave 098-05-11-12-00',
     'oficio pn-26-03-07',
     'quince de marzo de dos mil veintiscis',
+    'quince de marzo de dos mil treinta y circo',
   ])('finds no date in "%s"', (text) => {
     expect(listDates(text)).toEqual([]);
   });
@@ -134,4 +136,21 @@ describe('findPeriods', () => {
   test('finds no third semester', () => {
     expect(findPeriods('tercer semestre 2026')).toEqual([]);
   });
+});
+
+test.each([
+  ['findDates', findDates, ({ date }) => isCalendarDate(date)],
+  ['findAmounts', findAmounts, ({ amount }) => /^\d{1,10}\.\d\d$/.test(amount)],
+  [
+    'findDurations',
+    findDurations,
+    (duration) => isCalendarDate(addDuration('2027-01-31', duration)),
+  ],
+  ['findPeriods', findPeriods, ({ lastMonth }) => lastMonth >= 1 && lastMonth <= 12],
+])('%s returns only valid values for any text', (_, findValues, isValid) => {
+  fc.assert(
+    fc.property(documentTextArbitrary, (text) => {
+      for (const value of findValues(text)) expect(value).toSatisfy(isValid);
+    }),
+  );
 });

@@ -31,7 +31,7 @@ export const ADDRESS_RULES = compileLabelRules([
     role: 'party',
     reach: 110,
     phrases: [
-      buildPhrase`${ADDRESS} (fiscal|social|particular|convencional|legal|postal)`,
+      buildPhrase`${ADDRESS} (fiscal|social|particular|convencional|legal|postal)|asiento social`,
       buildPhrase`${ADDRESS} de (cobro|notif|correspondencia|envio|entrega|facturacion)`,
       buildPhrase`${ADDRESS} para (oir|recibir|notif|efectos|corresp)`,
       buildPhrase`${ADDRESS} ${OF_THE}(${PARTY}|persona|duen[oa])`,
@@ -62,7 +62,7 @@ export const ADDRESS_RULES = compileLabelRules([
     phrases: [
       LOCATED,
       /ubicacion|\bubic\b|localizacion|situacion del|se (ubica|localiza|encuentra en)/,
-      /(donde|que) opera|(funcionar?|operar) en$|abastece a$|da en (renta|arrendamiento)$/,
+      /(donde|que) opera|(funcionar?|operar) en$|da en (renta|arrendamiento)$/,
       /es (materia|objeto) del? (este )?(acto|contrato)$|lugar del? (los trabajos|servicio|la obra)/,
       buildPhrase`${ADDRESS} (${OF_THE}${PLACE}|asegurad|autorizad|comercial|arrendad|que ampara)`,
       buildPhrase`(${PLACE}|propiedad|espacio|area) ((asegur|arrend|rent|ampar|valu)ad[oa]|objeto|que se)`,

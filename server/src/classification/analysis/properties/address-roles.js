@@ -15,6 +15,7 @@ const LETTERHEAD_LINE_COUNT = 3;
 const MAX_SMALL_PRINT_SIZE = 0.9;
 const CONTACT_REACH = 60;
 const MAX_ADDRESS_COUNT = 60;
+const MAX_LETTER_LENGTH = 10_000;
 const INLINE_CAPTION_PATTERN = /^[^:·]{1,30}(?=[:·])/;
 const NAME_PATTERN = /^[^\d:]+ [^\d:]+$/;
 const DATELINE_PATTERN = /^[^:]* del? 20\d\d\.?$/;
@@ -147,7 +148,8 @@ function getUnlabelledRole(layout, span, title) {
   if (followsName && endsWithParty(layout, sentence)) return 'addressee';
   const standsAlone = span.start === line.start && !isInSentence(layout, span);
   const isLetter =
-    hasMatch(layout.folded, wording.LETTER_PATTERN) || followsDateAndName(layout, line);
+    hasMatch(layout.folded.slice(0, MAX_LETTER_LENGTH), wording.LETTER_PATTERN) ||
+    followsDateAndName(layout, line);
   return standsAlone && isLetter ? 'addressee' : 'neutral';
 }
 

@@ -1,7 +1,7 @@
-import { isOverlapping } from '../parsers/spans.js';
-import { followsParty, hasExplicitLabel } from './address-roles.js';
+import { overlapsAny } from '../parsers/spans.js';
 import { isSpecific } from './competing-addresses.js';
 import { isIssuedInTown } from './locality.js';
+import { listMentions } from './match-addresses.js';
 
 export const MATCHING_FITS = ['full', 'probable', 'partial', 'similar'];
 
@@ -30,28 +30,21 @@ export function findOutOfTownMentions(layout, addressMatches) {
   );
   const localMatches = matches.filter(({ property }) => isIssuedInTown(layout, property));
   // A party's name or address near the top can pass for the letterhead.
-  const isReliable = ({ role, mention }) => role === 'subject' || !followsParty(layout, mention);
-  if (!localMatches.some((match) => isReliable(match) && isNamedBefore(layout, match))) return [];
-  return matches
-    .filter((match) => match.role === 'neutral' && !localMatches.includes(match))
-    .map(({ mention }) => mention)
-    .filter((mention) => !localMatches.some((match) => isOverlapping(match.mention, mention)));
-}
-
-/** Whether the issuing town is named above the address, as opposed to only inside it. */
-function isNamedBefore({ folded, lines }, { property, mention }) {
-  const header = {
-    folded: folded.slice(0, mention.start),
-    lines: lines.filter(({ end }) => end < mention.start),
-  };
-  return isIssuedInTown(header, property);
+  const isReliable = ({ property, role, mention }) =>
+    isIssuedInTown(layout, property, mention.start) &&
+    (role === 'subject' || !mention.followsParty);
+  if (!localMatches.some(isReliable)) return [];
+  const localMentions = listMentions(localMatches);
+  return listMentions(matches).filter(
+    (mention) => mention.role === 'neutral' && !overlapsAny(mention, localMentions),
+  );
 }
 
 /** Of equally strong `matches` of several properties, returns the one to suggest, or undefined. */
 export function breakTie(layout, matches) {
   const preferredLists = [
-    matches.filter(({ mention }) => hasExplicitLabel(layout, mention)),
-    matches.filter(({ mention }) => !followsParty(layout, mention)),
+    matches.filter(({ mention }) => mention.hasExplicitLabel),
+    matches.filter(({ mention }) => !mention.followsParty),
   ];
   return preferredLists.find((list) => countProperties(list) === 1)?.[0];
 }

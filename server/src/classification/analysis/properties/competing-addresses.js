@@ -1,9 +1,9 @@
 import { getLineAt } from '../layout/build-layout.js';
 import { getSentenceBefore } from '../layout/sentences.js';
 import { compilePhrases, findMatches } from '../parsers/phrases.js';
-import { isOverlapping } from '../parsers/spans.js';
+import { isOverlapping, overlapsAny } from '../parsers/spans.js';
 import { PLACE_DESCRIPTION_PATTERN } from './address-labels.js';
-import { hasExplicitLabel } from './address-roles.js';
+import { listMentions } from './match-addresses.js';
 
 const SMALL_PRINT_RATIO = 0.8;
 const MAX_ADDRESS_TAIL_LENGTH = 45;
@@ -13,6 +13,7 @@ const SUBJECT_LABEL_PATTERN = compilePhrases(
   /(^|\n)(\d\. )?(predio|inmueble|propiedad|bien|finca)(:|\s?[a-z]+ad[oa][:\n])/,
   /\b(parcela|tablaje|ejido|lote|manzana)\s(no\.?\s|numero\s)?\d/,
   /(domicilio|direccion|ubicacion) del? (la )?(predio|inmueble|establecimiento|riesgo|obra|toma|servicio)/,
+  /para (funcionar|operar) en\b/,
   /(ubicad|situad|localizad|\bsit)[oa] en\b(?! (el|la) (domicilio|direccion|zona|lugar)| zona| un)/,
 );
 
@@ -33,10 +34,10 @@ export function findRivalClaim({ layout, addressMatches, addresses }, { property
       !isSharedPartialMatch(match, addressMatches),
   );
   // The pattern for any address needs a street type, which a portfolio match does not.
-  const portfolioAddresses = addressMatches.map((match) => match.mention).filter(isSpecific);
+  const portfolioAddresses = listMentions(addressMatches).filter(isSpecific);
   const getSize = (span) => getLineAt(layout, span.start).size;
   const isSmallPrint = (address) => getSize(address) < SMALL_PRINT_RATIO * getSize(mention);
-  const others = [...addresses, ...new Set(portfolioAddresses)]
+  const others = [...addresses, ...portfolioAddresses]
     .filter((address) => !ownMatches.some((match) => isPartOf(address, match.mention)))
     .filter(
       (address) => (address.role === 'subject' && role !== 'subject') || !isSmallPrint(address),
@@ -44,12 +45,26 @@ export function findRivalClaim({ layout, addressMatches, addresses }, { property
   const hasOther = (...roles) => others.some((address) => roles.includes(address.role));
   if (role !== 'subject') {
     if (hasOther('subject') || describesOtherPlace(layout, mention)) return 'stronger';
-    return hasOther('neutral', role) ? 'equal' : undefined;
+    const hasEqual =
+      hasOther('neutral', role) ||
+      (role === 'neutral' && namesOtherStreet(addressMatches, ownMatches));
+    return hasEqual ? 'equal' : undefined;
   }
-  const isExplicit = hasExplicitLabel(layout, mention);
   const isRival = (address) =>
-    address.role === 'subject' && (!isExplicit || address.start < mention.start);
+    address.role === 'subject' && (!mention.hasExplicitLabel || address.start < mention.start);
   return others.some(isRival) ? 'equal' : undefined;
+}
+
+/** The street of another property, whose number or lot OCR may have lost. */
+function namesOtherStreet(addressMatches, ownMatches) {
+  const ownMentions = listMentions(ownMatches);
+  return addressMatches.some(
+    ({ mention, fit, role }) =>
+      fit === 'partial' &&
+      role !== 'party' &&
+      mention.hasStreetType &&
+      !overlapsAny(mention, ownMentions),
+  );
 }
 
 /** A numbered address that lacks its unit can be that of another unit in the building. */

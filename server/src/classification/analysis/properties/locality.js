@@ -1,6 +1,7 @@
 import { findStateName, STATE_ALIASES } from '@lindero/domain/mexican-states';
+import { LRUCache } from 'lru-cache';
 import { getBlockSpan, getLineAt } from '../layout/build-layout.js';
-import { getPrecedingText } from '../layout/sentences.js';
+import { getFoldedText, getPrecedingText } from '../layout/sentences.js';
 import { foldText } from '../layout/text-folding.js';
 import { buildPhrase, findMatches, hasMatch, listWords } from '../parsers/phrases.js';
 import { compactTokens, isMisspelling, tokenizeAddress } from './address-tokens.js';
@@ -9,6 +10,7 @@ import { NEIGHBORHOOD_MARKERS } from './street-address.js';
 const MAX_ADDRESS_LENGTH = 170;
 const MAX_LETTERHEAD_LENGTH = 350;
 const MAX_TOWN_SEARCH_LENGTH = 4000;
+const MAX_DATELINE_COUNT = 10;
 const POSTAL_CODE_LABEL_REACH = 16;
 // People drop the start of a long name, as in "Fraccionamiento Residencial Lomas del Campestre".
 const NEIGHBORHOOD_ENDING_LENGTH = 12;
@@ -53,6 +55,13 @@ const STATE_NAME = listWords(
 );
 // "Col." is Colima only where the address ends.
 const STATE_PATTERN = buildPhrase`(,|estado de) (?<name>${STATE_NAME})(?<!col(?=\.\s?\w))(?=\s?([.,;]|$|c p\b))`;
+
+// Every property on a mentioned street is compared with the same names and the same issuer.
+const compactNamesByName = new LRUCache({
+  max: 5000,
+  memoMethod: (name) => compactTokens(tokenizeAddress(foldText(name))),
+});
+const issuerSpansByLayout = new WeakMap();
 
 /**
  * Compares what follows a street `mention` with the place of `property`. Returns `exact` for its
@@ -139,7 +148,7 @@ function compareTown(layout, mention, property, hasNeighborhood) {
 
 /** With `isTownExpected`, a name that the municipality shares with its state counts as the town. */
 function namesMunicipality(tokens, { municipality, state }, isTownExpected) {
-  const compactName = (name) => compactTokens(tokenizeAddress(foldText(name)));
+  const compactName = (name) => compactNamesByName.memo(name);
   const fullName = compactName(municipality);
   const shortName = compactName(municipality.replace(MUNICIPALITY_EPITHET_PATTERN, ''));
   const text = compactTokens(tokens).replaceAll(`colonia${shortName}`, '');
@@ -163,25 +172,37 @@ function isMunicipalPaper({ folded }, property) {
   return namesMunicipality(tokenizeAddress(authorities.join(' ')), property);
 }
 
-/** An address with no town is in the town of the letterhead or the dateline. */
-export function isIssuedInTown({ folded, lines }, property) {
-  const letterhead = lines.filter(
-    ({ start, folded: text }) =>
-      start < MAX_LETTERHEAD_LENGTH && !/\d/.test(text.replace(/20\d\d/g, '')),
+/**
+ * Whether the letterhead or a dateline, before the offset `maxEnd`, names the town of `property`.
+ * An address with no town is in that one.
+ */
+export function isIssuedInTown(layout, property, maxEnd = Infinity) {
+  if (!issuerSpansByLayout.has(layout)) issuerSpansByLayout.set(layout, findIssuerSpans(layout));
+  return issuerSpansByLayout
+    .get(layout)
+    .some(
+      ({ end, tokens, isTownExpected }) =>
+        end <= maxEnd && namesMunicipality(tokens, property, isTownExpected),
+    );
+}
+
+function findIssuerSpans(layout) {
+  const { folded, lines } = layout;
+  const letterheadLines = lines.filter(
+    (line) => line.start < MAX_LETTERHEAD_LENGTH && !/\d/.test(line.folded.replace(/20\d\d/g, '')),
   );
-  const authorities = folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH).match(AUTHORITY_PATTERN) ?? [];
-  const texts = [
-    ...letterhead.map((line) => line.folded),
-    ...authorities,
-    ...(folded.match(DATELINE_PATTERN) ?? []),
-  ];
   const namesOtherTown = hasMatch(
     folded.slice(0, MAX_LETTERHEAD_LENGTH),
     MUNICIPAL_AUTHORITY_PATTERN,
   );
-  const isTownExpected = (text) =>
-    /\bcapital\b/.test(text) || (!namesOtherTown && !STATE_CONTEXT_PATTERN.test(text));
-  return texts.some((text) =>
-    namesMunicipality(tokenizeAddress(text), property, isTownExpected(text)),
-  );
+  return [
+    ...letterheadLines,
+    ...findMatches(folded.slice(0, 2 * MAX_LETTERHEAD_LENGTH), AUTHORITY_PATTERN),
+    ...findMatches(folded, DATELINE_PATTERN).slice(0, MAX_DATELINE_COUNT),
+  ].map((span) => {
+    const text = getFoldedText(layout, span);
+    const isTownExpected =
+      /\bcapital\b/.test(text) || (!namesOtherTown && !STATE_CONTEXT_PATTERN.test(text));
+    return { end: span.end, tokens: tokenizeAddress(text), isTownExpected };
+  });
 }

@@ -1,12 +1,16 @@
+import { groupRows } from '@lindero/domain/collections';
 import { LRUCache } from 'lru-cache';
-import { isOverlapping } from '../parsers/spans.js';
-import { getAddressRole } from './address-roles.js';
+import { getFoldedText } from '../layout/sentences.js';
+import { findDates } from '../parsers/dates.js';
+import { removeOverlaps } from '../parsers/spans.js';
+import { followsParty, getAddressRole, hasExplicitLabel } from './address-roles.js';
 import { tokenizeAddress } from './address-tokens.js';
 import { compareLocality } from './locality.js';
 import { isAddressMarker, parseStreetAddress } from './street-address.js';
 import { readMention } from './street-mentions.js';
 import { findStreetNames } from './street-names.js';
 
+const MAX_MENTION_COUNT = 500;
 const MAX_MENTIONS_PER_NAME = 40;
 const MIN_SHORT_NAME_LENGTH = 4;
 const INTERIOR_KINDS = ['unit', 'floor', 'tower'];
@@ -29,34 +33,54 @@ export function matchAddresses(layout, properties, title) {
     new Set(entries.flatMap(({ address }) => address.names)),
     title,
   );
-  return entries
-    .filter(({ address }) => address.names.some((name) => mentionsByName.has(name)))
-    .flatMap((entry) => {
-      const mentions = entry.address.names.flatMap((name) => mentionsByName.get(name) ?? []);
-      // A shortened name also occurs inside the full one, which comes first.
-      return mentions
-        .filter((mention) => mentions.find((other) => isOverlapping(other, mention)) === mention)
+  const mentionedEntries = entries.filter(({ address }) =>
+    address.names.some((name) => mentionsByName.has(name)),
+  );
+  const entriesByNames = groupRows(mentionedEntries, ({ address }) => address.names.join());
+  return [...entriesByNames.values()].flatMap((streetEntries) => {
+    const { names } = streetEntries[0].address;
+    // A shortened name also occurs inside the full one, which comes first.
+    const mentions = removeOverlaps(names.flatMap((name) => mentionsByName.get(name) ?? []));
+    // "20-NOV-2026" is an address only for number 2026 of the street 20 de Noviembre.
+    return streetEntries.flatMap((entry) =>
+      mentions
         .map((mention) => ({
           property: entry.property,
           mention,
           fit: getFit(layout, mention, entry),
           role: mention.role,
-        }));
-    });
+        }))
+        .filter(({ mention, fit }) => !(mention.isDate && fit === 'different')),
+    );
+  });
+}
+
+/** Returns the distinct mentions of `addressMatches`, which the properties of one street share. */
+export function listMentions(addressMatches) {
+  return [...new Set(addressMatches.map(({ mention }) => mention))];
 }
 
 function findMentions(layout, names, title) {
   const tokens = tokenizeAddress(layout.folded);
-  const mentionsByName = new Map();
-  for (const [name, occurrences] of findStreetNames(tokens, names)) {
-    const mentions = occurrences
-      .slice(0, MAX_MENTIONS_PER_NAME)
-      .map((occurrence) => ({ ...occurrence, ...readMention(layout, tokens, occurrence) }))
-      .filter(isStreet)
-      .map((mention) => ({ ...mention, role: getAddressRole(layout, mention, title) }));
-    if (mentions.length > 0) mentionsByName.set(name, mentions);
+  const mentions = [];
+  for (const occurrences of findStreetNames(tokens, names).values()) {
+    if (mentions.length >= MAX_MENTION_COUNT) break;
+    for (const occurrence of occurrences.slice(0, MAX_MENTIONS_PER_NAME)) {
+      const mention = { ...occurrence, ...readMention(layout, tokens, occurrence) };
+      if (isStreet(mention)) mentions.push(describeMention(layout, mention, title));
+    }
   }
-  return mentionsByName;
+  return groupRows(mentions, ({ name }) => name);
+}
+
+function describeMention(layout, mention, title) {
+  return {
+    ...mention,
+    role: getAddressRole(layout, mention, title),
+    hasExplicitLabel: hasExplicitLabel(layout, mention),
+    followsParty: followsParty(layout, mention),
+    isDate: !mention.hasStreetType && findDates(getFoldedText(layout, mention)).length > 0,
+  };
 }
 
 /** Adds the compact `names` of the street: in full, then as people shorten it ("Av. Hidalgo"). */

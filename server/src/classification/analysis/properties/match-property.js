@@ -1,8 +1,9 @@
+import { groupRows } from '@lindero/domain/collections';
 import { describeAddress } from '../fields/address.js';
-import { getLineAt } from '../layout/build-layout.js';
+import { getLineAt, isSentenceFragment } from '../layout/build-layout.js';
 import { quoteSpans } from '../layout/quotes.js';
 import { isOverlapping } from '../parsers/spans.js';
-import { findAddresses, followsParty } from './address-roles.js';
+import { findAddresses } from './address-roles.js';
 import { findConflictingKey, findKeyCandidates, normalizeKey } from './cadastral-keys.js';
 import {
   ADDRESS_PRIORITIES,
@@ -74,8 +75,9 @@ function matchKeys(codes, properties) {
 
 function decideByKey({ keyMatches, addressMatches, addresses }) {
   const subjects = addressMatches.filter(({ role }) => role !== 'party');
+  const subjectsByProperty = groupRows(subjects, (match) => match.property);
   const findMatch = (property, fit) =>
-    subjects.find((match) => match.property === property && match.fit === fit);
+    subjectsByProperty.get(property)?.find((match) => match.fit === fit);
   // Units of one building can share a key, and then the address decides.
   const isSharedKey =
     new Set(keyMatches.map(({ code }) => code.key)).size === 1 && keyMatches.length > 1;
@@ -164,7 +166,7 @@ function findAddressDoubt(evidence, match) {
   if (fit === 'similar')
     return { problem: 'El domicilio coincide solo en parte. Elige el inmueble' };
   const rivalClaim = findRivalClaim(evidence, match);
-  const isLikely = role === 'subject' || (role === 'neutral' && !followsParty(layout, mention));
+  const isLikely = role === 'subject' || (role === 'neutral' && !mention.followsParty);
   if (rivalClaim)
     return {
       problem: 'Menciona más de un domicilio. Confirma el inmueble',
@@ -180,7 +182,8 @@ function findAddressDoubt(evidence, match) {
       problem: 'El domicilio está incompleto. Confirma el inmueble',
       keepsProperty: !namesOnlyOtherTowns(layout, match),
     };
-  if (role === 'addressee' && !definition.isDeliveredToProperty)
+  const hasLostLabel = role === 'neutral' && isSentenceFragment(layout, mention);
+  if (hasLostLabel || (role === 'addressee' && !definition.isDeliveredToProperty))
     return {
       problem: 'El domicilio puede no ser el del inmueble. Confírmalo',
       keepsProperty: true,

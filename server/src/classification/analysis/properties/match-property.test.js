@@ -62,7 +62,6 @@ test.each([
   ['Av. 5 Poniente 1302', 'Av. 5 Oriente 1302, C.P. 78700'],
   ['Calle 60 491', 'Calle 62 No. 491 x 60, C.P. 78700'],
   ['Calle Roble 88, Local 4', 'Calle Roble 88, Local 14, C.P. 78700'],
-
   ['Camino al Ojo S/N, Lote 7, Manzana 2', 'Camino al Ojo S/N, Lote 2, Manzana 7, C.P. 78700'],
 ])('does not match "%s" to "%s"', (street, printed) => {
   expect(analyzeBody(`Ubicación: ${printed}`, [{ street }]).propertyId).toBeNull();
@@ -93,15 +92,21 @@ test('finds the property whatever the other rows of the portfolio hold', () => {
   );
 });
 
-test('does not take the name of a state for its capital', () => {
+test.each([
+  ['Tehuacán, Puebla', null],
+  ['Puebla, Pue.', PROPERTY.id],
+])('tells a state from its capital in "%s"', (town, expected) => {
   const property = { street: 'Calle Juárez 10', municipality: 'Puebla', state: 'Puebla' };
 
-  expect(
-    analyzeBody('Ubicación: Calle Juárez 10, Tehuacán, Puebla', [property]).propertyId,
-  ).toBeNull();
-  expect(analyzeBody('Ubicación: Calle Juárez 10, Puebla, Pue.', [property]).propertyId).toBe(
-    PROPERTY.id,
-  );
+  expect(analyzeBody(`Ubicación: Calle Juárez 10, ${town}`, [property]).propertyId).toBe(expected);
+});
+
+test('does not take a date for an address on a street that is named after that day', () => {
+  const other = { id: 'other', street: 'Calle 20 de Noviembre 427' };
+
+  const analysis = analyzeBody(`Domicilio: ${ADDRESS}\nEmisión | 20-NOV-2026`, [{}, other]);
+
+  expect(analysis).toMatchObject({ propertyId: PROPERTY.id, reviewReason: null });
 });
 
 test.each([
@@ -127,6 +132,7 @@ test.each([
   'Calle | No. exterior | No. interior\nVenustiano Carranza | 1420 |\nColonia | C.P.\nTequisquiapan | 78700',
   'Calle: Venustiano Carranza\nNúmero exterior: 1420\nColonia: Tequisquiapan\nMunicipio: Matehuala',
   'Folio | Calle\nA-77 | Av. Venustiano Carranza\nExterior | Colonia\n1420 | Tequisquiapan',
+  'Se fija el alineamiento de su predio con frente a la avenida Venustiano Carranza, colonia Tequisquiapan, a nueve metros del eje de la vialidad.\nLe corresponde el número oficial 1420, que colocará en la fachada a la vista de todos.',
   'Cuenta predial: 24020113008',
   'Clave catastral | 24 020 113 008',
 ])('finds the property in "%s"', (body) => {

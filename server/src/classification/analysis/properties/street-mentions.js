@@ -1,5 +1,6 @@
 import { getBlockLength, getBlockSpan, getLineAt } from '../layout/build-layout.js';
 import { isSameRow } from '../layout/geometry.js';
+import { getFollowingText } from '../layout/sentences.js';
 import { findParts } from './address-parts.js';
 import { isConnector, tokenizeAddress } from './address-tokens.js';
 import { readHouseNumber } from './house-numbers.js';
@@ -25,7 +26,7 @@ const TAIL_BOUNDARY_PATTERN = /domicilio|ubicacion|linda\b|colind|linderos|notif
 const FINAL_PERIOD_PATTERN = /[a-z]{4}\.$/;
 const CAPTION_PREFIX_PATTERN = /^[a-z ]{3,30}: ?/;
 const NAME_AND_NUMBER_PATTERN =
-  /^[a-z][a-z\d., ]{3,60}[a-z.,] (?:#|no\.? ?)?(?:\d{1,4}\b(?![/-]\d\d|\.\d| ?m2)|s\/n)/;
+  /^[a-z][a-z\d., ]{3,60}(?:[a-z.,] |[a-z]{3})(?:#|no\.? ?)?(?:\d{1,4}\b(?![/-]\d\d|\.\d| ?m2)|s\/n)/;
 
 /**
  * Reads the address around one occurrence of a street name: its span, the same properties as
@@ -104,14 +105,16 @@ function getHead(foldedText, tokens, startIndex) {
 function getTail(layout, tokens, lastIndex) {
   const { end } = tokens[lastIndex];
   const streetLine = getLineAt(layout, end - 1);
-  // An address in a form goes on in the next cells; one in a paragraph ends with it.
+  // An address in a form goes on in the next cells; one in a paragraph ends with it, unless the
+  // next one assigns its number.
   const isParagraph =
     getBlockLength(streetLine) >= MIN_PARAGRAPH_LENGTH &&
     FINAL_PERIOD_PATTERN.test(streetLine.block.at(-1).text);
-  const limit = Math.min(
-    end + MAX_TAIL_LENGTH,
-    isParagraph ? getBlockSpan(streetLine).end : Infinity,
+  const isAssignedLater = getFollowingText(layout, { end }, MAX_TAIL_LENGTH).includes(
+    'el numero oficial',
   );
+  const blockEnd = isParagraph && !isAssignedLater ? getBlockSpan(streetLine).end : Infinity;
+  const limit = Math.min(end + MAX_TAIL_LENGTH, blockEnd);
   const [text] = layout.folded.slice(end, limit).split(TAIL_BOUNDARY_PATTERN);
   return tokens
     .slice(lastIndex + 1, lastIndex + MAX_TAIL_LENGTH)

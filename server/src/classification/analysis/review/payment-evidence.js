@@ -13,7 +13,7 @@ const MIN_BILL_HEADING_PROMINENCE = 0.9;
 
 /** Only a completed payment prints these. */
 const PAID_PATTERN = compilePhrases(
-  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|entero (en|la|hoy)\b|\boperado/,
+  /pagad[oa]\b(?![\s:$]+0\.00| hasta)|cobrado|liquidad[oa]|enterad[oa]\b|entero (en|la)\b|\boperado/,
   /recibido[\s:]*\$|acusa recibo de \$|(importe|total) cubierto/,
   /recibi(mos|o)? de\b(?! (pago|agua|caja|ingres|cobro|predial|impuesto|servicio|consumo))/,
   /pagaste|abonaste|(recibimos|aplicamos|registramos) (su|tu|el) pago|confirmacion de pago|gracias por pagar (su|tu)|qued[oa] cubierto|gracias por (su|tu) pago/,

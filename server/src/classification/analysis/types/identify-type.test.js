@@ -106,8 +106,8 @@ test('defines every default type except "Otro"', () => {
 });
 
 test('extracts only fields that have a label', () => {
-  const keys = BUILT_IN_DEFINITIONS.flatMap(({ fields, phraseFields }) =>
-    Object.keys({ ...fields, ...phraseFields }),
+  const keys = BUILT_IN_DEFINITIONS.flatMap(({ fields, partyFields, phraseFields }) =>
+    Object.keys({ ...fields, ...partyFields, ...phraseFields }),
   );
 
   expect(Object.keys(EXTRACTED_FIELDS)).toEqual(expect.arrayContaining(keys));

@@ -11,7 +11,7 @@ export default {
     /seguro (de |contra |para )?(danos|incendio|responsabilidad civil|casa|hogar|inmueble|edificio|multiple|empresa|paquete|integral|todo riesgo|negocio|pyme|patrimonial)/,
     /(multiple|paquete) (empresarial|familiar)/,
   ],
-  issuerTitles: [/poliza/, /(numero|no|num) de poliza/],
+  issuerTitles: [/poliza/, /(numero|no|num) de poliza/, /^(tu|su|mi) poliza( no)?( \S*\d)?$/],
   declarations: [
     /esta es (tu|su) poliza/,
     /prima (neta|total|anual)|tiene contratad[oa] (la|una|el|un) (poliza|seguro)/,
