@@ -135,6 +135,12 @@ describe('routing', () => {
     },
   );
 
+  test('a search of federal law alone that finds nothing asks for the state', async () => {
+    const { details } = await askQuestion(admin, '¿Cuándo se lavan los aljibes?', 'federal');
+
+    expect(details.notice).toContain('indica el estado');
+  });
+
   test('a civil matter in a state that is not imported has no source', async () => {
     expect(await askQuestion(admin, `En Mérida, ${KEYS_QUESTION}`)).toMatchObject({
       citations: [],

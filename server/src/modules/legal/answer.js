@@ -49,8 +49,11 @@ function explainMissingAnswer(result) {
   if (result.needsOtherInstrument)
     return 'Ese tema lo regula una norma que no está en el repositorio.';
   if (result.missingStates.length > 0) return describeMissingStates(result);
-  return result.isLookup
-    ? 'Revisa el número del artículo y el nombre de la ley. Los artículos derogados no se incluyen.'
+  if (result.isLookup) {
+    return 'Revisa el número del artículo y el nombre de la ley. Los artículos derogados no se incluyen.';
+  }
+  return result.isFederalOnly
+    ? 'Busqué solo en las leyes federales. Si el tema es local, indica el estado.'
     : null;
 }
 

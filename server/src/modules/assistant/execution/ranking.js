@@ -1,5 +1,6 @@
 import { groupRows } from '@lindero/domain/collections';
 import { sumAmounts } from '@lindero/domain/money';
+import { isProcedureOpen } from '@lindero/domain/procedures';
 
 // Sorts after every calendar date.
 const NO_DATE = '9999';
@@ -60,10 +61,15 @@ export function sumRowAmounts(rows) {
   return amounts.length > 0 ? sumAmounts(amounts) : null;
 }
 
-/** Earliest first, and rows without a date last. Many rows share few dates, so it sorts the dates. */
+/** Earliest first, then closed procedures and rows without a date. Many rows share few dates. */
 export function sortRowsByDate(rows) {
-  const rowsByDate = groupRows(rows, (row) => row.date ?? NO_DATE);
+  const rowsByDate = groupRows(rows, getSortDate);
   const sortedDates = [...rowsByDate.keys()].sort();
   // Several times faster than flatMap at tens of thousands of rows.
   return [].concat(...sortedDates.map((date) => rowsByDate.get(date)));
+}
+
+function getSortDate({ kind, record, date }) {
+  const isClosed = kind === 'procedure' && !isProcedureOpen(record);
+  return date === null || isClosed ? NO_DATE : date;
 }

@@ -58,8 +58,14 @@ test('names the pending items of a review', () => {
   const { headline } = askQuestions('qué falta para la compra del Marqués').details;
 
   expect(headline).toContain(
-    '25% de avance. Pendiente: Levantamiento topográfico, Poderes del vendedor y Factibilidad de servicios',
+    '25% de avance. Pendiente: Levantamiento topográfico · Poderes del vendedor · Factibilidad de servicios',
   );
+});
+
+test('lists a closed procedure after the open ones', () => {
+  const { rows } = askQuestions('trámites').details;
+
+  expect(rows.at(-1).status).toBe('concluido');
 });
 
 test('gives the folio of a procedure', () => {

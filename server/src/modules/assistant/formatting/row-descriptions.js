@@ -15,7 +15,7 @@ import { formatCity, PROPERTY_TYPE_LABELS } from '@lindero/domain/properties';
 import { capitalizeText } from '@lindero/domain/text';
 import { listProcedureTypeIds } from '../execution/workflow-rows.js';
 import { getLocalDate } from '../local-dates.js';
-import { joinPhrases, prefixList } from './grammar.js';
+import { joinPhrases } from './grammar.js';
 
 const MAX_EVIDENCE_COUNT = 8;
 
@@ -228,10 +228,10 @@ function describeReview({ record: review, items }, property, { portfolio }) {
 
 /** Returns "listo: …" and "pendiente: …", each only if it has items. */
 export function describeReviewItems(items) {
-  const listLabels = (done) => items.filter((item) => item.done === done).map((item) => item.label);
-  const phrases = [
-    prefixList('listo:', listLabels(true)),
-    prefixList('pendiente:', listLabels(false)),
-  ];
-  return phrases.filter(Boolean);
+  const describeItems = (heading, done) => {
+    const labels = items.filter((item) => item.done === done).map((item) => item.label);
+    // A label can have commas of its own: "Dictamen estructural, si aplica".
+    return labels.length > 0 ? [`${heading}: ${labels.join(' · ')}`] : [];
+  };
+  return [...describeItems('listo', true), ...describeItems('pendiente', false)];
 }

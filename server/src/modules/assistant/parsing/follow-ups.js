@@ -1,5 +1,10 @@
 /** Completes an elliptical question ("¿y en Jalisco?") with the terms of the previous one. */
-import { FIRST_PERSON_PLURAL, PLURAL_PRONOUNS, SINGULAR_PRONOUNS } from '../lexicon/word-forms.js';
+import {
+  FIRST_PERSON_PLURAL,
+  PLURAL_PRONOUNS,
+  SINGULAR_PRONOUNS,
+  WORDS_FOR_ALL,
+} from '../lexicon/word-forms.js';
 import { tagQuestion } from './tag-question.js';
 import {
   findTerm,
@@ -21,7 +26,7 @@ const PREDICATES = ['status', 'stage', 'decision', 'negation'];
 const QUESTION_WORDS = ['ask', 'field', 'extractedField', 'group', 'category'];
 const PLURAL_QUESTION_WORDS = ['cuales', 'cuantos', 'cuantas'];
 const LAST_NUMBER = /\b(\d+|una?)\b(?!.*\d)/;
-const WHOLE_PORTFOLIO_WORDS = ['todo', 'todos', 'todas', 'general', 'portafolio'];
+const WHOLE_PORTFOLIO_WORDS = ['todo', 'general', 'portafolio', 'cartera'];
 
 /** A follow-up that has one of the `added` terms drops the previous question's `replaced` ones. */
 const REPLACEMENTS = [
@@ -54,14 +59,14 @@ export function resolveFollowUp(questionTerms, { question, previous, portfolio }
   if (omitTerms(terms, 'and', 'separator', 'ask:total', 'command').length === 0) {
     // "¿Y en todo el portafolio?" lifts the scope, "dame el detalle" repeats the question, and
     // "gracias" asks nothing.
-    const liftsScope = splitWords(question).some((word) => WHOLE_PORTFOLIO_WORDS.includes(word));
+    const liftsScope = hasAnyWord(question, [...WHOLE_PORTFOLIO_WORDS, ...WORDS_FOR_ALL]);
     if (liftsScope && hasFollowUpMarker)
       return omitTerms(previous.terms, ...SCOPE_TAGS, 'previousResult');
     if (!hasTerm(terms, 'ask:total')) return hasTerm(terms, 'command') ? previous.terms : [];
   }
 
   const usesPronoun = refersToPreviousProperties(terms, question, previous);
-  const isFollowUp = hasFollowUpMarker || usesPronoun || isElliptical(terms, previous);
+  const isFollowUp = hasFollowUpMarker || usesPronoun || isElliptical(terms, question, previous);
   if (!isFollowUp || isSelfContained(terms)) return terms;
 
   const narrowsResult = hasTerm(questionTerms, 'reference');
@@ -78,6 +83,10 @@ export function resolveFollowUp(questionTerms, { question, previous, portfolio }
     expandBareNumber(terms, previous.terms, portfolio),
     narrowsResult,
   );
+}
+
+function hasAnyWord(question, words) {
+  return splitWords(question).some((word) => words.includes(word));
 }
 
 function isScopeOnly(terms) {
@@ -97,11 +106,10 @@ function refersToPreviousProperties(terms, question, previous) {
     hasTerm(terms, ...SCOPE_TAGS, 'noun:property', 'person') ||
     (hasTerm(terms, 'ask:who') && hasTerm(terms, 'order', 'status', 'negation'));
   if (hasOwnReferent) return false;
-  const usesAny = (pronouns) => splitWords(question).some((word) => pronouns.includes(word));
   if (previous.propertyIds.length > 1)
-    return usesAny(PLURAL_PRONOUNS) && hasTerm(previous.terms, ...SCOPE_TAGS);
+    return hasAnyWord(question, PLURAL_PRONOUNS) && hasTerm(previous.terms, ...SCOPE_TAGS);
   const wasOneProperty = previous.propertyIds.length === 1 || hasTerm(previous.terms, 'property');
-  return wasOneProperty && (usesAny(SINGULAR_PRONOUNS) || namesOneRow(terms));
+  return wasOneProperty && (hasAnyWord(question, SINGULAR_PRONOUNS) || namesOneRow(terms));
 }
 
 /** "¿Quién lleva la renovación?", "¿cuándo vence el seguro?" */
@@ -115,7 +123,11 @@ function namesOneRow(terms) {
 }
 
 /** "En Jalisco", "¿cuánto suman?", "¿cuáles están vencidas?" */
-function isElliptical(terms, previous) {
+function isElliptical(terms, question, previous) {
+  // "¿Cómo va todo?" and "¿qué es lo próximo?" stand alone, unlike "¿cuánto suma todo?".
+  if (hasAnyWord(question, WHOLE_PORTFOLIO_WORDS) && !hasTerm(terms, 'ask:amount', 'ask:total'))
+    return false;
+  if (hasPreviousWord(findTerm(terms, 'order:next'), 'lo')) return false;
   if (isScopeOnly(terms))
     return !hasTerm(terms, 'property') || findTerm(terms, 'property').precedingText !== '';
   if (hasTerm(terms, 'ask:summary', 'ask:urgent', 'property', 'self')) return false;
@@ -132,7 +144,7 @@ function isElliptical(terms, previous) {
 
 /** True for "¿cuáles vencen?" and "¿cuántos son prediales?", false for "¿cuáles prediales vencen?". */
 function omitsNoun(terms) {
-  const [firstTerm, secondTerm] = omitTerms(terms, 'separator');
+  const [firstTerm, secondTerm] = omitTerms(terms, 'separator', 'order');
   if (!hasText(firstTerm, 'cual', ...PLURAL_QUESTION_WORDS)) return false;
   if (!isTerm(secondTerm, 'noun', 'documentType')) return true;
   return ['son', 'son de'].includes(secondTerm.precedingText);
@@ -159,6 +171,11 @@ function changesSubject(terms, previousTerms) {
   const noun = findTerm(terms, ...WORKFLOW_NOUNS);
   if (noun) return !hasTerm(previousTerms, `noun:${noun.value}`);
   if (hasTerm(terms, 'noun:document') && wasAboutWork) return true;
+  if (hasTerm(terms, 'ask:percent') && !wasAboutReview) return true;
+  // "¿Cuáles tienen seguro?" does not continue with the status of "¿a cuáles les falta algo?".
+  const asksWhichHave =
+    hasText(findTerm(terms, 'which', 'ask'), ...PLURAL_QUESTION_WORDS) && hasTerm(terms, 'with');
+  if (asksWhichHave && hasTerm(terms, 'documentType')) return true;
 
   if (!hasPredicate(terms) || hasTerm(terms, 'order', 'ask:when')) return false;
   if (hasTerm(terms, 'documentType', 'noun:document')) return true;

@@ -60,6 +60,7 @@ export async function createSearchEngine(index) {
     return {
       matches: findMatches(question, scope).slice(0, MAX_MATCH_COUNT).map(serializeMatch),
       isScoped: scope.jurisdictions !== null,
+      isFederalOnly: scope.jurisdictions?.length === 1,
       missingStates: scope.missingStates,
       isLookup: question.article !== null,
       needsOtherInstrument: question.needsOtherInstrument,
