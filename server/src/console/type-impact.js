@@ -11,21 +11,25 @@ export function computeTypeImpact(portfolio, changedType) {
     defaultLeadDays: portfolio.organization.defaultLeadDays,
     today: portfolio.today,
   });
-  const comparisons = portfolio.properties.map((property) => {
+  const allPreviousSlots = [];
+  const allNextSlots = [];
+  let affectedSlotCount = 0;
+  let affectedPropertyCount = 0;
+  for (const property of portfolio.properties) {
     const previousSlots = property.slots.filter(({ typeId }) => typeId === changedType.id);
-    const documents = previousSlots.flatMap(({ document }) => document ?? []);
+    const documents = previousSlots.map(({ document }) => document).filter(Boolean);
     const nextSlots = buildSlots(property, documents);
-    return {
-      previousSlots,
-      nextSlots,
-      affectedCount: countAffectedSlots(previousSlots, nextSlots),
-    };
-  });
+    const affectedCount = countAffectedSlots(previousSlots, nextSlots);
+    affectedSlotCount += affectedCount;
+    if (affectedCount > 0) affectedPropertyCount += 1;
+    allPreviousSlots.push(...previousSlots);
+    allNextSlots.push(...nextSlots);
+  }
   return {
-    affectedSlotCount: comparisons.reduce((total, { affectedCount }) => total + affectedCount, 0),
-    affectedPropertyCount: comparisons.filter(({ affectedCount }) => affectedCount > 0).length,
-    previousCounts: countSlotStatuses(comparisons.flatMap(({ previousSlots }) => previousSlots)),
-    nextCounts: countSlotStatuses(comparisons.flatMap(({ nextSlots }) => nextSlots)),
+    affectedSlotCount,
+    affectedPropertyCount,
+    previousCounts: countSlotStatuses(allPreviousSlots),
+    nextCounts: countSlotStatuses(allNextSlots),
   };
 }
 
@@ -43,14 +47,9 @@ export function getUnchangedImpact(portfolio, documentType) {
 }
 
 function countAffectedSlots(previousSlots, nextSlots) {
-  const listUnmatchedSlots = (slots, otherSlots) =>
-    slots.filter((slot) => !otherSlots.some((other) => isSameSlot(slot, other)));
-  const unmatchedSlots = [
-    ...listUnmatchedSlots(previousSlots, nextSlots),
-    ...listUnmatchedSlots(nextSlots, previousSlots),
-  ];
-  // A changed slot is unmatched on both sides, and counts once.
-  return new Set(unmatchedSlots.map(({ document }) => document)).size;
+  const isChangedOrRemoved = (slot) => !nextSlots.some((other) => isSameSlot(slot, other));
+  const isAdded = (slot) => !previousSlots.some((other) => other.document === slot.document);
+  return previousSlots.filter(isChangedOrRemoved).length + nextSlots.filter(isAdded).length;
 }
 
 function isSameSlot(first, second) {

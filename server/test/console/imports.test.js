@@ -99,9 +99,9 @@ describe('bulk upload', () => {
 
   test('skips a copy unless its path names another property', async () => {
     await createProperty(admin, { name: 'Torre Niza' });
-    await createProperty(admin, { name: 'Plaza Sur' });
     const bytes = createPdfBytes();
     await uploadFiles(consoleClient, [{ path: 'Torre Niza/póliza.pdf', bytes }]);
+    await createProperty(admin, { name: 'Plaza Sur' });
     const paths = [
       'Torre Niza/copia.pdf',
       'Varios/póliza.pdf',

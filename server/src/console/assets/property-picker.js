@@ -105,7 +105,10 @@ async function handleKey(event) {
 }
 
 searchInput.addEventListener('keydown', handleKey);
-searchInput.addEventListener('click', startSearch);
+searchInput.addEventListener('click', () => {
+  if (idInput.value) searchInput.select();
+  startSearch();
+});
 searchInput.addEventListener('focus', () => searchInput.select());
 searchInput.addEventListener('input', () => {
   idInput.value = '';

@@ -30,20 +30,22 @@ const impactFormSchema = z.preprocess(
 );
 
 export function registerDocumentTypeRoutes(server, context) {
+  const loadPortfolio = ({ actor }) => context.portfolioCache.loadPortfolio(actor.orgId);
+
   async function loadType({ actor, params }) {
-    const portfolio = await context.portfolioCache.loadPortfolio(actor.orgId);
-    const documentType =
-      params.id === NEW_TYPE.id ? NEW_TYPE : portfolio.documentTypesById.get(params.id);
+    if (params.id === NEW_TYPE.id) return NEW_TYPE;
+    const documentTypes = await listDocumentTypes(context, actor);
+    const documentType = documentTypes.find(({ id }) => id === params.id);
     if (!documentType) throw createNotFoundError('No encontramos ese tipo de documento');
-    return { portfolio, documentType };
+    return documentType;
   }
 
   async function renderTypeForm(reply, form) {
-    const { portfolio, documentType } = await loadType(reply.request);
+    const documentType = await loadType(reply.request);
     return renderAdminPage(context, reply, 'document-type', {
       documentType,
       canBeRequired: documentType.key !== OTHER_TYPE_KEY,
-      impact: getUnchangedImpact(portfolio, documentType),
+      impact: getUnchangedImpact(await loadPortfolio(reply.request), documentType),
       values: {
         ...documentType,
         keywords: documentType.keywords.join(', '),
@@ -62,10 +64,10 @@ export function registerDocumentTypeRoutes(server, context) {
   server.get('/document-types/:id', TYPE_OPTIONS, (request, reply) => renderTypeForm(reply));
 
   server.post('/document-types/:id/impact', TYPE_OPTIONS, async (request, reply) => {
-    const { portfolio, documentType } = await loadType(request);
+    const documentType = await loadType(request);
     const changedType = { ...documentType, ...impactFormSchema.parse(request.body) };
     return renderFragment(reply, 'type-impact', {
-      impact: computeTypeImpact(portfolio, changedType),
+      impact: computeTypeImpact(await loadPortfolio(request), changedType),
     });
   });
 
@@ -74,7 +76,7 @@ export function registerDocumentTypeRoutes(server, context) {
       schema: typeFormSchema,
       renderForm: (form) => renderTypeForm(reply, form),
       async submit(fields) {
-        const { documentType } = await loadType(request);
+        const documentType = await loadType(request);
         await saveType(context, request.actor, documentType, fields);
         return redirectWithFlash(
           reply,

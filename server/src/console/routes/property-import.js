@@ -8,7 +8,10 @@ import {
   importProperties,
   previewPropertyImport,
 } from '../../modules/imports/property-import-service.js';
-import { getPropertyTemplate, TEMPLATE_COLUMNS } from '../../modules/imports/property-template.js';
+import {
+  createPropertyTemplate,
+  TEMPLATE_COLUMNS,
+} from '../../modules/imports/property-template.js';
 import { receiveSpreadsheet } from '../../modules/imports/spreadsheet-receiver.js';
 import { renderAdminPage, renderFragment } from '../rendering.js';
 
@@ -31,7 +34,7 @@ export function registerPropertyImportRoutes(server, context) {
     sendDownload(reply, {
       fileName: 'Plantilla de inmuebles.xlsx',
       mimeType: WORKBOOK_MIME_TYPE,
-      body: await getPropertyTemplate(),
+      body: await createPropertyTemplate(),
     }),
   );
 

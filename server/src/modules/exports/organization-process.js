@@ -1,4 +1,5 @@
 /** The child process of organization-service.js. Writes the ZIP of `orgId` to standard output. */
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { systemClock } from '../../adapters/clock.js';
 import { createDatabase } from '../../adapters/database.js';
@@ -15,7 +16,8 @@ try {
   const database = await createDatabase(config.DATABASE_URL, logger);
   const storage = createStorage(config.STORAGE_DIRECTORY);
   const context = { logger, database, storage, clock: systemClock };
-  await pipeline(createOrganizationZip(context, orgId), process.stdout);
+  // zip-stream emits each header field separately. Iterating joins them into fewer writes.
+  await pipeline(Readable.from(createOrganizationZip(context, orgId)), process.stdout);
   await database.close();
 } catch (error) {
   logger.error({ err: error, orgId }, 'Organization export failed');

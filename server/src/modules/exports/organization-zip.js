@@ -50,7 +50,8 @@ async function addTableFiles(zip, transaction, orgId) {
   };
   async function* readBatches(table) {
     for await (const rows of fetchRowBatches(transaction, orgId, table)) {
-      keptRows[table]?.push(...rows);
+      // V8 stores a wide query row as a hash table. A parsed copy is much smaller.
+      keptRows[table]?.push(...JSON.parse(JSON.stringify(rows)));
       yield rows;
     }
   }
@@ -71,10 +72,15 @@ async function* serializeJsonArray(rowBatches) {
   let separator = '';
   yield '[';
   for await (const rows of rowBatches) {
-    yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
+    yield separator + rows.map(serializeRow).join(',\n');
     separator = ',\n';
   }
   yield ']';
+}
+
+/** `foldedSummary` is a generated column that exists only for searching. */
+function serializeRow({ foldedSummary, ...row }) {
+  return JSON.stringify(row);
 }
 
 function listStoredFiles({ documents, properties, documentTypes }) {

@@ -25,7 +25,7 @@ export async function exportReportPdf(context, actor) {
   const body = await renderInThread(PDF_RENDERER_URL, {
     organizationName: portfolio.organization.name,
     report,
-    tables: buildReportTables(portfolio, report),
+    tables: await buildReportTables(portfolio, report),
   });
   return { fileName: getReportFileName(report.today), mimeType: 'application/pdf', body };
 }

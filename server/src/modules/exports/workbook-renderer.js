@@ -17,7 +17,7 @@ const CELL_BUILDERS = {
   date: (value) => ({ type: Date, value: new Date(value), format: 'dd/mm/yyyy' }),
 };
 
-/** The worker thread's half of `createWorkbook`. */
+/** Writes the sheets that `createWorkbook` evaluated. It runs in a worker thread for large ones. */
 export default function renderWorkbook(sheets) {
   return writeExcelFile(sheets.map(buildSheet)).toBuffer();
 }

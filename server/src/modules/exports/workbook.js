@@ -3,7 +3,7 @@ import { renderInThread } from './render-pool.js';
 
 const RENDERER_URL = new URL('workbook-renderer.js', import.meta.url);
 const DEFAULT_COLUMN_WIDTH = 16;
-const ROW_BATCH_SIZE = 500;
+const ROW_BATCH_SIZE = 250;
 
 /**
  * Resolves to the bytes of an XLSX file. A sheet is `{ name, columns, rows }`, and a column is
@@ -12,7 +12,12 @@ const ROW_BATCH_SIZE = 500;
  * `rows` is any iterable. A null or undefined value leaves its cell empty.
  */
 export async function createWorkbook(sheets) {
-  return renderInThread(RENDERER_URL, await Promise.all(sheets.map(evaluateSheet)));
+  const evaluatedSheets = await Promise.all(sheets.map(evaluateSheet));
+  const isLarge = evaluatedSheets.some(({ valueBatches }) => valueBatches.length > 1);
+  if (isLarge) return renderInThread(RENDERER_URL, evaluatedSheets);
+  // Starting a thread takes much longer than rendering one batch.
+  const { default: renderWorkbook } = await import('./workbook-renderer.js');
+  return renderWorkbook(evaluatedSheets);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
 import { groupRows } from '@lindero/domain/collections';
+import { LRUCache } from 'lru-cache';
 import { fetchDocumentTypes } from '../document-types/repository.js';
 import { createDocument } from '../documents/upload-service.js';
 import { fetchPropertyAddresses } from '../properties/repository.js';
@@ -19,7 +20,8 @@ import {
   updateEntry,
 } from './batch-repository.js';
 import { decideEntryState } from './entry-rules.js';
-import { createPathHintFinder } from './path-hints.js';
+import { createPathHintFinder, indexPropertyPhrases } from './path-hints.js';
+import { fetchPropertiesVersion } from './property-repository.js';
 
 const LISTED_BATCH_COUNT = 10;
 // Sending the same bytes again cannot change these refusals.
@@ -29,6 +31,9 @@ const PERMANENT_ERROR_CODES = [
   'unsupported_file',
   'property_archived',
 ];
+
+// A batch arrives in many requests, and indexing every property is most of the work of each.
+const propertyIndexesByOrgId = new LRUCache({ max: 10 });
 
 /** Continues the actor's interrupted batch of that name and size, so that both share a report. */
 export function openBatch({ database, clock }, actor, { name, fileCount }) {
@@ -50,7 +55,7 @@ export function addEntries({ database }, { orgId }, batchId, files) {
   return database.withOrgTransaction(orgId, async (transaction) => {
     await fetchBatch(transaction, orgId, batchId);
     const findPathHints = createPathHintFinder({
-      properties: await fetchPropertyAddresses(transaction, orgId),
+      propertyIndex: await loadPropertyIndex(transaction, orgId),
       documentTypes: await fetchDocumentTypes(transaction, orgId),
     });
     const storedCopies = await fetchStoredCopies(
@@ -115,6 +120,15 @@ export function getBatchReport({ database }, { orgId }, batchId, filters) {
     batch: await loadOutcomeCounts(transaction, await fetchBatch(transaction, orgId, batchId)),
     page: await fetchEntryPage(transaction, orgId, batchId, filters),
   }));
+}
+
+async function loadPropertyIndex(transaction, orgId) {
+  const version = await fetchPropertiesVersion(transaction, orgId);
+  const cachedEntry = propertyIndexesByOrgId.get(orgId);
+  if (cachedEntry?.version === version) return cachedEntry.index;
+  const index = indexPropertyPhrases(await fetchPropertyAddresses(transaction, orgId));
+  propertyIndexesByOrgId.set(orgId, { version, index });
+  return index;
 }
 
 async function findInterruptedBatch(transaction, orgId, criteria) {

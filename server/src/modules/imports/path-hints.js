@@ -25,12 +25,16 @@ const MAX_PHRASE_TOKEN_COUNT = 16;
 // A shorter cadastral key could be a year or a date.
 const MIN_KEY_LENGTH = 9;
 
+/** Returns the `propertyIndex` of `createPathHintFinder`. */
+export function indexPropertyPhrases(properties) {
+  return indexPhrases(properties, listPropertyPhrases);
+}
+
 /**
  * Returns a function from a relative file path to the `{ propertyId, typeId }` that it names. The
  * deepest segment that names any decides; an id is null when that segment names several.
  */
-export function createPathHintFinder({ properties, documentTypes }) {
-  const propertyIndex = indexPhrases(properties, listPropertyPhrases);
+export function createPathHintFinder({ propertyIndex, documentTypes }) {
   const typeIndex = indexPhrases(
     documentTypes.filter(({ key }) => key !== OTHER_TYPE_KEY),
     listTypePhrases,

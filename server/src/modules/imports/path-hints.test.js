@@ -1,17 +1,19 @@
 import { DEFAULT_DOCUMENT_TYPES } from '@lindero/domain/document-types';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createPathHintFinder } from './path-hints.js';
+import { createPathHintFinder, indexPropertyPhrases } from './path-hints.js';
+
+const PROPERTIES = [
+  { id: 'niza', name: 'Torre Niza', cadastralKey: '011-204-17-000' },
+  { id: 'azul', name: 'Torre Agua Azul' },
+  { id: 'apodaca', name: 'Nave Apodaca' },
+  { id: 'apodaca-2', name: 'Nave Apodaca 2' },
+  { id: 'leon', name: 'Sucursal Centro', municipality: 'León' },
+  { id: 'tepic', name: 'Sucursal Centro', municipality: 'Tepic' },
+].map((property) => ({ municipality: 'Monterrey', ...property }));
 
 const findPathHints = createPathHintFinder({
-  properties: [
-    { id: 'niza', name: 'Torre Niza', cadastralKey: '011-204-17-000' },
-    { id: 'azul', name: 'Torre Agua Azul' },
-    { id: 'apodaca', name: 'Nave Apodaca' },
-    { id: 'apodaca-2', name: 'Nave Apodaca 2' },
-    { id: 'leon', name: 'Sucursal Centro', municipality: 'León' },
-    { id: 'tepic', name: 'Sucursal Centro', municipality: 'Tepic' },
-  ].map((property) => ({ municipality: 'Monterrey', ...property })),
+  propertyIndex: indexPropertyPhrases(PROPERTIES),
   documentTypes: [
     ...DEFAULT_DOCUMENT_TYPES.map(({ key, name }) => ({ id: key, key, name, keywords: [] })),
     { id: 'custom', key: null, name: 'Permiso de anuncio', keywords: ['espectacular'] },

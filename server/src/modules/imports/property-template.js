@@ -24,15 +24,8 @@ export const TEMPLATE_COLUMNS = [
   },
 ];
 
-let templateBytes;
-
-export async function getPropertyTemplate() {
-  templateBytes ??= await createPropertyTemplate();
-  return templateBytes;
-}
-
 /** The examples have a sheet of their own, so that nobody imports one by mistake. */
-function createPropertyTemplate() {
+export function createPropertyTemplate() {
   return createWorkbook([
     {
       name: 'Inmuebles',

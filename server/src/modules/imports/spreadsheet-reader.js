@@ -14,7 +14,7 @@ import {
 const MAX_UNZIPPED_BYTES = 60 * 1024 ** 2;
 const MAX_CELL_COUNT = 10_000_000;
 // Leaves room for titles, subtotals and blank rows between the properties.
-const MAX_CSV_ROW_COUNT = 5 * MAX_PROPERTY_ROW_COUNT;
+const MAX_SHEET_ROW_COUNT = 5 * MAX_PROPERTY_ROW_COUNT;
 const FILLED_CELL_PATTERN = /<c r="([A-Z]+)(\d+)"[^<>/]*>/g;
 const CSV_DELIMITERS = [',', ';', '\t', '|'];
 // Excel writes up to a million empty rows when whole columns have a format.
@@ -42,7 +42,7 @@ export async function readSheets(bytes, scoreHeader) {
 
 async function readWorkbookSheets(bytes) {
   try {
-    if (sumUnzippedBytes(bytes) <= MAX_UNZIPPED_BYTES && countCells(bytes) <= MAX_CELL_COUNT) {
+    if (sumUnzippedBytes(bytes) <= MAX_UNZIPPED_BYTES && areSheetsWithinLimits(bytes)) {
       const sheets = await readWorkbook(bytes);
       return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data }));
     }
@@ -65,19 +65,21 @@ function sumUnzippedBytes(bytes) {
 }
 
 /** The reader fills every gap, so one stray value in XFD1048576 makes 17 billion cells. */
-function countCells(bytes) {
+function areSheetsWithinLimits(bytes) {
   const sheets = unzipSync(bytes, { filter: ({ name }) => name.startsWith('xl/worksheets/') });
-  return Object.values(sheets).reduce((total, sheet) => total + countSheetCells(sheet), 0);
+  const sizes = Object.values(sheets).map(measureSheet);
+  const cellCount = sizes.reduce((total, size) => total + size.rowCount * size.columnCount, 0);
+  return cellCount <= MAX_CELL_COUNT && sizes.every((size) => size.rowCount <= MAX_SHEET_ROW_COUNT);
 }
 
-function countSheetCells(sheetBytes) {
+function measureSheet(sheetBytes) {
   let rowCount = 0;
   let columnCount = 0;
   for (const [, letters, rowNumber] of strFromU8(sheetBytes).matchAll(FILLED_CELL_PATTERN)) {
     rowCount = Math.max(rowCount, Number(rowNumber));
     columnCount = Math.max(columnCount, parseColumnNumber(letters));
   }
-  return rowCount * columnCount;
+  return { rowCount, columnCount };
 }
 
 /** "A" is 1, and "AA" is 27. */
@@ -90,16 +92,21 @@ function readCsvRows(bytes, scoreHeader) {
     .replace(TRAILING_EMPTY_CELLS_PATTERN, '')
     .replace(/\r\n?/g, '\n');
   const scores = CSV_DELIMITERS.map((delimiter) => {
-    const { data } = Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    const { data } = parseCsv(text, delimiter, HEADER_SEARCH_ROW_COUNT);
     return Math.max(0, ...data.map(scoreHeader));
   });
   const delimiter = CSV_DELIMITERS[scores.indexOf(Math.max(...scores))];
-  const { data, errors } = Papa.parse(text, { delimiter, preview: MAX_CSV_ROW_COUNT + 1 });
-  if (data.length > MAX_CSV_ROW_COUNT) throw createValidationError(TOO_MANY_ROWS_MESSAGE);
+  const { data, errors } = parseCsv(text, delimiter, MAX_SHEET_ROW_COUNT + 1);
+  if (data.length > MAX_SHEET_ROW_COUNT) throw createValidationError(TOO_MANY_ROWS_MESSAGE);
   if (errors.length > 0) {
     throw createValidationError(
       `La fila ${errors[0].row + 1} tiene comillas sin cerrar o fuera de lugar`,
     );
   }
   return data;
+}
+
+function parseCsv(text, delimiter, maxRowCount) {
+  // The fast mode splits the whole text into lines before it applies `preview`.
+  return Papa.parse(text, { delimiter, preview: maxRowCount, fastMode: false });
 }

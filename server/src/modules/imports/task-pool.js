@@ -1,4 +1,5 @@
 import Tinypool from 'tinypool';
+import { WASM_MEMORY_LIMIT_OPTION } from '../../classification/reading/limits.js';
 
 const MAX_PROCESS_COUNT = 2;
 const MAX_HEAP_MEGABYTES = 320;
@@ -14,7 +15,7 @@ export function createTaskPool(clock) {
     filename: new URL('isolated-tasks.js', import.meta.url).href,
     runtime: 'child_process',
     serialization: 'advanced',
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`, WASM_MEMORY_LIMIT_OPTION],
     // The child parses untrusted files, so it does not inherit the server's secrets.
     env: {},
     minThreads: 0,

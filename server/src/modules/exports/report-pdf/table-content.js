@@ -3,6 +3,7 @@
  * `{ header, width, align }`, and those without a `width` share the remaining space. A cell is
  * `{ text, color }`, or `{ segments }` for a bar.
  */
+import { setImmediate } from 'node:timers/promises';
 import { formatDate } from '@lindero/domain/date-formatting';
 import { formatDocumentTitle } from '@lindero/domain/documents';
 import { formatMxn } from '@lindero/domain/money';
@@ -23,27 +24,26 @@ const MAX_ROW_COUNT = 25;
 const PROPERTY_COLUMN = { header: 'Inmueble' };
 const DUE_DATE_COLUMN = { header: 'Fecha límite', width: 76 };
 
-/** Returns the tables that have rows. */
-export function buildReportTables(portfolio, report) {
-  const lastWindow = report.expiryWindows.at(-1);
-  return [
+const TABLE_BUILDERS = [
+  ({ report }) =>
     buildGroupTable('En regla por tipo de documento', 'Documento', report.documentTypes),
-    buildGroupTable('En regla por estado', 'Estado', report.states),
-    buildPropertyTable(portfolio),
-    buildSlotTable(portfolio, {
-      title: 'Documentos vencidos',
-      caption: 'Documentos obligatorios, desde el vencimiento más antiguo.',
-      filter: { statuses: ['vencido'] },
-    }),
-    buildSlotTable(portfolio, {
-      title: `Vencen en los próximos ${lastWindow.label}`,
-      caption: 'Documentos obligatorios y no obligatorios, desde el más próximo.',
-      filter: lastWindow.filter,
-    }),
-    buildMissingSlotTable(portfolio),
-    buildProcedureTable(portfolio),
-    buildReviewTable(report),
-  ].filter(({ rows }) => rows.length > 0);
+  ({ report }) => buildGroupTable('En regla por estado', 'Estado', report.states),
+  ({ portfolio }) => buildPropertyTable(portfolio),
+  ({ portfolio }) => buildExpiredSlotTable(portfolio),
+  ({ portfolio, report }) => buildExpiringSlotTable(portfolio, report.expiryWindows.at(-1)),
+  ({ portfolio }) => buildMissingSlotTable(portfolio),
+  ({ portfolio }) => buildProcedureTable(portfolio),
+  ({ report }) => buildReviewTable(report),
+];
+
+/** Resolves to the tables that have rows. Other requests run between two tables. */
+export async function buildReportTables(portfolio, report) {
+  const tables = [];
+  for (const buildTable of TABLE_BUILDERS) {
+    await setImmediate();
+    tables.push(buildTable({ portfolio, report }));
+  }
+  return tables.filter(({ rows }) => rows.length > 0);
 }
 
 /** Builds a table from the first MAX_ROW_COUNT `items`. Its caption says when there are more. */
@@ -105,6 +105,22 @@ function buildComplianceRow(label, statusCounts) {
     { segments },
     { text: `${getCompliancePercent(statusCounts)}%` },
   ];
+}
+
+function buildExpiredSlotTable(portfolio) {
+  return buildSlotTable(portfolio, {
+    title: 'Documentos vencidos',
+    caption: 'Documentos obligatorios, desde el vencimiento más antiguo.',
+    filter: { statuses: ['vencido'] },
+  });
+}
+
+function buildExpiringSlotTable(portfolio, { label, filter }) {
+  return buildSlotTable(portfolio, {
+    title: `Vencen en los próximos ${label}`,
+    caption: 'Documentos obligatorios y no obligatorios, desde el más próximo.',
+    filter,
+  });
 }
 
 function buildSlotTable(portfolio, { filter, ...table }) {
