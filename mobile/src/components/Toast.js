@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { COMPACT_FONT_SCALE, GUTTER, RADIUS, SPACING } from '../constants/layout.js';
+import { useHasLargeText } from '../lib/useHasLargeText.js';
 import { createStyles } from '../styles/createStyles.js';
 import { layoutStyles } from '../styles/layoutStyles.js';
 import { useShowToast, useVisibleToast } from './ToastProvider.js';
@@ -15,6 +16,7 @@ export function Toast({ bottomInset = 0 }) {
   const styles = useStyles();
   const toast = useVisibleToast();
   const showToast = useShowToast();
+  const hasLargeText = useHasLargeText();
   if (!toast) return null;
 
   const { text, tone = 'success', action } = toast;
@@ -34,7 +36,7 @@ export function Toast({ bottomInset = 0 }) {
           onPress={dismissToast}
           style={[layoutStyles.row, styles.message]}
         >
-          <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+          {!(action && hasLargeText) && <IconTile icon={TONE_ICONS[tone]} tone={tone} />}
           <AppText
             variant="control"
             color="onDark"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { SPACING } from '../../constants/layout.js';
 import { TEXT_VARIANTS } from '../../constants/typography.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { useTheme } from '../../styles/ThemeProvider.js';
 import { FieldFrame, useFieldStyles } from './FieldFrame.js';
@@ -11,6 +12,7 @@ import { Icon } from './Icon.js';
 export function TextField({
   label,
   isLabelHidden,
+  placeholder,
   error,
   footer,
   icon,
@@ -25,6 +27,8 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Large text would clip the placeholder, and a visible label already names the field.
+  const isPlaceholderHidden = useHasLargeText() && !isLabelHidden;
 
   function handleFocus() {
     setIsFocused(true);
@@ -44,6 +48,7 @@ export function TextField({
         {icon && <Icon name={icon} size={19} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          placeholder={isPlaceholderHidden ? undefined : placeholder}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}

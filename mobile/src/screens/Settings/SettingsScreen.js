@@ -15,6 +15,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow.js';
 import { useConfirmSignOut } from '../../components/useConfirmSignOut.js';
 import { useRunAction } from '../../components/useRunAction.js';
 import { usePreference } from '../../lib/services.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
 import { AlertSettings } from '../Alerts/AlertSettings.js';
 import { DownloadSettings } from '../Document/DownloadSettings.js';
@@ -51,9 +52,10 @@ export function SettingsScreen() {
 function ProfileCard() {
   const user = useCurrentUser();
   const { organization } = usePortfolio();
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.profile}>
-      <Avatar displayName={user.displayName} size="large" />
+      {!hasLargeText && <Avatar displayName={user.displayName} size="large" />}
       <View style={layoutStyles.fill}>
         <AppText variant="title">{user.displayName}</AppText>
         <AppText variant="secondary">{user.email}</AppText>

@@ -43,6 +43,7 @@ export function CodeForm({ email, linkCode = '', onBack }) {
         label={`Código de ${MAGIC_CODE_LENGTH} dígitos`}
         inputMode="numeric"
         autoComplete="one-time-code"
+        autoFocus={!linkCode}
         style={styles.code}
         {...form.getTextFieldProps('code')}
         onSubmitEditing={form.submitForm}

@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandPanel } from '../../components/BrandPanel.js';
 import { SPACING } from '../../constants/layout.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { CodeForm } from './CodeForm.js';
 import { PasswordForm } from './PasswordForm.js';
@@ -18,6 +19,7 @@ export function SignInScreen({ hasSessionExpired }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const [step, setStep] = useState({ name: 'password', email: '' });
   useMagicLinkListener(({ email, code }) => setStep({ name: 'code', email, code }));
 
@@ -30,7 +32,7 @@ export function SignInScreen({ hasSessionExpired }) {
       contentContainerStyle={styles.content}
     >
       <BrandPanel
-        hasLogo={height >= MIN_HEIGHT_WITH_LOGO}
+        hasLogo={height >= MIN_HEIGHT_WITH_LOGO && !hasLargeText}
         style={[styles.brand, { paddingTop: top + SPACING.sm }]}
       />
       <View style={[styles.panel, { paddingBottom: bottom + SPACING.md }]}>
