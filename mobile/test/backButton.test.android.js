@@ -1,5 +1,5 @@
 import { createAdmin, createPdfBytes, createProperty } from '@lindero/dev/testing/fixtures';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { pressBackButton } from './support/backButton.js';
 import {
@@ -51,6 +51,30 @@ test('back returns from the emailed code to the password form', async () => {
   await pressBackButton();
 
   expect(screen.getByText('Inicia sesión')).toBeOnTheScreen();
+});
+
+describe('with a property opened from a search', () => {
+  const SEARCH_LABEL = 'Buscar inmueble o documento';
+
+  beforeEach(async () => {
+    await renderSignedInApp(admin);
+    fireEvent(screen.getByLabelText(SEARCH_LABEL), 'focus');
+    await typeText(SEARCH_LABEL, 'pl');
+    await pressControl(/^Plaza Los Fresnos/);
+  });
+
+  test('back returns to the search', async () => {
+    await pressBackButton();
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('pl');
+  });
+
+  test('a second back closes the search', async () => {
+    await pressBackButton();
+    await pressBackButton();
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  });
 });
 
 describe("with a property's form open", () => {

@@ -25,6 +25,14 @@ describe('an empty form', () => {
     expect(screen.getByText('Revisa los campos marcados')).toBeOnTheScreen();
   });
 
+  test('finds a state by its abbreviation', async () => {
+    await pressControl(/^Estado:/);
+
+    await typeText('Buscar', 'cdmx');
+
+    expect(screen.getByRole('radio')).toHaveTextContent('Ciudad de México');
+  });
+
   test('asks before discarding changes', async () => {
     await typeText('Nombre', 'Torre Niza');
 

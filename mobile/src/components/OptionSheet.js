@@ -13,7 +13,10 @@ import { SearchField } from './ui/SearchField.js';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 9;
 
-/** Closes with the chosen one of `options`, which are `{ value, label, description?, icon? }`. */
+/**
+ * Closes with the chosen one of `options`, which are `{ value, label, description?, icon? }`. A
+ * search also matches an option's `aliases`.
+ */
 export function OptionSheet({ title, options, selectedValue, onClose }) {
   const hasSearch = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const renderOption = (option) => (
@@ -47,17 +50,23 @@ export function OptionSheet({ title, options, selectedValue, onClose }) {
 function SearchableOptions({ options, renderOption }) {
   const [searchText, setSearchText] = useState('');
   const optionTexts = useMemo(
-    () => options.map(({ label, description = '' }) => normalizeText(`${label} ${description}`)),
+    () =>
+      options.map(({ label, description, aliases = [] }) =>
+        normalizeText([label, description, ...aliases].join(' ')),
+      ),
     [options],
   );
-  const query = normalizeText(searchText);
+  const words = normalizeText(searchText).split(' ');
+  const matchingOptions = options.filter((_, index) =>
+    words.every((word) => optionTexts[index].includes(word)),
+  );
   return (
     <>
       <View style={layoutStyles.gutter}>
         <SearchField placeholder="Buscar" value={searchText} onChange={setSearchText} />
       </View>
       <FlashList
-        data={options.filter((_, index) => optionTexts[index].includes(query))}
+        data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         ItemSeparatorComponent={Divider}

@@ -7,10 +7,10 @@ import { useScrollProps } from './useScrollProps.js';
 export const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** A virtualized screen body. `items` have an `id`, and `empty` shows when there are none. */
-export function ScreenList({ items, renderItem, header, footer, empty, ...listProps }) {
+export function ScreenList({ ref, items, renderItem, header, footer, empty, ...listProps }) {
   return (
     <FlashList
-      {...useScrollProps()}
+      {...useScrollProps(ref)}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}

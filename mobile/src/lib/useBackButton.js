@@ -5,8 +5,8 @@ import { BackHandler, Platform } from 'react-native';
 export const IsBackButtonEnabledContext = createContext(true);
 
 /** Calls `onPress` for Android's back button, and overrides the handlers mounted earlier. */
-export function useBackButton(onPress) {
-  const isEnabled = useContext(IsBackButtonEnabledContext);
+export function useBackButton(onPress, { isActive = true } = {}) {
+  const isEnabled = useContext(IsBackButtonEnabledContext) && isActive;
   const handlePress = useEffectEvent(() => {
     if (isEnabled) onPress();
     return isEnabled;

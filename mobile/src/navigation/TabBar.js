@@ -13,9 +13,17 @@ import { useTheme } from '../styles/ThemeProvider.js';
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const pendingApprovalCount = usePendingApprovalCount();
+  const selectedRoute = state.routes[state.index];
+
+  /** `useScrollToTop` listens to the `tabPress` event of the selected tab. */
+  function pressTab(routeName) {
+    if (routeName !== selectedRoute.name) navigation.navigate(routeName);
+    else navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+  }
+
   const getTabProps = (routeName) => ({
-    isSelected: state.routes[state.index].name === routeName,
-    onPress: () => navigation.navigate(routeName),
+    isSelected: routeName === selectedRoute.name,
+    onPress: () => pressTab(routeName),
   });
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -9,13 +9,13 @@ import { ScreenList } from '../../components/ScreenList.js';
 import { ScreenScrollView } from '../../components/ScreenScrollView.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { Button } from '../../components/ui/Button.js';
-import { IconButton } from '../../components/ui/IconButton.js';
 import { Notice } from '../../components/ui/Notice.js';
 import { SearchField } from '../../components/ui/SearchField.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { useDebouncedValue } from '../../lib/useDebouncedValue.js';
 import { PropertyFormSheet } from '../Property/PropertyFormSheet.js';
 import { UploadsBanner } from '../Upload/UploadsBanner.js';
+import { CloseSearchButton } from './CloseSearchButton.js';
 import { DocumentSearchResults } from './DocumentSearchResults.js';
 import { PortfolioSummary } from './PortfolioSummary.js';
 import { PropertyCard } from './PropertyCard.js';
@@ -68,22 +68,13 @@ function PropertyList() {
       header={
         <>
           {!isSearchOpen && <PortfolioSummary />}
-          {!isSearchOpen && <UploadsBanner />}
+          {!isSearching && <UploadsBanner />}
           <SearchField
             placeholder="Buscar inmueble o documento"
             value={searchText}
             onChange={setSearchText}
             onFocus={openSearch}
-            action={
-              isSearchOpen && (
-                <IconButton
-                  icon="close-circle"
-                  label="Cerrar búsqueda"
-                  variant="plain"
-                  onPress={closeSearch}
-                />
-              )
-            }
+            action={isSearchOpen && <CloseSearchButton onPress={closeSearch} />}
           />
           <PropertyFilterChips filter={filter} onChange={setFilter} />
           <SectionHeader

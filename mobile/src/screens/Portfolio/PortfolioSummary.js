@@ -13,6 +13,8 @@ const PENDING_STATUSES = ['vencido', 'por_vencer', 'faltante'];
 export function PortfolioSummary() {
   const { properties, statusCounts } = usePortfolio();
   const hasLargeText = useHasLargeText();
+  if (properties.length === 0) return null;
+
   const pendingCount = PENDING_STATUSES.reduce((total, status) => total + statusCounts[status], 0);
   return (
     <ComplianceHero statusCounts={statusCounts}>

@@ -1,4 +1,4 @@
-import { STATE_NAMES } from '@lindero/domain/mexican-states';
+import { STATE_ALIASES } from '@lindero/domain/mexican-states';
 import {
   newPropertySchema,
   PROPERTY_TYPE_LABELS,
@@ -21,7 +21,11 @@ const TYPE_OPTIONS = PROPERTY_TYPES.map((type) => ({
   label: PROPERTY_TYPE_LABELS[type],
   icon: PROPERTY_TYPE_ICONS[type],
 }));
-const STATE_OPTIONS = STATE_NAMES.map((name) => ({ value: name, label: name }));
+const STATE_OPTIONS = Object.entries(STATE_ALIASES).map(([name, aliases]) => ({
+  value: name,
+  label: name,
+  aliases,
+}));
 
 /** Edits `property` or, without one, creates a property. After saving, it closes with the id. */
 export function PropertyFormSheet({ property, onClose }) {
