@@ -47,7 +47,8 @@ const TIME_NOUN = compilePhrases(
   /mediodia|ultimo|primero|expedicion|emision/,
   NUMBER_WORDS,
 );
-// A noun after an article, or a caption or a name, other than the words in which a validity is stated.
+// A noun after an article, a caption, or a name such as "Registro de perito". The words in which a
+// validity is stated are not subjects.
 const SUBJECT_PATTERN = compilePhrases(
   buildPhrase`\b(el|la|los|las|del|sus?|una?)\s(?!${TIME_NOUN})[a-z]{4,}`,
   buildPhrase`^(?!${TIME_NOUN})[a-z\s]{4,40}:`,

@@ -86,7 +86,7 @@ function isClearPeriod(layout, period, { rival, years, definition }) {
   );
 }
 
-/** After "semestre", a year or one month is what remains of a period that OCR damaged. */
+/** A year or a single month whose label is "semestre" is what remains of a damaged period. */
 function hasUnitLabel(layout, { label }) {
   return label !== undefined && hasMatch(getFoldedText(layout, label), PERIOD_UNIT_PATTERN);
 }

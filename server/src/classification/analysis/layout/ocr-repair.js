@@ -10,7 +10,7 @@ const KEY_WORDS = `acreditacion administracion alcantarillado alineamiento anter
   borrador cancelada cancelado caratula carnet catastral catastro certificado clausura comparable
   compraventa comprobante concluido constancia construccion contratante contribuyente cotizacion
   credencial dictamen domicilio edificacion ejercicio emision escritura establecimiento estructural
-  expedicion expediente expide fecha final folio funcionamiento gravamen gravamenes hasta
+  expedicion expediente expide fecha folio funcionamiento gravamen gravamenes hasta
   improcedente impuesto indefinida inicial inmueble interior licencia limite local manifestacion
   manzana municipal municipio notificaciones numero pagado partir periodo perito permanente poliza
   predial primer prorrogar proteccion proyeccion publicada publicado refrendo requerimiento segundo
@@ -72,7 +72,7 @@ const REPAIRS = [
   // "l2 meses", "l5 de marzo de 2026", "l5-JUL-27"
   [/\b[lI](?=\d ?(?:meses|d.as|a.os|d. ?[a-z]{4,10} ?d.l? ?\d|[/-][a-z]{3,10}[/-]\d))/gi, '1'],
   // "bimestres l-6", "l nov. 2026"
-  [/(?<!\S)l(?=-\d| (?:de )?[A-Za-z]{3,10}\.? (?:del? )?\d{4})/g, '1'],
+  [/(?<=mestres?:? )l(?=-\d)|(?<!\S)l(?= (?:de )?[A-Za-z]{3,10}\.? (?:del? )?\d{4})/g, '1'],
 ];
 
 /** Undoes the substitutions that OCR makes in numbers and in the words that the rules depend on. */
