@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenOverlay } from '../../components/OverlayProvider.js';
 import { Button } from '../../components/ui/Button.js';
@@ -18,7 +19,8 @@ export function DocumentPreview({ document, versions, onOpenVersion }) {
   const styles = useStyles();
   const openOverlay = useOpenOverlay();
   const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
-  const { file, query } = useDocumentFile(document);
+  // Stacked viewers whose files exceed the cache would otherwise evict and download them in a loop.
+  const { file, query } = useDocumentFile(document, { enabled: useIsFocused() });
   const storedVersion = useDownloadState(({ filesById }) =>
     versions.find(({ id }) => id in filesById),
   );

@@ -34,7 +34,7 @@ export function useDownloadStatus(document) {
 }
 
 /** Returns the stored `file` of `document`, if any, and the `query` that downloads it. */
-export function useDocumentFile(document) {
+export function useDocumentFile(document, queryOptions) {
   const { downloadStore } = useSession();
   const file = useDownloadState(({ filesById }) => filesById[document.id]);
   const query = useQuery({
@@ -46,6 +46,7 @@ export function useDocumentFile(document) {
     retry: false,
     gcTime: 0,
     meta: { isPersisted: false },
+    ...queryOptions,
   });
   return { file, query };
 }
