@@ -220,6 +220,19 @@ describe('the Cargas screen', () => {
     await waitFor(() => expect(screen.queryAllByText('Leyendo el documento…').length).toBe(2));
   });
 
+  test('names the slot of a queued file', async () => {
+    const device = await renderOfflineApp();
+    device.capture.provideFiles({ 'recibo.pdf': createPdfBytes() });
+    await pressControl(/^Plaza Los Fresnos/);
+    await pressControl('Subir Predial');
+    await pressControl('Elegir archivo');
+    await pressControl('Entendido');
+
+    await pressControl('1 carga en curso');
+
+    expect(await screen.findByText('Predial · Plaza Los Fresnos')).toBeOnTheScreen();
+  });
+
   test('discards a queued file after confirmation', async () => {
     await renderAppWithQueuedFile();
     await pressControl('1 carga en curso');

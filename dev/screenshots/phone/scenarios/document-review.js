@@ -4,6 +4,7 @@ import { uploadAndClassify } from '../../../testing/document-fixtures.js';
 import { createLicencePdf, createPropertyLogin, fileLicence } from '../document-accounts.js';
 import { createLongTextAccount } from '../long-text-account.js';
 import { SMALL_VIEWPORT } from '../phone.js';
+import { chooseFiles, openUploads } from '../upload-steps.js';
 
 const UNCLEAR_LETTER = `Oficio sobre el inmueble de Av. de los Fresnos 1420, Zapopan, Jalisco.
 La visita del 14 de marzo de 2026 se repetirá el 30 de junio de 2029.`;
@@ -21,11 +22,6 @@ async function uploadProblemFiles(admin, property) {
     await uploadAndClassify(admin, { fileName, bytes: uploadBytes });
 }
 
-async function openUploads(phone) {
-  await phone.press(/^Subir/);
-  await phone.press('Ver cargas');
-}
-
 export const SCENARIOS = [
   {
     name: 'filed',
@@ -38,10 +34,8 @@ export const SCENARIOS = [
         mimeType: 'image/jpeg',
         buffer: await createPhoto(pdf),
       };
-      await phone.press(/^Subir/);
-      const chooserPromise = phone.page.waitForEvent('filechooser');
-      await phone.press('Elegir archivo');
-      await (await chooserPromise).setFiles(photo);
+      await phone.press('Subir documento');
+      await chooseFiles(phone, 'Elegir archivo', photo);
       await phone.waitForText('Lectura confiable');
       await phone.capture('review-filed');
       await phone.scrollToText('Descartar archivo');
@@ -69,16 +63,30 @@ export const SCENARIOS = [
       await phone.press('Revisar anterior.pdf');
       await phone.waitForText('seguirá siendo la actual');
       await phone.capture('review-older');
+      await phone.failRequests(/confirm$/);
+      await phone.press('Guardar en el historial');
+      await phone.waitForText('No pudimos conectar');
+      await phone.capture('review-save-error');
       await phone.press('Cerrar');
       await phone.press(/^incompleto/);
       await phone.waitForText('No se pudo abrir el archivo');
       await phone.capture('review-failed');
+      await phone.press('Cerrar');
+      const { items } = (await phone.account.get('/documents')).body;
+      const copy = items.find(({ fileName }) => fileName === 'copia.pdf');
+      await phone.stallRequests(/sync$/);
+      await phone.account.delete(`/documents/${copy.id}`);
+      await phone.press('Revisar copia.pdf');
+      await phone.waitForText('Este documento se eliminó');
+      await phone.capture('review-deleted');
       await phone.press('Cerrar');
       await phone.press('Revisar oficio.pdf');
       await phone.waitForText('Revisa los datos');
       await phone.capture('review-unclear');
       await phone.press('Guardar en el expediente');
       await phone.capture('review-invalid');
+      await phone.press('Agregar otro dato');
+      await phone.capture('review-add-field');
     },
   },
   {
@@ -92,6 +100,10 @@ export const SCENARIOS = [
       await phone.restoreRequests();
       await phone.page.reload();
       await openUploads(phone);
+      await phone.press(/^Revisar licencia/);
+      await phone.waitForText('¿No está en la lista?');
+      await phone.capture('review-unknown-property');
+      await phone.press('Cerrar');
       await phone.setOffline(true);
       await phone.press(/^Revisar licencia/);
       await phone.capture('review-offline');

@@ -110,6 +110,11 @@ export const SCENARIOS = [
       await phone.press('Reintentar');
       await phone.waitForText('Sin conexión; no descargado');
       await phone.capture('document-offline');
+      await phone.press('Descargar');
+      await phone.waitForText('Pendiente');
+      await phone.capture('download-pending');
+      await phone.press('Pendiente');
+      await phone.capture('download-remove-document-dialog');
     },
   },
   {
@@ -130,6 +135,9 @@ export const SCENARIOS = [
       await phone.press('Ajustes');
       await phone.scrollToText('Papelera');
       await phone.capture('download-settings');
+      await phone.press('Liberar las descargas');
+      await phone.capture('download-remove-all-dialog');
+      await phone.press('Cancelar');
       await phone.press(/^Papelera/);
       await phone.capture('trash-empty');
     },

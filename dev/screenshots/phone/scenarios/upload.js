@@ -1,17 +1,17 @@
 import { getToday, splitCalendarDate } from '@lindero/domain/calendar-dates';
 import { createPaperworkPdf } from '../../../paperwork/pdf.js';
 import { createPhoto } from '../../../paperwork/photo.js';
+import { uploadAndClassify } from '../../../testing/document-fixtures.js';
 import {
   createAdmin,
   createFiledDocument,
   createPdfBytes,
   createProperty,
   PROPERTY_FIELDS,
-  uploadDocument,
 } from '../../../testing/fixtures.js';
-import { waitUntil } from '../../../testing/wait-until.js';
 import { createLongTextAccount, LONG_TITLE } from '../long-text-account.js';
 import { SMALL_VIEWPORT } from '../phone.js';
+import { chooseFiles } from '../upload-steps.js';
 
 const UPLOAD_PATH = /^\/documents$/;
 const DOCUMENT_PATH = /^\/documents\/[^/]+$/;
@@ -24,11 +24,7 @@ async function createAccountWithProperty(server) {
 }
 
 async function addDocumentsToReview(account, fileNames) {
-  for (const fileName of fileNames) await uploadDocument(account, { fileName });
-  await waitUntil('no document is processing', async () => {
-    const { body } = await account.get('/documents?state=processing');
-    return body.items.length === 0;
-  });
+  for (const fileName of fileNames) await uploadAndClassify(account, { fileName });
   return account;
 }
 
@@ -47,14 +43,6 @@ async function createPhotoFile(typeKey) {
 
 function createPdfFile(name, buffer = createPdfBytes()) {
   return { name, mimeType: 'application/pdf', buffer };
-}
-
-async function chooseFiles(phone, buttonName, files) {
-  const [fileChooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.press(buttonName),
-  ]);
-  await fileChooser.setFiles(files);
 }
 
 async function dragCropEdge({ page }, edgeName, { x = 0, y = 0 }) {
@@ -105,12 +93,19 @@ export const SCENARIOS = [
       await dragCropEdge(phone, 'inferior', { y: -90 });
       await phone.press('Girar');
       await phone.capture('upload-pages');
+      await phone.press('Quitar');
+      await phone.capture('upload-page-removal');
+      await phone.press('Cancelar');
       await phone.press('Cerrar');
       await phone.capture('upload-pages-discard');
       await phone.press('Seguir editando');
       await phone.press('Subir PDF');
       await phone.waitForText('En cola');
       await phone.capture('upload-queued');
+      await phone.press('Entendido');
+      await phone.press('1 carga en curso');
+      await phone.press(/^Descartar Escaneo/);
+      await phone.capture('upload-discard');
     },
   },
   {
@@ -140,12 +135,30 @@ export const SCENARIOS = [
     },
   },
   {
+    name: 'invalid-files',
+    login: createAccountWithProperty,
+    async run(phone) {
+      await phone.press('Subir documento');
+      await chooseFiles(phone, 'Elegir archivo', createPdfFile('notas.pdf', Buffer.from('texto')));
+      await phone.waitForText('No se pudo subir');
+      await phone.capture('upload-unsupported');
+      await phone.press('Cerrar');
+      await phone.press('Subir documento');
+      const damagedPhoto = { name: 'foto.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(64) };
+      await chooseFiles(phone, 'Elegir de la galería', damagedPhoto);
+      await phone.press('Subir foto');
+      await phone.waitForText('No pudimos abrir la foto');
+      await phone.capture('upload-damaged-photo');
+    },
+  },
+  {
     name: 'denied-camera',
     login: 'emptyAdmin',
     async run(phone) {
       // Granting an empty list denies every other permission.
       await phone.page.context().grantPermissions([]);
       await phone.press('Subir documento');
+      await phone.capture('upload-source-no-properties');
       await phone.press('Ver cargas');
       await phone.capture('uploads-empty');
       await phone.press('Subir documento');
