@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLegalSource } from '../../api/legal.js';
 import { ActionBar } from '../../components/ActionBar.js';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
@@ -43,11 +43,11 @@ export function LegalSourceScreen({ route, navigation }) {
   );
 }
 
-/** Outside the scroll view, so that scrolling to the cited passage cannot hide them. */
+/** Outside the article's scroll view, so that scrolling to the cited passage cannot hide them. */
 function ValidityNotices({ source: { isReplaced, replacement, hasVoidedText }, onOpenArticle }) {
   if (!isReplaced && !hasVoidedText) return null;
   return (
-    <View style={styles.notices}>
+    <ScrollView style={styles.noticeArea} contentContainerStyle={styles.notices}>
       {replacement && (
         <Notice
           tone="warning"
@@ -64,7 +64,7 @@ function ValidityNotices({ source: { isReplaced, replacement, hasVoidedText }, o
           text="La Suprema Corte invalidó una parte: aparece en mayúsculas o entre corchetes"
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -101,5 +101,7 @@ function AdjacentArticles({ source: { previous, next }, onOpenArticle }) {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  // At a large font scale, the notices would leave no room for the article.
+  noticeArea: { flexGrow: 0, flexShrink: 0, maxHeight: '25%', marginBottom: SPACING.sm },
+  notices: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });
