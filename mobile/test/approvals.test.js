@@ -167,6 +167,21 @@ test('a request that nobody else can decide says so', async () => {
   expect(screen.getByText(/^Nadie más puede resolverla/)).toBeOnTheScreen();
 });
 
+test("an archived property's request has no decision buttons", async () => {
+  const approval = await createPendingRequest(await createColleague(admin, 'member'));
+  await admin.patch(`/properties/${propertyId}`, { archived: true });
+  const device = await renderSignedInApp(admin);
+
+  await device.notifications.emitTap({
+    userId: admin.user.id,
+    targetType: 'approval',
+    targetId: approval.id,
+  });
+  await screen.findByText('Refrendo de licencia');
+
+  expect(screen.queryByLabelText(APPROVE_LABEL)).not.toBeOnTheScreen();
+});
+
 test("the viewer requests a document's sign-off", async () => {
   await createFiledDocument(admin, { propertyId, typeKey: 'escritura' });
   await renderSignedInApp(await createColleague(admin, 'member'));

@@ -29,7 +29,7 @@ export const SCENARIOS = [
       await phone.press(/^Alertas/);
       await phone.press('Ahora no');
       await phone.press(/^2 licencias/);
-      await phone.waitForText('En trámite');
+      await phone.waitForText('Ver trámite');
       await phone.capture('alert-group');
       await phone.press('Regresar');
       await phone.press('Trámites');

@@ -10,10 +10,11 @@ import { Icon } from '../../components/ui/Icon.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { Touchable } from '../../components/ui/Touchable.js';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout.js';
+import { formatShortName } from '../../lib/personNames.js';
 import { useDevice } from '../../lib/services.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { layoutStyles } from '../../styles/layoutStyles.js';
-import { formatShortName } from '../../lib/personNames.js';
 import { ApprovalActions } from './ApprovalActions.js';
 import { ApprovalStateBadge } from './ApprovalStateBadge.js';
 import { NoDeciderNotice } from './NoDeciderNotice.js';
@@ -49,6 +50,7 @@ export function ApprovalCard({ approval, isInSubject = false }) {
 function SubjectLink({ approval: { subjectType, subjectId, subjectTitle, procedureId } }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const openSubject = () =>
     procedureId
       ? navigation.navigate('Procedure', { procedureId })
@@ -59,7 +61,7 @@ function SubjectLink({ approval: { subjectType, subjectId, subjectTitle, procedu
       onPress={openSubject}
       style={styles.subject}
     >
-      <IconTile icon={SUBJECT_ICONS[subjectType]} />
+      {!hasLargeText && <IconTile icon={SUBJECT_ICONS[subjectType]} />}
       <View style={layoutStyles.fill}>
         <AppText variant="sectionLabel">{SUBJECT_TYPE_LABELS[subjectType]}</AppText>
         <AppText variant="rowTitle">{subjectTitle}</AppText>

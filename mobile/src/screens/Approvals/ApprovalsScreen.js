@@ -1,6 +1,4 @@
-import { formatMxn } from '@lindero/domain/money';
 import { hasRole } from '@lindero/domain/roles';
-import { formatCount } from '@lindero/domain/text';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useApprovals, useApprovalSummary } from '../../api/approvals.js';
@@ -14,6 +12,7 @@ import { TabHeader } from '../../components/TabHeader.js';
 import { SectionHeader } from '../../components/ui/SectionHeader.js';
 import { SegmentedControl } from '../../components/ui/SegmentedControl.js';
 import { ApprovalCard } from './ApprovalCard.js';
+import { formatCaption, sortByPriority } from './approvalList.js';
 
 const LIST_OPTIONS = [
   { value: 'pending', label: 'Pendientes' },
@@ -76,23 +75,4 @@ export function ApprovalsScreen() {
       />
     </Screen>
   );
-}
-
-/** Returns the requests that the user can decide, then the other pending ones, and then the rest. */
-function sortByPriority(approvals) {
-  const pendingApprovals = approvals.filter(({ state }) => state === 'pending');
-  return [
-    ...pendingApprovals.filter(({ canDecide }) => canDecide),
-    ...pendingApprovals.filter(({ canDecide }) => !canDecide),
-    ...approvals.filter(({ state }) => state !== 'pending'),
-  ];
-}
-
-/** "2 pendientes · $30,950.00". A document's sign-off has no amount. */
-function formatCaption(summary) {
-  if (!summary) return 'Trámites, gastos y documentos';
-  const { pendingCount, pendingAmountMxn } = summary;
-  if (pendingCount === 0) return 'Sin pendientes';
-  const countText = formatCount(pendingCount, 'pendiente', 'pendientes');
-  return pendingAmountMxn === '0.00' ? countText : `${countText} · ${formatMxn(pendingAmountMxn)}`;
 }

@@ -39,7 +39,7 @@ export function NewProcedureSheet({ initialFields, onClose }) {
         <Notice
           tone="warning"
           text={`Este documento ya está en trámite: ${existingProcedure.title}`}
-          onPress={() => onClose(existingProcedure)}
+          onPress={form.dirty ? undefined : () => onClose(existingProcedure)}
         />
       )}
       {!property && <PropertyField {...form.getFieldProps('propertyId')} />}
