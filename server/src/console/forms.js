@@ -1,7 +1,11 @@
 import { createOptionalTextSchema } from '@lindero/domain/field-schemas';
 import { z } from 'zod';
 import { RequestError } from '../errors.js';
+import { createPageQuerySchema } from '../http/schemas.js';
 
+const ROWS_PER_PAGE = 50;
+
+export const listQuerySchema = createPageQuerySchema(ROWS_PER_PAGE);
 export const searchQuerySchema = z.object({ q: createOptionalTextSchema(200) });
 
 /**

@@ -6,9 +6,10 @@ import {
   idSchema,
 } from '@lindero/domain/field-schemas';
 import { z } from 'zod';
-import { createOptionalParameterSchema, pageQuerySchema } from '../../http/schemas.js';
+import { createOptionalParameterSchema } from '../../http/schemas.js';
 import { listActivity } from '../../modules/audit/activity-service.js';
 import { listUsers } from '../../modules/users/service.js';
+import { listQuerySchema } from '../forms.js';
 import { renderAdminPage } from '../rendering.js';
 
 /** Keyed by the part of an event's `action` before the dot. */
@@ -23,7 +24,7 @@ const SUBJECT_TYPES = {
   organization: { label: 'Organización', icon: 'settings-outline' },
 };
 
-const activityQuerySchema = pageQuerySchema.extend({
+const activityQuerySchema = listQuerySchema.extend({
   searchText: createOptionalTextSchema(200),
   actorId: createOptionalParameterSchema(idSchema),
   subjectType: createOptionalParameterSchema(z.enum(Object.keys(SUBJECT_TYPES))),

@@ -1,11 +1,7 @@
 import { createRequiredTextSchema } from '@lindero/domain/field-schemas';
 import { MAX_UPLOAD_BYTES } from '@lindero/domain/uploads';
 import { z } from 'zod';
-import {
-  createOptionalParameterSchema,
-  idParamsSchema,
-  pageQuerySchema,
-} from '../../http/schemas.js';
+import { createOptionalParameterSchema, idParamsSchema } from '../../http/schemas.js';
 import { receiveUpload } from '../../modules/documents/upload-receiver.js';
 import {
   addEntries,
@@ -15,6 +11,7 @@ import {
   uploadEntryFile,
 } from '../../modules/imports/bulk-upload-service.js';
 import { listProperties } from '../../modules/properties/service.js';
+import { listQuerySchema } from '../forms.js';
 import { isScriptRequest, renderAdminPage, renderFragment } from '../rendering.js';
 
 const MAX_FILES_PER_REQUEST = 100;
@@ -70,7 +67,7 @@ const fileSchema = z.object({
 });
 
 const entriesSchema = z.object({ files: z.array(fileSchema).min(1).max(MAX_FILES_PER_REQUEST) });
-const reportQuerySchema = pageQuerySchema.extend({
+const reportQuerySchema = listQuerySchema.extend({
   outcome: createOptionalParameterSchema(z.enum(Object.keys(OUTCOMES))),
 });
 

@@ -3,11 +3,7 @@ import { createOptionalTextSchema, idSchema } from '@lindero/domain/field-schema
 import { formatCount } from '@lindero/domain/text';
 import { z } from 'zod';
 import { sendDownload } from '../../http/downloads.js';
-import {
-  createOptionalParameterSchema,
-  idParamsSchema,
-  pageQuerySchema,
-} from '../../http/schemas.js';
+import { createOptionalParameterSchema, idParamsSchema } from '../../http/schemas.js';
 import { openOriginal } from '../../modules/documents/service.js';
 import { deleteDocument } from '../../modules/documents/trash-service.js';
 import { getPageImage } from '../../modules/imports/page-image-service.js';
@@ -19,7 +15,7 @@ import {
   searchProperties,
 } from '../../modules/imports/review-service.js';
 import { redirectWithFlash } from '../cookies.js';
-import { processForm, readCheckedValues, searchQuerySchema } from '../forms.js';
+import { listQuerySchema, processForm, readCheckedValues, searchQuerySchema } from '../forms.js';
 import { renderAdminPage, renderFragment } from '../rendering.js';
 import { buildReviewForm, createReviewFormSchema } from '../review-form.js';
 import { buildUrl } from '../template-helpers.js';
@@ -31,7 +27,7 @@ const PAGE_IMAGE_CACHE_CONTROL = 'private, max-age=300';
 const reasonQuerySchema = z.object({
   reason: createOptionalParameterSchema(createOptionalTextSchema(500)),
 });
-const queueQuerySchema = pageQuerySchema.extend(reasonQuerySchema.shape);
+const queueQuerySchema = listQuerySchema.extend(reasonQuerySchema.shape);
 const pageParamsSchema = idParamsSchema.extend({ pageNumber: z.coerce.number().int().min(1) });
 const selectionSchema = z.object({
   documentIds: z.preprocess(
