@@ -100,6 +100,17 @@ test('an archived property offers no upload', async () => {
   expect(screen.queryByLabelText('Subir Predial')).toBeNull();
 });
 
+test('an archived property is restored from the Archivados filter', async () => {
+  await admin.patch(`/properties/${propertyId}`, { archived: true });
+  await renderSignedInApp(admin);
+  await pressControl('Archivados 1');
+  await pressControl(/^Terreno La Loma/);
+
+  await chooseMenuAction('Restaurar inmueble');
+
+  expect(await screen.findByLabelText('Subir Predial')).toBeOnTheScreen();
+});
+
 test('a member cannot edit or archive', async () => {
   await openProperty(await createColleague(admin, 'member'));
 

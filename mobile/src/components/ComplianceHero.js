@@ -16,7 +16,7 @@ export function ComplianceHero({ statusCounts, children }) {
         {children}
         <AppText
           variant="rowTitle"
-          color="onDarkSuccess"
+          color="onDark"
         >{`${getCompliancePercent(statusCounts)}% en regla`}</AppText>
       </HeroCard>
     );

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { FIXED_SHAPE_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/layout.js';
+import { useHasLargeText } from '../../lib/useHasLargeText.js';
 import { createStyles } from '../../styles/createStyles.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
@@ -7,8 +8,9 @@ import { Touchable } from './Touchable.js';
 /** `options` are `{ value, label }`. */
 export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, hasLargeText && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,11 +42,12 @@ export function SegmentedControl({ options, value, onChange }) {
 const useStyles = createStyles(({ colors, tones }) => ({
   track: {
     flexDirection: 'row',
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.hero,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wrappingTrack: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: SPACING.xs },
   segment: {
     flexGrow: 1,

@@ -3,7 +3,7 @@ import { formatDocumentTitle } from '@lindero/domain/documents';
 import { useNavigation } from '@react-navigation/native';
 import { usePortfolio } from '../../api/portfolio.js';
 import { MIN_DOCUMENT_SEARCH_LENGTH, useDocumentSearch } from '../../api/search.js';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
+import { QueryPlaceholderRow } from '../../components/QueryPlaceholderRow.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { Notice } from '../../components/ui/Notice.js';
@@ -18,7 +18,11 @@ export function DocumentSearchResults({ searchText }) {
   return (
     <>
       <SectionHeader title="En el texto de los documentos" />
-      {!documents && <QueryPlaceholder query={query} cardCount={1} />}
+      {!documents && (
+        <RowGroup>
+          <QueryPlaceholderRow query={query} title="Búsqueda en documentos" />
+        </RowGroup>
+      )}
       {documents?.length === 0 && (
         <Notice tone="neutral" text={`Ningún documento menciona «${searchText}»`} />
       )}

@@ -91,8 +91,7 @@ function PropertyList() {
           />
         ) : (
           <EmptyState
-            icon="checkmark-done-outline"
-            tone="success"
+            icon="funnel-outline"
             title="Ningún inmueble en este filtro"
             message="Elige otro filtro para ver los demás."
           />
