@@ -7,7 +7,7 @@ export const LARGE_VIEWPORT = { width: 430, height: 932, insets: { top: 59, bott
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 60_000;
 const REPAINT_DELAY_MS = 250;
 
 /**

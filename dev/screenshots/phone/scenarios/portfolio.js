@@ -1,3 +1,4 @@
+import { createAdmin, createColleague } from '../../../testing/fixtures.js';
 import { createLongTextAccount } from '../long-text-account.js';
 import { LARGE_VIEWPORT, SMALL_VIEWPORT } from '../phone.js';
 
@@ -21,6 +22,9 @@ export const SCENARIOS = [
       await phone.press('Cerrar búsqueda');
       await phone.setOffline(true);
       await phone.capture('portfolio-offline');
+      await phone.type(SEARCH_LABEL, 'chapalta');
+      await phone.waitForText('Inmuebles parecidos');
+      await phone.capture('portfolio-search-offline');
     },
   },
   {
@@ -39,6 +43,14 @@ export const SCENARIOS = [
       await phone.press('Ciudad de México', 'radio');
       await phone.press('Cerrar');
       await phone.capture('discard-dialog');
+    },
+  },
+  {
+    name: 'empty-member',
+    login: async (server) => createColleague(await createAdmin(server), 'member'),
+    async run(phone) {
+      await phone.waitForText('Aún no hay inmuebles');
+      await phone.capture('portfolio-empty-member');
     },
   },
   {
@@ -72,6 +84,8 @@ export const SCENARIOS = [
     async run(phone) {
       await phone.waitForText('Plaza Los Fresnos');
       await phone.capture('portfolio-member-large');
+      await phone.press(/^Plaza Los Fresnos/);
+      await phone.capture('property-member-large');
     },
   },
 ];

@@ -1,10 +1,4 @@
-import { createAdmin, createProperty } from '../../../testing/fixtures.js';
-
-async function createAccountWithProperty(server) {
-  const admin = await createAdmin(server);
-  await createProperty(admin, { name: 'Terreno La Loma', type: 'terreno' });
-  return admin;
-}
+import { createPropertyLogin } from '../document-accounts.js';
 
 export const SCENARIOS = [
   {
@@ -23,7 +17,7 @@ export const SCENARIOS = [
   },
   {
     name: 'changes',
-    login: createAccountWithProperty,
+    login: createPropertyLogin(() => {}, { name: 'Terreno La Loma', type: 'terreno' }),
     async run(phone) {
       await phone.press(/^Terreno La Loma/);
       await phone.press(/^Uso de suelo/);
@@ -38,6 +32,29 @@ export const SCENARIOS = [
       await phone.press('Archivar');
       await phone.waitForText('solo lectura');
       await phone.capture('property-archived');
+      await phone.press('Regresar');
+      await phone.capture('portfolio-all-archived');
+    },
+  },
+  {
+    name: 'failures',
+    async run(phone) {
+      await phone.press(/^Plaza Los Fresnos/);
+      await phone.failRequests(/properties/);
+      await phone.press('Actividad', 'tab');
+      await phone.waitForText('Reintentar');
+      await phone.capture('property-activity-error');
+      await phone.stallRequests(/activity/);
+      await phone.press('Reintentar');
+      await phone.capture('property-activity-loading');
+      await phone.press('Opciones del inmueble');
+      await phone.press('Editar inmueble');
+      await phone.press('Guardar inmueble');
+      await phone.waitForText('No pudimos conectar');
+      await phone.capture('property-form-failed');
+      await phone.stallRequests(/properties/);
+      await phone.press('Guardar inmueble');
+      await phone.capture('property-form-saving');
     },
   },
 ];

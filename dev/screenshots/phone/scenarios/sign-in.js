@@ -22,6 +22,18 @@ export const SCENARIOS = [
       await phone.press('Recibir un enlace por correo');
       await phone.type('Código de 8 dígitos', '48201937');
       await phone.capture('sign-in-code');
+      await phone.press('Entrar');
+      await phone.page.getByRole('alert').waitFor();
+      await phone.capture('sign-in-code-invalid');
+    },
+  },
+  {
+    name: 'expired',
+    async run(phone) {
+      await phone.page.route(/\/sync/, (route) => route.fulfill({ status: 401, json: {} }));
+      await phone.page.reload();
+      await phone.waitForText('Tu sesión terminó');
+      await phone.capture('sign-in-expired');
     },
   },
   {
