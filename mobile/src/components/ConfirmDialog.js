@@ -43,7 +43,6 @@ function ConfirmDialog({
   const { bottom } = useSafeAreaInsets();
   return (
     <>
-      {' '}
       <View style={styles.container}>
         <Scrim onDismiss={() => onClose(false)} />
         <Animated.View

@@ -56,7 +56,7 @@ function TabButton({ title, icon, count, isSelected, onPress }) {
         <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
         <CountBadge count={count} />
       </View>
-      <TabLabel color={color}>{title}</TabLabel>
+      <TabText color={color}>{title}</TabText>
     </Touchable>
   );
 }
@@ -70,12 +70,12 @@ function UploadButton() {
       <LinearGradient colors={gradients.button} style={[styles.iconFrame, styles.uploadFrame]}>
         <Icon name="camera" color="onDark" />
       </LinearGradient>
-      <TabLabel color="textSecondary">Subir</TabLabel>
+      <TabText color="textSecondary">Subir</TabText>
     </Touchable>
   );
 }
 
-function TabLabel(props) {
+function TabText(props) {
   return (
     <AppText
       variant="badge"

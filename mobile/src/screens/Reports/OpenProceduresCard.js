@@ -16,13 +16,11 @@ export function OpenProceduresCard({ summary: { count, overdueCount, costMxn } }
       >
         <AppText variant="secondary">
           {formatCount(count, 'trámite abierto', 'trámites abiertos')}
+          {overdueCount > 0 && ' · '}
           {overdueCount > 0 && (
-            <>
-              {' · '}
-              <AppText variant="secondaryStrong" color="danger">
-                {formatCount(overdueCount, 'atrasado', 'atrasados')}
-              </AppText>
-            </>
+            <AppText variant="secondaryStrong" color="danger">
+              {formatCount(overdueCount, 'atrasado', 'atrasados')}
+            </AppText>
           )}
         </AppText>
       </ListRow>
