@@ -26,6 +26,11 @@ export function startPreviewBundler({ port, apiUrl }) {
 /** The phone needs no CORS, so only a server that the preview calls registers it. */
 export function allowPreviewOrigin(server, previewPort) {
   const origin = ['localhost', '127.0.0.1'].map((hostname) => `http://${hostname}:${previewPort}`);
+  // The plugin's hook runs after authentication, so a 401 would otherwise lack this header.
+  server.addHook('onError', async ({ headers }, reply) => {
+    if (origin.includes(headers.origin))
+      reply.header('access-control-allow-origin', headers.origin);
+  });
   return server.register(cors, { origin, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
 }
 
