@@ -1,5 +1,6 @@
 import { getSuccessBody } from '@lindero/dev/testing/api-client';
 import { createAdmin, createFiledDocument, createProperty } from '@lindero/dev/testing/fixtures';
+import { createProcedure } from '@lindero/dev/testing/workflow-fixtures';
 import { addDays, getToday } from '@lindero/domain/calendar-dates';
 import { screen } from '@testing-library/react-native';
 import { pressControl, typeText } from './support/interactions.js';
@@ -51,6 +52,18 @@ describe('an offline cold start a week later', () => {
     await restartOfflineAfterWeek(device);
 
     expect(await screen.findByText('Torre Niza')).toBeOnTheScreen();
+  });
+
+  test('opens a procedure never opened before', async () => {
+    const { id: propertyId } = await createProperty(admin);
+    await createProcedure(admin, { propertyId, costMxn: '8420.00' });
+    await restartOfflineAfterWeek(await renderSignedInApp(admin));
+
+    await pressControl('Trámites', 'tab');
+    await pressControl(/^Refrendo de licencia,/);
+
+    expect(await screen.findByText('Responsable')).toBeOnTheScreen();
+    expect(screen.getByText('$8,420.00')).toBeOnTheScreen();
   });
 
   test('opens a property never opened before, among 300 with 4,200 documents', async () => {

@@ -28,11 +28,18 @@ export function holdRequests(device, pattern) {
   return releaseRequests;
 }
 
-/** Merges `fields` into the JSON body of each matching response. */
+/**
+ * Merges `fields` into the JSON body of each matching response. Returns a function that removes the
+ * override, from the requests in flight too.
+ */
 export function overrideResponses(device, pattern, fields) {
-  return interceptRequests(device, pattern, async (sendRequest) => {
+  let overriddenFields = fields;
+  interceptRequests(device, pattern, async (sendRequest) => {
     const response = await sendRequest();
-    const body = { ...(await response.json()), ...fields };
+    const body = { ...(await response.json()), ...overriddenFields };
     return { status: response.status, text: async () => JSON.stringify(body) };
   });
+  return () => {
+    overriddenFields = {};
+  };
 }
