@@ -3,7 +3,11 @@ import { createValidationError, RequestError } from '../../errors.js';
 import { recordAuditEvents } from '../audit/service.js';
 import { selectProperties } from '../properties/repository.js';
 import { OVERSIZED_WORKBOOK_MESSAGE } from './limits.js';
-import { fetchPropertiesVersion, upsertProperties } from './property-repository.js';
+import {
+  discardQueryPlans,
+  fetchPropertiesVersion,
+  upsertProperties,
+} from './property-repository.js';
 
 // Compiling a statement blocks the event loop in proportion to its rows.
 const ROWS_PER_STATEMENT = 250;
@@ -69,6 +73,7 @@ async function saveRows(context, transaction, actor, plannedRows) {
       updatedAt,
     })),
   );
+  await discardQueryPlans(transaction);
   await recordAuditEvents(context, transaction, actor, rows.map(buildAuditEvent));
 }
 
