@@ -15,6 +15,7 @@ import { sql } from 'kysely';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { PermanentError, RetryAfterError } from '../src/errors.js';
 import { runDailyAlerts } from '../src/modules/alerts/daily-run.js';
+import { editUser } from '../src/modules/users/account-service.js';
 import { MS_PER_DAY, setUpServer } from './set-up-server.js';
 
 const server = await setUpServer();
@@ -204,6 +205,19 @@ describe('push', () => {
         data: { userId: admin.user.id, targetType: 'approval', targetId: approval.id },
       },
     ]);
+  });
+
+  test('does not announce to a new approver the requests that were already pending', async () => {
+    const colleague = await createColleague(admin, 'member');
+    await requestAndDeliver();
+    token = randomUUID();
+    await colleague.put('/me/push-token', { platform: 'ios', token });
+
+    await editUser(server.context, admin.user, colleague.user.id, { role: 'approver' });
+    await server.runPendingJobs();
+
+    expect(await listAlerts(colleague)).toMatchObject([{ kind: 'approval' }]);
+    expect(listPushes()).toEqual([]);
   });
 
   test('stops after signing out', async () => {

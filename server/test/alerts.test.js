@@ -13,7 +13,7 @@ import {
 } from '@lindero/dev/testing/workflow-fixtures';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { deactivateUser } from '../src/modules/users/account-service.js';
-import { MS_PER_DAY, setUpServer } from './set-up-server.js';
+import { MS_PER_DAY, setUpServer, START_INSTANT } from './set-up-server.js';
 
 const IN_20_DAYS = '2027-01-28';
 const IN_90_DAYS = '2027-04-08';
@@ -281,6 +281,20 @@ describe('the inbox', () => {
 
   test('marks everything as read', async () => {
     expect((await admin.post('/alerts/read')).body).toEqual({ unreadCount: 0 });
+  });
+
+  test('gives every alert the time at which all were marked as read', async () => {
+    await admin.post('/alerts/read');
+
+    expect(await listAlerts(admin)).toMatchObject(Array(3).fill({ readAt: START_INSTANT }));
+  });
+
+  test('leaves unread an alert that is created after all were marked as read', async () => {
+    await admin.post('/alerts/read');
+
+    await createProcedure(admin, { propertyId, dueOn: '2027-01-09' });
+
+    expect((await admin.get('/alerts/summary')).body).toEqual({ unreadCount: 1 });
   });
 
   test('keeps the read state of each user apart', async () => {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { buildReadAt } from './read-repository.js';
 import { selectExpiringDocuments } from './reconciliation-repository.js';
 
 /** Returns the ids of the organizations that have not completed the run of `runOn`. */
@@ -32,7 +33,7 @@ export async function assignAlertsToDigest(transaction, orgId, digestOn) {
     with assigned_alerts as (
       update alerts set digest_on = ${digestOn}
       where org_id = ${orgId} and state = 'active' and digest_on is null
-        and (kind <> 'approval' or read_at is null)
+        and (kind <> 'approval' or ${buildReadAt({ orgId, userId: sql.ref('alerts.userId') })} is null)
       returning user_id)
     select distinct user_id from assigned_alerts`.execute(transaction);
   return rows.map((row) => row.userId);

@@ -45,15 +45,13 @@ export async function fetchActivePropertyIds(transaction, orgId) {
   return properties.map((property) => property.id);
 }
 
-/** Returns the properties where a user who is not an admin can have or need an alert. */
-export async function fetchUserPropertyIds(transaction, orgId, userId) {
+/** Returns the properties where a member can have or need an alert. */
+export async function fetchMemberPropertyIds(transaction, orgId, userId) {
   const { rows } = await sql`
     select property_id from procedures where org_id = ${orgId} and owner_id = ${userId}
     union
     select property_id from approvals
-    where org_id = ${orgId} and (state = 'pending' or requested_by = ${userId})`.execute(
-    transaction,
-  );
+    where org_id = ${orgId} and requested_by = ${userId}`.execute(transaction);
   return rows.map((row) => row.propertyId);
 }
 

@@ -7,20 +7,21 @@ import {
   fetchActivePropertyIds,
   fetchAlertSources,
   fetchStoredAlerts,
-  fetchUserPropertyIds,
+  fetchMemberPropertyIds,
   insertAlerts,
   updateAlerts,
 } from './reconciliation-repository.js';
 
 export const RECONCILIATION_JOB_NAME = 'reconcile-alerts';
 
-const MAX_INLINE_PROPERTY_COUNT = 1000;
+const MAX_INLINE_PROPERTY_COUNT = 500;
 // Each batch holds the organization's write lock, so users' writes wait for one batch at most.
 const PROPERTY_BATCH_SIZE = 200;
 
 /**
  * Makes the alerts of `propertyIds`, or of the whole organization without them, match today's
  * documents, procedures, requests and users. It is idempotent: call it after any change to those.
+ * Returns the new alerts.
  */
 export async function reconcileAlerts(context, transaction, orgId, { propertyIds } = {}) {
   const now = context.clock.now();
@@ -34,15 +35,20 @@ export async function reconcileAlerts(context, transaction, orgId, { propertyIds
   });
   if (changedAlerts.length > 0) await updateAlerts(transaction, orgId, changedAlerts);
   if (newAlerts.length > 0) await insertAlerts(transaction, orgId, newAlerts, now);
+  return newAlerts;
+}
 
-  // The other kinds wait for the daily run, so that a bulk import does not send a push per file.
+/**
+ * Also pushes the property's new approval alerts. Every other alert waits for the daily run, so
+ * that neither a bulk import nor a new approver causes hundreds of pushes.
+ */
+export async function reconcilePropertyAlerts(context, transaction, { orgId, propertyId }) {
+  const newAlerts = await reconcileAlerts(context, transaction, orgId, {
+    propertyIds: [propertyId],
+  });
   for (const { userId, groupKey } of newAlerts.filter(({ kind }) => kind === 'approval')) {
     await enqueuePushes(context, transaction, { orgId, userId, groupKey });
   }
-}
-
-export function reconcilePropertyAlerts(context, transaction, { orgId, propertyId }) {
-  return reconcileAlerts(context, transaction, orgId, { propertyIds: [propertyId] });
 }
 
 /** Reconciles every property: in `transaction` or, if that would delay other writes, in a job. */
@@ -54,12 +60,12 @@ export async function reconcileOrganizationAlerts(context, transaction, orgId) {
 }
 
 /** Call it after creating `user`, or after changing their role or their access. */
-export async function reconcileUserAlerts(context, transaction, user, previousRole) {
+export async function reconcileUserAlerts(context, transaction, user, previousRole = 'member') {
   const { id, orgId, role } = user;
-  if (role === 'admin' || previousRole === 'admin') {
+  if (role !== 'member' || previousRole !== 'member') {
     await reconcileOrganizationAlerts(context, transaction, orgId);
   } else {
-    const propertyIds = await fetchUserPropertyIds(transaction, orgId, id);
+    const propertyIds = await fetchMemberPropertyIds(transaction, orgId, id);
     await reconcileAlerts(context, transaction, orgId, { propertyIds });
   }
 }

@@ -1,10 +1,15 @@
 import { sql } from 'kysely';
 import { fetchPage } from '../../pagination.js';
+import { buildReadAt } from './read-repository.js';
+import { alertSchema } from './schemas.js';
+
+const ALERT_COLUMNS = Object.keys(alertSchema.omit({ readAt: true }).shape);
 
 /** Returns the newest first. With `groupKey`, returns one alert for each subject of that group. */
 export function fetchAlertPage(transaction, { cursor, limit, ...criteria }) {
   const query = selectAlerts(transaction, criteria)
-    .selectAll()
+    .select(ALERT_COLUMNS)
+    .select(buildReadAt(criteria).as('readAt'))
     .$if(Boolean(criteria.groupKey), (builder) => builder.where('state', '=', 'active'));
   return fetchPage(query, {
     table: 'alerts',
@@ -40,23 +45,13 @@ export function fetchUrgentGroups(transaction, criteria, limit) {
 export async function countUnreadGroups(transaction, recipient) {
   const unreadGroups = selectAlerts(transaction, { ...recipient, state: 'active' })
     .select('groupKey')
-    .where('readAt', 'is', null)
+    .where(buildReadAt(recipient), 'is', null)
     .groupBy('groupKey');
   const { groupCount } = await transaction
     .selectFrom(unreadGroups.as('groups'))
     .select(sql`count(*)`.as('groupCount'))
     .executeTakeFirstOrThrow();
   return groupCount;
-}
-
-export async function updateReadAt(transaction, criteria, readAt) {
-  await transaction
-    .updateTable('alerts')
-    .set({ readAt })
-    .where((builder) => builder.and(criteria))
-    .where('state', '<>', 'cancelled')
-    .where('readAt', 'is', null)
-    .execute();
 }
 
 function selectAlerts(transaction, criteria) {
@@ -71,7 +66,7 @@ function selectGroups(transaction, criteria) {
     .select([
       sql`count(*)`.as('alertCount'),
       sql`max(sequence_number)`.as('lastSequenceNumber'),
-      sql`every(read_at is not null)`.as('isRead'),
+      sql`every(${buildReadAt(criteria)} is not null)`.as('isRead'),
     ])
     .groupBy('groupKey');
 }

@@ -1,7 +1,8 @@
 import { getToday } from '@lindero/domain/calendar-dates';
 import { describeGroup } from './group-descriptions.js';
 import { deletePushTokens, savePushToken } from './push-token-repository.js';
-import { countUnreadGroups, fetchAlertPage, fetchGroupPage, updateReadAt } from './repository.js';
+import { markAllRead, markGroupRead } from './read-repository.js';
+import { countUnreadGroups, fetchAlertPage, fetchGroupPage } from './repository.js';
 
 export function listAlerts({ database }, actor, filters) {
   return database.withOrgReadTransaction(actor.orgId, (transaction) =>
@@ -26,8 +27,9 @@ export function getAlertSummary({ database }, actor) {
 
 /** Marks one group as read or, without `groupKey`, all of them. Returns the new summary. */
 export async function markAlertsRead(context, actor, groupKey) {
+  const markRead = groupKey === undefined ? markAllRead : markGroupRead;
   await context.database.withOrgTransaction(actor.orgId, (transaction) =>
-    updateReadAt(transaction, { ...getRecipient(actor), groupKey }, context.clock.now()),
+    markRead(transaction, { ...getRecipient(actor), groupKey }, context.clock.now()),
   );
   return getAlertSummary(context, actor);
 }
