@@ -67,4 +67,5 @@ create trigger replace_passages after insert or update of content on document_te
 update document_text_storage set content = content where length(content) > 2000;
 call isolate_tenant_table('document_passages');
 
-create index on documents (org_id, type_id, uploaded_at, id);
+-- Partial, so that only the list by type uses it. A join from document_types would read it whole.
+create index on documents (org_id, type_id, uploaded_at, id) where deleted_at is null;

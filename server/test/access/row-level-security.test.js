@@ -22,10 +22,10 @@ function selectOrgIds(connectedDatabase, table) {
   );
 }
 
-test('every table with org_id forces its policy, except the one behind document_texts', () => {
-  expect(tenantTables.filter((table) => !table.isForced)).toMatchObject([
-    { name: 'document_text_storage' },
-  ]);
+test('every table with org_id forces its policy, except the two behind filtering views', () => {
+  const names = tenantTables.filter((table) => !table.isForced).map(({ name }) => name);
+
+  expect(names.sort()).toEqual(['audit_event_storage', 'document_text_storage']);
 });
 
 test.each(tenantTables.filter((table) => table.isForced))(
@@ -42,6 +42,10 @@ test('a query of document_texts that omits org_id returns no foreign row', async
   );
 
   expect(await selectOrgIds(database, 'documentTexts')).toEqual([]);
+});
+
+test('a query of audit_events that omits org_id returns no foreign row', async () => {
+  expect(await selectOrgIds(database, 'auditEvents')).toEqual([{ orgId }]);
 });
 
 test('a query outside an organization returns no document', async () => {

@@ -23,7 +23,14 @@ export async function insertAuditEvents(transaction, events) {
  * Returns the newest events first, each with `actorName` and `propertyName`. Every filter is
  * optional: `subjectType` is the prefix of `action`, and `startDate` and `endDate` are inclusive.
  */
-export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filters }) {
+export async function fetchAuditEventPage(
+  transaction,
+  orgId,
+  { cursor, limit, searchText, ...filters },
+) {
+  const textCondition = searchText
+    ? await buildTextCondition(transaction, orgId, searchText)
+    : sql`true`;
   const query = transaction
     .selectFrom('auditEvents')
     .leftJoin('users', 'users.id', 'auditEvents.actorId')
@@ -35,7 +42,8 @@ export function fetchAuditEventPage(transaction, orgId, { cursor, limit, ...filt
     .selectAll('auditEvents')
     .select(['users.displayName as actorName', 'properties.name as propertyName'])
     .where('auditEvents.orgId', '=', orgId)
-    .where((builder) => builder.and(listConditions(builder, orgId, filters)));
+    .where((builder) => builder.and(listConditions(builder, filters)))
+    .where(textCondition);
   return fetchPage(query, {
     table: 'auditEvents',
     sortColumn: 'sequenceNumber',
@@ -58,26 +66,31 @@ export async function fetchNamesById(transaction, orgId, ids) {
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-function listConditions(
-  builder,
-  orgId,
-  { propertyId, actorId, subjectType, startDate, endDate, searchText },
-) {
+function listConditions(builder, { propertyId, actorId, subjectType, startDate, endDate }) {
   const getDayStart = (date) => sql`${date}::timestamp at time zone ${TIME_ZONE}`;
   return [
     propertyId && builder('propertyId', '=', propertyId),
     actorId && builder('actorId', '=', actorId),
-    subjectType && builder(sql`split_part(action, '.', 1)`, '=', subjectType),
+    subjectType && sql`starts_with(action, ${`${subjectType}.`})`,
     startDate && builder('auditEvents.createdAt', '>=', getDayStart(startDate)),
     endDate && builder('auditEvents.createdAt', '<', getDayStart(addDays(endDate, 1))),
-    searchText && buildTextCondition(orgId, searchText),
   ].filter(Boolean);
 }
 
-/** Matches the events whose summary or property name contains `searchText`. */
-function buildTextCondition(orgId, searchText) {
-  return sql`(
-    strpos(folded_summary, fold_text(${searchText})) > 0 or property_id in (
-      select id from properties
-      where org_id = ${orgId} and strpos(fold_text(name), fold_text(${searchText})) > 0))`;
+/**
+ * Matches the events whose summary or property name contains `searchText`. The properties are
+ * fetched first, because a subquery would prevent the use of both indexes.
+ */
+async function buildTextCondition(transaction, orgId, searchText) {
+  const escapedText = searchText.replace(/[\\%_]/g, '\\$&');
+  const pattern = sql`fold_text(${`%${escapedText}%`})`;
+  const properties = await transaction
+    .selectFrom('properties')
+    .select('id')
+    .where('orgId', '=', orgId)
+    // Several times faster than fold_text, which PostgreSQL cannot inline.
+    .where(sql`lower(unaccent(name) collate "C") like ${pattern}`)
+    .execute();
+  const propertyIds = properties.map(({ id }) => id);
+  return sql`(folded_summary like ${pattern} or property_id = any(${propertyIds}))`;
 }

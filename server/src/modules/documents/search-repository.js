@@ -3,7 +3,10 @@ import { fetchPage, selectFromCursor } from '../../pagination.js';
 import { NEWEST_UPLOAD_FIRST, selectListedDocuments } from './repository.js';
 import { buildTextQuery, selectMatches } from './text-repository.js';
 
-const MAX_SCANNED_PAGE_COUNT = 15;
+const SAMPLE_SIZE = 200;
+// With fewer matches in the sample, the index is faster than a scan.
+const MIN_SAMPLE_MATCH_COUNT = 8;
+const MAX_SCANNED_PAGE_COUNT = 40;
 
 /**
  * Like `fetchDocumentPage`, for the documents that contain every one of `searchWords`. The text
@@ -26,22 +29,26 @@ export async function fetchSearchPage(
   );
 }
 
-/** Returns undefined unless the scan fills the page or reaches the last document. */
+/** Returns undefined unless the documents are few, or match so often that a scan fills the page. */
 async function findPageByScan(transaction, orgId, { searchWords, documents, pageOptions }) {
-  const maxScannedCount = pageOptions.limit * MAX_SCANNED_PAGE_COUNT;
-  const scannedDocuments = transaction.selectFrom(
-    selectFromCursor(documents, pageOptions).limit(maxScannedCount).as('documents'),
-  );
+  const selectFirstDocuments = (count) =>
+    transaction.selectFrom(selectFromCursor(documents, pageOptions).limit(count).as('documents'));
   const isMatch = sql`(
     select search_vector @@ ${buildTextQuery(searchWords)} from document_texts
     where org_id = ${orgId} and document_id = documents.id)`;
-  const page = await fetchPage(scannedDocuments.selectAll().where(isMatch), pageOptions);
-  if (page.nextCursor) return page;
+  const scanDocuments = (count) =>
+    fetchPage(selectFirstDocuments(count).selectAll().where(isMatch), pageOptions);
 
-  const { scannedCount } = await scannedDocuments
-    .select(sql`count(*)`.as('scannedCount'))
+  const { documentCount, matchCount } = await selectFirstDocuments(SAMPLE_SIZE)
+    .select([
+      sql`count(*)`.as('documentCount'),
+      sql`count(*) filter (where ${isMatch})`.as('matchCount'),
+    ])
     .executeTakeFirstOrThrow();
-  return scannedCount < maxScannedCount ? page : undefined;
+  if (documentCount < SAMPLE_SIZE) return scanDocuments(SAMPLE_SIZE);
+  if (matchCount < MIN_SAMPLE_MATCH_COUNT) return undefined;
+  const page = await scanDocuments(pageOptions.limit * MAX_SCANNED_PAGE_COUNT);
+  return page.nextCursor ? page : undefined;
 }
 
 function fetchPageByIndex(transaction, orgId, { searchWords, documents, pageOptions }) {
