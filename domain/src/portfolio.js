@@ -1,15 +1,24 @@
 import { groupRows, indexById, listChangedRows } from './collections.js';
-import { countSlotStatuses, createSlotBuilder } from './slots.js';
+import { createSlotBuilder, createStatusCounter, sumStatusCounts } from './slots.js';
 import { isPurged } from './trash.js';
 
-/** Returns `properties`, each with its `slots` and `statusCounts` on `today`. */
-export function attachSlots({ properties, documents, documentTypes, defaultLeadDays, today }) {
+/** Returns `properties`, each with its `statusCounts` on `today`, and `slots` built on first use. */
+export function attachSlots({ properties, documents, ...catalog }) {
   const filedDocuments = documents.filter((document) => document.state === 'filed');
   const documentsByPropertyId = groupRows(filedDocuments, (document) => document.propertyId);
-  const buildSlots = createSlotBuilder({ documentTypes, defaultLeadDays, today });
+  const buildSlots = createSlotBuilder(catalog);
+  const countStatuses = createStatusCounter(catalog);
   return properties.map((property) => {
-    const slots = buildSlots(property, documentsByPropertyId.get(property.id) ?? []);
-    return { ...property, slots, statusCounts: countSlotStatuses(slots) };
+    const propertyDocuments = documentsByPropertyId.get(property.id) ?? [];
+    let slots;
+    return {
+      ...property,
+      statusCounts: countStatuses(property, propertyDocuments),
+      get slots() {
+        slots ??= buildSlots(property, propertyDocuments);
+        return slots;
+      },
+    };
   });
 }
 
@@ -29,10 +38,8 @@ export function buildPortfolio(snapshot, today, previousPortfolio = null) {
   const allProperties = refreshSlots({ snapshot, documentTypes, today }, previousPortfolio);
   const propertiesById = indexById(allProperties);
   const properties = allProperties.filter((property) => !property.archived);
-  // Several times faster than flatMap at tens of thousands of slots.
-  const slots = [];
-  for (const property of properties) slots.push(...property.slots);
   let documentsById;
+  let slots;
   return {
     snapshot,
     today,
@@ -45,7 +52,12 @@ export function buildPortfolio(snapshot, today, previousPortfolio = null) {
     archivedProperties: allProperties.filter((property) => property.archived),
     propertiesById,
     documents,
-    // Built on first use, because it is the largest index and the property list does not need it.
+    // Both are built on first use, because the property list needs neither.
+    get slots() {
+      // Several times faster than flatMap at tens of thousands of slots.
+      slots ??= [].concat(...properties.map((property) => property.slots));
+      return slots;
+    },
     get documentsById() {
       documentsById ??= indexById(documents);
       return documentsById;
@@ -54,8 +66,7 @@ export function buildPortfolio(snapshot, today, previousPortfolio = null) {
       (procedure) => !propertiesById.get(procedure.propertyId).archived,
     ),
     proceduresById: indexById(snapshot.procedures),
-    slots,
-    statusCounts: countSlotStatuses(slots),
+    statusCounts: sumStatusCounts(properties),
   };
 }
 

@@ -1,5 +1,5 @@
 import { addDays } from './calendar-dates.js';
-import { groupRows } from './collections.js';
+import { groupRows, indexById } from './collections.js';
 import { getLeadDays } from './document-types.js';
 
 export const SLOT_STATUS_LABELS = {
@@ -10,6 +10,8 @@ export const SLOT_STATUS_LABELS = {
 };
 
 export const SLOT_STATUSES = Object.keys(SLOT_STATUS_LABELS);
+
+const ZERO_COUNTS = { vigente: 0, por_vencer: 0, vencido: 0, faltante: 0 };
 
 /**
  * Returns the status of a slot on `today` (YYYY-MM-DD).
@@ -34,42 +36,60 @@ export function isTypeRequired(property, documentType) {
  * - `not_applicable`: marked "No aplica" for `reason`; `document` and `status` are null.
  * - `other`: a filed document that fills no required slot.
  */
-export function createSlotBuilder({ documentTypes, defaultLeadDays, today }) {
-  const statusRules = documentTypes.map((documentType) =>
-    createStatusRule({
-      expires: documentType.expires,
-      leadDays: getLeadDays(documentType, defaultLeadDays),
-      today,
-    }),
-  );
-
+export function createSlotBuilder(catalog) {
+  const rules = createTypeRules(catalog);
   return function buildSlots(property, documents) {
     const documentsByTypeId = groupRows(documents, (document) => document.typeId);
     const slots = [];
     const addSlot = (kind, typeId, document, status, reason = null) =>
       slots.push({ kind, propertyId: property.id, typeId, document, status, reason });
 
-    documentTypes.forEach((documentType, index) => {
-      const typeId = documentType.id;
-      const getStatus = statusRules[index];
-      const isRequired = isTypeRequired(property, documentType);
-      let isMissing = isRequired;
-      documentsByTypeId.get(typeId)?.forEach((document) => {
-        const fillsSlot = isMissing && document.label === null;
+    for (const { id: typeId, documentType, getStatus } of rules) {
+      let isMissing = isTypeRequired(property, documentType);
+      for (const document of documentsByTypeId.get(typeId) ?? []) {
+        const fillsSlot = fillsRequiredSlot(document, property, documentType);
         if (fillsSlot) isMissing = false;
         addSlot(fillsSlot ? 'required' : 'other', typeId, document, getStatus(document));
-      });
+      }
       if (isMissing) addSlot('required', typeId, null, getStatus(null));
-      const exemption = isRequired ? undefined : findSlotOverride(property, documentType);
-      if (exemption) addSlot('not_applicable', typeId, null, null, exemption.reason);
-    });
+      const override = findSlotOverride(property, documentType);
+      if (override?.isRequired === false)
+        addSlot('not_applicable', typeId, null, null, override.reason);
+    }
     return slots;
   };
 }
 
+/**
+ * Returns `countStatuses(property, documents)`, which counts the required slots of `buildSlots`
+ * without creating them. A list of thousands of properties needs only the counts.
+ */
+export function createStatusCounter(catalog) {
+  const rulesByTypeId = indexById(createTypeRules(catalog));
+  return function countStatuses(property, documents) {
+    const requiredTypes = catalog.documentTypes.filter((type) => isTypeRequired(property, type));
+    const statusCounts = { ...ZERO_COUNTS, faltante: requiredTypes.length };
+    documents.forEach((document) => {
+      const { documentType, getStatus } = rulesByTypeId.get(document.typeId);
+      if (!fillsRequiredSlot(document, property, documentType)) return;
+      statusCounts.faltante -= 1;
+      statusCounts[getStatus(document)] += 1;
+    });
+    return statusCounts;
+  };
+}
+
+export function sumStatusCounts(properties) {
+  const totals = { ...ZERO_COUNTS };
+  for (const { statusCounts } of properties) {
+    for (const status of SLOT_STATUSES) totals[status] += statusCounts[status];
+  }
+  return totals;
+}
+
 /** Counts the required slots by status. */
 export function countSlotStatuses(slots) {
-  const statusCounts = { vigente: 0, por_vencer: 0, vencido: 0, faltante: 0 };
+  const statusCounts = { ...ZERO_COUNTS };
   for (const slot of slots) {
     if (slot.kind === 'required') statusCounts[slot.status] += 1;
   }
@@ -90,6 +110,19 @@ export function compareUrgency(first, second) {
     second.por_vencer - first.por_vencer ||
     second.faltante - first.faltante
   );
+}
+
+/** A series has one filed document, so at most one document of a type passes this test. */
+function fillsRequiredSlot(document, property, documentType) {
+  return document.label === null && isTypeRequired(property, documentType);
+}
+
+function createTypeRules({ documentTypes, defaultLeadDays, today }) {
+  return documentTypes.map((documentType) => {
+    const { id, expires } = documentType;
+    const leadDays = getLeadDays(documentType, defaultLeadDays);
+    return { id, documentType, getStatus: createStatusRule({ expires, leadDays, today }) };
+  });
 }
 
 /** Does the date arithmetic once, so that a status costs two string comparisons. */

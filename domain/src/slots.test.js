@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from './calendar-dates.js';
-import { createSlotBuilder, getCompliancePercent, getSlotStatus, SLOT_STATUSES } from './slots.js';
+import {
+  countSlotStatuses,
+  createSlotBuilder,
+  createStatusCounter,
+  getCompliancePercent,
+  getSlotStatus,
+  SLOT_STATUSES,
+} from './slots.js';
 
 describe('getSlotStatus', () => {
   const leadDays = [30, 7];
@@ -95,6 +102,38 @@ describe('the slots of a property', () => {
       { kind: 'not_applicable', reason: 'Exento' },
     ]);
   });
+});
+
+test("a property's statuses count the same with and without building its slots", () => {
+  const typeId = fc.constantFrom('predial', 'escritura');
+  const catalog = {
+    documentTypes: [
+      { id: 'predial', requiredFor: ['terreno'], expires: true, leadDays: null },
+      { id: 'escritura', requiredFor: ['terreno', 'oficinas'], expires: false, leadDays: null },
+    ],
+    defaultLeadDays: [60],
+    today: '2027-01-08',
+  };
+  const propertyArbitrary = fc.record({
+    type: fc.constantFrom('terreno', 'oficinas', 'comercial'),
+    slotOverrides: fc.array(fc.record({ typeId, isRequired: fc.boolean() }), { maxLength: 2 }),
+  });
+  const documentsArbitrary = fc.uniqueArray(
+    fc.record({
+      typeId,
+      label: fc.constantFrom(null, 'Lote 2'),
+      expiresOn: fc.constantFrom(null, '2027-01-07', '2027-02-01', '2028-01-01'),
+    }),
+    { selector: (document) => `${document.typeId} ${document.label}`, maxLength: 4 },
+  );
+
+  fc.assert(
+    fc.property(propertyArbitrary, documentsArbitrary, (property, documents) => {
+      expect(createStatusCounter(catalog)(property, documents)).toEqual(
+        countSlotStatuses(createSlotBuilder(catalog)(property, documents)),
+      );
+    }),
+  );
 });
 
 describe('getCompliancePercent', () => {

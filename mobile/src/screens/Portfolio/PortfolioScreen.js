@@ -43,6 +43,7 @@ function PropertyList() {
   const settledQuery = useDebouncedValue(query, SEARCH_DEBOUNCE_MS);
   const { properties, title } = useVisibleProperties({
     filter,
+    isSearchOpen: isSearchOpen || query !== '',
     query,
     isQuerySettled: query === settledQuery,
   });

@@ -16,13 +16,17 @@ export function filterProperties({ properties, archivedProperties }, filter) {
 }
 
 /** Returns the rows of the portfolio list, and the `title` that explains them. */
-export function useVisibleProperties({ filter, query, isQuerySettled }) {
+export function useVisibleProperties({ filter, isSearchOpen, query, isQuerySettled }) {
   const portfolio = usePortfolio();
   const properties = useMemo(
     () => sortPropertiesByUrgency(filterProperties(portfolio, filter)),
     [portfolio, filter],
   );
-  const search = useMemo(() => createPropertySearch(properties), [properties]);
+  // Indexed when the field takes the focus, so that neither the launch nor a keystroke waits.
+  const search = useMemo(
+    () => (isSearchOpen ? createPropertySearch(properties) : null),
+    [properties, isSearchOpen],
+  );
 
   return useMemo(() => {
     if (query === '')
