@@ -8,12 +8,12 @@ export function indexById(rows) {
 /** Returns a Map from `getKey(row)` to the rows with that key. Hermes has no built-in for it. */
 export function groupRows(rows, getKey) {
   const groups = new Map();
-  rows.forEach((row) => {
+  for (const row of rows) {
     const key = getKey(row);
     const group = groups.get(key);
     if (group) group.push(row);
     else groups.set(key, [row]);
-  });
+  }
   return groups;
 }
 
