@@ -26,6 +26,25 @@ test('queues the tasks beyond processCount', async () => {
   expect(new Set(pids).size).toBe(2);
 });
 
+test('runs in sequence the tasks that end within concurrencyDelayMs', async () => {
+  const { pool } = setUpPool({ processCount: 2, concurrencyDelayMs: 60_000 });
+
+  const pids = await Promise.all(Array.from({ length: 2 }, () => pool.runTask({ name: 'getPid' })));
+
+  expect(new Set(pids).size).toBe(1);
+});
+
+test('starts a task beside one that outlasts concurrencyDelayMs', async () => {
+  const { pool, children } = setUpPool({ processCount: 2, concurrencyDelayMs: 1 });
+
+  const pid = await Promise.race([
+    pool.runTask({ name: 'blockThread' }),
+    pool.runTask({ name: 'getPid' }),
+  ]);
+
+  expect(pid).toBe(children[1].pid);
+});
+
 test('kills a blocked child when its task is aborted', async () => {
   const { pool, children } = setUpPool();
   const controller = new AbortController();

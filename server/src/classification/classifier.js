@@ -10,6 +10,8 @@ const MAX_THREAD_COUNT = 3;
 // At 19, a busy server would starve a child until its task timed out.
 const PHONE_NICENESS = 6;
 const BACKGROUND_NICENESS = 15;
+// Two readings at once leave no core for requests, so the second process only passes a long file.
+const PHONE_CONCURRENCY_DELAY_MS = 5000;
 const IDLE_TIMEOUT_MS = 30_000;
 const CHILD_ENVIRONMENT = {
   ORT_DISABLE_TELEMETRY: '1',
@@ -26,7 +28,11 @@ const CHILD_ENVIRONMENT = {
 export function createClassifier() {
   const backgroundOptions = { forkChild: forkBackgroundChild, idleTimeoutMs: IDLE_TIMEOUT_MS };
   const pools = {
-    phone: createProcessPool({ processCount: PROCESS_COUNTS.phone, forkChild: forkPhoneChild }),
+    phone: createProcessPool({
+      processCount: PROCESS_COUNTS.phone,
+      concurrencyDelayMs: PHONE_CONCURRENCY_DELAY_MS,
+      forkChild: forkPhoneChild,
+    }),
     bulk: createProcessPool({ processCount: PROCESS_COUNTS.bulk, ...backgroundOptions }),
     fullText: createProcessPool({ processCount: 1, ...backgroundOptions }),
   };
