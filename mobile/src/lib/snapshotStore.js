@@ -25,6 +25,7 @@ export async function createSnapshotStore({ device, api, sessionDirectory, signa
   async function readFiles() {
     const { packedDocuments, syncedAt: baseSyncedAt, ...rows } = await readJson(basePath);
     const base = { ...rows, documents: unpackDocuments(packedDocuments) };
+    // The base is written first, so it is valid alone when its journal is missing or older.
     const storedJournal = await readJson(journalPath).catch(() => null);
     if (storedJournal?.baseCursor !== base.cursor)
       return { snapshot: base, syncedAt: baseSyncedAt, journal: createJournal(base) };

@@ -52,7 +52,7 @@ async function renderPages({ capture, files }, { pages, directory, quality }) {
       .renderJpeg({ uri: files.getUri(filePath), rotationDegrees, crop, quality })
       .catch((cause) => {
         if (files.isDiskFull()) throw createStorageError(cause);
-        const message = `No pudimos abrir la foto ${index + 1}. Quítala o tómala de nuevo`;
+        const message = `No pudimos abrir la foto ${index + 1}. Cámbiala por otra`;
         throw new ApiError({ code: 'unreadable_photo', message, cause });
       });
     const jpegPath = `${directory}/output-${index}.jpg`;
