@@ -65,9 +65,11 @@ export function selectApprovalRows([condition], properties, { portfolio, approva
 }
 
 function matchesTitle({ kinds, keywords, typeIds }, procedure, portfolio) {
+  // Listing the types indexes every document, which most questions do not need.
+  const filtersByType = typeIds.included.length + typeIds.excluded.length > 0;
   return (
     matchesSelection(kinds, [procedure.kind]) &&
     keywords.every((keyword) => getTitleWords(procedure).includes(keyword)) &&
-    matchesSelection(typeIds, listProcedureTypeIds(procedure, portfolio))
+    (!filtersByType || matchesSelection(typeIds, listProcedureTypeIds(procedure, portfolio)))
   );
 }
