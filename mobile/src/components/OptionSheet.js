@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { layoutStyles } from '../styles/layoutStyles.js';
+import { filterByWords } from '../lib/filterByWords.js';
 import { EmptyState } from './EmptyState.js';
 import { NO_SCROLL_ANCHOR } from './ScreenList.js';
 import { Sheet } from './Sheet.js';
@@ -56,10 +57,8 @@ function SearchableOptions({ options, renderOption }) {
       ),
     [options],
   );
-  const words = normalizeText(searchText).split(' ');
-  const matchingOptions = options.filter((_, index) =>
-    words.every((word) => optionTexts[index].includes(word)),
-  );
+  const matchingOptions = filterByWords(options, optionTexts, searchText);
+
   return (
     <>
       <View style={layoutStyles.gutter}>

@@ -1,6 +1,7 @@
 import { compareUrgency } from '@lindero/domain/slots';
 import { normalizeText } from '@lindero/domain/text';
 import Fuse from 'fuse.js';
+import { filterByWords } from './filterByWords.js';
 
 const FUSE_OPTIONS = { threshold: 0.3, ignoreLocation: true };
 const MAX_SIMILAR_PROPERTIES = 20;
@@ -27,10 +28,7 @@ export function createPropertySearch(properties) {
   );
   return {
     /** Returns the properties that contain every word. Fast enough for each keystroke. */
-    findMatches(searchText) {
-      const words = normalizeText(searchText).split(' ');
-      return properties.filter((_, index) => words.every((word) => texts[index].includes(word)));
-    },
+    findMatches: (searchText) => filterByWords(properties, texts, searchText),
     /** Tolerates typos. About a hundred times slower, so call it only once typing has paused. */
     findSimilar(searchText) {
       const results = new Fuse(texts, FUSE_OPTIONS).search(normalizeText(searchText), {

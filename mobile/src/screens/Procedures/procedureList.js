@@ -1,5 +1,6 @@
 import { isProcedureOpen, isProcedureOverdue } from '@lindero/domain/procedures';
 import { normalizeText } from '@lindero/domain/text';
+import { filterByWords } from '../../lib/filterByWords.js';
 
 /** `stage` is a stage, `open` or `all`. A null `ownerId` selects every owner. */
 export const DEFAULT_FILTERS = { stage: 'open', ownerId: null, isOverdueOnly: false };
@@ -27,11 +28,9 @@ export function createProcedureSearch(procedures, propertiesById) {
   // Normalizing is too slow to repeat on each keystroke, and is needless without a search.
   let texts;
   return function searchProcedures(searchText) {
-    const query = normalizeText(searchText);
-    if (query === '') return procedures;
+    if (normalizeText(searchText) === '') return procedures;
     texts ??= procedures.map((procedure) => buildSearchableText(procedure, propertiesById));
-    const words = query.split(' ');
-    return procedures.filter((_, index) => words.every((word) => texts[index].includes(word)));
+    return filterByWords(procedures, texts, searchText);
   };
 }
 
